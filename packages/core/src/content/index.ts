@@ -1,0 +1,2 @@
+export * from './monsters.ts';
+export * from './packTables.ts';

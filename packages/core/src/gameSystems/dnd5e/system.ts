@@ -1,0 +1,42 @@
+import type { GameSystemDefinition } from '../gameSystem.ts';
+import { DND5E_CHARACTER_ART, DND5E_COVER_ART, DND5E_EMBLEM } from './art.ts';
+import {
+  DND5E_CHARACTER_FORM,
+  dnd5eCharacterSchema,
+  EMPTY_DND5E_CHARACTER,
+  type Dnd5eCharacter,
+} from './character.ts';
+import type { Dnd5eStatblock } from './statblock.ts';
+
+export interface Dnd5eStats {
+  system: 'dnd5e';
+  ac: number | null;
+  initMod: number;
+}
+
+function createStats({ ac, initMod }: Dnd5eCharacter | Dnd5eStatblock): Dnd5eStats {
+  return { system: 'dnd5e', ac, initMod };
+}
+
+export const dnd5e: GameSystemDefinition<Dnd5eCharacter, Dnd5eStatblock, Dnd5eStats> = {
+  id: 'dnd5e',
+  name: 'D&D 5e',
+  tagline: 'Heroes, dungeons and dragons',
+  emblem: DND5E_EMBLEM,
+  coverArtOptions: DND5E_COVER_ART,
+  characterArtOptions: DND5E_CHARACTER_ART,
+
+  characterSchema: dnd5eCharacterSchema,
+  characterForm: DND5E_CHARACTER_FORM,
+  emptyCharacter: EMPTY_DND5E_CHARACTER,
+  describeCharacter: (sheet) => `Level ${sheet.level} ${sheet.class}`.trim(),
+  formatChallenge: (challenge) => `CR ${challenge}`,
+
+  defaultStats: { system: 'dnd5e', ac: null, initMod: 0 },
+  createCharacterStats: createStats,
+  createMonsterStats: createStats,
+  summarizeStats: ({ ac }) =>
+    ac === null ? [] : [{ icon: 'shield', text: String(ac), accessibilityLabel: `AC ${ac}` }],
+  getInitiativeModifier: (stats) => stats.initMod,
+  rollInitiative: (stats, rollDie) => rollDie(20) + stats.initMod,
+};

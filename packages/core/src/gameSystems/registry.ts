@@ -1,0 +1,36 @@
+import { z } from 'zod';
+import { dnd5eCharacterSchema } from './dnd5e/character.ts';
+import { dnd5eStatblockSchema } from './dnd5e/statblock.ts';
+import { dnd5e, type Dnd5eStats } from './dnd5e/system.ts';
+import type { GameSystemDefinition } from './gameSystem.ts';
+import type { GameSystemId } from './gameSystemId.ts';
+import { pirateBorgCharacterSchema } from './pirateBorg/character.ts';
+import { pirateBorgStatblockSchema } from './pirateBorg/statblock.ts';
+import { pirateBorg, type PirateBorgStats } from './pirateBorg/system.ts';
+
+export const characterSheetSchema = z.discriminatedUnion('system', [
+  dnd5eCharacterSchema,
+  pirateBorgCharacterSchema,
+]);
+export type CharacterSheet = z.infer<typeof characterSheetSchema>;
+
+export const statblockSchema = z.discriminatedUnion('system', [
+  dnd5eStatblockSchema,
+  pirateBorgStatblockSchema,
+]);
+export type Statblock = z.infer<typeof statblockSchema>;
+
+export type CombatantStats = Dnd5eStats | PirateBorgStats;
+
+/** Its methods accept only the sheets, statblocks and stats whose `system` is its `id`. */
+export type GameSystem = GameSystemDefinition<CharacterSheet, Statblock, CombatantStats>;
+
+const GAME_SYSTEMS: Record<GameSystemId, GameSystem> = { dnd5e, pirateborg: pirateBorg };
+
+export function getGameSystem(systemId: GameSystemId): GameSystem {
+  return GAME_SYSTEMS[systemId];
+}
+
+export function listGameSystems(): GameSystem[] {
+  return Object.values(GAME_SYSTEMS);
+}

@@ -1,0 +1,2 @@
+export * from './imagePath.ts';
+export * from './importImage.ts';

@@ -1,0 +1,6 @@
+export type * from './media.ts';
+export * from './network.ts';
+export type * from './storage.ts';
+export type * from './system.ts';
+export { systemClock } from './systemClock.ts';
+export { webSocketClient } from './webSocketClient.ts';

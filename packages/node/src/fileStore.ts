@@ -1,0 +1,40 @@
+import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { pathToFileURL } from 'node:url';
+import type { FileStore } from '@tableside/core/services';
+
+export function resolveInDirectory(rootDirectory: string, relativePath: string): string {
+  const absolutePath = path.resolve(rootDirectory, relativePath);
+  if (!`${absolutePath}${path.sep}`.startsWith(`${path.resolve(rootDirectory)}${path.sep}`)) {
+    throw new RangeError(`relativePath "${relativePath}" is outside rootDirectory`);
+  }
+  return absolutePath;
+}
+
+export function createNodeFileStore(rootDirectory: string): FileStore {
+  function resolvePath(relativePath: string): string {
+    return resolveInDirectory(rootDirectory, relativePath);
+  }
+
+  return {
+    readFile: async (relativePath) => new Uint8Array(await readFile(resolvePath(relativePath))),
+    async writeFile(relativePath, bytes) {
+      const filePath = resolvePath(relativePath);
+      // rename() is atomic, so a crash leaves either the previous file or the complete new one.
+      const temporaryPath = `${filePath}.${randomUUID()}.tmp`;
+      await mkdir(path.dirname(filePath), { recursive: true });
+      await writeFile(temporaryPath, bytes, { flush: true });
+      await rename(temporaryPath, filePath);
+    },
+    deleteFile: async (relativePath) => rm(resolvePath(relativePath), { force: true }),
+    async listFiles(relativeDirectory) {
+      const directory = resolvePath(relativeDirectory);
+      if (!existsSync(directory)) return [];
+      const entries = await readdir(directory, { withFileTypes: true });
+      return entries.filter((entry) => entry.isFile()).map((entry) => entry.name);
+    },
+    getUri: (relativePath) => pathToFileURL(resolvePath(relativePath)).href,
+  };
+}
