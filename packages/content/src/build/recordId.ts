@@ -1,0 +1,12 @@
+import type { GameSystemId } from '@tableside/core/gameSystems';
+
+/** Returns an id such as "dnd5e:goblin". Campaigns store these ids, so the format is fixed. */
+export function createRecordId(systemId: GameSystemId, name: string): string {
+  const words = name
+    .normalize('NFKD')
+    .replace(/[\p{Mark}'’]/gu, '')
+    .toLowerCase()
+    .match(/[a-z0-9]+/g);
+  if (words === null) throw new RangeError(`name "${name}" contains no ASCII letter or digit`);
+  return `${systemId}:${words.join('-')}`;
+}
