@@ -1,0 +1,3 @@
+export * from './limits.ts';
+export { startLanServer } from './startLanServer.ts';
+export * from './types.ts';
