@@ -1,6 +1,7 @@
 export * from './dnd5e/abilities.ts';
 export * from './dnd5e/challenge.ts';
 export * from './dnd5e/character.ts';
+export * from './dnd5e/quickRolls.ts';
 export * from './dnd5e/statblock.ts';
 export type * from './gameSystem.ts';
 export * from './gameSystemId.ts';

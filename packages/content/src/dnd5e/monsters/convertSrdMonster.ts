@@ -1,3 +1,4 @@
+import { formatDiceExpression, formatModifier, parseDiceExpression } from '@tableside/core/dice';
 import {
   DND5E_ABILITIES,
   findChallengeByValue,
@@ -11,6 +12,8 @@ import type { SrdMonster } from './srdMonsters.ts';
 
 const SKILL_PREFIX = 'Skill: ';
 const LEGENDARY_ACTION_COUNT = 3;
+/** Optional rules that the package includes and SRD 5.1 does not. */
+const VARIANT_FEATURE_PATTERN = /^Variant:|\bCoven\b/;
 
 function convertType({ type, subtype }: SrdMonster): Pick<Dnd5eStatblock, 'type' | 'subtype'> {
   if (type.startsWith('swarm')) return { type: 'Beast', subtype: 'swarm' };
@@ -24,9 +27,8 @@ function convertChallenge({ name, challenge_rating: value }: SrdMonster): string
 }
 
 function formatHitDice({ hit_dice: dice, constitution }: SrdMonster): string {
-  const bonus = Number.parseInt(dice, 10) * getAbilityModifier(constitution);
-  if (bonus === 0) return dice;
-  return `${dice} ${bonus < 0 ? '−' : '+'} ${Math.abs(bonus)}`;
+  const modifier = Number.parseInt(dice, 10) * getAbilityModifier(constitution);
+  return formatDiceExpression({ ...parseDiceExpression(dice), modifier });
 }
 
 function formatSpeed({ speed: { walk = '0 ft.', hover, ...otherModes } }: SrdMonster): string {
@@ -50,7 +52,7 @@ function convertSaves({ proficiencies }: SrdMonster): Dnd5eStatblock['saves'] {
 function formatSkills({ proficiencies }: SrdMonster): string {
   return proficiencies
     .filter(({ name }) => name.startsWith(SKILL_PREFIX))
-    .map(({ name, value }) => `${name.slice(SKILL_PREFIX.length)} +${value}`)
+    .map(({ name, value }) => `${name.slice(SKILL_PREFIX.length)} ${formatModifier(value)}`)
     .join(', ');
 }
 
@@ -69,8 +71,20 @@ function formatDamageTypes(entries: readonly string[]): string {
   return [plainEntries.join(', '), ...qualifiedEntries].filter(Boolean).join('; ');
 }
 
+function formatConditionImmunities({ condition_immunities: conditions }: SrdMonster): string {
+  // The package lists deafened as a second blinded.
+  return conditions
+    .map(({ name }, index) => (name === 'Blinded' && index > 0 ? 'deafened' : name.toLowerCase()))
+    .join(', ');
+}
+
 function convertFeatures(features: SrdMonster['actions']): Dnd5eFeature[] {
-  return features.map(({ name, desc }) => ({ name, text: desc.replace(/\s*\n\s*/g, '\n') }));
+  return features
+    .filter(({ name }) => !VARIANT_FEATURE_PATTERN.test(name))
+    .map(({ name, desc }) => ({
+      name: name.replace('/day', '/Day'),
+      text: desc.replace(/\s*\n\s*(- )?/g, '\n').replace(/^Weapon Attack/, 'Melee Weapon Attack'),
+    }));
 }
 
 export function convertSrdMonster(monster: SrdMonster): Dnd5eStatblock {
@@ -103,9 +117,7 @@ export function convertSrdMonster(monster: SrdMonster): Dnd5eStatblock {
     vulnerabilities: formatDamageTypes(monster.damage_vulnerabilities),
     resistances: formatDamageTypes(monster.damage_resistances),
     immunities: formatDamageTypes(monster.damage_immunities),
-    conditionImmunities: monster.condition_immunities
-      .map(({ name }) => name.toLowerCase())
-      .join(', '),
+    conditionImmunities: formatConditionImmunities(monster),
     senses: formatSenses(monster),
     languages: monster.languages,
     traits: traits.filter((trait) => !isSpellcastingTrait(trait)),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { tryParseDiceExpression } from '../../dice/index.ts';
 import {
   createIntegerSchema,
   createTextSchema,
@@ -55,7 +56,10 @@ export const dnd5eStatblockSchema = z.object({
   xp: createIntegerSchema(0, 999_999),
   hp: maxHpSchema,
   /** A dice expression, or empty if `hp` is never rolled. */
-  hitDice: shortTextSchema,
+  hitDice: shortTextSchema.refine(
+    (text) => text === '' || tryParseDiceExpression(text) !== null,
+    'Enter dice such as 2d8 + 2',
+  ),
   ac: createIntegerSchema(1, 40),
   acNote: lineSchema,
   initMod: modifierSchema,

@@ -1,0 +1,5 @@
+export * from './diceExpression.ts';
+export * from './parseDiceExpression.ts';
+export * from './rollDice.ts';
+export * from './splitRollableText.ts';
+export * from './statistics.ts';
