@@ -25,8 +25,13 @@ export function createNodeFileStore(rootDirectory: string): FileStore {
       // rename() is atomic, so a crash leaves either the previous file or the complete new one.
       const temporaryPath = `${filePath}.${randomUUID()}.tmp`;
       await mkdir(path.dirname(filePath), { recursive: true });
-      await writeFile(temporaryPath, bytes, { flush: true });
-      await rename(temporaryPath, filePath);
+      try {
+        await writeFile(temporaryPath, bytes, { flush: true });
+        await rename(temporaryPath, filePath);
+      } catch (error) {
+        await rm(temporaryPath, { force: true });
+        throw error;
+      }
     },
     deleteFile: async (relativePath) => rm(resolvePath(relativePath), { force: true }),
     async listFiles(relativeDirectory) {

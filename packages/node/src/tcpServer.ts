@@ -33,8 +33,8 @@ export function createNodeTcpServer(bindAddress: string): TcpServer {
       return {
         port: (server.address() as AddressInfo).port,
         async close() {
-          for (const socket of sockets) socket.destroy();
-          await once(server.close(), 'close');
+          const emitters = [server.close(), ...[...sockets].map((socket) => socket.destroy())];
+          await Promise.allSettled(emitters.map((emitter) => once(emitter, 'close')));
         },
       };
     },

@@ -101,7 +101,7 @@ export function createHttpRequestParser(): HttpRequestParser {
     isLineStart = line[line.length - 1] === LINE_FEED;
     headerBytes += line.length;
     if (headerBytes > MAX_HEADER_BYTES) return HttpStatus.headersTooLarge;
-    const result = parser.execute(Buffer.from(line) as ParserChunk);
+    const result = parser.execute(Buffer.from(line) as unknown as ParserChunk);
     return typeof result === 'number' ? null : HttpStatus.badRequest;
   }
 
