@@ -1,0 +1,34 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { documentPicker } from './documentPicker.ts';
+import { writeCacheFile } from './testing/fileSystem.ts';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+
+beforeEach(() => {
+  const { uri } = writeCacheFile('copy.json', [123, 125]);
+  getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri, name: 'goblin.json' }] });
+});
+
+test('pickDocuments describes a file whose provider reports only a name', async () => {
+  const files = await documentPicker.pickDocuments({ allowsMultiple: false });
+
+  expect(files).toMatchObject([{ name: 'goblin.json', mimeType: null, byteLength: 2 }]);
+});
+
+test('readBytes returns the content of a picked file', async () => {
+  const [file] = await documentPicker.pickDocuments({ allowsMultiple: false });
+
+  expect(await file.readBytes()).toEqual(Uint8Array.of(123, 125));
+});
+
+test('allowsMultiple enables multiple selection', async () => {
+  await documentPicker.pickDocuments({ allowsMultiple: true });
+
+  expect(getDocumentAsync.mock.lastCall[0].multiple).toBe(true);
+});
+
+test('pickDocuments returns an empty array if the user cancels', async () => {
+  getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+
+  expect(await documentPicker.pickDocuments({ allowsMultiple: false })).toEqual([]);
+});

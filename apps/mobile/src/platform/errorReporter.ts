@@ -1,0 +1,3 @@
+import type { ErrorReporter } from '@tableside/core/services';
+
+export const errorReporter: ErrorReporter = { report: (error) => console.error(error) };

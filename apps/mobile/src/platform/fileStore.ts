@@ -1,0 +1,28 @@
+import type { FileStore } from '@tableside/core/services';
+import { Directory, File, Paths } from 'expo-file-system';
+import { replaceFile } from './files.ts';
+
+function getUri(relativePath: string): string {
+  if (relativePath.split('/').includes('..')) {
+    throw new RangeError(`relativePath "${relativePath}" contains a ".." segment`);
+  }
+  return Paths.join(Paths.document, relativePath);
+}
+
+export const fileStore: FileStore = {
+  getUri,
+  readFile: async (relativePath) => new File(getUri(relativePath)).bytes(),
+  async writeFile(relativePath, bytes) {
+    const file = new File(getUri(relativePath));
+    await replaceFile(file, (temporaryFile) => temporaryFile.write(bytes));
+  },
+  async deleteFile(relativePath) {
+    const file = new File(getUri(relativePath));
+    if (file.exists) file.delete();
+  },
+  async listFiles(relativeDirectory) {
+    const directory = new Directory(getUri(relativeDirectory));
+    const entries = directory.exists ? directory.list() : [];
+    return entries.filter((entry) => entry instanceof File).map((file) => file.name);
+  },
+};

@@ -1,0 +1,28 @@
+import { impactAsync, notificationAsync, selectionAsync } from 'expo-haptics';
+import { createHaptics } from './haptics.ts';
+
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: jest.fn(async () => {}),
+  notificationAsync: jest.fn(async () => {}),
+  selectionAsync: jest.fn(async () => {}),
+}));
+
+test.each([
+  ['selection', selectionAsync, []],
+  ['impact', impactAsync, ['medium']],
+  ['success', notificationAsync, ['success']],
+  ['warning', notificationAsync, ['warning']],
+])('play triggers the %s feedback', (pattern, expectedFunction, expectedArguments) => {
+  createHaptics({ report: jest.fn() }).play(pattern);
+
+  expect(expectedFunction).toHaveBeenLastCalledWith(...expectedArguments);
+});
+
+test('a failed feedback is reported', async () => {
+  selectionAsync.mockRejectedValueOnce(new Error('no vibrator'));
+
+  const error = await new Promise((report) => createHaptics({ report }).play('selection'));
+
+  expect(error).toEqual(new Error('no vibrator'));
+});

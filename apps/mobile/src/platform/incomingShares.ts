@@ -1,0 +1,80 @@
+import type { ErrorReporter, ExternalFile, IncomingShares } from '@tableside/core/services';
+import { File } from 'expo-file-system';
+import {
+  clearSharedPayloads,
+  getResolvedSharedPayloadsAsync,
+  getSharedPayloads,
+  type ResolvedSharePayload,
+  type SharePayload,
+} from 'expo-sharing';
+import { AppState, Linking } from 'react-native';
+import { createExternalFile, createTemporaryFile } from './files.ts';
+
+/** clearSharedPayloads() deletes the library's files, so listeners receive copies. */
+async function copySharedFile(payload: ResolvedSharePayload): Promise<ExternalFile> {
+  const sharedFile = new File(payload.contentUri ?? payload.value);
+  const copiedFile = createTemporaryFile(sharedFile.extension);
+  await sharedFile.copy(copiedFile);
+  const name = payload.originalName ?? sharedFile.name;
+  return createExternalFile(copiedFile.uri, name, payload.contentMimeType);
+}
+
+function isFilePayload({ shareType }: SharePayload): boolean {
+  return shareType !== 'text' && shareType !== 'url';
+}
+
+function getShareKey(payloads: SharePayload[]): string {
+  return payloads.map((payload) => payload.value).join('\n');
+}
+
+export function createIncomingShares(errorReporter: ErrorReporter): IncomingShares {
+  const listeners = new Set<(files: ExternalFile[]) => void>();
+  let lastDelivery = Promise.resolve();
+
+  async function copySharedFiles(): Promise<ExternalFile[]> {
+    const payloads = await getResolvedSharedPayloadsAsync();
+    const files: ExternalFile[] = [];
+    for (const result of await Promise.allSettled(payloads.map(copySharedFile))) {
+      if (result.status === 'fulfilled') files.push(result.value);
+      else errorReporter.report(result.reason);
+    }
+    return files;
+  }
+
+  async function deliverPendingShare(): Promise<void> {
+    const payloads = getSharedPayloads();
+    if (payloads.length === 0) return;
+
+    // The library resolves a shared URL by requesting it, so only files are resolved.
+    const files = payloads.every(isFilePayload) ? await copySharedFiles() : [];
+    // The share stays pending for the next subscriber.
+    if (listeners.size === 0) return;
+
+    const hasNewerShare = getShareKey(getSharedPayloads()) !== getShareKey(payloads);
+    if (!hasNewerShare) clearSharedPayloads();
+    if (files.length > 0) listeners.forEach((listener) => listener(files));
+  }
+
+  // One share emits both a URL event and an app state event, so deliveries run in sequence.
+  function scheduleDelivery(): void {
+    lastDelivery = lastDelivery.then(deliverPendingShare).catch(errorReporter.report);
+  }
+
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      const urlSubscription = Linking.addEventListener('url', scheduleDelivery);
+      // The iOS share extension stores its payloads even if it fails to open the app's URL.
+      const appStateSubscription = AppState.addEventListener('change', (appState) => {
+        if (appState === 'active') scheduleDelivery();
+      });
+      scheduleDelivery();
+
+      return () => {
+        listeners.delete(listener);
+        urlSubscription.remove();
+        appStateSubscription.remove();
+      };
+    },
+  };
+}

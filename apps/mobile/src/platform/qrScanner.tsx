@@ -1,0 +1,27 @@
+import { Camera, CameraView, scanFromURLAsync } from 'expo-camera';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { QrScanner, QrScannerViewProps } from '../services/services.ts';
+
+function QrCameraView({ onScan }: QrScannerViewProps): ReactElement {
+  return (
+    <CameraView
+      style={StyleSheet.absoluteFill}
+      facing="back"
+      barcodeScannerSettings={{ barcodeTypes: ['qr'] }}
+      onBarcodeScanned={({ data }) => onScan(data)}
+    />
+  );
+}
+
+export const qrScanner: QrScanner = {
+  CameraView: QrCameraView,
+  async requestCameraAccess() {
+    const permission = await Camera.requestCameraPermissionsAsync();
+    return permission.granted;
+  },
+  async scanImage(uri) {
+    const [barcode] = await scanFromURLAsync(uri, ['qr']);
+    return barcode?.data ?? null;
+  },
+};

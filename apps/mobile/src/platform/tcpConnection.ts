@@ -1,0 +1,74 @@
+import type { AcceptConnection, TcpConnection } from '@tableside/core/services';
+import { fromByteArray } from 'base64-js';
+import type TcpSockets from 'react-native-tcp-socket';
+
+type Socket = InstanceType<typeof TcpSockets.Socket>;
+
+/** "ending" flushes queued writes before it closes the socket; "closing" awaits the close event. */
+type ConnectionState = 'open' | 'ending' | 'closing' | 'closed';
+
+/** Wraps `socket` as a `TcpConnection` and passes it to `acceptConnection`. */
+export function attachSocket(socket: Socket, acceptConnection: AcceptConnection): TcpConnection {
+  const pendingWriteResolvers = new Set<() => void>();
+  let lastWrite = Promise.resolve();
+  let state: ConnectionState = 'open';
+
+  function writeBytes(bytes: Uint8Array): Promise<void> {
+    // Android crashes on a write to a closed socket, and iOS never acknowledges an empty write.
+    if (state !== 'open' || bytes.length === 0) return lastWrite;
+
+    lastWrite = new Promise((resolve) => {
+      pendingWriteResolvers.add(resolve);
+      // The library forwards base64 unchanged, but encodes bytes with the slow `buffer` package.
+      socket.write(fromByteArray(bytes), 'base64', () => {
+        pendingWriteResolvers.delete(resolve);
+        resolve();
+      });
+    });
+    return lastWrite;
+  }
+
+  function markClosing(): void {
+    if (state !== 'closed') state = 'closing';
+  }
+
+  function handleClose(): void {
+    if (state === 'closed') return;
+    state = 'closed';
+    // The library never calls the callback of a write that is pending when the socket closes.
+    for (const resolveWrite of pendingWriteResolvers) resolveWrite();
+    handlers.onClose();
+  }
+
+  const connection: TcpConnection = {
+    remoteAddress: socket.remoteAddress ?? '',
+    write: writeBytes,
+    end(finalBytes) {
+      if (state !== 'open') return;
+      // Android discards queued writes on end(), so it is called after the last acknowledgement.
+      void writeBytes(finalBytes).then(() => {
+        if (state === 'ending') socket.end();
+      });
+      state = 'ending';
+    },
+    destroy() {
+      if (state === 'closed') return;
+      markClosing();
+      socket.destroy();
+    },
+  };
+  const handlers = acceptConnection(connection);
+
+  socket.on('data', (chunk) => {
+    if (state !== 'open') return;
+    // Without setEncoding(), `chunk` is a Buffer, whose slice() differs from a Uint8Array's.
+    const { buffer, byteOffset, byteLength } = chunk as Uint8Array;
+    handlers.onData(new Uint8Array(buffer, byteOffset, byteLength));
+  });
+  // When the peer ends the stream, the library closes the native socket before it emits "close".
+  socket.on('end', markClosing);
+  // The library destroys the socket before it emits "error".
+  socket.on('error', handleClose);
+  socket.on('close', handleClose);
+  return connection;
+}
