@@ -46,7 +46,7 @@ export const Illustration = memo(function Illustration({
       {imagePath === null && aspectRatio !== null && (
         <Landscape {...drawnArt} {...getViewBounds(aspectRatio, figurePosition, hasScrim)} />
       )}
-      {hasScrim && <Scrim color={palette.ink} />}
+      {hasScrim && <Scrim color={palette.ink} fadeLength={imagePath === null ? 0.1 : 0.35} />}
     </View>
   );
 });

@@ -13,8 +13,9 @@ import Svg, {
 } from 'react-native-svg';
 import { drawBackdrop, type Paint } from './backdrops/index.ts';
 import { FigurePath } from './FigurePath.tsx';
+import { FIGURE_SIZE, getFigureCenterY } from './figureLayout.ts';
 import { PALETTES, type Palette } from './palettes.ts';
-import { FIGURE_CENTER_Y, FIGURE_SIZE, MOON_RADIUS, type Bounds } from './viewBounds.ts';
+import { MOON_RADIUS, type Bounds } from './viewBounds.ts';
 
 const HALO_RADII = [113, 129, 150];
 
@@ -56,7 +57,7 @@ export const Landscape = memo(function Landscape({
       {drawBackdrop(backdrop, bounds, seed).map(({ paint, path, opacity }, index) => (
         <Path key={index} d={path} fill={fills[paint]} fillOpacity={opacity} />
       ))}
-      <G transform={`translate(0 ${FIGURE_CENTER_Y})`}>
+      <G transform={`translate(0 ${getFigureCenterY(figure)})`}>
         <FigurePath name={figure} size={FIGURE_SIZE} color={palette.ink} />
       </G>
     </Svg>

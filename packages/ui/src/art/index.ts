@@ -1,5 +1,5 @@
 export * from './ArtProvider.tsx';
 export * from './Figure.tsx';
 export * from './Illustration.tsx';
-export * from './palettes.ts';
+export { PALETTES, type Palette } from './palettes.ts';
 export * from './Portrait.tsx';

@@ -22,7 +22,7 @@ export interface Palette {
 }
 
 /** Returns the colour at `ratio` of the way from `from` to `to`. */
-function mixColors(from: string, to: string, ratio: number): string {
+export function mixColors(from: string, to: string, ratio: number): string {
   const channels = [1, 3, 5].map((offset) => {
     const fromValue = parseInt(from.slice(offset, offset + 2), 16);
     const toValue = parseInt(to.slice(offset, offset + 2), 16);

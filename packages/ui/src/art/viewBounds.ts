@@ -1,8 +1,6 @@
 // An illustration's coordinates have their origin at the centre of the moon, with y pointing down.
 export const MOON_RADIUS = 100;
 export const HORIZON_Y = 72;
-export const FIGURE_SIZE = 152;
-export const FIGURE_CENTER_Y = 6;
 
 const MIN_WIDTH = 310;
 const MIN_HEIGHT = 264;
@@ -10,7 +8,7 @@ const MIN_HEIGHT = 264;
 const MIN_HEIGHT_WITH_SCRIM = 292;
 const MIN_TOP_MARGIN = 120;
 /** The share of any height beyond the minimum that is added above the moon. */
-const SKY_SHARE = 0.48;
+const SKY_SHARE = 0.58;
 /** These limit the number of shapes. A box beyond them is cropped. */
 const MIN_ASPECT_RATIO = 0.1;
 const MAX_ASPECT_RATIO = 16;

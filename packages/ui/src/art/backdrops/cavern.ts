@@ -12,7 +12,7 @@ import {
   type Point,
 } from '../drawing/index.ts';
 
-const WALL_CORNER_COUNT = 44;
+const WALL_CORNER_COUNT = 38;
 const CRYSTALS = 'm-3 0l-2-22l5-9l5 9l-2 22zm-1 0l-10-11l-1-8l7 4l5 12zm7 0l4-15l8-6l0 9l-8 12z';
 const CRYSTAL_FACETS = 'l0-31l5 9l-2 22zm-4 0l-11-19l7 4l5 12zm9 0l10-21l0 9l-8 12z';
 
@@ -27,22 +27,17 @@ function drawWall(context: DrawingContext, radiusX: number, radiusY: number): st
   const stalactites = corners
     .filter(([, y]) => y < -15)
     .map(([x, y]) => {
-      const length = getRandom(0.25, 1) * (Math.abs(x) < 85 ? Math.max(4, -76 - y) : 62);
+      const length =
+        getRandom(0.25, 1) * (Math.abs(x) < 85 ? Math.min(100, Math.max(4, -82 - y)) : 62);
       return drawTaper([x, y - 16], [x, y + length], 9 + length * 0.22);
     });
-  const wall = drawPolygon([
-    [-radiusX * 3, top - radiusY],
-    [radiusX * 3, top - radiusY],
-    [radiusX * 3, bottom + radiusY],
-    [-radiusX * 3, bottom + radiusY],
-  ]);
-  return wall + drawPolygon(corners) + stalactites.join('');
+  return drawBand(context, top - 1, bottom) + drawPolygon(corners) + stalactites.join('');
 }
 
 export function drawCavern(context: DrawingContext): Layer[] {
   const { left, top, bottom, foregroundScale, getRandom, getGroundY, repeatBeside } = context;
   const drawWallAt = (ratio: number): string =>
-    drawWall(context, 126 + (-left - 110) * ratio, 130 + (-top - 95) * ratio);
+    drawWall(context, 132 + (-left - 116) * ratio, 140 + (-top - 112) * ratio);
   const drawStalagmites = (depth: number, clearance: number, height: number): string =>
     repeatBeside(clearance, height * 0.32, (x) => {
       const y = getGroundY(depth);
@@ -51,12 +46,10 @@ export function drawCavern(context: DrawingContext): Layer[] {
     });
 
   let facets = '';
-  let halos = '';
-  const crystals = repeatBeside(100, 85, (x) => {
+  const crystals = repeatBeside(100, 110, (x) => {
     const y = getGroundY(getRandom(0.9, 0.96));
     const scale = getRandom(0.7, 1.35) * foregroundScale;
     facets += drawOutline(CRYSTAL_FACETS, x, y, scale);
-    halos += drawEllipse(x, y - 12 * scale, 26 * scale);
     return drawOutline(CRYSTALS, x, y, scale);
   });
 
@@ -67,8 +60,7 @@ export function drawCavern(context: DrawingContext): Layer[] {
     ...drawWater(context),
     { paint: 'middle', path: drawStalagmites(0.06, 96, 44) },
     { paint: 'near', path: drawStalagmites(0.45, 142, 88) },
-    { paint: 'ink', path: drawWallAt(1.1) },
-    { paint: 'glow', path: halos, opacity: 0.16 },
+    { paint: 'ink', path: drawWallAt(1.2) },
     { paint: 'glow', path: crystals },
     { paint: 'accent', path: facets, opacity: 0.8 },
     {

@@ -74,9 +74,9 @@ export function drawCity(context: DrawingContext): Layer[] {
     drawClouds(context),
     drawFlock(context),
     ...drawStreet('haze', 0.1 / foregroundScale, 11, 92, 60),
-    drawMist(context, getGroundY(0.3), 44 * foregroundScale, 0.7),
+    drawMist(context, getGroundY(0.3), 44, 0.7),
     ...drawStreet('middle', 0.5, 18 * foregroundScale ** 0.7, 124, 112),
-    drawMist(context, getGroundY(0.8), 44 * foregroundScale, 0.35),
+    drawMist(context, getGroundY(0.8), 44, 0.35),
     ...drawStreet('ink', 0.98, 28 * foregroundScale, 212, 165),
   ];
 }

@@ -36,13 +36,13 @@ export function drawCrypt(context: DrawingContext): Layer[] {
   const { bottom, foregroundScale, getRandom, getGroundY, repeatAcross, repeatBeside } = context;
   const farY = getGroundY(0.04);
   const fenceY = getGroundY(0.2) + 18;
-  const ruins = repeatBeside(118, 130, (x) =>
+  const ruins = repeatBeside(126, 130, (x) =>
     drawRandomOutline(context, RUINS, x, farY, getRandom(0.95, 1.2)),
   );
   const fence =
     repeatAcross(7, (x) => drawOutline(RAILING, x, fenceY, 1)) +
     drawBand(context, fenceY - 14, fenceY - 14);
-  const trees = repeatBeside(182, 210, (x) =>
+  const trees = repeatBeside(205, 210, (x) =>
     drawBranches(context, [x, getGroundY(0.8)], getRandom(170, 205), getRandom(-0.1, 0.1), 3),
   );
   const drawGraves = (depth: number, scale: number): string =>
@@ -63,12 +63,12 @@ export function drawCrypt(context: DrawingContext): Layer[] {
   return [
     drawStars(context),
     drawFlock(context, BAT),
-    { paint: 'far', path: ruins + drawHills(context, farY, 5, 90) },
+    { paint: 'middle', path: ruins + drawHills(context, farY, 5, 90) },
     drawMist(context, fenceY - 12, 46, 0.85),
     { paint: 'middle', path: fence + drawHills(context, fenceY, 5, 80) },
-    drawMist(context, getGroundY(0.62), 30 * foregroundScale, 0.55),
+    drawMist(context, getGroundY(0.62), 30, 0.55),
     { paint: 'near', path: trees + drawGraves(0.68, 0.9 * foregroundScale ** 0.7) },
-    drawMist(context, getGroundY(0.92), 30 * foregroundScale, 0.3),
+    drawMist(context, getGroundY(0.92), 30, 0.3),
     { paint: 'ink', path: drawGraves(0.98, 1.5 * foregroundScale ** 0.7) + grass },
     ...drawSparks(context, 40, 8000),
   ];

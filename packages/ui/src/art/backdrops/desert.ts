@@ -22,19 +22,23 @@ const MESAS = [
 
 /** Draws a row of dunes, each with a lit face that curves away from its crest. */
 function drawDunes(context: DrawingContext, paint: Paint, y: number, maxHeight: number): Layer[] {
+  const { left, right, getRandom } = context;
+  let edge = '';
   let litFaces = '';
-  const dunes = context.repeatAcross(maxHeight * 7, (x) => {
-    const height = maxHeight * context.getRandom(0.7, 1);
-    const reach = height * 5.5;
-    const litReach = x > 0 ? -reach : reach;
+  let x = left - getRandom(0, maxHeight * 8);
+  while (x < right) {
+    const height = maxHeight * getRandom(0.65, 1);
+    const reach = height * getRandom(4, 6.5);
+    const ascent = formatPath`${x} ${y}c${reach * 0.4} 0 ${reach * 0.7} ${-height} ${reach} ${-height}`;
+    edge += `L${ascent}` + formatPath`q${reach * 0.4} ${height} ${reach * 0.8} ${height}`;
     litFaces +=
-      formatPath`M${x} ${y - height}q${litReach * 0.2} 0 ${litReach} ${height}h${-litReach * 0.9}` +
-      formatPath`c${-litReach * 0.5} ${-height * 0.5} ${litReach * 0.15} ${-height * 0.55} ${-litReach * 0.1} ${-height}z`;
-    return formatPath`M${x - reach} ${y}q${reach * 0.8} ${-height} ${reach} ${-height}t${reach} ${height}v1H${x - reach}z`;
-  });
+      `M${ascent}` +
+      formatPath`c${-reach * 0.3} ${height * 0.6} ${reach * 0.5} ${height} ${-reach * 0.3} ${height * 1.7}z`;
+    x += reach * 1.8;
+  }
   return [
-    { paint, path: dunes + drawGround(context, y, '') },
-    { paint: 'beam', path: litFaces, opacity: 0.5 },
+    { paint, path: drawGround(context, y, edge) },
+    { paint: 'beam', path: litFaces, opacity: 0.6 },
   ];
 }
 
@@ -53,9 +57,9 @@ export function drawDesert(context: DrawingContext): Layer[] {
     drawClouds(context),
     { paint: 'far', path: mesas + drawHills(context, farY, 4, 90) },
     drawMist(context, farY + 8, 50, 0.8),
-    ...drawDunes(context, 'haze', getGroundY(0.3), 15 * foregroundScale),
-    ...drawDunes(context, 'far', getGroundY(0.6), 22 * foregroundScale),
-    ...drawDunes(context, 'near', getGroundY(0.95), 28 * foregroundScale),
+    ...drawDunes(context, 'haze', getGroundY(0.22), 14 * foregroundScale),
+    ...drawDunes(context, 'far', getGroundY(0.5), 21 * foregroundScale),
+    ...drawDunes(context, 'near', getGroundY(0.84), 27 * foregroundScale),
     { paint: 'ink', path: cacti + drawHills(context, bottom - 1, 10 * foregroundScale, 120) },
   ];
 }

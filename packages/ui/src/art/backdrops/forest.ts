@@ -32,7 +32,7 @@ export function drawForest(context: DrawingContext): Layer[] {
     { paint: 'haze', path: drawTreeRow(0.04, 86, 62) },
     drawMist(context, getGroundY(0.15), 50, 0.7),
     { paint: 'middle', path: drawTreeRow(0.36, 112, 112) },
-    drawMist(context, getGroundY(0.55), 55 * foregroundScale, 0.4),
+    drawMist(context, getGroundY(0.55), 55, 0.4),
     { paint: 'near', path: drawTreeRow(0.7, 146, 150 + 20 * foregroundScale) + saplings },
     { paint: 'ink', path: drawTreeRow(1, 205, 245) + grass },
     ...drawSparks(context, 30, 3200),

@@ -12,7 +12,7 @@ import {
   type Point,
 } from '../drawing/index.ts';
 
-const SLOPE_RATIOS = [0.14, 0.24, 0.42, 0.54, 0.76, 1];
+const SLOPE_RATIOS = [0.12, 0.2, 0.33, 0.42, 0.56, 0.66, 0.82, 1];
 
 /** Draws peaks beside the figure, with the faces towards the moon lit. */
 function drawRange(
@@ -24,17 +24,18 @@ function drawRange(
 ): Layer[] {
   const { getRandom, repeatBeside } = context;
   let litFaces = '';
-  const peaks = repeatBeside(clearance, maxHeight * 1.1, (x) => {
-    const height = maxHeight * getRandom(0.72, 1);
+  const peaks = repeatBeside(clearance, maxHeight * 0.95, (x) => {
+    const height = maxHeight * getRandom(0.6, 1);
     const summit: Point = [x, y - height];
-    const listSlopePoints = (gradient: number): Point[] =>
-      SLOPE_RATIOS.map((ratio) => [
-        x + height * (gradient * ratio + getRandom(-0.07, 0.07)),
-        y - height * (1 - ratio),
-      ]);
-    const leftSlope = listSlopePoints(-0.85).reverse();
-    const rightSlope = listSlopePoints(0.85);
-    const spine = listSlopePoints(Math.sign(x) * 0.12);
+    const listSlopePoints = (gradient: number, roughness: number): Point[] =>
+      SLOPE_RATIOS.map((ratio, index) => {
+        const offset =
+          Math.sign(gradient) * (-1) ** index * getRandom(0, roughness) * Math.sqrt(ratio);
+        return [x + height * (gradient * ratio - offset), y - height * (1 - ratio)];
+      });
+    const leftSlope = listSlopePoints(-0.8, 0.04).reverse();
+    const rightSlope = listSlopePoints(0.8, 0.04);
+    const spine = listSlopePoints(Math.sign(x) * -0.2, 0.17);
 
     litFaces += drawPolygon(
       x > 0 ? [summit, ...spine, ...leftSlope] : [summit, ...rightSlope, ...spine.reverse()],
@@ -44,7 +45,7 @@ function drawRange(
 
   return [
     { paint, path: peaks + drawRocks(context, y, 8, 18) },
-    { paint: 'beam', path: litFaces, opacity: 0.7 },
+    { paint: 'beam', path: litFaces, opacity: 0.6 },
   ];
 }
 
@@ -58,14 +59,14 @@ export function drawMountains(context: DrawingContext): Layer[] {
   return [
     drawStars(context),
     drawClouds(context),
-    ...drawRange(context, 'haze', getGroundY(0.06), 122, 96),
-    drawMist(context, getGroundY(0.18), 44, 0.7),
-    ...drawRange(context, 'middle', getGroundY(0.4), 180, 160),
-    drawMist(context, getGroundY(0.62), 50 * foregroundScale, 0.45),
+    ...drawRange(context, 'middle', getGroundY(0.06), 138, 132),
+    drawMist(context, getGroundY(0.18), 50, 0.8),
+    ...drawRange(context, 'near', getGroundY(0.42), 102, 58 * foregroundScale ** 0.7),
+    drawMist(context, getGroundY(0.62), 50, 0.45),
     {
       paint: 'near',
       path: drawRocks(context, getGroundY(0.8), 22 * foregroundScale, 22 * foregroundScale),
     },
-    { paint: 'ink', path: drawHills(context, bottom - 2, 8, 80) + pines },
+    { paint: 'ink', path: drawHills(context, getGroundY(0.93), 8, 80) + pines },
   ];
 }

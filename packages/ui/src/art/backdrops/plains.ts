@@ -60,9 +60,9 @@ export function drawPlains(context: DrawingContext): Layer[] {
     drawClouds(context),
     drawFlock(context),
     { paint: 'haze', path: landmarks + drawHills(context, farY, 9, 100) },
-    drawMist(context, getGroundY(0.26), 26 * foregroundScale, 0.8),
+    drawMist(context, getGroundY(0.26), 26, 0.8),
     { paint: 'far', path: drawHills(context, getGroundY(0.36), 20 * foregroundScale, 130) },
-    drawMist(context, getGroundY(0.54), 28 * foregroundScale, 0.45),
+    drawMist(context, getGroundY(0.54), 28, 0.45),
     {
       paint: 'middle',
       path: drawHills(context, getGroundY(0.6), 18 * foregroundScale, 150) + oaks,

@@ -59,7 +59,7 @@ export function drawReef(context: DrawingContext): Layer[] {
   });
 
   return [
-    { paint: 'beam', path: rays, opacity: 0.24 },
+    { paint: 'beam', path: rays, opacity: 0.18 },
     { paint: 'accent', path: shoals, opacity: 0.55 },
     { paint: 'haze', path: drawBed(0.08, 92, 0.7) },
     drawMist(context, getGroundY(0.25), 50, 0.6),

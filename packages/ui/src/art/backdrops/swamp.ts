@@ -66,13 +66,12 @@ export function drawSwamp(context: DrawingContext): Layer[] {
       drawBranches(context, [x, HORIZON_Y + 2], getRandom(45, 85), getRandom(-0.2, 0.2), 2) +
       drawLens(x, HORIZON_Y, 80, 12),
   );
-  const cypressY = getGroundY(0.45);
+  const cypressY = HORIZON_Y + 32;
   const cypresses = repeatBeside(
     156,
     135,
     (x) =>
-      drawCypress(context, x, cypressY, cypressY + getRandom(60, 100)) +
-      drawLens(x, cypressY + 2, 120, 7),
+      drawCypress(context, x, cypressY, getRandom(160, 200)) + drawLens(x, cypressY + 2, 120, 7),
   );
   const lilyPads = repeatAcross(24, (x) => {
     const depth = getRandom(0.35, 0.95);

@@ -14,6 +14,10 @@ import {
 
 const CONE_HEIGHT = 100;
 const CONE = 'm-115 0q70-30 100-100l8 3l7-2l8 3l7-4q30 70 100 100z';
+const LAVA_FLOW =
+  'm-15 0l8 3l7-2l8 3l7-4l3 8c-8 14 14 24 10 40q2 14 18 30q-22-14-22-30c2-14-18-22-16-36' +
+  'c-10 10 2 22-3 36s8 28 2 48c0-20-14-32-7-48s-6-24-6-36c0 16-16 22-15 34q-2 12-16 22' +
+  'q12-12 12-24c0-12 16-24 7-36z';
 
 export function drawVolcano(context: DrawingContext): Layer[] {
   const { top, bottom, foregroundScale, getRandom, getGroundY, repeatAcross, repeatBeside } =
@@ -21,10 +25,10 @@ export function drawVolcano(context: DrawingContext): Layer[] {
   const farY = getGroundY(0.08);
   let smoke = '';
   let lava = '';
-  let jets = '';
-  const cones = repeatBeside(138, 190, (x) => {
-    const scale = getRandom(0.6, 1.15);
-    const craterY = farY - CONE_HEIGHT * scale + 3;
+  let ejecta = '';
+  const cones = repeatBeside(140, 190, (x) => {
+    const scale = getRandom(0.6, 1);
+    const craterY = farY - CONE_HEIGHT * scale;
     smoke += repeatShape(26, (index) =>
       drawEllipse(
         x + Math.sign(x) * index ** 2 * 0.09 + getRandom(-1, 1) * (3 + index),
@@ -32,24 +36,11 @@ export function drawVolcano(context: DrawingContext): Layer[] {
         7 + index * getRandom(0.4, 0.9),
       ),
     );
-    lava += repeatShape(4, (index) => {
-      const offset = (index - 1.5) * 7 * scale;
-      const length = getRandom(45, 95) * scale;
-      return drawTaper(
-        [x + offset, craterY],
-        [x + offset * (1 + length / 26), craterY + length],
-        7 * scale,
-        offset * 0.7,
-      );
-    });
-    jets += repeatShape(7, (index) => {
-      const offset = (index - 3) * 3 * scale;
-      return drawTaper(
-        [x + offset, craterY + 3],
-        [x + offset * 2.6, craterY - getRandom(10, 32) * scale],
-        5 * scale,
-        -offset * 0.5,
-      );
+    lava += drawOutline(LAVA_FLOW, x, craterY, scale);
+    ejecta += repeatShape(30, () => {
+      const altitude = getRandom(1, 6.5) ** 2 * scale;
+      const offset = getRandom(-1, 1) * (9 + altitude * 0.5);
+      return drawEllipse(x + offset, craterY - altitude, getRandom(0.4, 1.4));
     });
     return drawOutline(CONE, x, farY, scale);
   });
@@ -71,7 +62,7 @@ export function drawVolcano(context: DrawingContext): Layer[] {
 
   return [
     { paint: 'near', path: smoke, opacity: 0.55 },
-    { paint: 'accent', path: jets },
+    { paint: 'accent', path: ejecta },
     { paint: 'middle', path: cones + drawRocks(context, farY, 8, 16) },
     { paint: 'beam', path: lava },
     drawMist(context, getGroundY(0.24), 44, 0.75),
@@ -80,7 +71,11 @@ export function drawVolcano(context: DrawingContext): Layer[] {
       path: drawRocks(context, getGroundY(0.34), 11 * foregroundScale, 15 * foregroundScale),
     },
     { paint: 'glow', path: drawHills(context, getGroundY(0.48), 7 * foregroundScale, 50) },
-    { paint: 'beam', path: drawHills(context, getGroundY(0.54), 8 * foregroundScale, 60) },
+    {
+      paint: 'beam',
+      path: drawHills(context, getGroundY(0.54), 8 * foregroundScale, 60),
+      opacity: 0.7,
+    },
     { paint: 'middle', path: crust },
     {
       paint: 'ink',

@@ -6,7 +6,10 @@ function roundCoordinate(value: number): number {
 
 /** A template tag for path data that rounds each interpolated number. */
 export function formatPath(strings: TemplateStringsArray, ...values: number[]): string {
-  return String.raw(strings, ...values.map(roundCoordinate));
+  return values.reduce(
+    (path, value, index) => `${path}${roundCoordinate(value)}${strings[index + 1]}`,
+    strings[0] ?? '',
+  );
 }
 
 export function repeatShape(count: number, drawShape: (index: number) => string): string {

@@ -3,6 +3,8 @@ import type { DrawingContext, Layer } from './context.ts';
 import { drawEllipse, drawOutline, repeatShape, type Point } from './shapes.ts';
 import { drawBand, drawRandomOutline } from './terrain.ts';
 
+/** Keeps mist off the upper part of the moon. */
+const MIN_MIST_Y = HORIZON_Y - 22;
 const BIRD = 'q-4-4-10-2q6-5 10-1q4-6 11-3q-7 0-11 6z';
 const CLOUDS = [
   'm-55 0q10-4 22-4q5-8 15-6q8-11 21-4q5 2 7 6q10-3 15 3q18 0 32 5q-56 3-112 0z',
@@ -26,11 +28,10 @@ export function listScatteredPoints(
 
 export function drawStars(context: DrawingContext): Layer {
   const sparkle = 'm0-4q0.5 3.5 4 4q-3.5 0.5-4 4q-0.5-3.5-4-4q3.5-0.5 4-4z';
-  const stars = listScatteredPoints(context, context.top, HORIZON_Y - 40, 900).map(
-    ([x, y], index) =>
-      index % 14 === 0
-        ? drawOutline(sparkle, x, y, context.getRandom(0.5, 0.9))
-        : drawEllipse(x, y, context.getRandom(0.25, 0.8)),
+  const stars = listScatteredPoints(context, context.top, 20, 900).map(([x, y], index) =>
+    index % 14 === 0
+      ? drawOutline(sparkle, x, y, context.getRandom(0.5, 0.9))
+      : drawEllipse(x, y, context.getRandom(0.25, 0.8)),
   );
   return { paint: 'light', path: stars.join(''), opacity: 0.7 };
 }
@@ -67,12 +68,14 @@ export function drawFlock({ getRandom }: DrawingContext, outline = BIRD): Layer 
   return { paint: 'near', path };
 }
 
-/** Draws mist of `height` that is densest at `y`. */
+/** Draws mist that is densest at `y`. `height` is multiplied by `foregroundScale`. */
 export function drawMist(
   context: DrawingContext,
   y: number,
   height: number,
   opacity: number,
 ): Layer {
-  return { paint: 'mist', path: drawBand(context, y - height * 0.65, y + height * 0.35), opacity };
+  const scaledHeight = height * context.foregroundScale;
+  const fromY = Math.max(MIN_MIST_Y, y - scaledHeight * 0.65);
+  return { paint: 'mist', path: drawBand(context, fromY, y + scaledHeight * 0.35), opacity };
 }
