@@ -98,7 +98,7 @@ export const BEASTS = createMonsters('Beast', [
         'It is DR14 to hit in trees or rigging. Each round it copies the last thing a pirate did, which includes reloading, and includes throwing a pistol into the sea.',
     },
     description: 'The recruiting officer was given a list and no explanation.',
-    art: { figure: 'monkey', palette: 'ember', backdrop: 'forest' },
+    art: { figure: 'monkey', palette: 'ember', backdrop: 'shore' },
   },
   {
     name: 'Rum-Mash Boar',
@@ -112,10 +112,10 @@ export const BEASTS = createMonsters('Beast', [
         'It charges in straight lines, and a defence roll of 16 or more sends it into the scenery for d6. A meal of its meat counts as two grogs.',
     },
     description: 'Broke into the distillery as a piglet and has not had a hangover yet.',
-    art: { figure: 'boar', palette: 'crimson', backdrop: 'forest' },
+    art: { figure: 'boar', palette: 'crimson', backdrop: 'plains' },
   },
   {
-    name: 'Ford Strippers',
+    name: 'Ford Gnashers',
     challenge: 'Trouble',
     hp: 10,
     morale: 9,
@@ -153,7 +153,7 @@ export const BEASTS = createMonsters('Beast', [
         'When its armor die shows 6, the gun on its back goes off, once: 3d6 to whoever stands in front. Flipped with Strength DR14, it has no armor.',
     },
     description: 'Outgrew a conch, a kettle and a marine.',
-    art: { figure: 'sad-crab', palette: 'ember', backdrop: 'shore' },
+    art: { figure: 'sad-crab', palette: 'crimson', backdrop: 'shore' },
   },
   {
     name: 'Burial Shark',
@@ -198,7 +198,7 @@ export const BEASTS = createMonsters('Beast', [
         'If both fists hit one pirate, it throws them 20 ft for d6. It must return a bow, which costs it one attack, and it never harms anyone holding a teacup.',
     },
     description: 'Ran the colony for three months before anyone wrote to complain.',
-    art: { figure: 'gorilla', palette: 'violet', backdrop: 'forest' },
+    art: { figure: 'gorilla', palette: 'violet', backdrop: 'city' },
   },
   {
     name: 'Old Landing Stage',

@@ -164,7 +164,7 @@ export const CULTISTS = createMonsters('Cultist', [
         'Whenever a pirate touches him or hits him in melee, the mountain throws a rock. Next round that pirate tests Agility DR12 or takes d10.',
     },
     description: 'It is a long engagement. He keeps sending other people ahead to meet the family.',
-    art: { figure: 'pyromaniac', palette: 'ember', backdrop: 'volcano' },
+    art: { figure: 'fire-silhouette', palette: 'ember', backdrop: 'volcano' },
   },
   {
     name: 'Wind-Knot Witch',
@@ -198,7 +198,7 @@ export const CULTISTS = createMonsters('Cultist', [
     art: { figure: 'lighthouse', palette: 'shadow', backdrop: 'sea' },
   },
   {
-    name: 'Her Wetness, the Tide Pontiff',
+    name: 'Her Dampness, the Tide Pontiff',
     challenge: 'Legendary',
     hp: 40,
     morale: 12,

@@ -12,7 +12,7 @@ export const NAVY = createMonsters('Navy', [
         'When hit aboard a ship, he is sick. His attacker tests Agility DR10 or loses the next action to disgust.',
     },
     description: 'Went into town to sell a goose. That was two wars ago.',
-    art: { figure: 'pikeman', palette: 'moss', backdrop: 'shore' },
+    art: { figure: 'pikeman', palette: 'moss', backdrop: 'plains' },
   },
   {
     name: 'Parade Marine',

@@ -233,7 +233,7 @@ export const PIRATES = createMonsters('Pirate', [
         'Whenever a pirate in her sight spends Devil’s Luck, she gains a point. She spends it to make a pirate reroll a passed test.',
       'Hanged twice': 'Unless the body is burned, she is back in d6 weeks with a better ship.',
     },
-    description: 'Stole the hat, then the flagship, and the fleet simply followed the hat.',
+    description: 'Stole the hat and the beard, and the fleet simply followed them.',
     art: { figure: 'pirate-captain', palette: 'crimson', backdrop: 'sea' },
   },
 ]);

@@ -56,7 +56,7 @@ export const SEA_HORRORS = createMonsters('Sea horror', [
     art: { figure: 'jellyfish', palette: 'violet', backdrop: 'reef' },
   },
   {
-    name: 'Moneylender Clam',
+    name: 'Strongbox Clam',
     challenge: 'Trouble',
     hp: 12,
     morale: null,
