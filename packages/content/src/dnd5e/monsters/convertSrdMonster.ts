@@ -78,13 +78,22 @@ function formatConditionImmunities({ condition_immunities: conditions }: SrdMons
     .join(', ');
 }
 
+function convertFeature({ name, desc }: SrdMonster['actions'][number]): Dnd5eFeature {
+  const feature = {
+    name: name.replace('/day', '/Day').replace(/\.$/, ''),
+    text: desc
+      .replace(/\s*\n\s*(- )?/g, '\n')
+      .replace(/ +/g, ' ')
+      .replace(/(\d)- foot/g, '$1-foot')
+      .replace(/\bft\.\./g, 'ft.')
+      .replace(/^Weapon Attack/, 'Melee Weapon Attack'),
+  };
+  const lacksFullStop = /[a-z]$/.test(feature.text) && !isSpellcastingTrait(feature);
+  return lacksFullStop ? { ...feature, text: `${feature.text}.` } : feature;
+}
+
 function convertFeatures(features: SrdMonster['actions']): Dnd5eFeature[] {
-  return features
-    .filter(({ name }) => !VARIANT_FEATURE_PATTERN.test(name))
-    .map(({ name, desc }) => ({
-      name: name.replace('/day', '/Day'),
-      text: desc.replace(/\s*\n\s*(- )?/g, '\n').replace(/^Weapon Attack/, 'Melee Weapon Attack'),
-    }));
+  return features.filter(({ name }) => !VARIANT_FEATURE_PATTERN.test(name)).map(convertFeature);
 }
 
 export function convertSrdMonster(monster: SrdMonster): Dnd5eStatblock {

@@ -40,6 +40,7 @@ export const FEATURE_CORRECTIONS: Readonly<Record<string, FeatureCorrection>> = 
     },
   },
   'Ancient White Dragon': { replacedText: { l6d8: '16d8' } },
+  Archmage: { replacedText: { '*': '†' } },
   Assassin: { replacedText: { '13 (4d6)': '14 (4d6)' } },
   Bandit: { replacedText: { '80 ft./320': '80/320' } },
   'Black Dragon Wyrmling': { replacedText: { Sd8: '5d8' } },

@@ -4,8 +4,8 @@ import type { ArtTable } from './artTable.ts';
 /** The figure shows a dragon's age, the palette its colour and the backdrop its habitat. */
 function createDragonArt(color: string, palette: PaletteId, backdrop: BackdropId): ArtTable {
   return {
-    [`${color} Dragon Wyrmling`]: ['dragon-spiral', palette, backdrop],
-    [`Young ${color} Dragon`]: ['sea-dragon', palette, backdrop],
+    [`${color} Dragon Wyrmling`]: ['sea-dragon', palette, backdrop],
+    [`Young ${color} Dragon`]: ['wyvern', palette, backdrop],
     [`Adult ${color} Dragon`]: ['dragon-head', palette, backdrop],
     [`Ancient ${color} Dragon`]: ['spiked-dragon-head', palette, backdrop],
   };

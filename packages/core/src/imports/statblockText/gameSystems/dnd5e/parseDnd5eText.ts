@@ -1,0 +1,52 @@
+import { dnd5eStatblockSchema, type Dnd5eStatblock } from '../../../../gameSystems/index.ts';
+import { createDraft, type Draft } from '../../draft.ts';
+import { findBodyStart, readBody, restoreLineBreaks } from './readBody.ts';
+import { readStatistics } from './readStatistics.ts';
+import { readTitle } from './readTitle.ts';
+
+export type Dnd5eMonsterDraft = Draft<Dnd5eStatblock>;
+
+const partialStatblockSchema = dnd5eStatblockSchema.partial();
+
+const EXPECTED_FIELDS: readonly (keyof Dnd5eStatblock)[] = [
+  'name',
+  'size',
+  'type',
+  'alignment',
+  'ac',
+  'hp',
+  'hitDice',
+  'initMod',
+  'speed',
+  'abilities',
+  'senses',
+  'languages',
+  'challenge',
+  'xp',
+  'actions',
+];
+
+const FIRST_STATISTIC_PATTERN = /^Armou?r Class\b|\b(?:Armou?r\sClass|AC|Hit\sPoints|HP):?\s?\d/im;
+/** Matches a statistic that no other game system prints. */
+const DISTINCTIVE_STATISTIC_PATTERN = /\b(?:Armou?r\sClass|AC|Challenge|CR):?\s?\d|\bSTR\sDEX\b/i;
+
+/** Reads a 2014 or 2024 statblock. Returns null if `lines` hold neither. */
+export function parseDnd5eText(lines: readonly string[]): Dnd5eMonsterDraft | null {
+  const text = lines.join('\n');
+  const titleLength = text.search(FIRST_STATISTIC_PATTERN);
+  if (titleLength === -1) return null;
+
+  const remainingLines = restoreLineBreaks(text.slice(titleLength)).split('\n');
+  const bodyStart = findBodyStart(remainingLines);
+  const statisticsText = remainingLines.slice(0, bodyStart).join('\n');
+  if (!DISTINCTIVE_STATISTIC_PATTERN.test(statisticsText)) return null;
+
+  const draft = createDraft<Dnd5eStatblock>('dnd5e', partialStatblockSchema, EXPECTED_FIELDS, [
+    ...readTitle(text.slice(0, titleLength).trim()),
+    ...readStatistics(statisticsText),
+    ...readBody(remainingLines.slice(bodyStart)),
+  ]);
+  // Prose can mention one of these values, as in "the door has AC 15".
+  const coreValues = [draft.ac, draft.hp, draft.abilities, draft.challenge];
+  return coreValues.filter((value) => value !== undefined).length > 1 ? draft : null;
+}

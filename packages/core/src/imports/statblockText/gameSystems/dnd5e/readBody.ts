@@ -1,0 +1,103 @@
+import {
+  DND5E_FEATURE_SECTIONS,
+  isSpellcastingTrait,
+  type Dnd5eFeature,
+  type Dnd5eFeatureField,
+  type Dnd5eStatblock,
+} from '../../../../gameSystems/index.ts';
+import type { Reading } from '../../draft.ts';
+import { TITLE_PATTERN } from '../../titles.ts';
+import { startsWithStatisticLabel } from './readStatistics.ts';
+import { findFeatureName, splitFeatures } from './splitFeatures.ts';
+
+/** Sections that accompany a statblock and have no field in it. */
+const UNSUPPORTED_TITLES = ['Lair Actions', 'Mythic Actions', 'Regional Effects', 'Description'];
+const SECTION_TITLES = [...DND5E_FEATURE_SECTIONS.map(({ title }) => title), ...UNSUPPORTED_TITLES]
+  .flatMap((title) => [title, title.toUpperCase()])
+  .join('|');
+
+const HEADING_PATTERN = new RegExp(`^(${SECTION_TITLES}):?$`, 'i');
+const STATISTICS_END = /XP\)|PB \+\d\)|Proficiency Bonus \+\d/.source;
+const INLINE_HEADING_PATTERN = new RegExp(
+  `(^|[a-z).] |\\+\\d )(${SECTION_TITLES}) (?=${TITLE_PATTERN.source}[.:] |The )`,
+  'gm',
+);
+const INLINE_FEATURE_PATTERN = new RegExp(
+  `([a-z)]\\.|${STATISTICS_END}) (?=${TITLE_PATTERN.source}\\.\\s)`,
+  'g',
+);
+const LEGENDARY_COUNT_PATTERN = /\b(\d) legendary actions?\b|\bLegendary Action Uses: ?(\d)/i;
+const ABILITY_LINE_PATTERN = /^(?:dex|con|int|wis|cha)[a-z]{0,9}: ?\d/i;
+
+interface Section {
+  title: string;
+  lines: string[];
+}
+
+/** Starts a new line at each heading and feature name that runs on from the preceding text. */
+export function restoreLineBreaks(text: string): string {
+  return text
+    .replace(INLINE_HEADING_PATTERN, '$1\n$2\n')
+    .replace(INLINE_FEATURE_PATTERN, '$1\n')
+    .replace(/ ?\n+/g, '\n');
+}
+
+/** Returns the index of the first heading or feature, or `lines.length` if there is none. */
+export function findBodyStart(lines: readonly string[]): number {
+  const bodyStart = lines.findIndex((line, index) => {
+    if (HEADING_PATTERN.test(line)) return true;
+    const isStatistic = startsWithStatisticLabel(line) || ABILITY_LINE_PATTERN.test(line);
+    return !isStatistic && findFeatureName(lines, index) !== null;
+  });
+  return bodyStart === -1 ? lines.length : bodyStart;
+}
+
+/** Groups `lines` by heading. A heading that repeats, as after a page break, resumes its section. */
+function splitSections(lines: readonly string[]): Section[] {
+  let current: Section = { title: 'Traits', lines: [] };
+  const sectionsByTitle = new Map([['traits', current]]);
+  for (const line of lines) {
+    const title = HEADING_PATTERN.exec(line)?.[1];
+    if (title === undefined) {
+      current.lines.push(line);
+    } else {
+      current = sectionsByTitle.get(title.toLowerCase()) ?? { title, lines: [] };
+      sectionsByTitle.set(title.toLowerCase(), current);
+    }
+  }
+  return [...sectionsByTitle.values()];
+}
+
+function readFeatures(field: Dnd5eFeatureField, features: Dnd5eFeature[]): Reading<Dnd5eStatblock> {
+  return {
+    sourceText: features.map(({ name, text }) => `${name}. ${text}`).join('\n'),
+    values: features.length > 0 ? { [field]: features } : null,
+  };
+}
+
+function readIntroduction(sourceText: string): Reading<Dnd5eStatblock> {
+  const match = LEGENDARY_COUNT_PATTERN.exec(sourceText);
+  return { sourceText, values: match && { legendaryActionCount: Number(match[1] ?? match[2]) } };
+}
+
+function readSection({ title, lines }: Section): Reading<Dnd5eStatblock>[] {
+  const field = DND5E_FEATURE_SECTIONS.find(
+    (section) => section.title.toLowerCase() === title.toLowerCase(),
+  )?.field;
+  if (field === undefined) return [{ sourceText: `${title}: ${lines.join(' ')}`, values: null }];
+
+  const { introduction, features } = splitFeatures(lines);
+  if (field !== 'traits') return [readIntroduction(introduction), readFeatures(field, features)];
+
+  const otherTraits = features.filter((trait) => !isSpellcastingTrait(trait));
+  return [
+    readIntroduction(introduction),
+    readFeatures('traits', otherTraits),
+    readFeatures('spellcasting', features.filter(isSpellcastingTrait)),
+  ];
+}
+
+/** Reads the traits and the action sections. */
+export function readBody(lines: readonly string[]): Reading<Dnd5eStatblock>[] {
+  return splitSections(lines).flatMap(readSection);
+}
