@@ -6,8 +6,11 @@ import { MAX_HEADER_BYTES } from './limits.ts';
 import type { HttpRequest } from './types.ts';
 
 type HeaderInfo = Parameters<OnHeadersCompleteParser>[0];
-/** Declared as Node's Buffer. The parser uses only indexing and `toString(encoding, start, end)`. */
-type ParserChunk = Parameters<InstanceType<typeof HTTPParser>['execute']>[0];
+
+/** The library declares `chunk` as Node's Buffer, but uses only indexing and `toString`. */
+interface PortableParser extends Omit<InstanceType<typeof HTTPParser>, 'execute'> {
+  execute(chunk: Uint8Array): number | Error;
+}
 
 export interface ParsedRequest {
   kind: 'request';
@@ -84,7 +87,7 @@ function createResult(info: HeaderInfo, remainingBytes: Uint8Array): ParseResult
 
 /** Creates a parser for one GET or HEAD request, which may arrive in any number of chunks. */
 export function createHttpRequestParser(): HttpRequestParser {
-  const parser = new HTTPParser(HTTPParser.REQUEST);
+  const parser: PortableParser = new HTTPParser(HTTPParser.REQUEST);
   let headerInfo: HeaderInfo | undefined;
   let headerBytes = 0;
   let isLineStart = true;
@@ -101,7 +104,7 @@ export function createHttpRequestParser(): HttpRequestParser {
     isLineStart = line[line.length - 1] === LINE_FEED;
     headerBytes += line.length;
     if (headerBytes > MAX_HEADER_BYTES) return HttpStatus.headersTooLarge;
-    const result = parser.execute(Buffer.from(line) as unknown as ParserChunk);
+    const result = parser.execute(Buffer.from(line));
     return typeof result === 'number' ? null : HttpStatus.badRequest;
   }
 
