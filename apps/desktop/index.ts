@@ -1,0 +1,3 @@
+import { startDesktopApp } from './src/window/startDesktopApp.tsx';
+
+void startDesktopApp(async () => (await import('./src/DesktopApp.tsx')).DesktopApp);
