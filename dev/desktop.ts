@@ -1,0 +1,3 @@
+import { startDesktopApp } from '@tableside/desktop/window';
+
+void startDesktopApp(async () => (await import('./DevApp.tsx')).DevApp);
