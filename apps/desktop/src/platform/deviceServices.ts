@@ -1,7 +1,7 @@
 import figurePaths from '@tableside/content/figures';
 import { systemClock } from '@tableside/core/services';
 import displayAssets from '@tableside/display/assets';
-import type { DeviceServices } from '@tableside/mobile/services';
+import type { DeviceServices } from '@tableside/mobile/app';
 import { createFileStore } from './fileStore.ts';
 import { imageCodec } from './imageCodec.ts';
 import { createIncomingShares } from './incomingShares.ts';

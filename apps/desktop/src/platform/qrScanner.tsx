@@ -1,6 +1,6 @@
 import { limitImageSize } from '@tableside/core/images';
 import type { ImageSize } from '@tableside/core/services';
-import type { QrScanner, QrScannerViewProps } from '@tableside/mobile/services';
+import type { QrScanner, QrScannerViewProps } from '@tableside/mobile/app';
 import jsQR from 'jsqr';
 import { useEffect, useEffectEvent, useRef, type CSSProperties, type ReactElement } from 'react';
 import { loadBitmap, readPixels } from './bitmaps.ts';

@@ -1,5 +1,5 @@
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
-import type { DeviceServices } from '@tableside/mobile/services';
+import type { DeviceServices } from '@tableside/mobile/app';
 import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm';
 import { registerRootComponent } from 'expo';
 import type { ComponentType } from 'react';
