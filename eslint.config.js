@@ -5,7 +5,7 @@ import globals from 'globals';
 import typescriptEslint from 'typescript-eslint';
 import { importRules } from './scripts/lint/importRules.js';
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', '**/*.spec.ts'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', '**/*.spec.ts', '**/testing/**/*.{ts,tsx}'];
 const HERMES_FILES = ['{packages/core,packages/ui,apps/mobile}/src/**/*.{ts,tsx}'];
 const METHODS_MISSING_IN_HERMES = ['toSorted', 'randomUUID'];
 

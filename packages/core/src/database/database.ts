@@ -24,6 +24,8 @@ function createQueryBuilder(execute: SqlExecutor['execute']): SqliteRemoteDataba
       // For method "get", Drizzle expects the first row, or undefined, in place of the row list.
       return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
     },
+    // Drizzle ignores `casing` unless the configuration is its third argument.
+    undefined,
     { casing: 'snake_case' },
   );
 }

@@ -19,7 +19,7 @@ export function useTheme(): Theme {
   return use(ThemeContext);
 }
 
-type NamedStyles = Record<string, ViewStyle | TextStyle | ImageStyle>;
+export type NamedStyles = Record<string, ViewStyle | TextStyle | ImageStyle>;
 
 /** Returns a hook that yields `createStyles(theme)`, computed once for each theme. */
 export function createStyleHook<const Styles extends NamedStyles>(

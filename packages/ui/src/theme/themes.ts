@@ -2,6 +2,7 @@ import type { GameSystemId } from '@tableside/core/gameSystems';
 import { FONT_FAMILIES, type FontFamily } from './fonts.ts';
 
 export const MIN_TOUCH_SIZE = 44;
+export const SCREEN_PADDING = 12;
 export const MOTION_DURATION_MS = 200;
 
 const COMMON_COLORS = {

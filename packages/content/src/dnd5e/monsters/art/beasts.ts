@@ -67,7 +67,7 @@ export const BEAST_ART: ArtTable = {
   Panther: ['feline', 'shadow', 'forest'],
   Plesiosaurus: ['plesiosaurus', 'azure', 'sea'],
   'Poisonous Snake': ['rattlesnake', 'moss', 'desert'],
-  'Polar Bear': ['polar-bear', 'frost', 'shore'],
+  'Polar Bear': ['polar-bear', 'frost', 'mountains'],
   Pony: ['horse-head', 'gold', 'plains'],
   Quipper: ['piranha', 'crimson', 'reef'],
   Rat: ['seated-mouse', 'slate', 'city'],

@@ -1,0 +1,71 @@
+import type { DeviceProfile } from '@tableside/core/pairing';
+import type { PairedState, SessionClient, SessionState } from '@tableside/core/sessionClient';
+import { JOIN_FAILURE_MESSAGES, JoinPage, ProfileForm } from '@tableside/ui/playerView';
+import { Button, LoadingState, Notice } from '@tableside/ui/primitives';
+import { useState, type ReactNode } from 'react';
+import { getPageAddress } from './pairingStorage.ts';
+import { setFullScreen } from './screenControl.ts';
+import { SessionCodeForm } from './SessionCodeForm.tsx';
+
+interface BrowserJoinProps {
+  client: SessionClient;
+  state: Exclude<SessionState, PairedState>;
+  invitedCode: string | null;
+}
+
+export function BrowserJoin({ client, state, invitedCode }: BrowserJoinProps): ReactNode {
+  const [sessionCode, setSessionCode] = useState(invitedCode);
+  const [profile, setProfile] = useState<DeviceProfile | null>(null);
+
+  /** Stores the answers so far, and joins once both are known. */
+  function submitAnswers(nextCode: string, nextProfile: DeviceProfile | null): void {
+    setSessionCode(nextCode);
+    setProfile(nextProfile);
+    if (nextProfile === null) return;
+    if (nextProfile.kind === 'display') setFullScreen(true);
+    client.join({ address: getPageAddress(), sessionCode: nextCode, profile: nextProfile });
+  }
+
+  if (state.status === 'joining') {
+    return (
+      <JoinPage title="Joining the table" message="This takes a moment.">
+        <LoadingState />
+      </JoinPage>
+    );
+  }
+
+  if (state.failure === 'versionMismatch') {
+    return (
+      <JoinPage
+        title="Tableside was updated"
+        message="The GM’s app is now a different version from this page."
+      >
+        <Button label="Reload" variant="primary" onPress={() => location.reload()} />
+      </JoinPage>
+    );
+  }
+
+  const notice = state.failure && (
+    <Notice level="danger" message={JOIN_FAILURE_MESSAGES[state.failure]} />
+  );
+  const hasAttemptFailed = profile !== null;
+
+  if (sessionCode === null || hasAttemptFailed) {
+    return (
+      <JoinPage title="Join the table" message="The code is on the GM’s Session tab.">
+        {notice}
+        <SessionCodeForm onSubmit={(typedCode) => submitAnswers(typedCode, profile)} />
+      </JoinPage>
+    );
+  }
+
+  return (
+    <JoinPage title="Join the table" message="How will this screen be used?">
+      {notice}
+      <ProfileForm
+        initialName=""
+        onSubmit={(nextProfile) => submitAnswers(sessionCode, nextProfile)}
+      />
+    </JoinPage>
+  );
+}

@@ -1,0 +1,46 @@
+import { DEFAULT_GAME_SYSTEM_ID } from '@tableside/core/gameSystems';
+import type { Invitation } from '@tableside/core/pairing';
+import type { SessionClient } from '@tableside/core/sessionClient';
+import { PairedView } from '@tableside/ui/playerView';
+import { EntranceContext } from '@tableside/ui/primitives';
+import { SceneRendererContext } from '@tableside/ui/scene';
+import { ThemeProvider } from '@tableside/ui/theme';
+import { Fragment, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { BrowserJoin } from './BrowserJoin.tsx';
+import { CssEntrance } from './CssEntrance.tsx';
+import { FullScreenButton } from './FullScreenButton.tsx';
+import { Canvas2dRenderer } from './scene/Canvas2dRenderer.tsx';
+
+interface DisplayPageProps {
+  client: SessionClient;
+  /** Null if the address was typed. */
+  invitation: Invitation | null;
+}
+
+export function DisplayPage({ client, invitation }: DisplayPageProps): ReactNode {
+  const state = useStore(client.store);
+
+  return (
+    <ThemeProvider systemId={invitation?.sys ?? DEFAULT_GAME_SYSTEM_ID}>
+      <SceneRendererContext value={Canvas2dRenderer}>
+        <EntranceContext value={CssEntrance}>
+          {state.status === 'paired' ? (
+            <PairedView
+              client={client}
+              state={state}
+              SafeArea={Fragment}
+              menuItems={<FullScreenButton />}
+            />
+          ) : (
+            <BrowserJoin
+              client={client}
+              state={state}
+              invitedCode={invitation?.sessionCode ?? null}
+            />
+          )}
+        </EntranceContext>
+      </SceneRendererContext>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,37 @@
+import { parseSessionCode } from '@tableside/core/pairing';
+import { INVALID_CODE_MESSAGE } from '@tableside/ui/playerView';
+import { Button, TextField } from '@tableside/ui/primitives';
+import { useState, type ReactNode } from 'react';
+
+export function SessionCodeForm({
+  onSubmit,
+}: {
+  onSubmit: (sessionCode: string) => void;
+}): ReactNode {
+  const [text, setText] = useState('');
+  const [error, setError] = useState<string>();
+
+  function submitCode(): void {
+    const sessionCode = parseSessionCode(text);
+    if (sessionCode) onSubmit(sessionCode);
+    else setError(INVALID_CODE_MESSAGE);
+  }
+
+  return (
+    <>
+      <TextField
+        autoFocus
+        label="Code"
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="go"
+        value={text}
+        error={error}
+        onChangeText={setText}
+        onSubmitEditing={submitCode}
+      />
+      <Button label="Continue" variant="primary" onPress={submitCode} />
+    </>
+  );
+}

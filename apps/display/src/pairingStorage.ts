@@ -1,0 +1,19 @@
+import type { HostAddress } from '@tableside/core/pairing';
+import type { Pairing } from '@tableside/core/sessionClient';
+
+const DEVICE_TOKEN_KEY = 'tableside.deviceToken';
+
+/** The page connects only to the host that served it. */
+export function getPageAddress(): HostAddress {
+  return { host: location.hostname, port: Number(location.port) };
+}
+
+export function loadPairing(): Pairing | null {
+  const deviceToken = localStorage.getItem(DEVICE_TOKEN_KEY);
+  return deviceToken === null ? null : { address: getPageAddress(), deviceToken };
+}
+
+export function savePairing(pairing: Pairing | null): void {
+  if (pairing) localStorage.setItem(DEVICE_TOKEN_KEY, pairing.deviceToken);
+  else localStorage.removeItem(DEVICE_TOKEN_KEY);
+}

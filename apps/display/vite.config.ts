@@ -1,0 +1,23 @@
+import { defineConfig } from 'vite';
+import { createEmbedPlugin } from './build/embedPlugin.ts';
+import { createFontPlugin } from './build/fontPlugin.ts';
+
+export default defineConfig({
+  plugins: [createFontPlugin(), createEmbedPlugin()],
+  define: { __DEV__: 'false', global: 'globalThis' },
+  resolve: {
+    alias: { 'react-native': 'react-native-web' },
+    extensions: ['.web.js', '.mjs', '.js'],
+  },
+  build: {
+    // The browsers in TVs are several years old.
+    target: ['chrome87', 'safari15'],
+    modulePreload: false,
+    chunkSizeWarningLimit: 700,
+    rolldownOptions: {
+      // react-native-svg imports TurboModuleRegistry in a module that it loads only on Android.
+      shimMissingExports: true,
+      checks: { moduleLevelDirective: false },
+    },
+  },
+});

@@ -1,0 +1,47 @@
+import { PortalHost, QuickActionsContext, SafeArea, ToastProvider } from '@tableside/ui/layout';
+import { LoadingState } from '@tableside/ui/primitives';
+import { getWorkspace } from '@tableside/core/settings';
+import { ThemeProvider } from '@tableside/ui/theme';
+import type { ReactNode } from 'react';
+import { QuickActions } from '../features/displayBar/QuickActions.tsx';
+import { HostLifecycle } from '../features/session/HostLifecycle.tsx';
+import { UnlockSheetHost } from '../features/unlock/UnlockSheetHost.tsx';
+import { UnlockPromptProvider, useTopicQuery, WorkspaceContext } from '../hooks/index.ts';
+import { NavigationProvider } from '../navigation/NavigationProvider.tsx';
+import { RootNavigator } from '../navigation/RootNavigator.tsx';
+
+const QUICK_ACTIONS = <QuickActions />;
+
+/** Applies the role and the active campaign: they select the theme and the screens. */
+export function AppShell(): ReactNode {
+  const workspace = useTopicQuery(['settings'], ({ reader }) => getWorkspace(reader));
+  if (workspace === undefined) {
+    return (
+      <SafeArea>
+        <LoadingState />
+      </SafeArea>
+    );
+  }
+
+  const isGm = workspace.settings.role === 'gm';
+  return (
+    <WorkspaceContext value={workspace}>
+      <ThemeProvider systemId={workspace.system}>
+        <ToastProvider>
+          <UnlockPromptProvider>
+            {isGm && <HostLifecycle />}
+            <QuickActionsContext value={isGm && workspace.campaign ? QUICK_ACTIONS : null}>
+              {/* A new key discards the screens and sheets of the previous role or campaign. */}
+              <NavigationProvider key={`${workspace.settings.role} ${workspace.campaign?.id}`}>
+                <PortalHost>
+                  <RootNavigator />
+                  <UnlockSheetHost />
+                </PortalHost>
+              </NavigationProvider>
+            </QuickActionsContext>
+          </UnlockPromptProvider>
+        </ToastProvider>
+      </ThemeProvider>
+    </WorkspaceContext>
+  );
+}

@@ -1,0 +1,53 @@
+import type { FormField, FormSection } from '@tableside/core/gameSystems';
+import { FormChoiceField, FormNumberField, FormTextField } from '@tableside/ui/forms';
+import { Text } from '@tableside/ui/primitives';
+import { Fragment, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+  fullCell: { width: '100%' },
+  numberCell: { flexBasis: '30%', flexGrow: 1 },
+});
+
+function GeneratedField({ field, name }: { field: FormField; name: string }): ReactNode {
+  switch (field.kind) {
+    case 'text':
+      return <FormTextField name={name} label={field.label} autoCapitalize="words" />;
+    case 'integer':
+      return <FormNumberField name={name} label={field.label} />;
+    case 'modifier':
+      return <FormNumberField isSigned name={name} label={field.label} />;
+    case 'choice':
+      return <FormChoiceField name={name} label={field.label} options={field.options} />;
+  }
+}
+
+interface GeneratedFieldsProps {
+  sections: readonly FormSection[];
+  /** The path in the form of the object that `sections` describe. */
+  basePath: string;
+}
+
+/** Renders the form that a game system declares. */
+export function GeneratedFields({ sections, basePath }: GeneratedFieldsProps): ReactNode {
+  return sections.map(({ title, fields }) => (
+    <Fragment key={title}>
+      {title !== null && (
+        <Text role="heading" variant="overline" color="accent">
+          {title}
+        </Text>
+      )}
+      <View style={styles.grid}>
+        {fields.map((field) => {
+          const isNumber = field.kind === 'integer' || field.kind === 'modifier';
+          return (
+            <View key={field.path} style={isNumber ? styles.numberCell : styles.fullCell}>
+              <GeneratedField field={field} name={`${basePath}.${field.path}`} />
+            </View>
+          );
+        })}
+      </View>
+    </Fragment>
+  ));
+}

@@ -1,0 +1,48 @@
+import { LegendList } from '@legendapp/list/react-native';
+import { commonStyles } from '@tableside/ui/primitives';
+import { SCREEN_PADDING } from '@tableside/ui/theme';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+const ITEM_GAP = 6;
+const ESTIMATED_ITEM_HEIGHT = 70;
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SCREEN_PADDING - ITEM_GAP / 2, paddingBottom: SCREEN_PADDING },
+  item: { paddingHorizontal: ITEM_GAP / 2, paddingBottom: ITEM_GAP },
+});
+
+interface ItemListProps<Item> {
+  items: readonly Item[];
+  header?: ReactElement;
+  columnCount?: number;
+  renderItem: (item: Item) => ReactNode;
+}
+
+/** A virtualised list that fills its parent. */
+export function ItemList<Item extends { id: string }>({
+  items,
+  header,
+  columnCount = 1,
+  renderItem,
+}: ItemListProps<Item>): ReactNode {
+  const { width, height } = useWindowDimensions();
+  return (
+    <LegendList
+      key={columnCount}
+      data={items}
+      // Rows render again when the values that renderItem captures have changed.
+      extraData={renderItem}
+      keyExtractor={(item) => item.id}
+      numColumns={columnCount}
+      recycleItems={false}
+      estimatedItemSize={ESTIMATED_ITEM_HEIGHT}
+      estimatedListSize={{ width, height }}
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={header && <View style={styles.item}>{header}</View>}
+      renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
+      style={commonStyles.fill}
+      contentContainerStyle={styles.content}
+    />
+  );
+}

@@ -1,0 +1,71 @@
+import { UserFacingError } from '@tableside/core/errors';
+import { Button, commonStyles, EmptyState, LoadingState } from '@tableside/ui/primitives';
+import { createStyleHook } from '@tableside/ui/theme';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import ImageIcon from 'lucide-react-native/icons/image';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useErrorHandler, useServices } from '../hooks/index.ts';
+import { PhotoAccessNotice } from './PhotoAccessNotice.tsx';
+
+const useStyles = createStyleHook(({ colors, borderRadius }) => ({
+  viewfinder: {
+    flex: 1,
+    minHeight: 260,
+    overflow: 'hidden',
+    borderRadius,
+    backgroundColor: colors.scrim,
+  },
+  target: { width: 220, height: 220, borderRadius, borderWidth: 3, borderColor: colors.accent },
+}));
+
+/** Reads a QR code with the camera or, if the camera is refused, from a photo. */
+export function QrScannerPanel({ onScan }: { onScan: (text: string) => void }): ReactNode {
+  const styles = useStyles();
+  const { qrScanner, imagePicker } = useServices();
+  const hasCameraAccess = useQuery({
+    queryKey: ['cameraAccess'],
+    queryFn: qrScanner.requestCameraAccess,
+  }).data;
+  const [isPhotoAccessDenied, setIsPhotoAccessDenied] = useState(false);
+
+  async function scanPhoto(): Promise<void> {
+    const result = await imagePicker.pickImage('library');
+    setIsPhotoAccessDenied(result.status === 'permissionDenied');
+    if (result.status !== 'picked') return;
+
+    const text = await qrScanner.scanImage(result.uri);
+    if (text === null) throw new UserFacingError('No QR code was found in that photo.');
+    onScan(text);
+  }
+
+  const photoScan = useMutation({ mutationFn: scanPhoto, onError: useErrorHandler() });
+
+  return (
+    <>
+      {hasCameraAccess === undefined && <LoadingState />}
+      {hasCameraAccess === false && (
+        <EmptyState
+          figure="photo-camera"
+          title="The camera is off"
+          message="Use a photo of the QR code, or type the address beside it."
+        />
+      )}
+      {hasCameraAccess && (
+        <View aria-label="QR scanner" style={[commonStyles.center, styles.viewfinder]}>
+          <View style={StyleSheet.absoluteFill}>
+            <qrScanner.CameraView onScan={onScan} />
+          </View>
+          <View style={styles.target} />
+        </View>
+      )}
+      <Button
+        label="Choose photo instead"
+        icon={ImageIcon}
+        isBusy={photoScan.isPending}
+        onPress={photoScan.mutate}
+      />
+      {isPhotoAccessDenied && <PhotoAccessNotice />}
+    </>
+  );
+}

@@ -1,0 +1,111 @@
+import type { Campaign } from '@tableside/core/campaign';
+import { updateSettings } from '@tableside/core/settings';
+import { Screen, ScrollArea, useWindowLayout } from '@tableside/ui/layout';
+import {
+  Button,
+  commonStyles,
+  EmptyState,
+  IconButton,
+  LoadingState,
+} from '@tableside/ui/primitives';
+import Plus from 'lucide-react-native/icons/plus';
+import Settings from 'lucide-react-native/icons/settings';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSlots } from '../../app/slots.ts';
+import { useCommand, useUnlockGuard, useWorkspace } from '../../hooks/index.ts';
+import type { RootScreenProps } from '../../navigation/routes.ts';
+import { formatAccessStatus, useAccessStatus } from '../unlock/accessStatus.ts';
+import { CampaignCard } from './CampaignCard.tsx';
+import { CampaignMenuSheet } from './CampaignMenuSheet.tsx';
+import { CreateCampaignSheet } from './CreateCampaignSheet.tsx';
+import { useCampaigns } from './useCampaigns.ts';
+
+const MAX_GRID_WIDTH = 1040;
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -6 },
+  cell: { padding: 6 },
+});
+
+export function CampaignListScreen({ navigation }: RootScreenProps<'Campaigns'>): ReactNode {
+  const campaigns = useCampaigns();
+  const activeCampaign = useWorkspace().campaign;
+  const accessStatus = useAccessStatus();
+  const { hasRail } = useWindowLayout();
+  const { campaignListFooter } = useSlots();
+  const saveSettings = useCommand(updateSettings);
+  const guardEditor = useUnlockGuard();
+  const [isCreating, setIsCreating] = useState(false);
+  const [menuCampaign, setMenuCampaign] = useState<Campaign | null>(null);
+
+  function selectCampaign({ id }: Campaign): void {
+    if (id === activeCampaign?.id) navigation.goBack();
+    else saveSettings({ activeCampaignId: id });
+  }
+
+  const createButton = (
+    <Button
+      label="New campaign"
+      variant="primary"
+      icon={Plus}
+      onPress={() => guardEditor(() => setIsCreating(true))}
+    />
+  );
+  const settingsButton = (
+    <IconButton
+      label="Settings"
+      icon={Settings}
+      size={48}
+      onPress={() => navigation.navigate('Settings')}
+    />
+  );
+  const hasCampaigns = campaigns !== undefined && campaigns.length > 0;
+
+  return (
+    <Screen
+      title="Campaigns"
+      subtitle={formatAccessStatus(accessStatus)}
+      maxWidth={MAX_GRID_WIDTH}
+      onBack={activeCampaign ? navigation.goBack : undefined}
+      actions={campaigns?.length === 0 && settingsButton}
+      footer={
+        hasCampaigns && (
+          <>
+            {settingsButton}
+            <View style={!hasRail && commonStyles.fill}>{createButton}</View>
+          </>
+        )
+      }
+    >
+      {campaigns === undefined && <LoadingState />}
+      {campaigns?.length === 0 && (
+        <EmptyState figure="treasure-map" title="Where does the story begin?">
+          {createButton}
+          {campaignListFooter}
+        </EmptyState>
+      )}
+      {hasCampaigns && (
+        <ScrollArea gap={6}>
+          <View style={styles.grid}>
+            {campaigns.map((campaign) => (
+              <View key={campaign.id} style={[styles.cell, { width: hasRail ? '50%' : '100%' }]}>
+                <CampaignCard
+                  campaign={campaign}
+                  isActive={campaign.id === activeCampaign?.id}
+                  onPress={() => selectCampaign(campaign)}
+                  onOpenMenu={() => setMenuCampaign(campaign)}
+                />
+              </View>
+            ))}
+          </View>
+          {campaignListFooter}
+        </ScrollArea>
+      )}
+      {isCreating && <CreateCampaignSheet onClose={() => setIsCreating(false)} />}
+      {menuCampaign && (
+        <CampaignMenuSheet campaign={menuCampaign} onClose={() => setMenuCampaign(null)} />
+      )}
+    </Screen>
+  );
+}

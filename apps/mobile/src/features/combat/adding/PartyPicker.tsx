@@ -1,0 +1,81 @@
+import { addCombatants, createCharacterTemplate, type Combat } from '@tableside/core/combat';
+import type { PlayerCharacter } from '@tableside/core/party';
+import { Portrait } from '@tableside/ui/art';
+import { ScrollArea } from '@tableside/ui/layout';
+import { Button, EmptyState, Icon, ListRow, LoadingState, Tag } from '@tableside/ui/primitives';
+import Plus from 'lucide-react-native/icons/plus';
+import Users from 'lucide-react-native/icons/users';
+import { useState, type ReactNode } from 'react';
+import { useActiveCampaign, useCommand, useGameSystem } from '../../../hooks/index.ts';
+import { AddCharacterSheet } from '../../party/AddCharacterSheet.tsx';
+import { useParty } from '../../party/useParty.ts';
+
+export function PartyPicker({
+  combat,
+  onAddAll,
+}: {
+  combat: Combat;
+  onAddAll: () => void;
+}): ReactNode {
+  const campaignId = useActiveCampaign().id;
+  const gameSystem = useGameSystem();
+  const party = useParty();
+  const runAdd = useCommand(addCombatants);
+  const [isCreating, setIsCreating] = useState(false);
+  if (party === undefined) return <LoadingState />;
+
+  const absentCharacters = party.filter(
+    ({ id }) => !combat.combatants.some(({ refId }) => refId === id),
+  );
+
+  function addCharacters(characters: PlayerCharacter[], onSuccess?: () => void): void {
+    runAdd({ campaignId, templates: characters.map(createCharacterTemplate) }, onSuccess);
+  }
+
+  return (
+    <>
+      {party.length === 0 ? (
+        <EmptyState figure="three-friends" title="The party is empty">
+          <Button
+            label="New character"
+            variant="primary"
+            icon={Plus}
+            onPress={() => setIsCreating(true)}
+          />
+        </EmptyState>
+      ) : (
+        <ScrollArea gap={6}>
+          {party.map((character) => {
+            const isAbsent = absentCharacters.includes(character);
+            return (
+              <ListRow
+                key={character.id}
+                title={character.sheet.name}
+                subtitle={gameSystem.describeCharacter(character.sheet)}
+                leading={<Portrait art={character.art} size={44} />}
+                trailing={
+                  isAbsent ? (
+                    <Icon icon={Plus} color="accent" />
+                  ) : (
+                    <Tag label="In the fight" color="success" />
+                  )
+                }
+                onPress={isAbsent ? () => addCharacters([character]) : undefined}
+              />
+            );
+          })}
+          {absentCharacters.length > 0 && (
+            <Button
+              label="Add whole party"
+              variant="primary"
+              icon={Users}
+              onPress={() => addCharacters(absentCharacters, onAddAll)}
+            />
+          )}
+          <Button label="New character" icon={Plus} onPress={() => setIsCreating(true)} />
+        </ScrollArea>
+      )}
+      {isCreating && <AddCharacterSheet onClose={() => setIsCreating(false)} />}
+    </>
+  );
+}

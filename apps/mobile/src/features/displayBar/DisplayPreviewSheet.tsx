@@ -1,0 +1,57 @@
+import type { PlayerView } from '@tableside/core/playerView';
+import { Sheet } from '@tableside/ui/layout';
+import { DisplayView } from '@tableside/ui/playerView';
+import { Button, Notice } from '@tableside/ui/primitives';
+import { createStyleHook } from '@tableside/ui/theme';
+import MonitorOff from 'lucide-react-native/icons/monitor-off';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useOpenTab } from '../../navigation/routes.ts';
+import { formatAudience } from './displayStatus.ts';
+import { useConnectedDevices } from './tableHooks.ts';
+
+const useStyles = createStyleHook(({ colors, borderRadius }) => ({
+  frame: {
+    aspectRatio: 16 / 9,
+    overflow: 'hidden',
+    borderRadius: borderRadius / 2,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+}));
+
+export function DisplayPreviewSheet({
+  view,
+  onClose,
+}: {
+  view: PlayerView;
+  onClose: () => void;
+}): ReactNode {
+  const styles = useStyles();
+  const devices = useConnectedDevices();
+  const openTab = useOpenTab();
+
+  function openPairing(): void {
+    onClose();
+    openTab('Session');
+  }
+
+  return (
+    <Sheet title="What players see" subtitle={formatAudience(devices)} onClose={onClose}>
+      <View style={styles.frame}>
+        <DisplayView view={view} />
+      </View>
+      {view.isBlanked && (
+        <Notice
+          level="warning"
+          icon={MonitorOff}
+          message="The display is black. Nothing is sent until you turn Blank off."
+        />
+      )}
+      {devices.length === 0 && (
+        <Button label="Pair a display" icon={QrCode} onPress={openPairing} />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,29 @@
+import type { SessionClient } from '@tableside/core/sessionClient';
+import { SafeArea } from '@tableside/ui/layout';
+import { PairedView } from '@tableside/ui/playerView';
+import { LoadingState } from '@tableside/ui/primitives';
+import type { ReactNode } from 'react';
+import { StatusBar } from 'react-native';
+import { useStore } from 'zustand';
+import { useKeepAwake } from '../../hooks/index.ts';
+import { JoinScreen } from './JoinScreen.tsx';
+import { useSessionClient } from './useSessionClient.ts';
+
+function ClientScreen({ client }: { client: SessionClient }): ReactNode {
+  const state = useStore(client.store);
+  const isDisplay = state.status === 'paired' && state.replica?.view.device.kind === 'display';
+  useKeepAwake(state.status === 'paired');
+  if (state.status !== 'paired') return <JoinScreen client={client} state={state} />;
+
+  return (
+    <>
+      <StatusBar barStyle="light-content" hidden={isDisplay} />
+      <PairedView client={client} state={state} SafeArea={SafeArea} />
+    </>
+  );
+}
+
+export function PlayerModeScreen(): ReactNode {
+  const client = useSessionClient();
+  return client ? <ClientScreen client={client} /> : <LoadingState />;
+}

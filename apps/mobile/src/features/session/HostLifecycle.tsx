@@ -1,0 +1,22 @@
+import { useForegroundChange } from '@tableside/ui/layout';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { useAppCore, useKeepAwake } from '../../hooks/index.ts';
+
+/** Hosts the table while it is mounted. */
+export function HostLifecycle(): null {
+  const { host } = useAppCore();
+
+  useEffect(() => {
+    void host.start();
+    return () => void host.stop();
+  }, [host]);
+
+  useForegroundChange((isInForeground) => {
+    if (isInForeground) void host.start();
+  });
+
+  // The OS suspends the host when the screen locks.
+  useKeepAwake(useStore(host.presenceStore, (deviceIds) => deviceIds.size > 0));
+  return null;
+}

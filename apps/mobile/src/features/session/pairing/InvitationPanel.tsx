@@ -1,0 +1,97 @@
+import { selectHost } from '@tableside/core/pairing';
+import { PROTOCOL_VERSION } from '@tableside/core/protocol';
+import { getTableSession, issueSessionCode } from '@tableside/core/tableSession';
+import { useToast } from '@tableside/ui/layout';
+import { Button, Chip, Column, EmptyState, LoadingState, Row } from '@tableside/ui/primitives';
+import Network from 'lucide-react-native/icons/network';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { useAppCore, useCommand, useTopicQuery, useWorkspace } from '../../../hooks/index.ts';
+import { AddressSheet } from './AddressSheet.tsx';
+import { InvitationCard } from './InvitationCard.tsx';
+import { useLanAddresses } from './useLanAddresses.ts';
+
+/** Shows how to join, or why nobody can. */
+export function InvitationPanel(): ReactNode {
+  const sessionHost = useAppCore().host;
+  const { system } = useWorkspace();
+  const listener = useStore(sessionHost.listenerStore);
+  const tableSession = useTopicQuery(['tableSession'], ({ reader }) => getTableSession(reader));
+  const addresses = useLanAddresses();
+  const runIssueCode = useCommand(issueSessionCode);
+  const showToast = useToast();
+  const [isChoosingAddress, setIsChoosingAddress] = useState(false);
+
+  if (listener.status === 'failed') {
+    return (
+      <EmptyState
+        figure="unplugged"
+        title="The table could not be opened"
+        message="Check that Tableside is allowed to use the local network."
+      >
+        <Button
+          label="Try again"
+          variant="primary"
+          icon={RefreshCw}
+          onPress={() => void sessionHost.start()}
+        />
+      </EmptyState>
+    );
+  }
+  if (listener.status !== 'listening' || !tableSession || !addresses) return <LoadingState />;
+
+  const { sessionCode, hostPreference } = tableSession;
+  const host = selectHost(addresses, hostPreference);
+
+  function issueCode(): void {
+    runIssueCode(undefined, () =>
+      showToast({ message: 'The old code no longer works. Paired devices stay.' }),
+    );
+  }
+
+  return (
+    <Column gap={4}>
+      {host === null ? (
+        <EmptyState
+          figure="aerial-signal"
+          title="Join a local network or hotspot"
+          message="Wi-Fi, Ethernet or this phone’s own hotspot will do. No internet is needed."
+        >
+          <Button
+            label="Choose an address"
+            icon={Network}
+            onPress={() => setIsChoosingAddress(true)}
+          />
+        </EmptyState>
+      ) : (
+        <>
+          <InvitationCard
+            invitation={{
+              v: PROTOCOL_VERSION,
+              host,
+              port: listener.port,
+              sessionCode,
+              sys: system,
+            }}
+          />
+          <Row wraps gap={6}>
+            <Chip
+              label="Change address"
+              icon={Network}
+              onPress={() => setIsChoosingAddress(true)}
+            />
+            <Chip label="New code" icon={RefreshCw} onPress={issueCode} />
+          </Row>
+        </>
+      )}
+      {isChoosingAddress && (
+        <AddressSheet
+          addresses={addresses}
+          preference={hostPreference}
+          onClose={() => setIsChoosingAddress(false)}
+        />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,28 @@
+import { useIsFocused } from '@react-navigation/native';
+import { ScrollArea, useWindowLayout } from '@tableside/ui/layout';
+import { Column, commonStyles } from '@tableside/ui/primitives';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useKeepAwake } from '../../../hooks/index.ts';
+import { DeviceList } from './DeviceList.tsx';
+import { InvitationPanel } from './InvitationPanel.tsx';
+
+const styles = StyleSheet.create({ sideBySide: { flexDirection: 'row' } });
+
+export function PairingSegment(): ReactNode {
+  const { isWide } = useWindowLayout();
+  useKeepAwake(useIsFocused());
+
+  return (
+    <ScrollArea>
+      <Column gap={12} style={isWide && styles.sideBySide}>
+        <View style={isWide && commonStyles.fill}>
+          <InvitationPanel />
+        </View>
+        <View style={isWide && commonStyles.fill}>
+          <DeviceList />
+        </View>
+      </Column>
+    </ScrollArea>
+  );
+}

@@ -1,0 +1,90 @@
+import { HEARTBEAT_TIMEOUT_MS } from '@tableside/core/protocol';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import {
+  createTestServices,
+  emitAppState,
+  fillField,
+  pressControl,
+  renderApp,
+} from '../../../testing/index.ts';
+import { ADDRESS_POLL_INTERVAL_MS } from './useLanAddresses.ts';
+
+const PLAYER = { kind: 'player', displayName: 'Player one' };
+const ETHERNET = { interfaceName: 'eth0', address: '192.0.2.10' };
+const VPN = { interfaceName: 'tun0', address: '198.51.100.7' };
+
+function renderPairing(addresses) {
+  const networkInterfaces = { listAddresses: async () => addresses };
+  return renderApp({
+    initialTab: 'Session',
+    services: { ...createTestServices(), networkInterfaces },
+  });
+}
+
+test('the QR code holds the invitation URL', async () => {
+  await renderPairing([VPN, ETHERNET]);
+
+  expect(
+    await screen.findByLabelText(/http:\/\/192\.0\.2\.10:\d+\/#v=1&sessionCode=\w{6}&sys=dnd5e$/),
+  ).toBeOnTheScreen();
+});
+
+test('the GM can pick another address for the QR code', async () => {
+  await renderPairing([VPN, ETHERNET]);
+
+  await pressControl('Change address');
+  await pressControl(/198\.51\.100\.7/);
+
+  expect(await screen.findByLabelText(/http:\/\/198\.51\.100\.7:/)).toBeOnTheScreen();
+});
+
+test('the no-network message is replaced by the QR code when a network appears', async () => {
+  const addresses = [];
+  const { services } = await renderPairing(addresses);
+  await screen.findByText('Join a local network or hotspot');
+
+  addresses.push(ETHERNET);
+  await act(() => services.clock.advance(ADDRESS_POLL_INTERVAL_MS));
+
+  expect(await screen.findByText('Scan to join')).toBeOnTheScreen();
+});
+
+test('a device without a heartbeat for 15 s is listed as lost', async () => {
+  const { services, joinTable } = await renderApp({ initialTab: 'Session' });
+  await joinTable(PLAYER);
+  await screen.findByText('Connected');
+
+  await act(() => services.clock.advance(HEARTBEAT_TIMEOUT_MS));
+
+  expect(await screen.findByText('Lost just now')).toBeOnTheScreen();
+});
+
+test('renaming a device updates its own view', async () => {
+  const player = await (await renderApp({ initialTab: 'Session' })).joinTable(PLAYER);
+
+  await pressControl(/Player one/);
+  await fillField('Name', 'Window seat');
+  await pressControl('Save');
+
+  await waitFor(() => expect(player.getView().device.displayName).toBe('Window seat'));
+});
+
+test('the screen stays awake while a device is connected', async () => {
+  const { services, joinTable } = await renderApp();
+
+  await joinTable();
+
+  await waitFor(() => expect(services.isKeptAwake()).toBe(true));
+});
+
+test('returning to the foreground listens again on the same port', async () => {
+  const { services } = await renderApp({ initialTab: 'Session' });
+  await screen.findByText('Scan to join');
+  const port = await services.tcpServer.getPort();
+  const listen = jest.spyOn(services.tcpServer, 'listen');
+
+  await emitAppState('background');
+  await emitAppState('active');
+
+  await waitFor(() => expect(listen).toHaveBeenCalledWith(port, expect.any(Function)));
+});

@@ -1,0 +1,36 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { ScreenErrorBoundary } from '../components/ScreenErrorBoundary.tsx';
+import { CampaignListScreen } from '../features/campaigns/CampaignListScreen.tsx';
+import { FirstRunScreen } from '../features/firstRun/FirstRunScreen.tsx';
+import { PlayerModeScreen } from '../features/playerMode/PlayerModeScreen.tsx';
+import { SettingsScreen } from '../features/settings/SettingsScreen.tsx';
+import { useWorkspace } from '../hooks/index.ts';
+import type { RootRoutes } from './routes.ts';
+import { TabNavigator } from './TabNavigator.tsx';
+
+const Stack = createNativeStackNavigator<RootRoutes>();
+
+/** The first screen that is rendered here is the initial one. */
+export function RootNavigator(): ReactNode {
+  const { settings, campaign } = useWorkspace();
+
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
+    >
+      {settings.role === null && <Stack.Screen name="FirstRun" component={FirstRunScreen} />}
+      {settings.role === 'player' && (
+        <Stack.Screen name="PlayerMode" component={PlayerModeScreen} />
+      )}
+      {settings.role === 'gm' && campaign !== null && (
+        <Stack.Group>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+        </Stack.Group>
+      )}
+      {settings.role === 'gm' && <Stack.Screen name="Campaigns" component={CampaignListScreen} />}
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+    </Stack.Navigator>
+  );
+}

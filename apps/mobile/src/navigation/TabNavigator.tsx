@@ -1,0 +1,74 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { markCampaignPlayed } from '@tableside/core/campaign';
+import { useWindowLayout } from '@tableside/ui/layout';
+import { commonStyles } from '@tableside/ui/primitives';
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScreenErrorBoundary } from '../components/ScreenErrorBoundary.tsx';
+import { CampaignScreen } from '../features/campaigns/CampaignScreen.tsx';
+import { CanvasScreen } from '../features/canvas/CanvasScreen.tsx';
+import { CombatScreen } from '../features/combat/CombatScreen.tsx';
+import { DisplayBar } from '../features/displayBar/DisplayBar.tsx';
+import { SessionScreen } from '../features/session/SessionScreen.tsx';
+import { ToolkitScreen } from '../features/toolkit/ToolkitScreen.tsx';
+import { useActiveCampaign, useCommand } from '../hooks/index.ts';
+import type { TabRoutes } from './routes.ts';
+import { BottomPanel, TabBar, TabRail } from './TabBar.tsx';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+/** Removes the safe area insets that the bottom panel and the rail already cover. */
+function TabScreenFrame({ children }: { children: ReactNode }): ReactNode {
+  const insets = useSafeAreaInsets();
+  const { hasRail } = useWindowLayout();
+  const remainingInsets = useMemo(
+    () => ({ ...insets, bottom: 0, left: hasRail ? 0 : insets.left }),
+    [insets, hasRail],
+  );
+
+  return (
+    <SafeAreaInsetsContext value={remainingInsets}>
+      <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
+    </SafeAreaInsetsContext>
+  );
+}
+
+export function TabNavigator(): ReactNode {
+  const { hasRail } = useWindowLayout();
+  const campaignId = useActiveCampaign().id;
+  const markPlayed = useCommand(markCampaignPlayed);
+  useEffect(() => markPlayed(campaignId), [markPlayed, campaignId]);
+
+  return (
+    <View style={commonStyles.fill}>
+      <Tab.Navigator
+        initialRouteName="Campaign"
+        backBehavior="history"
+        screenOptions={{ headerShown: false, tabBarPosition: hasRail ? 'left' : 'bottom' }}
+        screenLayout={({ children }) => <TabScreenFrame>{children}</TabScreenFrame>}
+        tabBar={(props) =>
+          hasRail ? (
+            <TabRail {...props} />
+          ) : (
+            <BottomPanel>
+              <DisplayBar />
+              <TabBar {...props} />
+            </BottomPanel>
+          )
+        }
+      >
+        <Tab.Screen name="Canvas" component={CanvasScreen} />
+        <Tab.Screen name="Combat" component={CombatScreen} />
+        <Tab.Screen name="Toolkit" component={ToolkitScreen} />
+        <Tab.Screen name="Campaign" component={CampaignScreen} />
+        <Tab.Screen name="Session" component={SessionScreen} />
+      </Tab.Navigator>
+      {hasRail && (
+        <BottomPanel>
+          <DisplayBar />
+        </BottomPanel>
+      )}
+    </View>
+  );
+}

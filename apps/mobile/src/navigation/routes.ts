@@ -1,0 +1,42 @@
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Canvas: undefined;
+  Combat: undefined;
+  Toolkit: undefined;
+  Campaign: undefined;
+  Session: undefined;
+};
+
+export type RootRoutes = {
+  FirstRun: undefined;
+  PlayerMode: undefined;
+  Campaigns: undefined;
+  Settings: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<
+  RootRoutes,
+  Name
+>;
+
+type AppNavigation = Pick<
+  NativeStackNavigationProp<RootRoutes>,
+  'navigate' | 'goBack' | 'dispatch'
+>;
+
+/** Limited to the methods that also exist inside a sheet, which renders outside any screen. */
+export function useAppNavigation(): AppNavigation {
+  return useNavigation<NativeStackNavigationProp<RootRoutes>>();
+}
+
+/** The returned function closes any pushed screens and selects the tab. */
+export function useOpenTab(): (tabName: keyof TabRoutes) => void {
+  const navigation = useAppNavigation();
+  return (tabName) => navigation.navigate('Tabs', { screen: tabName }, { pop: true });
+}

@@ -1,0 +1,46 @@
+import { jest } from '@jest/globals';
+import { addCleanup } from '@tableside/test';
+import { act, screen } from '@testing-library/react-native';
+import { AppState, DeviceEventEmitter, Dimensions } from 'react-native';
+
+const LAYOUT_INTERVAL_MS = 15;
+
+export const PHONE_WINDOW = { width: 390, height: 844, scale: 1, fontScale: 1 };
+export const TABLET_WINDOW = { ...PHONE_WINDOW, width: 1366, height: 900 };
+
+/** Jest has no layout engine. This reports the window's size once to each view with `onLayout`. */
+export function startLayoutEvents(): void {
+  const measuredViews = new WeakSet<object>();
+  const { container } = screen;
+
+  const intervalId = setInterval(() => {
+    const { width, height } = Dimensions.get('window');
+    for (const view of container.queryAll(
+      (node) => node.props.onLayout !== undefined && !measuredViews.has(node),
+    )) {
+      measuredViews.add(view);
+      const onLayout = view.props.onLayout as ((event: object) => void) | null;
+      onLayout?.({ nativeEvent: { layout: { x: 0, y: 0, width, height } }, persist() {} });
+    }
+  }, LAYOUT_INTERVAL_MS);
+  addCleanup(() => clearInterval(intervalId));
+}
+
+export async function pressHardwareBack(): Promise<void> {
+  await act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+}
+
+const appStateListeners = new Set<(appState: string) => void>();
+
+/** Replaces the preset's AppState mock, which never calls its listeners. */
+export function mockAppState(): void {
+  jest.spyOn(AppState, 'addEventListener').mockImplementation((_eventName, listener) => {
+    const changeListener = listener as (appState: string) => void;
+    appStateListeners.add(changeListener);
+    return { remove: () => appStateListeners.delete(changeListener) };
+  });
+}
+
+export async function emitAppState(appState: 'active' | 'inactive' | 'background'): Promise<void> {
+  await act(() => appStateListeners.forEach((listener) => listener(appState)));
+}

@@ -1,0 +1,3 @@
+export * from './deviceEvents.ts';
+export * from './renderApp.tsx';
+export * from './testServices.tsx';

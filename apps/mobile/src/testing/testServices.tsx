@@ -1,0 +1,66 @@
+import { createFakeBackendClients } from '@tableside/dev/fakes';
+import {
+  createRecordingSocketClient,
+  createTestCoreServices,
+  LOOPBACK_HOST,
+  type TestCoreServices,
+} from '@tableside/test';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { QrScannerViewProps, Services } from '../services/services.ts';
+
+export type TestServices = Services & TestCoreServices & { isKeptAwake(): boolean };
+
+/** A test scans a code with `fireEvent(screen.getByLabelText('Camera'), 'scan', text)`. */
+function FakeCameraView(props: QrScannerViewProps): ReactNode {
+  return <View aria-label="Camera" {...props} />;
+}
+
+/** A test replaces any of these by spreading the result. */
+export function createTestServices(coreServices = createTestCoreServices()): TestServices {
+  const secureItems = new Map<string, string>();
+  let wakeLockCount = 0;
+
+  return {
+    ...coreServices,
+    ...createFakeBackendClients(),
+    socketClient: createRecordingSocketClient(),
+    networkInterfaces: {
+      listAddresses: async () => [{ interfaceName: 'en0', address: LOOPBACK_HOST }],
+    },
+    secureStore: {
+      getItem: async (key) => secureItems.get(key) ?? null,
+      setItem: async (key, value) => void secureItems.set(key, value),
+      deleteItem: async (key) => void secureItems.delete(key),
+    },
+    qrScanner: {
+      requestCameraAccess: async () => true,
+      CameraView: FakeCameraView,
+      scanImage: async () => null,
+    },
+    imagePicker: {
+      availableSources: ['camera', 'library'],
+      pickImage: async () => ({ status: 'picked', uri: 'file:///photo.jpeg' }),
+    },
+    imageCodec: {
+      decode: async () => ({
+        width: 4000,
+        height: 3000,
+        hasTransparency: false,
+        encode: async () => new Uint8Array([1, 2, 3]),
+        release() {},
+      }),
+    },
+    documentPicker: { pickDocuments: async () => [] },
+    incomingShares: { subscribe: () => () => {} },
+    shareSheet: { shareFile: async () => {} },
+    haptics: { play() {} },
+    keepAwake: {
+      acquire() {
+        wakeLockCount += 1;
+        return () => (wakeLockCount -= 1);
+      },
+    },
+    isKeptAwake: () => wakeLockCount > 0,
+  };
+}

@@ -1,0 +1,26 @@
+import type { AppCore } from '@tableside/core/appCore';
+import { createCampaign, type Campaign } from '@tableside/core/campaign';
+import { getGameSystem, type GameSystemId } from '@tableside/core/gameSystems';
+import { updateSettings } from '@tableside/core/settings';
+import { addSampleCombat } from './sampleCombat.ts';
+import { addSampleParty } from './sampleParty.ts';
+import { addSampleScene } from './sampleScene.ts';
+
+const CAMPAIGN_NAMES: Record<GameSystemId, string> = {
+  dnd5e: 'The Sunken Crown',
+  pirateborg: 'The Drowned Bell',
+};
+
+/** Creates a campaign in mid-session through the app's own commands, and selects it. */
+export async function createSampleCampaign(core: AppCore, system: GameSystemId): Promise<Campaign> {
+  const campaign = await core.runCommand(createCampaign, {
+    name: CAMPAIGN_NAMES[system],
+    system,
+    cover: getGameSystem(system).emblem,
+  });
+  const party = await addSampleParty(core, campaign);
+  await addSampleCombat(core, campaign, party);
+  await addSampleScene(core, campaign);
+  await core.runCommand(updateSettings, { role: 'gm', activeCampaignId: campaign.id });
+  return campaign;
+}

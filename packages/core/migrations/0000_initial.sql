@@ -1,0 +1,85 @@
+CREATE TABLE `campaigns` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`system` text NOT NULL,
+	`cover` text NOT NULL,
+	`created_at` integer NOT NULL,
+	`last_played_at` integer
+);
+--> statement-breakpoint
+CREATE TABLE `canvas_elements` (
+	`scene_id` text NOT NULL,
+	`id` text NOT NULL,
+	`z_index` integer NOT NULL,
+	`element` text NOT NULL,
+	PRIMARY KEY(`scene_id`, `id`),
+	FOREIGN KEY (`scene_id`) REFERENCES `scenes`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `scenes` (
+	`id` text PRIMARY KEY NOT NULL,
+	`campaign_id` text NOT NULL,
+	`name` text NOT NULL,
+	`background` text NOT NULL,
+	`viewport` text NOT NULL,
+	`live` integer NOT NULL,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`campaign_id`) REFERENCES `campaigns`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `scenes_campaign_id` ON `scenes` (`campaign_id`);--> statement-breakpoint
+CREATE TABLE `combat_revisions` (
+	`campaign_id` text NOT NULL,
+	`revision` integer NOT NULL,
+	`combat` text NOT NULL,
+	PRIMARY KEY(`campaign_id`, `revision`),
+	FOREIGN KEY (`campaign_id`) REFERENCES `campaigns`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `entitlement` (
+	`id` integer PRIMARY KEY DEFAULT 1 NOT NULL,
+	`trial_started_at` integer NOT NULL,
+	`trial_elapsed_ms` integer NOT NULL,
+	`last_observed_at` integer NOT NULL,
+	`max_observed_at` integer NOT NULL,
+	`unlocked` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `characters` (
+	`id` text PRIMARY KEY NOT NULL,
+	`campaign_id` text NOT NULL,
+	`sheet` text NOT NULL,
+	`art` text NOT NULL,
+	`hp` integer NOT NULL,
+	`conditions` text NOT NULL,
+	`source` text NOT NULL,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`campaign_id`) REFERENCES `campaigns`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `characters_campaign_id` ON `characters` (`campaign_id`);--> statement-breakpoint
+CREATE TABLE `settings` (
+	`id` integer PRIMARY KEY DEFAULT 1 NOT NULL,
+	`role` text,
+	`default_system` text NOT NULL,
+	`active_campaign_id` text,
+	FOREIGN KEY (`active_campaign_id`) REFERENCES `campaigns`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE TABLE `paired_devices` (
+	`id` text PRIMARY KEY NOT NULL,
+	`kind` text NOT NULL,
+	`display_name` text NOT NULL,
+	`device_token_hash` text NOT NULL,
+	`paired_at` integer NOT NULL,
+	`last_seen_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `paired_devices_device_token_hash` ON `paired_devices` (`device_token_hash`);--> statement-breakpoint
+CREATE TABLE `table_session` (
+	`id` integer PRIMARY KEY DEFAULT 1 NOT NULL,
+	`session_code` text NOT NULL,
+	`port` integer NOT NULL,
+	`host_preference` text,
+	`is_blanked` integer NOT NULL
+);

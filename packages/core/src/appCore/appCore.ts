@@ -1,0 +1,59 @@
+import { createSceneEditorCache, type OpenSceneEditor } from '../canvas/index.ts';
+import {
+  createChangeBus,
+  createCommandRunner,
+  type ChangeBus,
+  type RunCommand,
+} from '../commands/index.ts';
+import { createDatabase, openUserDatabase, type Reader } from '../database/index.ts';
+import { startEntitlementMonitor, type EntitlementMonitor } from '../entitlement/index.ts';
+import type { GameSystemId } from '../gameSystems/index.ts';
+import { createSessionHost, openTableStore, type SessionHost } from '../sessionHost/index.ts';
+import { initializeTableSession } from '../tableSession/index.ts';
+import type { CoreServices } from './coreServices.ts';
+
+/** The running app without its user interface. */
+export interface AppCore {
+  readonly reader: Reader;
+  readonly contentPacks: Record<GameSystemId, Reader>;
+  readonly runCommand: RunCommand;
+  readonly changeBus: ChangeBus;
+  readonly entitlement: EntitlementMonitor;
+  readonly openSceneEditor: OpenSceneEditor;
+  readonly host: SessionHost;
+  close(): Promise<void>;
+}
+
+export async function openAppCore(services: CoreServices): Promise<AppCore> {
+  const { sqlite, clock, random, errorReporter } = services;
+  const database = await openUserDatabase(sqlite);
+  const dnd5ePack = createDatabase(await sqlite.openContentPack('dnd5e'));
+  const pirateBorgPack = createDatabase(await sqlite.openContentPack('pirateborg'));
+  const { reader } = database;
+
+  const entitlement = await startEntitlementMonitor(database, clock, errorReporter);
+  const { isLocked } = entitlement;
+  const changeBus = createChangeBus(errorReporter);
+  const runCommand = createCommandRunner({ database, changeBus, clock, random, isLocked });
+  await runCommand(initializeTableSession, undefined);
+
+  const openSceneEditor = createSceneEditorCache(reader, runCommand, isLocked);
+  const tableStore = await openTableStore(reader, changeBus, openSceneEditor);
+  const host = createSessionHost({ services, reader, runCommand, tableStore });
+
+  return {
+    reader,
+    contentPacks: { dnd5e: dnd5ePack.reader, pirateborg: pirateBorgPack.reader },
+    runCommand,
+    changeBus,
+    entitlement,
+    openSceneEditor,
+    host,
+    async close() {
+      entitlement.stop();
+      await host.stop();
+      changeBus.unsubscribeAll();
+      await Promise.all([database.close(), dnd5ePack.close(), pirateBorgPack.close()]);
+    },
+  };
+}

@@ -1,0 +1,2 @@
+export * from './appCore.ts';
+export type * from './coreServices.ts';

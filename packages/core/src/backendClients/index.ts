@@ -1,0 +1,2 @@
+export * from './backendClients.ts';
+export * from './unavailableClients.ts';

@@ -1,0 +1,30 @@
+import type { ErrorReporter, Unsubscribe } from '../services/index.ts';
+
+/** Names a group of tables. A query key starts with the topic that invalidates it. */
+export type ChangeTopic =
+  'campaigns' | 'combat' | 'devices' | 'party' | 'scenes' | 'settings' | 'tableSession';
+
+export type ChangeListener = (topics: readonly ChangeTopic[]) => Promise<void>;
+
+export interface ChangeBus {
+  subscribe(listener: ChangeListener): Unsubscribe;
+  unsubscribeAll(): void;
+  /** Awaits the listeners in subscription order, so the host sends before screens render. */
+  publish(topics: readonly ChangeTopic[]): Promise<void>;
+}
+
+export function createChangeBus(errorReporter: ErrorReporter): ChangeBus {
+  const listeners = new Set<ChangeListener>();
+
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    unsubscribeAll: () => listeners.clear(),
+    async publish(topics) {
+      // The change is already committed, so a failing listener must not fail the command.
+      for (const listener of listeners) await listener(topics).catch(errorReporter.report);
+    },
+  };
+}

@@ -1,0 +1,39 @@
+import type { Database } from '../database/index.ts';
+import type { Clock, RandomSource } from '../services/index.ts';
+import type { ChangeBus } from './changeBus.ts';
+import type { Command } from './command.ts';
+
+export class TrialLockedError extends Error {
+  override readonly name = 'TrialLockedError';
+
+  constructor() {
+    super('the trial has expired and the command does not set isAllowedWhenLocked');
+  }
+}
+
+export type RunCommand = <Input, Result>(
+  command: Command<Input, Result>,
+  input: NoInfer<Input>,
+) => Promise<Result>;
+
+interface CommandRunnerOptions {
+  database: Database;
+  changeBus: ChangeBus;
+  clock: Clock;
+  random: RandomSource;
+  isLocked: () => boolean;
+}
+
+export function createCommandRunner(options: CommandRunnerOptions): RunCommand {
+  const { database, changeBus, clock, random, isLocked } = options;
+
+  return async (command, input) => {
+    if (!command.isAllowedWhenLocked && isLocked()) throw new TrialLockedError();
+
+    const result = await database.runTransaction((transaction) =>
+      command.execute({ transaction, now: clock.now(), random }, input),
+    );
+    await changeBus.publish(command.topics);
+    return result;
+  };
+}

@@ -1,0 +1,3 @@
+export * from './changeBus.ts';
+export * from './command.ts';
+export * from './commandRunner.ts';

@@ -1,0 +1,3 @@
+export * from './drawCommands.ts';
+export type * from './elements.ts';
+export * from './geometry.ts';

@@ -1,0 +1,3 @@
+export * from './entitlementMonitor.ts';
+export * from './tables.ts';
+export * from './trial.ts';

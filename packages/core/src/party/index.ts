@@ -1,0 +1,4 @@
+export * from './character.ts';
+export * from './commands.ts';
+export * from './queries.ts';
+export * from './tables.ts';

@@ -1,0 +1,69 @@
+import type { Art } from '../art/index.ts';
+import type { HealthBand } from '../combat/index.ts';
+import type { Rectangle, SceneBackground, SceneContent } from '../drawing/index.ts';
+import type { GameSystemId } from '../gameSystems/index.ts';
+import type { DeviceProfile } from '../pairing/index.ts';
+
+export interface PlayerCampaign {
+  name: string;
+  cover: Art;
+}
+
+export interface PlayerCombatRow {
+  id: string;
+  name: string;
+  number: number | null;
+  art: Art;
+  healthBand: HealthBand;
+}
+
+export interface PlayerCombat {
+  /** 0 until a revealed combatant has had a turn. */
+  round: number;
+  activeRowId: string | null;
+  rows: readonly PlayerCombatRow[];
+}
+
+export interface PlayerSceneProperties {
+  id: string;
+  background: SceneBackground;
+  viewport: Rectangle;
+}
+
+export interface PlayerScene {
+  properties: PlayerSceneProperties;
+  content: SceneContent;
+}
+
+/** The part of the view that Blank removes. */
+export interface SharedContent {
+  campaign: PlayerCampaign | null;
+  scene: PlayerScene | null;
+  combat: PlayerCombat;
+}
+
+/** Everything that one device may know. The host transmits nothing else. */
+export interface PlayerView extends SharedContent {
+  system: GameSystemId;
+  device: DeviceProfile;
+  isBlanked: boolean;
+}
+
+export const EMPTY_PLAYER_COMBAT: PlayerCombat = { round: 0, activeRowId: null, rows: [] };
+
+export const EMPTY_SHARED_CONTENT: SharedContent = {
+  campaign: null,
+  scene: null,
+  combat: EMPTY_PLAYER_COMBAT,
+};
+
+/** Lists the art in `view`. The host sends these figures, and no others. */
+export function listViewArt(view: PlayerView): Art[] {
+  const rowArt = view.combat.rows.map((row) => row.art);
+  return view.campaign ? [view.campaign.cover, ...rowArt] : rowArt;
+}
+
+/** Lists the images that the device with `view` may download. */
+export function listViewImagePaths(view: PlayerView): string[] {
+  return listViewArt(view).flatMap((art) => art.imagePath ?? []);
+}

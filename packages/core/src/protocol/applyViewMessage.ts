@@ -1,0 +1,51 @@
+import type { SceneContent } from '../drawing/index.ts';
+import {
+  EMPTY_SHARED_CONTENT,
+  type PlayerScene,
+  type PlayerSceneProperties,
+  type PlayerView,
+} from '../playerView/index.ts';
+import { applyCanvasOperations } from './canvasOperations.ts';
+import type { ViewMessage, ViewReplica } from './hostMessages.ts';
+
+export const EMPTY_SCENE_CONTENT: SceneContent = { elements: [], activeStroke: null };
+
+function applySceneProperties(
+  scene: PlayerScene | null,
+  properties: PlayerSceneProperties | null,
+): PlayerScene | null {
+  if (properties === null) return null;
+  const isSameScene = scene?.properties.id === properties.id;
+  return { properties, content: isSameScene ? scene.content : EMPTY_SCENE_CONTENT };
+}
+
+function getViewChanges(
+  { scene }: PlayerView,
+  message: Exclude<ViewMessage, { t: 'figures' }>,
+): Partial<PlayerView> {
+  switch (message.t) {
+    case 'blank':
+      return message.on ? { isBlanked: true, ...EMPTY_SHARED_CONTENT } : { isBlanked: false };
+    case 'device':
+      return { device: message.device };
+    case 'campaign':
+      return { system: message.system, campaign: message.campaign };
+    case 'combat':
+      return {
+        combat: { round: message.round, activeRowId: message.activeRowId, rows: message.rows },
+      };
+    case 'scene':
+      return { scene: applySceneProperties(scene, message.properties) };
+    case 'canvas.delta':
+      return {
+        scene: scene && { ...scene, content: applyCanvasOperations(scene.content, message.ops) },
+      };
+  }
+}
+
+export function applyViewMessage(replica: ViewReplica, message: ViewMessage): ViewReplica {
+  if (message.t === 'figures') {
+    return { ...replica, figurePaths: { ...replica.figurePaths, ...message.figurePaths } };
+  }
+  return { ...replica, view: { ...replica.view, ...getViewChanges(replica.view, message) } };
+}

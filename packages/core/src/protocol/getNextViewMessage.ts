@@ -1,0 +1,68 @@
+import { dequal } from 'dequal/lite';
+import type { FigurePaths } from '../art/index.ts';
+import { listViewArt, type PlayerScene, type PlayerView } from '../playerView/index.ts';
+import { EMPTY_SCENE_CONTENT } from './applyViewMessage.ts';
+import { diffSceneContent } from './canvasOperations.ts';
+import type { ViewMessage, ViewReplica } from './hostMessages.ts';
+
+function pickMissingFigures(
+  view: PlayerView,
+  sentPaths: FigurePaths,
+  bundledPaths: FigurePaths,
+): FigurePaths {
+  const missingPaths: Record<string, string> = {};
+  for (const { figure } of listViewArt(view)) {
+    const path = bundledPaths[figure];
+    if (path !== undefined && sentPaths[figure] === undefined) missingPaths[figure] = path;
+  }
+  return missingPaths;
+}
+
+/** Returns the replica that a connection starts with. The scene's content follows as deltas. */
+export function createSnapshot(view: PlayerView, bundledPaths: FigurePaths): ViewReplica {
+  return {
+    view: { ...view, scene: view.scene && { ...view.scene, content: EMPTY_SCENE_CONTENT } },
+    figurePaths: pickMissingFigures(view, {}, bundledPaths),
+  };
+}
+
+function getNextSceneMessage(
+  sent: PlayerScene | null,
+  target: PlayerScene | null,
+): ViewMessage | null {
+  if (!dequal(sent?.properties, target?.properties)) {
+    return { t: 'scene', properties: target?.properties ?? null };
+  }
+  const ops = sent && target ? diffSceneContent(sent.content, target.content) : [];
+  return ops.length > 0 ? { t: 'canvas.delta', ops } : null;
+}
+
+/**
+ * Returns the most urgent message that moves `replica` towards `target`, or null if they are equal.
+ * Parts are compared by value, so a change to hidden state causes no message.
+ */
+export function getNextViewMessage(
+  replica: ViewReplica,
+  target: PlayerView,
+  bundledPaths: FigurePaths,
+): ViewMessage | null {
+  const sent = replica.view;
+  if (target.isBlanked && !sent.isBlanked) return { t: 'blank', on: true };
+
+  const figurePaths = pickMissingFigures(target, replica.figurePaths, bundledPaths);
+  if (Object.keys(figurePaths).length > 0) return { t: 'figures', figurePaths };
+
+  if (!dequal(sent.device, target.device)) return { t: 'device', device: target.device };
+
+  if (sent.system !== target.system || !dequal(sent.campaign, target.campaign)) {
+    return { t: 'campaign', system: target.system, campaign: target.campaign };
+  }
+
+  if (!dequal(sent.combat, target.combat)) return { t: 'combat', ...target.combat };
+
+  const sceneMessage = getNextSceneMessage(sent.scene, target.scene);
+  if (sceneMessage) return sceneMessage;
+
+  // Blank ends last, so the display never shows a partly restored view.
+  return sent.isBlanked && !target.isBlanked ? { t: 'blank', on: false } : null;
+}

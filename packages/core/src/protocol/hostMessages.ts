@@ -1,0 +1,40 @@
+import type { FigurePaths } from '../art/index.ts';
+import type { GameSystemId } from '../gameSystems/index.ts';
+import type { DeviceProfile } from '../pairing/index.ts';
+import type {
+  PlayerCampaign,
+  PlayerCombat,
+  PlayerSceneProperties,
+  PlayerView,
+} from '../playerView/index.ts';
+import type { CanvasOperation } from './canvasOperations.ts';
+
+/** What a client has received. The host keeps an identical copy for each connection. */
+export interface ViewReplica {
+  view: PlayerView;
+  figurePaths: FigurePaths;
+}
+
+/** A change to a `ViewReplica`. */
+export type ViewMessage =
+  | { t: 'blank'; on: boolean }
+  | { t: 'figures'; figurePaths: FigurePaths }
+  | { t: 'device'; device: DeviceProfile }
+  | { t: 'campaign'; system: GameSystemId; campaign: PlayerCampaign | null }
+  | ({ t: 'combat' } & PlayerCombat)
+  | { t: 'scene'; properties: PlayerSceneProperties | null }
+  | { t: 'canvas.delta'; ops: CanvasOperation[] };
+
+export type RefusalReason =
+  'wrongCode' | 'tooManyAttempts' | 'tableFull' | 'versionMismatch' | 'notPaired';
+
+export type HostMessage =
+  | { t: 'welcome'; deviceToken: string }
+  | { t: 'refused'; reason: RefusalReason }
+  | ({ t: 'snapshot' } & ViewReplica)
+  | { t: 'synced' }
+  | { t: 'pong' }
+  | ViewMessage;
+
+/** `seq` counts the messages on one connection, starting at 1. */
+export type SequencedHostMessage = HostMessage & { seq: number };

@@ -1,0 +1,2 @@
+export * from './sessionClient.ts';
+export * from './sessionState.ts';

@@ -1,0 +1,152 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { HostAddress } from '../pairing/index.ts';
+import {
+  applyViewMessage,
+  PROTOCOL_VERSION,
+  type HandshakeMessage,
+  type HostMessage,
+  type ViewReplica,
+} from '../protocol/index.ts';
+import type { Clock, SocketClient } from '../services/index.ts';
+import { createRestartableTimer } from '../timing/index.ts';
+import { openHostConnection, type HostConnection } from './hostConnection.ts';
+import type {
+  JoinFailure,
+  JoinRequest,
+  PairedState,
+  Pairing,
+  SessionState,
+} from './sessionState.ts';
+
+export const RETRY_DELAY_MS = 500;
+const HIDDEN_RETRY_DELAY_MS = 10_000;
+
+export interface SessionClientOptions {
+  socketClient: SocketClient;
+  clock: Clock;
+  storedPairing: Pairing | null;
+  savePairing(pairing: Pairing | null): void;
+}
+
+export interface SessionClient {
+  readonly store: StoreApi<SessionState>;
+  /** Connects if the device is paired. */
+  start(): void;
+  /** Closes the connection and keeps the pairing. */
+  stop(): void;
+  join(request: JoinRequest): void;
+  /** Deletes the pairing here and, if the host is reachable, there. */
+  leave(): void;
+  setVisible(isVisible: boolean): void;
+}
+
+/** The connection policy of a player's device or a display: pairing, reconnecting and leaving. */
+export function createSessionClient(options: SessionClientOptions): SessionClient {
+  const { socketClient, clock, storedPairing, savePairing } = options;
+  const store = createStore<SessionState>(() =>
+    storedPairing
+      ? { status: 'paired', pairing: storedPairing, isConnected: false, replica: null }
+      : { status: 'unpaired', failure: null },
+  );
+  const retryTimer = createRestartableTimer(clock, resume);
+  let connection: HostConnection | undefined;
+  let isVisible = true;
+
+  function updatePairedState(changes: Partial<PairedState>): void {
+    const state = store.getState();
+    if (state.status === 'paired') store.setState({ ...state, ...changes }, true);
+  }
+
+  function stop(): void {
+    retryTimer.cancel();
+    connection?.close();
+    connection = undefined;
+    updatePairedState({ isConnected: false });
+  }
+
+  function unpair(failure: JoinFailure | null): void {
+    stop();
+    savePairing(null);
+    store.setState({ status: 'unpaired', failure }, true);
+  }
+
+  function acceptPairing(pairing: Pairing): void {
+    if (store.getState().status === 'paired') return;
+    savePairing(pairing);
+    store.setState({ status: 'paired', pairing, isConnected: false, replica: null }, true);
+  }
+
+  function handleLoss(): void {
+    if (store.getState().status !== 'paired') return unpair('unreachable');
+    stop();
+    retryTimer.start(isVisible ? RETRY_DELAY_MS : HIDDEN_RETRY_DELAY_MS);
+  }
+
+  /** After a reconnect, the previous picture stays until the new replica is complete. */
+  function publishReplica(replica: ViewReplica | null, isComplete: boolean): void {
+    const state = store.getState();
+    const hasStalePicture =
+      state.status === 'paired' && !state.isConnected && state.replica !== null;
+    if (isComplete || !hasStalePicture) updatePairedState({ replica, isConnected: true });
+  }
+
+  function connect(address: HostAddress, handshake: HandshakeMessage): void {
+    stop();
+    let replica: ViewReplica | null = null;
+
+    function onMessage(message: HostMessage): void {
+      switch (message.t) {
+        case 'pong':
+          return;
+        case 'welcome':
+          return acceptPairing({ address, deviceToken: message.deviceToken });
+        case 'refused':
+          return unpair(message.reason);
+        case 'synced':
+          return publishReplica(replica, true);
+        case 'snapshot':
+          replica = { view: message.view, figurePaths: message.figurePaths };
+          return publishReplica(replica, false);
+        default:
+          replica = replica && applyViewMessage(replica, message);
+          return publishReplica(replica, false);
+      }
+    }
+
+    connection = openHostConnection({
+      socketClient,
+      clock,
+      address,
+      handshake,
+      onMessage,
+      onLost: handleLoss,
+    });
+  }
+
+  function resume(): void {
+    const state = store.getState();
+    if (state.status !== 'paired') return;
+    const { address, deviceToken } = state.pairing;
+    connect(address, { t: 'resume', v: PROTOCOL_VERSION, deviceToken });
+  }
+
+  return {
+    store,
+    start: resume,
+    stop,
+    join({ address, sessionCode, profile }) {
+      store.setState({ status: 'joining' }, true);
+      connect(address, { t: 'join', v: PROTOCOL_VERSION, sessionCode, ...profile });
+    },
+    leave() {
+      connection?.send({ t: 'leave' });
+      unpair(null);
+    },
+    setVisible(nextIsVisible) {
+      const hasWoken = nextIsVisible && !isVisible;
+      isVisible = nextIsVisible;
+      // A socket that was open during sleep can be dead without having reported it.
+      if (hasWoken) resume();
+    },
+  };
+}

@@ -1,0 +1,63 @@
+import { toByteArray } from 'base64-js';
+import { strToU8 } from 'fflate';
+import { getImageMimeType } from '../images/index.ts';
+import type { HttpRequest, HttpResponse } from '../lanServer/index.ts';
+import { memoizeByReference } from '../memoize/index.ts';
+import { listViewImagePaths } from '../playerView/index.ts';
+import { findDeviceByToken } from '../tableSession/index.ts';
+import { createPlayerView } from './createPlayerView.ts';
+import type { HostContext } from './hostContext.ts';
+
+export interface DisplayAsset {
+  headers: Record<string, string>;
+  base64Body: string;
+}
+
+/** The files of the display page, by request path. */
+export type DisplayAssets = Readonly<Record<string, DisplayAsset>>;
+
+const NOT_FOUND_RESPONSE: HttpResponse = {
+  status: 404,
+  headers: { 'Content-Type': 'text/plain', 'Cache-Control': 'no-store' },
+  body: strToU8('Not found'),
+};
+
+const createAssetResponse = memoizeByReference(
+  ({ headers, base64Body }: DisplayAsset): HttpResponse => ({
+    status: 200,
+    headers,
+    body: toByteArray(base64Body),
+  }),
+);
+
+function canDownloadImage(context: HostContext, deviceToken: string, imagePath: string): boolean {
+  const state = context.tableStore.getState();
+  const device = findDeviceByToken(state.devices, deviceToken);
+  if (!device) return false;
+  return listViewImagePaths(createPlayerView(state, device)).includes(imagePath);
+}
+
+/** An image that the device may not see gets the same response as one that does not exist. */
+export async function handleHttpRequest(
+  context: HostContext,
+  request: HttpRequest,
+): Promise<HttpResponse> {
+  const { displayAssets, fileStore } = context.services;
+  const asset = Object.hasOwn(displayAssets, request.path)
+    ? displayAssets[request.path]
+    : undefined;
+  if (asset) return createAssetResponse(asset);
+
+  const imagePath = request.path.slice(1);
+  const deviceToken = request.query.get('deviceToken') ?? '';
+  if (!canDownloadImage(context, deviceToken, imagePath)) return NOT_FOUND_RESPONSE;
+
+  return {
+    status: 200,
+    headers: {
+      'Content-Type': getImageMimeType(imagePath),
+      'Cache-Control': 'private, max-age=86400',
+    },
+    body: await fileStore.readFile(imagePath),
+  };
+}

@@ -1,0 +1,7 @@
+export * from './createPlayerView.ts';
+export type { DisplayAsset, DisplayAssets } from './httpRoutes.ts';
+export * from './messageChannel.ts';
+export * from './sessionHost.ts';
+export type * from './tableState.ts';
+export * from './tableStore.ts';
+export * from './viewSender.ts';

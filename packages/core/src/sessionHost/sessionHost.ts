@@ -1,0 +1,99 @@
+import { Mutex } from 'async-mutex';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { CoreServices } from '../appCore/index.ts';
+import type { RunCommand } from '../commands/index.ts';
+import { startLanServer } from '../lanServer/index.ts';
+import type { Reader } from '../database/index.ts';
+import { MAX_CLIENT_MESSAGE_BYTES, WRONG_CODE_RATE_LIMIT } from '../protocol/index.ts';
+import type { TcpListener } from '../services/index.ts';
+import { getTableSession, updateTableSession } from '../tableSession/index.ts';
+import { createRateLimiter } from '../timing/index.ts';
+import { acceptClient } from './acceptClient.ts';
+import type { HostContext } from './hostContext.ts';
+import { handleHttpRequest } from './httpRoutes.ts';
+import { createPresence, type Presence } from './presence.ts';
+import type { TableStore } from './tableStore.ts';
+
+export type ListenerState =
+  { status: 'stopped' | 'failed' } | { status: 'listening'; port: number };
+
+export interface SessionHost {
+  readonly tableStore: TableStore;
+  readonly listenerStore: StoreApi<ListenerState>;
+  readonly presenceStore: Presence['store'];
+  /** Listens on the stored port, replacing any listener: the OS may close one in the background. */
+  start(): Promise<void>;
+  stop(): Promise<void>;
+  /** Takes effect before it returns. The promise tracks only the write to the database. */
+  setBlanked(isBlanked: boolean): Promise<void>;
+}
+
+interface SessionHostOptions {
+  services: CoreServices;
+  reader: Reader;
+  runCommand: RunCommand;
+  tableStore: TableStore;
+}
+
+export function createSessionHost(options: SessionHostOptions): SessionHost {
+  const { services, reader, runCommand, tableStore } = options;
+  const { tcpServer, clock, errorReporter } = services;
+  const context: HostContext = {
+    services,
+    tableStore,
+    runCommand,
+    presence: createPresence(),
+    wrongCodeLimiter: createRateLimiter(clock, WRONG_CODE_RATE_LIMIT),
+  };
+  const listenerStore = createStore<ListenerState>(() => ({ status: 'stopped' }));
+  const mutex = new Mutex();
+  let listener: TcpListener | undefined;
+
+  async function closeListener(): Promise<void> {
+    await listener?.close().catch(errorReporter.report);
+    listener = undefined;
+  }
+
+  async function openListener(): Promise<number> {
+    const { port: preferredPort } = await getTableSession(reader);
+    listener = await startLanServer({
+      tcpServer,
+      clock,
+      errorReporter,
+      preferredPort,
+      maxMessageBytes: MAX_CLIENT_MESSAGE_BYTES,
+      handleRequest: (request) => handleHttpRequest(context, request),
+      acceptWebSocket: (connection) => acceptClient(context, connection),
+    });
+    const { port } = listener;
+    if (port !== preferredPort) {
+      await runCommand(updateTableSession, { port }).catch(errorReporter.report);
+    }
+    return port;
+  }
+
+  return {
+    tableStore,
+    listenerStore,
+    presenceStore: context.presence.store,
+    start: () =>
+      mutex.runExclusive(async () => {
+        await closeListener();
+        try {
+          listenerStore.setState({ status: 'listening', port: await openListener() }, true);
+        } catch (error) {
+          errorReporter.report(error);
+          listenerStore.setState({ status: 'failed' }, true);
+        }
+      }),
+    stop: () =>
+      mutex.runExclusive(async () => {
+        await closeListener();
+        listenerStore.setState({ status: 'stopped' }, true);
+      }),
+    setBlanked(isBlanked) {
+      tableStore.setState({ isBlanked });
+      return runCommand(updateTableSession, { isBlanked });
+    },
+  };
+}

@@ -1,0 +1,71 @@
+import { findLiveScene } from '../canvas/index.ts';
+import { EMPTY_COMBAT, getCombatRevision } from '../combat/index.ts';
+import type { ChangeTopic } from '../commands/index.ts';
+import type { Reader } from '../database/index.ts';
+import { DEFAULT_GAME_SYSTEM_ID } from '../gameSystems/index.ts';
+import { EMPTY_SCENE_CONTENT } from '../protocol/index.ts';
+import { getWorkspace } from '../settings/index.ts';
+import { getTableSession, listDevices } from '../tableSession/index.ts';
+import type { TableState } from './tableState.ts';
+
+export const INITIAL_TABLE_STATE: TableState = {
+  system: DEFAULT_GAME_SYSTEM_ID,
+  campaign: null,
+  isBlanked: false,
+  sessionCode: '',
+  devices: [],
+  combat: EMPTY_COMBAT,
+  liveScene: null,
+  liveSceneContent: EMPTY_SCENE_CONTENT,
+};
+
+interface TableLoader {
+  topic: ChangeTopic;
+  load(reader: Reader, campaignId: string | undefined): Promise<Partial<TableState>>;
+}
+
+const TABLE_LOADERS: readonly TableLoader[] = [
+  {
+    topic: 'combat',
+    load: async (reader, campaignId) => ({
+      combat: campaignId ? (await getCombatRevision(reader, campaignId)).combat : EMPTY_COMBAT,
+    }),
+  },
+  {
+    topic: 'devices',
+    load: async (reader) => ({ devices: await listDevices(reader) }),
+  },
+  {
+    topic: 'scenes',
+    load: async (reader, campaignId) => ({
+      liveScene: campaignId ? await findLiveScene(reader, campaignId) : null,
+    }),
+  },
+  {
+    topic: 'tableSession',
+    load: async (reader) => ({ sessionCode: (await getTableSession(reader)).sessionCode }),
+  },
+];
+
+async function loadActiveCampaign(reader: Reader): Promise<Partial<TableState>> {
+  const { campaign, system } = await getWorkspace(reader);
+  return { campaign, system };
+}
+
+/** Reads the parts of `state` that a change to `topics` has made stale. */
+export async function loadTableChanges(
+  reader: Reader,
+  state: TableState,
+  topics: readonly ChangeTopic[],
+): Promise<Partial<TableState>> {
+  const isCampaignStale = topics.includes('settings');
+  const changes = isCampaignStale ? await loadActiveCampaign(reader) : {};
+  const { campaign } = { ...state, ...changes };
+
+  for (const loader of TABLE_LOADERS) {
+    if (isCampaignStale || topics.includes(loader.topic)) {
+      Object.assign(changes, await loader.load(reader, campaign?.id));
+    }
+  }
+  return changes;
+}

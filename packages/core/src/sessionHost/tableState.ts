@@ -1,0 +1,18 @@
+import type { Campaign } from '../campaign/index.ts';
+import type { Scene } from '../canvas/index.ts';
+import type { Combat } from '../combat/index.ts';
+import type { SceneContent } from '../drawing/index.ts';
+import type { GameSystemId } from '../gameSystems/index.ts';
+import type { PairedDevice } from '../tableSession/index.ts';
+
+/** The GM's state from which every `PlayerView` is derived. It includes secrets. */
+export interface TableState {
+  system: GameSystemId;
+  campaign: Campaign | null;
+  isBlanked: boolean;
+  sessionCode: string;
+  devices: readonly PairedDevice[];
+  combat: Combat;
+  liveScene: Scene | null;
+  liveSceneContent: SceneContent;
+}

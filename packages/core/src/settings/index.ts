@@ -1,0 +1,3 @@
+export * from './settings.ts';
+export * from './tables.ts';
+export * from './workspace.ts';

@@ -1,0 +1,86 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import { eq } from 'drizzle-orm';
+import { defineCommand } from '../commands/index.ts';
+import type { Reader } from '../database/index.ts';
+import type { DeviceProfile } from '../pairing/index.ts';
+import { createId } from '../random/index.ts';
+import { nameSchema } from '../validation/index.ts';
+import { pairedDeviceTable } from './tables.ts';
+
+const DEVICE_TOKEN_BYTE_COUNT = 24;
+
+export type PairedDevice = typeof pairedDeviceTable.$inferSelect;
+
+export interface DeviceCredentials {
+  deviceId: string;
+  deviceToken: string;
+}
+
+function hashDeviceToken(deviceToken: string): string {
+  return bytesToHex(sha256(utf8ToBytes(deviceToken)));
+}
+
+export function findDeviceByToken(
+  devices: readonly PairedDevice[],
+  deviceToken: string,
+): PairedDevice | undefined {
+  const deviceTokenHash = hashDeviceToken(deviceToken);
+  return devices.find((device) => device.deviceTokenHash === deviceTokenHash);
+}
+
+/** Lists displays before players, each in the order of pairing. */
+export function listDevices(reader: Reader): Promise<PairedDevice[]> {
+  return reader
+    .select()
+    .from(pairedDeviceTable)
+    .orderBy(pairedDeviceTable.kind, pairedDeviceTable.pairedAt);
+}
+
+export const pairDevice = defineCommand({
+  topics: ['devices'],
+  isAllowedWhenLocked: true,
+  async execute({ transaction, now, random }, profile: DeviceProfile): Promise<DeviceCredentials> {
+    const deviceId = createId(random);
+    const deviceToken = bytesToHex(random.getBytes(DEVICE_TOKEN_BYTE_COUNT));
+    await transaction.insert(pairedDeviceTable).values({
+      id: deviceId,
+      kind: profile.kind,
+      displayName: nameSchema.parse(profile.displayName),
+      deviceTokenHash: hashDeviceToken(deviceToken),
+      pairedAt: now,
+      lastSeenAt: now,
+    });
+    return { deviceId, deviceToken };
+  },
+});
+
+export const markDeviceSeen = defineCommand({
+  topics: ['devices'],
+  isAllowedWhenLocked: true,
+  async execute({ transaction }, input: Pick<PairedDevice, 'id' | 'lastSeenAt'>): Promise<void> {
+    await transaction
+      .update(pairedDeviceTable)
+      .set({ lastSeenAt: input.lastSeenAt })
+      .where(eq(pairedDeviceTable.id, input.id));
+  },
+});
+
+export const renameDevice = defineCommand({
+  topics: ['devices'],
+  isAllowedWhenLocked: true,
+  async execute({ transaction }, input: Pick<PairedDevice, 'id' | 'displayName'>): Promise<void> {
+    await transaction
+      .update(pairedDeviceTable)
+      .set({ displayName: nameSchema.parse(input.displayName) })
+      .where(eq(pairedDeviceTable.id, input.id));
+  },
+});
+
+export const removeDevice = defineCommand({
+  topics: ['devices'],
+  isAllowedWhenLocked: true,
+  async execute({ transaction }, deviceId: string): Promise<void> {
+    await transaction.delete(pairedDeviceTable).where(eq(pairedDeviceTable.id, deviceId));
+  },
+});

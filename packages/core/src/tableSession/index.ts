@@ -1,0 +1,3 @@
+export * from './devices.ts';
+export * from './tables.ts';
+export * from './tableSession.ts';

@@ -1,0 +1,2 @@
+export * from './formatText.ts';
+export * from './formatTime.ts';

@@ -1,0 +1,2 @@
+export * from './rateLimiter.ts';
+export * from './timers.ts';

@@ -1,0 +1,5 @@
+export * from './ChoiceField.tsx';
+export * from './FormTextField.tsx';
+export * from './NumberField.tsx';
+export * from './SearchField.tsx';
+export * from './SwitchRow.tsx';

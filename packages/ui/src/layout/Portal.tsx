@@ -1,0 +1,51 @@
+import { createContext, use, useId, useLayoutEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { commonStyles } from '../primitives/index.ts';
+
+type Layers = ReadonlyMap<string, ReactNode>;
+type UpdateLayers = (update: (layers: Layers) => Layers) => void;
+
+const PortalContext = createContext<UpdateLayers | null>(null);
+
+/**
+ * Renders each `Portal` above `children`. Unlike a native modal, this lets toasts and banners stay
+ * on top, and lets sheets stack on iOS. Screen readers reach only the top layer.
+ */
+export function PortalHost({ children }: { children: ReactNode }): ReactNode {
+  const [layers, updateLayers] = useState<Layers>(new Map());
+
+  return (
+    <PortalContext value={updateLayers}>
+      <View aria-hidden={layers.size > 0} collapsable={false} style={commonStyles.fill}>
+        {children}
+      </View>
+      {[...layers].map(([layerId, content], index) => (
+        <View
+          key={layerId}
+          aria-hidden={index < layers.size - 1}
+          collapsable={false}
+          style={StyleSheet.absoluteFill}
+        >
+          {content}
+        </View>
+      ))}
+    </PortalContext>
+  );
+}
+
+/** `children` receive the contexts of the `PortalHost`, not those of the caller. */
+export function Portal({ children }: { children: ReactNode }): null {
+  const updateLayers = use(PortalContext);
+  if (updateLayers === null) throw new Error('Portal requires a PortalHost ancestor');
+  const layerId = useId();
+
+  useLayoutEffect(() => {
+    updateLayers((layers) => new Map(layers).set(layerId, children));
+  }, [updateLayers, layerId, children]);
+
+  useLayoutEffect(() => {
+    return () => updateLayers((layers) => new Map([...layers].filter(([id]) => id !== layerId)));
+  }, [updateLayers, layerId]);
+
+  return null;
+}

@@ -1,0 +1,132 @@
+import { use, useEffect, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+import { commonStyles, Row } from '../primitives/index.ts';
+import { applyOpacity, createStyleHook, MOTION_DURATION_MS } from '../theme/index.ts';
+import { useWindowLayout } from './deviceHooks.ts';
+import { QuickActionsContext } from './quickActions.ts';
+
+const ENTER_DISTANCE = 96;
+const DISMISS_DISTANCE = 80;
+const TIMING = { duration: MOTION_DURATION_MS };
+
+const useStyles = createStyleHook(({ colors, borderRadius }) => ({
+  backdrop: { backgroundColor: applyOpacity(colors.scrim, 0.66) },
+  container: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  wideContainer: { justifyContent: 'center' },
+  column: { flexShrink: 1, width: '100%', maxWidth: 560, pointerEvents: 'box-none' },
+  wideColumn: { maxHeight: 860, marginBottom: 24 },
+  quickActions: { alignSelf: 'flex-end', paddingHorizontal: 12, paddingVertical: 8 },
+  panel: {
+    flexShrink: 1,
+    overflow: 'hidden',
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: borderRadius * 1.6,
+    borderTopRightRadius: borderRadius * 1.6,
+  },
+  widePanel: {
+    borderRadius: borderRadius * 1.6,
+    borderWidth: 1,
+    borderColor: colors.border,
+    paddingBottom: 4,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginTop: 8,
+    borderRadius: 2,
+    backgroundColor: colors.border,
+  },
+}));
+
+interface SheetFrameProps {
+  label: string;
+  /** Dragging it down closes the sheet. */
+  header: ReactNode;
+  isFullHeight: boolean;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Positions and animates a sheet: at the bottom of a phone, in the centre of a wide window. */
+export function SheetFrame({
+  label,
+  header,
+  isFullHeight,
+  onClose,
+  children,
+}: SheetFrameProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { isWide } = useWindowLayout();
+  const quickActions = use(QuickActionsContext);
+
+  const offsetY = useSharedValue(ENTER_DISTANCE);
+  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
+  useEffect(() => offsetY.set(withTiming(0, TIMING)), [offsetY]);
+
+  const dragGesture = usePanGesture({
+    activeOffsetY: 8,
+    onUpdate: ({ translationY }) => offsetY.set(Math.max(0, translationY)),
+    onDeactivate: ({ translationY }) => {
+      offsetY.set(withTiming(0, TIMING));
+      if (translationY > DISMISS_DISTANCE) scheduleOnRN(onClose);
+    },
+  });
+
+  return (
+    <>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        style={[StyleSheet.absoluteFill, styles.backdrop]}
+        onPress={() => onClose()}
+      />
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.container, isWide && styles.wideContainer, { paddingTop: insets.top }]}
+      >
+        <Animated.View
+          style={[
+            styles.column,
+            isWide && styles.wideColumn,
+            isFullHeight && commonStyles.fill,
+            offsetStyle,
+          ]}
+        >
+          <Row style={styles.quickActions}>{quickActions}</Row>
+          <View
+            role="dialog"
+            aria-label={label}
+            onAccessibilityEscape={onClose}
+            style={[
+              styles.panel,
+              { paddingBottom: insets.bottom },
+              isWide && styles.widePanel,
+              isFullHeight && commonStyles.fill,
+            ]}
+          >
+            <GestureDetector gesture={dragGesture}>
+              <View>
+                {!isWide && <View style={styles.handle} />}
+                {header}
+              </View>
+            </GestureDetector>
+            {children}
+          </View>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </>
+  );
+}

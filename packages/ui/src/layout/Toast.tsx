@@ -1,0 +1,106 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { commonStyles, Icon, Row, Text, Touchable } from '../primitives/index.ts';
+import { applyOpacity, createStyleHook, MIN_TOUCH_SIZE } from '../theme/index.ts';
+
+const SHORT_DURATION_MS = 3_000;
+const LONG_DURATION_MS = 8_000;
+// Clears the tabs, the display bar and a screen's footer.
+const BOTTOM_OFFSET = 188;
+
+export interface Toast {
+  message: string;
+  /** An error appears at the top, where the keyboard cannot cover it. */
+  isError?: boolean;
+  action?: { label: string; onPress: () => void };
+}
+
+type ShowToast = (toast: Toast) => void;
+
+const ToastContext = createContext<ShowToast | null>(null);
+
+export function useToast(): ShowToast {
+  const showToast = use(ToastContext);
+  if (showToast === null) throw new Error('useToast requires a ToastProvider ancestor');
+  return showToast;
+}
+
+const useStyles = createStyleHook(({ colors, borderRadius }) => ({
+  container: {
+    position: 'absolute',
+    left: 12,
+    right: 12,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    minHeight: 48,
+    maxWidth: 480,
+    paddingHorizontal: 16,
+    borderRadius,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surfaceRaised,
+    boxShadow: `0 6px 20px ${applyOpacity(colors.scrim, 0.5)}`,
+  },
+  withoutAction: { pointerEvents: 'none' },
+  error: { borderColor: colors.danger },
+  message: { flexShrink: 1, paddingVertical: 10 },
+  action: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE },
+}));
+
+function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { message, isError, action } = toast;
+  const position = isError ? { top: insets.top + 8 } : { bottom: insets.bottom + BOTTOM_OFFSET };
+
+  return (
+    <View style={[styles.container, position]}>
+      <Row
+        gap={12}
+        style={[styles.toast, isError && styles.error, !action && styles.withoutAction]}
+      >
+        {isError && <Icon icon={CircleAlert} color="danger" />}
+        <Text role="alert" style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <Touchable
+            style={[commonStyles.center, styles.action]}
+            onPress={() => {
+              onDismiss();
+              action.onPress();
+            }}
+          >
+            <Text variant="control" color="accent">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </Row>
+    </View>
+  );
+}
+
+/** Shows one toast at a time above `children`. */
+export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
+  const [toast, setToast] = useState<Toast | null>(null);
+
+  useEffect(() => {
+    if (toast === null) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const durationMs = toast.action || toast.isError ? LONG_DURATION_MS : SHORT_DURATION_MS;
+    const timerId = setTimeout(() => setToast(null), durationMs);
+    return () => clearTimeout(timerId);
+  }, [toast]);
+
+  return (
+    <ToastContext value={setToast}>
+      {children}
+      {toast && <ToastView toast={toast} onDismiss={() => setToast(null)} />}
+    </ToastContext>
+  );
+}

@@ -1,0 +1,45 @@
+import { useEffect, useEffectEvent } from 'react';
+import { AppState, BackHandler, Platform, useWindowDimensions } from 'react-native';
+
+const WIDE_LAYOUT_MIN_WIDTH = 900;
+
+export interface WindowLayout {
+  /** There is room for panes side by side. */
+  isWide: boolean;
+  /** The tabs are in a rail, which also saves height on a phone in landscape. */
+  hasRail: boolean;
+}
+
+export function useWindowLayout(): WindowLayout {
+  const { width, height } = useWindowDimensions();
+  const isWide = width >= WIDE_LAYOUT_MIN_WIDTH;
+  return { isWide, hasRail: isWide || width > height };
+}
+
+/** Consumes Android's back action. The component that mounted last receives it. */
+export function useBackHandler(onBack: () => void): void {
+  const handleBack = useEffectEvent(onBack);
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handleBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+}
+
+/** Calls `onChange` when the app enters the background or returns from it. */
+export function useForegroundChange(onChange: (isInForeground: boolean) => void): void {
+  const handleChange = useEffectEvent(onChange);
+  useEffect(() => {
+    let wasInForeground = true;
+    const subscription = AppState.addEventListener('change', (appState) => {
+      // iOS reports "inactive" for a system dialog, during which the app keeps running.
+      const isInForeground = appState !== 'background';
+      if (isInForeground !== wasInForeground) handleChange(isInForeground);
+      wasInForeground = isInForeground;
+    });
+    return () => subscription.remove();
+  }, []);
+}

@@ -1,0 +1,29 @@
+import type { Art } from '@tableside/core/art';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Illustration } from '../art/index.ts';
+import { createTitleStyle, Text } from '../primitives/index.ts';
+import { createDisplayStyleHook, DISPLAY_MARGIN } from './displayScale.ts';
+
+const useStyles = createDisplayStyleHook((theme, scale) => ({
+  container: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    paddingHorizontal: DISPLAY_MARGIN.horizontal * scale,
+    paddingBottom: DISPLAY_MARGIN.vertical * 1.4 * scale,
+  },
+  caption: createTitleStyle(theme, 84 * scale),
+}));
+
+/** An illustration that fills its part of the display, with a caption over its lower edge. */
+export function DisplayArtwork({ art, caption }: { art: Art; caption: string }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.container}>
+      <Illustration art={art} hasScrim style={StyleSheet.absoluteFill} />
+      <Text role="heading" isCentered numberOfLines={3} style={styles.caption}>
+        {caption}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,70 @@
+import type { PlayerView } from '@tableside/core/playerView';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  commonStyles,
+  createTitleStyle,
+  MaxFontScaleContext,
+  Text,
+  useMeasuredSize,
+} from '../primitives/index.ts';
+import { SceneView } from '../scene/index.ts';
+import { useTheme } from '../theme/index.ts';
+import { DisplayArtwork } from './DisplayArtwork.tsx';
+import { DisplayInitiative } from './DisplayInitiative.tsx';
+import { createDisplayStyleHook, DisplayScaleContext, REFERENCE_SIZE } from './displayScale.ts';
+
+const useStyles = createDisplayStyleHook((theme, scale) => ({
+  layers: { flex: 1, flexDirection: 'row', backgroundColor: theme.colors.displayBackground },
+  waitingText: createTitleStyle(theme, 56 * scale),
+}));
+
+function MainLayer({ view: { scene, combat, campaign } }: { view: PlayerView }): ReactNode {
+  const styles = useStyles();
+  if (scene) return <SceneView scene={scene} style={commonStyles.fill} />;
+
+  const activeRow = combat.rows.find(({ id }) => id === combat.activeRowId);
+  if (activeRow) return <DisplayArtwork art={activeRow.art} caption={activeRow.name} />;
+  if (campaign) return <DisplayArtwork art={campaign.cover} caption={campaign.name} />;
+
+  return (
+    <View style={[commonStyles.fill, commonStyles.center]}>
+      <Text color="textMuted" style={styles.waitingText}>
+        Waiting for the GM
+      </Text>
+    </View>
+  );
+}
+
+function DisplayLayers({ view }: { view: PlayerView }): ReactNode {
+  return (
+    <View style={useStyles().layers}>
+      {view.combat.rows.length > 0 && <DisplayInitiative combat={view.combat} />}
+      <MainLayer view={view} />
+    </View>
+  );
+}
+
+/** The Player View of a table display. It fills its parent with the same layout at any size. */
+export function DisplayView({ view }: { view: PlayerView }): ReactNode {
+  const { colors } = useTheme();
+  const [size, handleLayout] = useMeasuredSize();
+  const scale =
+    size && Math.min(size.width / REFERENCE_SIZE.width, size.height / REFERENCE_SIZE.height);
+
+  return (
+    <View
+      aria-label={view.isBlanked ? 'Blank display' : 'Table display'}
+      style={[commonStyles.fill, { backgroundColor: colors.scrim }]}
+      onLayout={handleLayout}
+    >
+      {scale !== null && !view.isBlanked && (
+        <DisplayScaleContext value={scale}>
+          <MaxFontScaleContext value={1}>
+            <DisplayLayers view={view} />
+          </MaxFontScaleContext>
+        </DisplayScaleContext>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,32 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { Icon, Row, Text } from '../primitives/index.ts';
+import { createStyleHook } from '../theme/index.ts';
+import { REFERENCE_SIZE } from './displayScale.ts';
+
+const useStyles = createStyleHook(({ colors, chipRadius }) => ({
+  mark: {
+    position: 'absolute',
+    top: '9%',
+    right: '5%',
+    pointerEvents: 'none',
+    borderRadius: chipRadius * 2,
+    backgroundColor: colors.surfaceRaised,
+  },
+}));
+
+export function ReconnectingMark(): ReactNode {
+  const styles = useStyles();
+  const fontSize = Math.max(13, (28 * useWindowDimensions().width) / REFERENCE_SIZE.width);
+  const padding = { paddingHorizontal: fontSize * 0.8, paddingVertical: fontSize * 0.4 };
+
+  return (
+    <Row accessible role="status" gap={fontSize / 2} style={[styles.mark, padding]}>
+      <Icon icon={WifiOff} size={fontSize} color="warning" />
+      <Text variant="controlSmall" color="warning" style={{ fontSize, lineHeight: fontSize * 1.3 }}>
+        Reconnecting
+      </Text>
+    </Row>
+  );
+}
