@@ -16,7 +16,6 @@ const TRANSFORMED_PACKAGES = [
   '@noble',
   'fast-check',
   'htmlparser2|dom-serializer|domelementtype|domhandler|domutils|entities',
-  'nanoevents',
   'nanoid',
   'uuid',
 ];

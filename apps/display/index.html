@@ -23,6 +23,11 @@
         display: flex;
         flex-direction: column;
       }
+      #loading {
+        margin: auto;
+        color: #aaa2b0;
+        font: 16px Inter_600SemiBold;
+      }
       [aria-label='Display menu'] {
         cursor: none !important;
         outline: none;
@@ -49,7 +54,7 @@
     </style>
   </head>
   <body>
-    <div id="root"></div>
-    <script type="module" src="/src/main.tsx"></script>
+    <div id="root"><p id="loading">Loading Tableside…</p></div>
+    <script type="module" src="/src/main.ts"></script>
   </body>
 </html>

@@ -9,7 +9,7 @@ type SampleCharacter = Pick<Art, 'figure' | 'palette'> & { sheet: CharacterSheet
 const SAMPLE_PARTIES: Record<GameSystemId, SampleCharacter[]> = {
   dnd5e: [
     {
-      figure: 'cloak-dagger',
+      figure: 'rogue',
       palette: 'violet',
       sheet: {
         system: 'dnd5e',

@@ -45,6 +45,12 @@ export function createEmbedPlugin(): Plugin {
         }
       }
     },
+    transformIndexHtml: (_html, { chunk }) =>
+      chunk?.dynamicImports.map((fileName) => ({
+        tag: 'link',
+        attrs: { rel: 'modulepreload', href: `/${fileName}` },
+        injectTo: 'head',
+      })),
     async writeBundle(_options, bundle) {
       const assets = Object.values(bundle).map((file) => [
         file.fileName === 'index.html' ? '/' : `/${file.fileName}`,

@@ -5,9 +5,11 @@ import NoSleep from '@zakj/no-sleep';
  * user gesture, so it is enabled again at each one.
  */
 export function keepScreenAwake(): void {
-  const noSleep = new NoSleep();
+  let noSleep: InstanceType<typeof NoSleep> | undefined;
 
   function enableNoSleep(): void {
+    // The constructor creates a video element, which would delay the first picture.
+    noSleep ??= new NoSleep();
     if (!noSleep.enabled) noSleep.enable().catch(console.warn);
   }
 

@@ -5,10 +5,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 const ITEM_GAP = 6;
+const LIST_PADDING = SCREEN_PADDING - ITEM_GAP / 2;
 const ESTIMATED_ITEM_HEIGHT = 70;
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SCREEN_PADDING - ITEM_GAP / 2, paddingBottom: SCREEN_PADDING },
+  // On the web, Legend List applies this style as CSS, which has no paddingHorizontal.
+  content: { paddingLeft: LIST_PADDING, paddingRight: LIST_PADDING, paddingBottom: SCREEN_PADDING },
   item: { paddingHorizontal: ITEM_GAP / 2, paddingBottom: ITEM_GAP },
 });
 

@@ -3,7 +3,7 @@ import type { Reader, Transaction } from '../database/index.ts';
 import { EMPTY_COMBAT, type Combat } from './combat.ts';
 import { combatRevisionTable } from './tables.ts';
 
-export const MAX_COMBAT_UNDO_COUNT = 100;
+export const RETAINED_REVISION_COUNT = 100;
 
 export interface CombatRevision {
   revision: number;
@@ -38,12 +38,14 @@ export async function insertCombatRevision(
   row: typeof combatRevisionTable.$inferInsert,
 ): Promise<void> {
   await transaction.insert(combatRevisionTable).values(row);
+  // Old revisions are deleted in batches, which saves a statement on most actions.
+  if (row.revision % RETAINED_REVISION_COUNT !== 0) return;
   await transaction
     .delete(combatRevisionTable)
     .where(
       and(
         eq(combatRevisionTable.campaignId, row.campaignId),
-        lt(combatRevisionTable.revision, row.revision - MAX_COMBAT_UNDO_COUNT),
+        lt(combatRevisionTable.revision, row.revision - RETAINED_REVISION_COUNT),
       ),
     );
 }

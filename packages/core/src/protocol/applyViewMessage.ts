@@ -1,6 +1,8 @@
+import { dequal } from 'dequal/lite';
 import type { SceneContent } from '../drawing/index.ts';
 import {
   EMPTY_SHARED_CONTENT,
+  type PlayerCombat,
   type PlayerScene,
   type PlayerSceneProperties,
   type PlayerView,
@@ -19,8 +21,19 @@ function applySceneProperties(
   return { properties, content: isSameScene ? scene.content : EMPTY_SCENE_CONTENT };
 }
 
+/** Keeps the object of each unchanged row, so that its component does not render again. */
+function reuseEqualRows(
+  previousRows: PlayerCombat['rows'],
+  rows: PlayerCombat['rows'],
+): PlayerCombat['rows'] {
+  return rows.map((row, index) => {
+    const previousRow = previousRows[index];
+    return previousRow && dequal(previousRow, row) ? previousRow : row;
+  });
+}
+
 function getViewChanges(
-  { scene }: PlayerView,
+  { scene, combat }: PlayerView,
   message: Exclude<ViewMessage, { t: 'figures' }>,
 ): Partial<PlayerView> {
   switch (message.t) {
@@ -32,7 +45,11 @@ function getViewChanges(
       return { system: message.system, campaign: message.campaign };
     case 'combat':
       return {
-        combat: { round: message.round, activeRowId: message.activeRowId, rows: message.rows },
+        combat: {
+          round: message.round,
+          activeRowId: message.activeRowId,
+          rows: reuseEqualRows(combat.rows, message.rows),
+        },
       };
     case 'scene':
       return { scene: applySceneProperties(scene, message.properties) };

@@ -8,7 +8,6 @@ import { FigurePath } from './FigurePath.tsx';
 import { PALETTES } from './palettes.ts';
 
 const MIN_RING_WIDTH = 1.5;
-const MIN_BADGE_SIZE = 15;
 
 interface PortraitProps {
   art: Art;
@@ -41,9 +40,7 @@ export const Portrait = memo(function Portrait({
         )}
         <View style={[StyleSheet.absoluteFill, ringStyle]} />
       </View>
-      {number !== null && (
-        <NumberBadge number={number} size={Math.max(MIN_BADGE_SIZE, size * 0.4)} />
-      )}
+      {number !== null && <NumberBadge number={number} size={size * 0.4} />}
     </View>
   );
 });

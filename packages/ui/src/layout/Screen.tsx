@@ -2,7 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { commonStyles, IconButton, Row, Text } from '../primitives/index.ts';
+import { commonStyles, Header, IconButton, Row } from '../primitives/index.ts';
 import { createStyleHook, SCREEN_PADDING } from '../theme/index.ts';
 import { QuickActionsContext } from './quickActions.ts';
 
@@ -12,7 +12,6 @@ export const MAX_COLUMN_WIDTH = 640;
 const useStyles = createStyleHook(({ colors }) => ({
   background: { flex: 1, backgroundColor: colors.background },
   column: { flex: 1, width: '100%', alignSelf: 'center' },
-  header: { minHeight: 68, paddingHorizontal: 16, paddingVertical: 8 },
   footer: { paddingHorizontal: SCREEN_PADDING, paddingTop: 8, paddingBottom: 10 },
 }));
 
@@ -56,21 +55,14 @@ export function Pane({
 
   return (
     <View style={[styles.column, { maxWidth }]}>
-      <Row style={styles.header}>
-        {onBack && <IconButton label="Back" icon={ChevronLeft} onPress={onBack} />}
-        <View style={commonStyles.fill}>
-          <Text role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.3}>
-            {title}
-          </Text>
-          {subtitle !== undefined && (
-            <Text variant="caption" color="textMuted" numberOfLines={2}>
-              {subtitle}
-            </Text>
-          )}
-        </View>
+      <Header
+        title={title}
+        subtitle={subtitle}
+        leading={onBack && <IconButton label="Back" icon={ChevronLeft} onPress={onBack} />}
+      >
         {onBack && quickActions}
         {actions}
-      </Row>
+      </Header>
       <View style={commonStyles.fill}>{children}</View>
       {footer ? <Row style={styles.footer}>{footer}</Row> : null}
     </View>

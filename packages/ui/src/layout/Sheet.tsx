@@ -7,7 +7,7 @@ import { Portal } from './Portal.tsx';
 import { SheetFrame } from './SheetFrame.tsx';
 
 const styles = StyleSheet.create({
-  header: { minHeight: 56, paddingLeft: 16, paddingRight: 8, paddingVertical: 6 },
+  header: { minHeight: 56, paddingLeft: 16, paddingRight: 8, paddingTop: 6, paddingBottom: 10 },
   content: { gap: 12, paddingHorizontal: 16, paddingBottom: 16 },
   footer: { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 12 },
 });

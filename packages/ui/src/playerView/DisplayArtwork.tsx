@@ -1,5 +1,5 @@
 import type { Art } from '@tableside/core/art';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Illustration } from '../art/index.ts';
 import { createTitleStyle, Text } from '../primitives/index.ts';
@@ -18,9 +18,11 @@ const useStyles = createDisplayStyleHook((theme, scale) => ({
 /** An illustration that fills its part of the display, with a caption over its lower edge. */
 export function DisplayArtwork({ art, caption }: { art: Art; caption: string }): ReactNode {
   const styles = useStyles();
+  // Generating a backdrop takes longer than the rest of the frame, so it does not hold that up.
+  const deferredArt = useDeferredValue<Art | null>(art, null);
   return (
     <View style={styles.container}>
-      <Illustration art={art} hasScrim style={StyleSheet.absoluteFill} />
+      {deferredArt && <Illustration art={deferredArt} hasScrim style={StyleSheet.absoluteFill} />}
       <Text role="heading" isCentered numberOfLines={3} style={styles.caption}>
         {caption}
       </Text>

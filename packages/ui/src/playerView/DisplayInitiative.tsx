@@ -40,7 +40,10 @@ interface InitiativeRowProps {
   isActive: boolean;
 }
 
-function InitiativeRow({ row, isActive }: InitiativeRowProps): ReactNode {
+const InitiativeRow = memo(function InitiativeRow({
+  row,
+  isActive,
+}: InitiativeRowProps): ReactNode {
   const styles = useStyles();
   const scale = useDisplayScale();
   const nameStyle = row.name.length <= SHORT_NAME_LENGTH ? styles.name : styles.smallText;
@@ -67,7 +70,7 @@ function InitiativeRow({ row, isActive }: InitiativeRowProps): ReactNode {
       </View>
     </View>
   );
-}
+});
 
 export const DisplayInitiative = memo(function DisplayInitiative({
   combat,

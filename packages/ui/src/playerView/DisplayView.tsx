@@ -1,13 +1,8 @@
+import type { Size } from '@tableside/core/drawing';
 import type { PlayerView } from '@tableside/core/playerView';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import {
-  commonStyles,
-  createTitleStyle,
-  MaxFontScaleContext,
-  Text,
-  useMeasuredSize,
-} from '../primitives/index.ts';
+import { commonStyles, createTitleStyle, MaxFontScaleContext, Text } from '../primitives/index.ts';
 import { SceneView } from '../scene/index.ts';
 import { useTheme } from '../theme/index.ts';
 import { DisplayArtwork } from './DisplayArtwork.tsx';
@@ -45,20 +40,17 @@ function DisplayLayers({ view }: { view: PlayerView }): ReactNode {
   );
 }
 
-/** The Player View of a table display. It fills its parent with the same layout at any size. */
-export function DisplayView({ view }: { view: PlayerView }): ReactNode {
+/** The Player View of a table display. It has the same layout at any `size`. */
+export function DisplayView({ view, size }: { view: PlayerView; size: Size }): ReactNode {
   const { colors } = useTheme();
-  const [size, handleLayout] = useMeasuredSize();
-  const scale =
-    size && Math.min(size.width / REFERENCE_SIZE.width, size.height / REFERENCE_SIZE.height);
+  const scale = Math.min(size.width / REFERENCE_SIZE.width, size.height / REFERENCE_SIZE.height);
 
   return (
     <View
       aria-label={view.isBlanked ? 'Blank display' : 'Table display'}
       style={[commonStyles.fill, { backgroundColor: colors.scrim }]}
-      onLayout={handleLayout}
     >
-      {scale !== null && !view.isBlanked && (
+      {!view.isBlanked && (
         <DisplayScaleContext value={scale}>
           <MaxFontScaleContext value={1}>
             <DisplayLayers view={view} />

@@ -1,13 +1,13 @@
 import { getImageUrl, type PairedState, type SessionClient } from '@tableside/core/sessionClient';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useCallback, useState, type ComponentType, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ArtProvider } from '../art/index.ts';
-import { Button, commonStyles, IconButton, LoadingState } from '../primitives/index.ts';
+import { commonStyles, IconButton } from '../primitives/index.ts';
 import { ThemeProvider } from '../theme/index.ts';
+import { ConnectingPage } from './ConnectingPage.tsx';
 import { DeviceMenu } from './DeviceMenu.tsx';
 import { DisplayView } from './DisplayView.tsx';
-import { JoinPage } from './JoinPage.tsx';
 import { PersonalView } from './PersonalView.tsx';
 import { ReconnectingMark } from './ReconnectingMark.tsx';
 
@@ -22,6 +22,7 @@ interface PairedViewProps {
 /** Everything that a paired device shows, in the app and in a browser. */
 export function PairedView({ client, state, SafeArea, menuItems }: PairedViewProps): ReactNode {
   const { pairing, replica, isConnected } = state;
+  const windowSize = useWindowDimensions();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const getImageUri = useCallback(
     (imagePath: string) => getImageUrl(pairing, imagePath),
@@ -31,13 +32,7 @@ export function PairedView({ client, state, SafeArea, menuItems }: PairedViewPro
   if (replica === null) {
     return (
       <SafeArea>
-        <JoinPage
-          title="Finding the table"
-          message="Stay on the same network as the GM, whose app must be open."
-        >
-          <LoadingState />
-          <Button label="Leave table" onPress={client.leave} />
-        </JoinPage>
+        <ConnectingPage onLeave={client.leave} />
       </SafeArea>
     );
   }
@@ -51,7 +46,7 @@ export function PairedView({ client, state, SafeArea, menuItems }: PairedViewPro
         <View style={commonStyles.fill}>
           {view.device.kind === 'display' ? (
             <>
-              <DisplayView view={view} />
+              <DisplayView view={view} size={windowSize} />
               <Pressable
                 role="button"
                 aria-label="Display menu"

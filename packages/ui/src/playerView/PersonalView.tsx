@@ -2,7 +2,7 @@ import type { PlayerView } from '@tableside/core/playerView';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Illustration } from '../art/index.ts';
-import { commonStyles, Row, Text } from '../primitives/index.ts';
+import { commonStyles, Header, Text } from '../primitives/index.ts';
 import { SceneView } from '../scene/index.ts';
 import { createStyleHook, SCREEN_PADDING } from '../theme/index.ts';
 import { formatRoundTitle } from './combatRows.ts';
@@ -10,7 +10,6 @@ import { PersonalInitiative } from './PersonalInitiative.tsx';
 
 const useStyles = createStyleHook(({ colors }) => ({
   container: { flex: 1, backgroundColor: colors.background },
-  header: { minHeight: 68, paddingHorizontal: 16, paddingVertical: 8 },
   landscape: { flexDirection: 'row' },
   picture: { flex: 1, backgroundColor: colors.displayBackground },
   blank: { flex: 1, backgroundColor: colors.scrim },
@@ -53,17 +52,9 @@ export function PersonalView({ view, actions }: PersonalViewProps): ReactNode {
 
   return (
     <View style={styles.container}>
-      <Row style={styles.header}>
-        <View style={commonStyles.fill}>
-          <Text role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.3}>
-            {getTitle(view)}
-          </Text>
-          <Text variant="caption" color="textMuted">
-            Joined as {view.device.displayName}
-          </Text>
-        </View>
+      <Header title={getTitle(view)} subtitle={`Joined as ${view.device.displayName}`}>
         {actions}
-      </Row>
+      </Header>
       <View style={[commonStyles.fill, isLandscape && styles.landscape]}>
         <View style={styles.picture}>
           <SharedPicture view={view} />

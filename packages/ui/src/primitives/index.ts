@@ -6,6 +6,7 @@ export * from './EmptyState.tsx';
 export * from './Entrance.tsx';
 export * from './FormField.tsx';
 export * from './haptics.ts';
+export * from './Header.tsx';
 export * from './Icon.tsx';
 export * from './IconButton.tsx';
 export * from './ListRow.tsx';

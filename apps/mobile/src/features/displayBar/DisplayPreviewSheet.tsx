@@ -1,7 +1,7 @@
 import type { PlayerView } from '@tableside/core/playerView';
 import { Sheet } from '@tableside/ui/layout';
 import { DisplayView } from '@tableside/ui/playerView';
-import { Button, Notice } from '@tableside/ui/primitives';
+import { Button, Notice, useMeasuredSize } from '@tableside/ui/primitives';
 import { createStyleHook } from '@tableside/ui/theme';
 import MonitorOff from 'lucide-react-native/icons/monitor-off';
 import QrCode from 'lucide-react-native/icons/qr-code';
@@ -30,6 +30,7 @@ export function DisplayPreviewSheet({
 }): ReactNode {
   const styles = useStyles();
   const devices = useConnectedDevices();
+  const [size, handleLayout] = useMeasuredSize();
   const openTab = useOpenTab();
 
   function openPairing(): void {
@@ -39,8 +40,8 @@ export function DisplayPreviewSheet({
 
   return (
     <Sheet title="What players see" subtitle={formatAudience(devices)} onClose={onClose}>
-      <View style={styles.frame}>
-        <DisplayView view={view} />
+      <View style={styles.frame} onLayout={handleLayout}>
+        {size && <DisplayView view={view} size={size} />}
       </View>
       {view.isBlanked && (
         <Notice

@@ -30,7 +30,7 @@ export const DND5E_COVER_ART: ArtOptions = {
 
 export const DND5E_CHARACTER_ART: ArtOptions = {
   figures: [
-    'cloak-dagger',
+    'rogue',
     'dwarf-face',
     'wizard-face',
     'woman-elf-face',

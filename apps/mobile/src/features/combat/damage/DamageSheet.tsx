@@ -32,8 +32,7 @@ export function DamageSheet({
   const [amount, setAmount] = useState(0);
 
   function submitAmount(dispatchCommand: typeof runDamage): void {
-    dispatchCommand({ campaignId, combatantIds: [target.id], amount });
-    onClose();
+    dispatchCommand({ campaignId, combatantIds: [target.id], amount }, onClose);
   }
 
   return (

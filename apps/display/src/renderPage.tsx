@@ -1,0 +1,15 @@
+import { parseInvitation } from '@tableside/core/pairing';
+import type { SessionClient } from '@tableside/core/sessionClient';
+import { createRoot } from 'react-dom/client';
+import { DisplayPage } from './DisplayPage.tsx';
+import { keepScreenAwake } from './screenControl.ts';
+
+export function renderPage(client: SessionClient): void {
+  const rootElement = document.getElementById('root');
+  if (!rootElement) throw new Error('index.html has no element with id "root"');
+
+  createRoot(rootElement).render(
+    <DisplayPage client={client} invitation={parseInvitation(location.href)} />,
+  );
+  keepScreenAwake();
+}
