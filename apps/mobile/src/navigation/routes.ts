@@ -4,11 +4,13 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+export type CampaignSegment = 'journal' | 'npcs' | 'loot' | 'party';
+
 export type TabRoutes = {
   Canvas: undefined;
   Combat: undefined;
   Toolkit: undefined;
-  Campaign: undefined;
+  Campaign: { segment: CampaignSegment; recordId?: string } | undefined;
   Session: undefined;
 };
 
@@ -16,6 +18,7 @@ export type RootRoutes = {
   FirstRun: undefined;
   PlayerMode: undefined;
   Campaigns: undefined;
+  JournalEntry: { entryId: string };
   Settings: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 };

@@ -2,7 +2,16 @@ import type { ErrorReporter, Unsubscribe } from '../services/index.ts';
 
 /** Names a group of tables. A query key starts with the topic that invalidates it. */
 export type ChangeTopic =
-  'campaigns' | 'combat' | 'devices' | 'party' | 'scenes' | 'settings' | 'tableSession';
+  | 'campaigns'
+  | 'combat'
+  | 'devices'
+  | 'journal'
+  | 'loot'
+  | 'npcs'
+  | 'party'
+  | 'scenes'
+  | 'settings'
+  | 'tableSession';
 
 export type ChangeListener = (topics: readonly ChangeTopic[]) => Promise<void>;
 

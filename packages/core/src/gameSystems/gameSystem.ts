@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import type { Art, ArtOptions } from '../art/index.ts';
 import type { RollDie } from '../random/index.ts';
 import type { GameSystemId } from './gameSystemId.ts';
+import type { PartyRules } from './partyRules.ts';
 
 /** One input of a generated form. `path` is the dotted path of its value. */
 export type FormField = { path: string; label: string } & (
@@ -35,6 +36,7 @@ export interface GameSystemDefinition<Sheet, Statblock, Stats> {
   readonly characterSchema: z.ZodType<Sheet, Sheet>;
   readonly characterForm: readonly FormSection[];
   readonly emptyCharacter: Sheet;
+  readonly party: PartyRules<Sheet>;
   describeCharacter(sheet: Sheet): string;
   formatChallenge(challenge: string): string;
 

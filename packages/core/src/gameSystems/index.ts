@@ -5,6 +5,7 @@ export * from './dnd5e/quickRolls.ts';
 export * from './dnd5e/statblock.ts';
 export type * from './gameSystem.ts';
 export * from './gameSystemId.ts';
+export type * from './partyRules.ts';
 export * from './pirateBorg/armor.ts';
 export * from './pirateBorg/character.ts';
 export * from './pirateBorg/statblock.ts';

@@ -1,29 +1,48 @@
 import { createRandomArt } from '@tableside/core/art';
-import { addCharacter, type CharacterDraft } from '@tableside/core/party';
+import {
+  addCharacter,
+  completeSheet,
+  type CharacterDraft,
+  type PartialCharacterSheet,
+  type PlayerCharacter,
+} from '@tableside/core/party';
 import { useState, type ReactNode } from 'react';
 import { useActiveCampaign, useAppCore, useGameSystem, useServices } from '../../hooks/index.ts';
 import { CharacterFormSheet } from './CharacterFormSheet.tsx';
 
-export function AddCharacterSheet({ onClose }: { onClose: () => void }): ReactNode {
+interface AddCharacterSheetProps {
+  source?: CharacterDraft['source'];
+  /** What a scan or an import read. It makes the form a review step, with the rest marked. */
+  partialSheet?: PartialCharacterSheet;
+  /** Called before `onClose` once the character is stored. */
+  onAdded?: (character: PlayerCharacter) => void;
+  onClose: () => void;
+}
+
+export function AddCharacterSheet({
+  source = 'manual',
+  partialSheet,
+  onAdded,
+  onClose,
+}: AddCharacterSheetProps): ReactNode {
   const { random } = useServices();
   const { runCommand } = useAppCore();
   const campaignId = useActiveCampaign().id;
-  const gameSystem = useGameSystem();
-  const [initialDraft] = useState<CharacterDraft>(() => ({
-    sheet: gameSystem.emptyCharacter,
-    art: createRandomArt(random, gameSystem.characterArtOptions),
-    source: 'manual',
-  }));
+  const { emptyCharacter, characterArtOptions } = useGameSystem();
+  const [art] = useState(() => createRandomArt(random, characterArtOptions));
+  const { sheet, unreadPaths } = completeSheet(emptyCharacter, partialSheet ?? emptyCharacter);
 
   async function saveCharacter(draft: CharacterDraft): Promise<void> {
-    await runCommand(addCharacter, { campaignId, draft });
+    const character = await runCommand(addCharacter, { campaignId, draft });
+    onAdded?.(character);
     onClose();
   }
 
   return (
     <CharacterFormSheet
-      title="New character"
-      initialDraft={initialDraft}
+      title={partialSheet ? 'Review character' : 'New character'}
+      initialDraft={{ sheet, art, source }}
+      unreadPaths={unreadPaths}
       submitLabel="Add to party"
       onSubmit={saveCharacter}
       onClose={onClose}

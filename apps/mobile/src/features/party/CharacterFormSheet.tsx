@@ -1,7 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { characterDraftSchema, type CharacterDraft } from '@tableside/core/party';
-import type { ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { formatCount } from '@tableside/core/text';
+import { Notice } from '@tableside/ui/primitives';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { Controller, useForm, type FieldPath } from 'react-hook-form';
 import { FormSheet } from '../../components/FormSheet.tsx';
 import { GeneratedFields } from '../../components/GeneratedFields.tsx';
 import { PortraitPicker } from '../../components/PortraitPicker.tsx';
@@ -10,6 +12,8 @@ import { useGameSystem } from '../../hooks/index.ts';
 interface CharacterFormSheetProps {
   title: string;
   initialDraft: CharacterDraft;
+  /** The dotted paths in `initialDraft.sheet` that are marked as not read until they are edited. */
+  unreadPaths?: readonly string[];
   submitLabel: string;
   secondaryAction?: ReactNode;
   onSubmit: (draft: CharacterDraft) => Promise<void>;
@@ -18,16 +22,31 @@ interface CharacterFormSheetProps {
 
 export function CharacterFormSheet({
   initialDraft,
+  unreadPaths = [],
   ...sheetProps
 }: CharacterFormSheetProps): ReactNode {
   const { characterForm, characterArtOptions } = useGameSystem();
   const form = useForm({
     resolver: zodResolver(characterDraftSchema),
     defaultValues: initialDraft,
+    mode: unreadPaths.length > 0 ? 'onChange' : 'onSubmit',
   });
+
+  const markUnreadFields = useEffectEvent(() => {
+    for (const path of unreadPaths) {
+      form.setError(`sheet.${path}` as FieldPath<CharacterDraft>, { message: 'Not read' });
+    }
+  });
+  useEffect(() => markUnreadFields(), []);
 
   return (
     <FormSheet form={form} {...sheetProps}>
+      {unreadPaths.length > 0 && (
+        <Notice
+          level="warning"
+          message={`${formatCount(unreadPaths.length, 'field')} could not be read. Check the marked values before you save.`}
+        />
+      )}
       <Controller
         control={form.control}
         name="art"

@@ -6,6 +6,7 @@ import {
   EMPTY_DND5E_CHARACTER,
   type Dnd5eCharacter,
 } from './character.ts';
+import { DND5E_PARTY_RULES } from './party.ts';
 import type { Dnd5eStatblock } from './statblock.ts';
 
 export interface Dnd5eStats {
@@ -29,6 +30,7 @@ export const dnd5e: GameSystemDefinition<Dnd5eCharacter, Dnd5eStatblock, Dnd5eSt
   characterSchema: dnd5eCharacterSchema,
   characterForm: DND5E_CHARACTER_FORM,
   emptyCharacter: EMPTY_DND5E_CHARACTER,
+  party: DND5E_PARTY_RULES,
   describeCharacter: (sheet) => `Level ${sheet.level} ${sheet.class}`.trim(),
   formatChallenge: (challenge) => `CR ${challenge}`,
 

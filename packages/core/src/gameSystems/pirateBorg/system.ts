@@ -7,6 +7,7 @@ import {
   pirateBorgCharacterSchema,
   type PirateBorgCharacter,
 } from './character.ts';
+import { PIRATE_BORG_PARTY_RULES } from './party.ts';
 import type { PirateBorgStatblock } from './statblock.ts';
 
 export interface PirateBorgStats {
@@ -47,6 +48,7 @@ export const pirateBorg: GameSystemDefinition<
   characterSchema: pirateBorgCharacterSchema,
   characterForm: PIRATE_BORG_CHARACTER_FORM,
   emptyCharacter: EMPTY_PIRATE_BORG_CHARACTER,
+  party: PIRATE_BORG_PARTY_RULES,
   describeCharacter: (sheet) => (sheet.class === '' ? 'Landlubber' : sheet.class),
   formatChallenge: (challenge) => challenge,
 

@@ -1,0 +1,3 @@
+export * from './journalEntry.ts';
+export * from './queries.ts';
+export * from './tables.ts';
