@@ -45,6 +45,44 @@ CREATE TABLE `entitlement` (
 	`unlocked` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `journal_entries` (
+	`id` text PRIMARY KEY NOT NULL,
+	`campaign_id` text NOT NULL,
+	`title` text NOT NULL,
+	`updated_at` integer NOT NULL,
+	`plain_text` text NOT NULL,
+	`body` text NOT NULL,
+	FOREIGN KEY (`campaign_id`) REFERENCES `campaigns`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `journal_entries_campaign_id` ON `journal_entries` (`campaign_id`,`updated_at`);--> statement-breakpoint
+CREATE TABLE `loot_items` (
+	`id` text PRIMARY KEY NOT NULL,
+	`campaign_id` text NOT NULL,
+	`name` text NOT NULL,
+	`qty` integer NOT NULL,
+	`value` text NOT NULL,
+	`notes` text NOT NULL,
+	`claimed_by` text,
+	`source` text NOT NULL,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`campaign_id`) REFERENCES `campaigns`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`claimed_by`) REFERENCES `characters`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `loot_items_campaign_id` ON `loot_items` (`campaign_id`);--> statement-breakpoint
+CREATE INDEX `loot_items_claimed_by` ON `loot_items` (`claimed_by`);--> statement-breakpoint
+CREATE TABLE `npcs` (
+	`id` text PRIMARY KEY NOT NULL,
+	`campaign_id` text NOT NULL,
+	`name` text NOT NULL,
+	`role` text NOT NULL,
+	`art` text NOT NULL,
+	`notes` text NOT NULL,
+	FOREIGN KEY (`campaign_id`) REFERENCES `campaigns`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `npcs_campaign_id` ON `npcs` (`campaign_id`);--> statement-breakpoint
 CREATE TABLE `characters` (
 	`id` text PRIMARY KEY NOT NULL,
 	`campaign_id` text NOT NULL,
