@@ -1,5 +1,6 @@
 import type { Art } from '@tableside/core/art';
 import type { Statblock } from '@tableside/core/gameSystems';
+import type { ToolkitSource } from './toolkit/sources.ts';
 
 export type ArtSource = Pick<Art, 'figure' | 'palette' | 'backdrop'>;
 
@@ -11,4 +12,5 @@ export interface MonsterSource {
 /** One game system's content, by record kind. `compilePack` maps each kind to its table. */
 export interface PackSource {
   monsters: readonly MonsterSource[];
+  toolkit: ToolkitSource;
 }

@@ -1,0 +1,130 @@
+import type { RollDie } from '../random/index.ts';
+import { rollOnTable, type RollTable, type TableRow } from './rollTable.ts';
+import { expandTemplate } from './template.ts';
+
+/** `text` and `quantity` are templates for `expandTemplate`. */
+export interface GeneratorRow extends TableRow {
+  quantity?: string;
+  /** The price of one unit. */
+  value?: string;
+  monsterId?: string;
+  entryId?: string;
+}
+
+export interface PartAttributes {
+  /** Unique within a generator. */
+  label: string;
+  /** A secret part is omitted from handouts. */
+  isSecret?: boolean;
+  isNumeric?: boolean;
+  /** The label of a numeric part that is added to this one. The sum is at least 1. */
+  bonusLabel?: string;
+}
+
+export interface GeneratorPart extends PartAttributes {
+  /** One table for all variants, or one for each. */
+  tables: readonly RollTable<GeneratorRow>[];
+}
+
+/** A choice, such as a terrain or a class, that selects the tables of some parts. */
+export interface GeneratorVariants {
+  label: string;
+  names: readonly string[];
+  /** The variant is rolled with the rest of the result, and is a part of it. */
+  isRolled: boolean;
+}
+
+export interface Generator {
+  variants: GeneratorVariants | null;
+  parts: readonly GeneratorPart[];
+}
+
+export interface RolledPart extends PartAttributes {
+  text: string;
+  quantity: number;
+  value: string | null;
+  monsterId: string | null;
+  entryId: string | null;
+}
+
+export interface GeneratorResult {
+  variantIndex: number;
+  /** In the order of the generator's parts. */
+  parts: readonly RolledPart[];
+}
+
+function rollPart(part: GeneratorPart, variantIndex: number, rollDie: RollDie): RolledPart {
+  const { tables, ...attributes } = part;
+  const table = tables[tables.length === 1 ? 0 : variantIndex];
+  if (table === undefined) {
+    throw new RangeError(`Part "${part.label}" has no table for variantIndex ${variantIndex}`);
+  }
+  const { row } = rollOnTable(table, rollDie);
+  return {
+    ...attributes,
+    text: expandTemplate(row.text, rollDie),
+    quantity: Number(expandTemplate(row.quantity ?? '1', rollDie)),
+    value: row.value ?? null,
+    monsterId: row.monsterId ?? null,
+    entryId: row.entryId ?? null,
+  };
+}
+
+function rollVariantIndex({ variants }: Generator, rollDie: RollDie): number {
+  return variants?.isRolled ? rollDie(variants.names.length) - 1 : 0;
+}
+
+export function runGenerator(
+  generator: Generator,
+  rollDie: RollDie,
+  variantIndex = rollVariantIndex(generator, rollDie),
+): GeneratorResult {
+  const parts = generator.parts.map((part) => rollPart(part, variantIndex, rollDie));
+  return { variantIndex, parts };
+}
+
+function rerollMatchingParts(
+  generator: Generator,
+  { variantIndex, parts: previousParts }: GeneratorResult,
+  isMatch: (part: GeneratorPart) => boolean,
+  rollDie: RollDie,
+): GeneratorResult {
+  const parts = generator.parts.map((part, index) => {
+    const previousPart = previousParts[index];
+    return previousPart && !isMatch(part) ? previousPart : rollPart(part, variantIndex, rollDie);
+  });
+  return { variantIndex, parts };
+}
+
+export function rerollPart(
+  generator: Generator,
+  result: GeneratorResult,
+  label: string,
+  rollDie: RollDie,
+): GeneratorResult {
+  return rerollMatchingParts(generator, result, (part) => part.label === label, rollDie);
+}
+
+/** Rerolls the parts that depend on the variant, and keeps the others. */
+export function changeVariant(
+  generator: Generator,
+  result: GeneratorResult,
+  variantIndex: number,
+  rollDie: RollDie,
+): GeneratorResult {
+  const isDependent = (part: GeneratorPart): boolean => part.tables.length > 1;
+  return rerollMatchingParts(generator, { ...result, variantIndex }, isDependent, rollDie);
+}
+
+/** Returns a part as it is read out: with its bonus, quantity and price. */
+export function getPartText(result: GeneratorResult, label: string): string {
+  const part = result.parts.find((candidate) => candidate.label === label);
+  if (part === undefined) throw new RangeError(`label "${label}" names no part of the result`);
+
+  const { text, quantity, value, bonusLabel } = part;
+  if (bonusLabel !== undefined) {
+    return String(Math.max(1, Number(text) + Number(getPartText(result, bonusLabel))));
+  }
+  if (quantity === 1) return value === null ? text : `${text} (${value})`;
+  return value === null ? `${quantity} × ${text}` : `${quantity} × ${text} (${value} each)`;
+}
