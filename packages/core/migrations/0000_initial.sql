@@ -121,3 +121,20 @@ CREATE TABLE `table_session` (
 	`host_preference` text,
 	`is_blanked` integer NOT NULL
 );
+--> statement-breakpoint
+CREATE TABLE `custom_roll_tables` (
+	`id` text PRIMARY KEY NOT NULL,
+	`campaign_id` text NOT NULL,
+	`name` text NOT NULL,
+	`content` text NOT NULL,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`campaign_id`) REFERENCES `campaigns`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `toolkit_pins` (
+	`system` text NOT NULL,
+	`entry_id` text NOT NULL,
+	`is_pinned` integer NOT NULL,
+	`updated_at` integer NOT NULL,
+	PRIMARY KEY(`system`, `entry_id`)
+);
