@@ -40,6 +40,7 @@ export interface TableOptions {
 /** The production desktop app on temporary files, with the GM's window open. */
 export interface Table {
   readonly gm: Page;
+  getAppUrl(): string;
   /** Resolves once the host is listening. */
   getAddress(): Promise<TableAddress>;
   getInvitationUrl(): Promise<string>;
@@ -115,6 +116,7 @@ export async function startTable(browser: Browser, options: TableOptions = {}): 
 
   return {
     gm,
+    getAppUrl: () => server.url,
     getAddress: async () => ({
       address: { host: LOOPBACK_HOST, port: await services.tcpServer.getPort() },
       sessionCode,

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useLayoutEffect, type ReactNode } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { commonStyles, IconButton, ItemColorContext, Row, Text } from '../primitives/index.ts';
 import { useBackHandler } from './deviceHooks.ts';
 import { Portal } from './Portal.tsx';
@@ -39,6 +39,8 @@ export function Sheet({
   children,
 }: SheetProps): ReactNode {
   useBackHandler(onClose);
+  // A field under the sheet must not keep the keyboard. This runs before the content mounts.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
 
   const header = (
     <Row gap={10} style={styles.header}>

@@ -5,7 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
-import { commonStyles, Row } from '../primitives/index.ts';
+import { commonStyles, Entrance, Row } from '../primitives/index.ts';
 import { applyOpacity, createStyleHook, MOTION_DURATION_MS } from '../theme/index.ts';
 import { useWindowLayout } from './deviceHooks.ts';
 import { QuickActionsContext } from './quickActions.ts';
@@ -86,12 +86,9 @@ export function SheetFrame({
 
   return (
     <>
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        style={[StyleSheet.absoluteFill, styles.backdrop]}
-        onPress={() => onClose()}
-      />
+      <Entrance effect="fade" style={[StyleSheet.absoluteFill, styles.backdrop]}>
+        <Pressable aria-hidden tabIndex={-1} style={commonStyles.fill} onPress={() => onClose()} />
+      </Entrance>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}

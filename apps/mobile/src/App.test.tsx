@@ -1,0 +1,77 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import {
+  createTestServices,
+  fillField,
+  pressControl,
+  pressHardwareBack,
+  renderApp,
+  TABLET_WINDOW,
+} from './testing/index.ts';
+
+async function openCampaignForm() {
+  await pressControl('All campaigns');
+  await pressControl('New campaign');
+  await screen.findByLabelText('Name');
+}
+
+async function renderFailingScreen() {
+  const listAddresses = jest.fn().mockRejectedValue(new Error('getifaddrs failed'));
+  const services = { ...createTestServices(), networkInterfaces: { listAddresses } };
+  // React logs every error that a boundary catches.
+  jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+  await renderApp({ initialTab: 'Session', services });
+  await screen.findByText('Something went wrong');
+  return listAddresses;
+}
+
+test('a wide window shows the tabs in a rail', async () => {
+  await renderApp({ window: TABLET_WINDOW });
+
+  expect(screen.getByRole('tab', { name: 'Combat' })).toHaveStyle({ width: 80 });
+});
+
+test('the platform’s back action closes the sheet before the screen', async () => {
+  await renderApp();
+  await openCampaignForm();
+
+  await (Platform.OS === 'android' ? pressHardwareBack() : pressControl('Close'));
+
+  expect(await screen.findByRole('heading', { name: 'Campaigns' })).toBeOnTheScreen();
+});
+
+test('Blank is one press away while a sheet is open', async () => {
+  const display = await (await renderApp()).joinTable();
+  await openCampaignForm();
+
+  await pressControl('Blank', 'switch');
+
+  await waitFor(() => expect(display.getView().isBlanked).toBe(true));
+});
+
+test('a form keeps its values when the save fails', async () => {
+  const { services } = await renderApp();
+  await openCampaignForm();
+  await fillField('Name', 'Unsaved');
+  services.sqlite.isDiskFull = true;
+
+  await pressControl('Create campaign');
+  await screen.findByText(/could not be saved/);
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Unsaved');
+});
+
+test('the display bar remains when a screen fails', async () => {
+  await renderFailingScreen();
+
+  expect(screen.getByRole('switch', { name: 'Blank' })).toBeOnTheScreen();
+});
+
+test('Try again renders a failed screen again', async () => {
+  const listAddresses = await renderFailingScreen();
+  listAddresses.mockResolvedValue([]);
+
+  await pressControl('Try again');
+
+  expect(await screen.findByText('Join a local network or hotspot')).toBeOnTheScreen();
+});
