@@ -1,112 +1,138 @@
-import { defineCommand, type Command } from '../commands/index.ts';
-import { UserFacingError } from '../errors/index.ts';
-import { getGameSystem } from '../gameSystems/index.ts';
-import { createDieRoller, createId } from '../random/index.ts';
-import type { RandomSource } from '../services/index.ts';
-import { EMPTY_COMBAT, type Combat } from './combat.ts';
+import { dequal } from 'dequal/lite';
+import { z } from 'zod';
+import { artSchema } from '../art/index.ts';
+import type { CombatantAction } from '../gameSystems/index.ts';
+import { createDieRoller } from '../random/index.ts';
+import { nameSchema } from '../validation/index.ts';
 import {
-  excludeCombatant,
-  getNextNumber,
+  EMPTY_COMBAT,
+  findCombatant,
+  type Alias,
+  type AppliedCondition,
+  type Side,
+  type SideInitiative,
+} from './combat.ts';
+import { defineCombatCommand } from './history/commands.ts';
+import { addTemplates, replaceCombat, type Addition } from './rules/adding.ts';
+import { assignTempHp, dealDamage, healCombatants, type Damage } from './rules/damage.ts';
+import {
+  assignInitiatives,
+  assignSideInitiative,
   insertCombatant,
-  updateCombatants,
-} from './combatants.ts';
-import type { CombatantTemplate } from './combatantTemplates.ts';
-import { restoreHitPoints, subtractHitPoints } from './hitPoints.ts';
-import { deleteCombatRevision, getCombatRevision, insertCombatRevision } from './storage.ts';
-import { startNextTurn, updatePlayerTurn } from './turns.ts';
+  moveToIndex,
+} from './rules/order.ts';
+import { excludeCombatants, startNextTurn } from './rules/turns.ts';
+import { getCombatRules, updateCombatants } from './rules/updateCombatants.ts';
+import { getVisibilityFields } from './rules/visibility.ts';
 
-export const MAX_COMBATANT_COUNT = 200;
-
-type CombatRule<Input> = (combat: Combat, input: Input, random: RandomSource) => Combat;
-
-/** Stores the result of `applyRule` as one revision. A fight can be finished after the trial. */
-function defineCombatCommand<Input = object>(
-  applyRule: CombatRule<Input>,
-  { isAllowedWhenLocked = true } = {},
-): Command<Input & { campaignId: string }> {
-  return defineCommand({
-    topics: ['combat'],
-    isAllowedWhenLocked,
-    async execute({ transaction, random }, input): Promise<void> {
-      const { revision, combat } = await getCombatRevision(transaction, input.campaignId);
-      await insertCombatRevision(transaction, {
-        campaignId: input.campaignId,
-        revision: revision + 1,
-        combat: updatePlayerTurn(applyRule(combat, input, random)),
-      });
-    },
-  });
-}
-
-function addTemplates(
-  combat: Combat,
-  { templates }: { templates: readonly CombatantTemplate[] },
-  random: RandomSource,
-): Combat {
-  if (combat.combatants.length + templates.length > MAX_COMBATANT_COUNT) {
-    throw new UserFacingError(`A fight holds up to ${MAX_COMBATANT_COUNT} combatants.`);
-  }
-
-  let nextCombat = combat;
-  for (const template of templates) {
-    const isInGroup = templates.filter(({ name }) => name === template.name).length > 1;
-    const gameSystem = getGameSystem(template.stats.system);
-    nextCombat = insertCombatant(nextCombat, {
-      ...template,
-      id: createId(random),
-      number: getNextNumber(nextCombat, template.name, isInGroup),
-      initiative: gameSystem.rollInitiative(template.stats, createDieRoller(random)),
-      tempHp: 0,
-      revealed: false,
-    });
-  }
-  return nextCombat;
-}
-
-export interface HitPointChange {
+interface Targets {
   combatantIds: readonly string[];
-  amount: number;
 }
+
+export const aliasSchema = z.object({ name: nameSchema, art: artSchema });
 
 export const addCombatants = defineCombatCommand(addTemplates, { isAllowedWhenLocked: false });
 
-export const advanceTurn = defineCombatCommand(startNextTurn);
-
-export const endCombat = defineCombatCommand(() => EMPTY_COMBAT);
-
-export const removeCombatant = defineCombatCommand((combat, input: { combatantId: string }) =>
-  excludeCombatant(combat, input.combatantId),
+export const runEncounter = defineCombatCommand(
+  (combat, input: Addition & { name: string; isReplacing: boolean }, random) => {
+    const nextCombat = (input.isReplacing ? replaceCombat : addTemplates)(combat, input, random);
+    return { ...nextCombat, name: nextCombat.name ?? input.name };
+  },
+  { isAllowedWhenLocked: false, topics: ['combat', 'party'] },
 );
 
-export const applyDamage = defineCombatCommand((combat, input: HitPointChange) =>
-  updateCombatants(combat, input.combatantIds, (target) => subtractHitPoints(target, input.amount)),
+export const endCombat = defineCombatCommand(() => EMPTY_COMBAT, { topics: ['combat', 'party'] });
+
+export const removeCombatants = defineCombatCommand(
+  (combat, { combatantIds }: Targets, random) =>
+    excludeCombatants(combat, combatantIds, createDieRoller(random)),
+  { topics: ['combat', 'party'] },
 );
 
-export const applyHealing = defineCombatCommand((combat, input: HitPointChange) =>
-  updateCombatants(combat, input.combatantIds, (target) => restoreHitPoints(target, input.amount)),
+export const advanceTurn = defineCombatCommand((combat, _input: object, random) =>
+  startNextTurn(combat, createDieRoller(random)),
 );
 
-export const setTempHp = defineCombatCommand((combat, input: HitPointChange) =>
-  updateCombatants(combat, input.combatantIds, () => ({ tempHp: input.amount })),
+export const applyDamage = defineCombatCommand((combat, damage: Damage, random) =>
+  dealDamage(combat, damage, createDieRoller(random)),
+);
+
+export const applyHealing = defineCombatCommand(healCombatants);
+
+export const setTempHp = defineCombatCommand(assignTempHp);
+
+/** Runs one of the game system's own actions, such as an attack roll or a death save. */
+export const performAction = defineCombatCommand(
+  (combat, { combatantIds, action }: Targets & { action: CombatantAction }, random) =>
+    updateCombatants(combat, combatantIds, (combatant) =>
+      getCombatRules(combatant).performAction(combatant, action, createDieRoller(random)),
+    ),
+);
+
+/** Replaces a condition that has the same name. */
+export const addCondition = defineCombatCommand(
+  (combat, { combatantIds, condition }: Targets & { condition: AppliedCondition }) => {
+    const name = nameSchema.parse(condition.name);
+    return updateCombatants(combat, combatantIds, ({ conditions }) => ({
+      conditions: [...conditions.filter((other) => other.name !== name), { ...condition, name }],
+    }));
+  },
+);
+
+export const removeCondition = defineCombatCommand(
+  (combat, { combatantIds, name }: Targets & { name: string }) =>
+    updateCombatants(combat, combatantIds, ({ conditions }) => ({
+      conditions: conditions.filter((condition) => condition.name !== name),
+    })),
 );
 
 export const setRevealed = defineCombatCommand(
-  (combat, { combatantIds, revealed }: { combatantIds: readonly string[]; revealed: boolean }) =>
-    updateCombatants(combat, combatantIds, () => ({ revealed })),
+  (combat, { combatantIds, revealed }: Targets & { revealed: boolean }) =>
+    updateCombatants(combat, combatantIds, ({ refType }) =>
+      getVisibilityFields(refType, revealed ? 'revealed' : 'hidden'),
+    ),
+);
+
+/** It leaves a combatant that is already revealed as it is. */
+export const revealOnTurn = defineCombatCommand((combat, { combatantIds }: Targets) =>
+  updateCombatants(combat, combatantIds, ({ refType, revealed }) =>
+    revealed ? {} : getVisibilityFields(refType, 'onTurn'),
+  ),
+);
+
+export const setAlias = defineCombatCommand(
+  (combat, { combatantId, alias }: { combatantId: string; alias: Alias | null }) =>
+    updateCombatants(combat, [combatantId], () => ({ alias: alias && aliasSchema.parse(alias) })),
+);
+
+export const setSide = defineCombatCommand(
+  (combat, { combatantId, side }: { combatantId: string; side: Side }) => {
+    const combatant = findCombatant(combat, combatantId);
+    if (combatant && combat.sideInitiative) return insertCombatant(combat, { ...combatant, side });
+    return updateCombatants(combat, [combatantId], () => ({ side }));
+  },
 );
 
 export const setInitiative = defineCombatCommand(
-  (combat, { combatantId, initiative }: { combatantId: string; initiative: number }) => {
-    const combatant = combat.combatants.find(({ id }) => id === combatantId);
-    return combatant ? insertCombatant(combat, { ...combatant, initiative }) : combat;
+  (combat, { combatantId, initiative }: { combatantId: string; initiative: number }) =>
+    assignInitiatives(combat, { [combatantId]: initiative }),
+);
+
+export interface TurnOrder {
+  sideInitiative: SideInitiative | null;
+  /** By combatant id. */
+  initiatives: Record<string, number>;
+}
+
+export const setTurnOrder = defineCombatCommand(
+  (combat, { sideInitiative, initiatives }: TurnOrder) => {
+    const nextCombat = assignInitiatives(combat, initiatives);
+    if (dequal(sideInitiative, combat.sideInitiative)) return nextCombat;
+    return assignSideInitiative(nextCombat, sideInitiative);
   },
 );
 
-export const undoCombatAction = defineCommand({
-  topics: ['combat'],
-  isAllowedWhenLocked: true,
-  async execute({ transaction }, { campaignId }: { campaignId: string }): Promise<void> {
-    const { revision, canUndo } = await getCombatRevision(transaction, campaignId);
-    if (canUndo) await deleteCombatRevision(transaction, campaignId, revision);
-  },
-});
+export const moveCombatant = defineCombatCommand(
+  (combat, { combatantId, index }: { combatantId: string; index: number }) =>
+    moveToIndex(combat, combatantId, index),
+);

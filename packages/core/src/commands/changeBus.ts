@@ -5,6 +5,7 @@ export type ChangeTopic =
   | 'campaigns'
   | 'combat'
   | 'devices'
+  | 'encounters'
   | 'journal'
   | 'loot'
   | 'npcs'

@@ -1,6 +1,8 @@
 import type { z } from 'zod';
 import type { Art, ArtOptions } from '../art/index.ts';
 import type { RollDie } from '../random/index.ts';
+import type { CombatRules } from './combatRules.ts';
+import type { EncounterRating, MonsterGroup } from './encounterRating.ts';
 import type { GameSystemId } from './gameSystemId.ts';
 import type { PartyRules } from './partyRules.ts';
 
@@ -22,10 +24,12 @@ export interface StatSummary {
   icon: 'shield' | null;
   text: string;
   accessibilityLabel: string;
+  /** It is spent during play, so the tracker shows it as a tag. */
+  isPool?: boolean;
 }
 
 /** Everything that differs between game systems. */
-export interface GameSystemDefinition<Sheet, Statblock, Stats> {
+export interface GameSystemDefinition<Sheet, Statblock, Stats, Action, Hit> {
   readonly id: GameSystemId;
   readonly name: string;
   readonly tagline: string;
@@ -47,4 +51,10 @@ export interface GameSystemDefinition<Sheet, Statblock, Stats> {
   summarizeStats(stats: Stats): StatSummary[];
   getInitiativeModifier(stats: Stats): number;
   rollInitiative(stats: Stats, rollDie: RollDie): number;
+  readonly combat: CombatRules<Sheet, Statblock, Stats, Action, Hit>;
+  /** `party` must not be empty. */
+  rateEncounter(
+    groups: readonly MonsterGroup<Statblock>[],
+    party: readonly Sheet[],
+  ): EncounterRating;
 }

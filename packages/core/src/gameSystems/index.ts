@@ -1,12 +1,16 @@
+export type * from './combatRules.ts';
 export * from './dnd5e/abilities.ts';
 export * from './dnd5e/challenge.ts';
 export * from './dnd5e/character.ts';
+export * from './dnd5e/combat/index.ts';
 export * from './dnd5e/quickRolls.ts';
 export * from './dnd5e/statblock.ts';
+export * from './encounterRating.ts';
 export type * from './gameSystem.ts';
 export * from './gameSystemId.ts';
 export type * from './partyRules.ts';
 export * from './pirateBorg/armor.ts';
 export * from './pirateBorg/character.ts';
+export * from './pirateBorg/combat/index.ts';
 export * from './pirateBorg/statblock.ts';
 export * from './registry.ts';

@@ -1,12 +1,18 @@
 import { z } from 'zod';
 import { dnd5eCharacterSchema } from './dnd5e/character.ts';
+import type { Dnd5eAction, Dnd5eHit, Dnd5eStats } from './dnd5e/combat/types.ts';
 import { dnd5eStatblockSchema } from './dnd5e/statblock.ts';
-import { dnd5e, type Dnd5eStats } from './dnd5e/system.ts';
+import { dnd5e } from './dnd5e/system.ts';
 import type { GameSystemDefinition } from './gameSystem.ts';
 import type { GameSystemId } from './gameSystemId.ts';
 import { pirateBorgCharacterSchema } from './pirateBorg/character.ts';
+import type {
+  PirateBorgCombatAction,
+  PirateBorgHit,
+  PirateBorgStats,
+} from './pirateBorg/combat/types.ts';
 import { pirateBorgStatblockSchema } from './pirateBorg/statblock.ts';
-import { pirateBorg, type PirateBorgStats } from './pirateBorg/system.ts';
+import { pirateBorg } from './pirateBorg/system.ts';
 
 export const characterSheetSchema = z.discriminatedUnion('system', [
   dnd5eCharacterSchema,
@@ -21,9 +27,17 @@ export const statblockSchema = z.discriminatedUnion('system', [
 export type Statblock = z.infer<typeof statblockSchema>;
 
 export type CombatantStats = Dnd5eStats | PirateBorgStats;
+export type CombatantAction = Dnd5eAction | PirateBorgCombatAction;
+export type Hit = Dnd5eHit | PirateBorgHit;
 
 /** Its methods accept only the sheets, statblocks and stats whose `system` is its `id`. */
-export type GameSystem = GameSystemDefinition<CharacterSheet, Statblock, CombatantStats>;
+export type GameSystem = GameSystemDefinition<
+  CharacterSheet,
+  Statblock,
+  CombatantStats,
+  CombatantAction,
+  Hit
+>;
 
 const GAME_SYSTEMS: Record<GameSystemId, GameSystem> = { dnd5e, pirateborg: pirateBorg };
 

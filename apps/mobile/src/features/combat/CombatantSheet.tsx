@@ -1,6 +1,6 @@
 import {
   formatCombatantName,
-  removeCombatant,
+  removeCombatants,
   setInitiative,
   setRevealed,
   type Combatant,
@@ -31,7 +31,7 @@ export function CombatantSheet({
   const campaignId = useActiveCampaign().id;
   const saveRevealed = useCommand(setRevealed);
   const saveInitiative = useCommand(setInitiative);
-  const runRemove = useCommand(removeCombatant);
+  const runRemove = useCommand(removeCombatants);
   const [typedInitiative, setTypedInitiative] = useState<number | null>(combatant.initiative);
   const { id: combatantId, art, number, revealed, hp, maxHp, tempHp } = combatant;
 
@@ -72,7 +72,7 @@ export function CombatantSheet({
         label="Remove from fight"
         variant="secondaryDanger"
         icon={Trash}
-        onPress={() => runRemove({ campaignId, combatantId }, onClose)}
+        onPress={() => runRemove({ campaignId, combatantIds: [combatantId] }, onClose)}
       />
     </Sheet>
   );

@@ -1,8 +1,7 @@
 import {
   advanceTurn,
-  findActiveCombatant,
+  findNextCombatant,
   formatCombatantName,
-  startNextTurn,
   undoCombatAction,
   type Combat,
 } from '@tableside/core/combat';
@@ -14,7 +13,7 @@ import { useActiveCampaign, useCommand } from '../../hooks/index.ts';
 
 function formatNextTurnLabel(combat: Combat): string {
   if (combat.round === 0) return 'Start fight';
-  const nextCombatant = findActiveCombatant(startNextTurn(combat));
+  const nextCombatant = findNextCombatant(combat);
   return nextCombatant ? `Next: ${formatCombatantName(nextCombatant)}` : 'Next turn';
 }
 

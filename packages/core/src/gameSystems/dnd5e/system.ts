@@ -6,20 +6,20 @@ import {
   EMPTY_DND5E_CHARACTER,
   type Dnd5eCharacter,
 } from './character.ts';
+import { DND5E_COMBAT_RULES } from './combat/rules.ts';
+import { createCharacterStats, createMonsterStats, DEFAULT_STATS } from './combat/stats.ts';
+import type { Dnd5eAction, Dnd5eHit, Dnd5eStats } from './combat/types.ts';
+import { rateEncounter } from './difficulty.ts';
 import { DND5E_PARTY_RULES } from './party.ts';
 import type { Dnd5eStatblock } from './statblock.ts';
 
-export interface Dnd5eStats {
-  system: 'dnd5e';
-  ac: number | null;
-  initMod: number;
-}
-
-function createStats({ ac, initMod }: Dnd5eCharacter | Dnd5eStatblock): Dnd5eStats {
-  return { system: 'dnd5e', ac, initMod };
-}
-
-export const dnd5e: GameSystemDefinition<Dnd5eCharacter, Dnd5eStatblock, Dnd5eStats> = {
+export const dnd5e: GameSystemDefinition<
+  Dnd5eCharacter,
+  Dnd5eStatblock,
+  Dnd5eStats,
+  Dnd5eAction,
+  Dnd5eHit
+> = {
   id: 'dnd5e',
   name: 'D&D 5e',
   tagline: 'Heroes, dungeons and dragons',
@@ -34,11 +34,13 @@ export const dnd5e: GameSystemDefinition<Dnd5eCharacter, Dnd5eStatblock, Dnd5eSt
   describeCharacter: (sheet) => `Level ${sheet.level} ${sheet.class}`.trim(),
   formatChallenge: (challenge) => `CR ${challenge}`,
 
-  defaultStats: { system: 'dnd5e', ac: null, initMod: 0 },
-  createCharacterStats: createStats,
-  createMonsterStats: createStats,
+  defaultStats: DEFAULT_STATS,
+  createCharacterStats,
+  createMonsterStats,
   summarizeStats: ({ ac }) =>
     ac === null ? [] : [{ icon: 'shield', text: String(ac), accessibilityLabel: `AC ${ac}` }],
   getInitiativeModifier: (stats) => stats.initMod,
   rollInitiative: (stats, rollDie) => rollDie(20) + stats.initMod,
+  combat: DND5E_COMBAT_RULES,
+  rateEncounter,
 };

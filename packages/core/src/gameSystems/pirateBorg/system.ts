@@ -1,5 +1,4 @@
-import type { GameSystemDefinition, StatSummary } from '../gameSystem.ts';
-import { formatArmorTier } from './armor.ts';
+import type { GameSystemDefinition } from '../gameSystem.ts';
 import { PIRATE_BORG_CHARACTER_ART, PIRATE_BORG_COVER_ART, PIRATE_BORG_EMBLEM } from './art.ts';
 import {
   EMPTY_PIRATE_BORG_CHARACTER,
@@ -7,36 +6,24 @@ import {
   pirateBorgCharacterSchema,
   type PirateBorgCharacter,
 } from './character.ts';
+import { PIRATE_BORG_COMBAT_RULES } from './combat/rules.ts';
+import {
+  createCharacterStats,
+  createMonsterStats,
+  DEFAULT_STATS,
+  summarizeStats,
+} from './combat/stats.ts';
+import type { PirateBorgCombatAction, PirateBorgHit, PirateBorgStats } from './combat/types.ts';
+import { rateEncounter } from './difficulty.ts';
 import { PIRATE_BORG_PARTY_RULES } from './party.ts';
 import type { PirateBorgStatblock } from './statblock.ts';
-
-export interface PirateBorgStats {
-  system: 'pirateborg';
-  armorTier: number;
-  agility: number;
-  morale: number | null;
-  luck: number | null;
-}
-
-const DEFAULT_STATS: PirateBorgStats = {
-  system: 'pirateborg',
-  armorTier: 0,
-  agility: 0,
-  morale: null,
-  luck: null,
-};
-
-function summarizeStats({ armorTier, morale, luck }: PirateBorgStats): StatSummary[] {
-  const texts = [armorTier === 0 ? 'No armor' : `Armor ${formatArmorTier(armorTier)}`];
-  if (morale !== null) texts.push(`Morale ${morale}`);
-  if (luck !== null) texts.push(`Luck ${luck}`);
-  return texts.map((text) => ({ icon: null, text, accessibilityLabel: text }));
-}
 
 export const pirateBorg: GameSystemDefinition<
   PirateBorgCharacter,
   PirateBorgStatblock,
-  PirateBorgStats
+  PirateBorgStats,
+  PirateBorgCombatAction,
+  PirateBorgHit
 > = {
   id: 'pirateborg',
   name: 'Pirate Borg',
@@ -53,14 +40,11 @@ export const pirateBorg: GameSystemDefinition<
   formatChallenge: (challenge) => challenge,
 
   defaultStats: DEFAULT_STATS,
-  createCharacterStats: ({ armorTier, abilities, luck }) => ({
-    ...DEFAULT_STATS,
-    armorTier,
-    agility: abilities.agility,
-    luck,
-  }),
-  createMonsterStats: ({ armorTier, morale }) => ({ ...DEFAULT_STATS, armorTier, morale }),
+  createCharacterStats,
+  createMonsterStats,
   summarizeStats,
   getInitiativeModifier: (stats) => stats.agility,
   rollInitiative: (stats, rollDie) => rollDie(6) + stats.agility,
+  combat: PIRATE_BORG_COMBAT_RULES,
+  rateEncounter,
 };

@@ -1,0 +1,58 @@
+import { createIntegerSchema } from '../../validation/index.ts';
+import type { AppliedCondition, Combat, ConditionExpiry } from '../combat.ts';
+
+export const roundCountSchema = createIntegerSchema(1, 999);
+
+/** Replaces each expiry that is tied to `combatantId`. A null result removes the condition. */
+function updateExpiries(
+  combat: Combat,
+  combatantId: string,
+  updateExpiry: (expiry: ConditionExpiry) => ConditionExpiry | null,
+): Combat {
+  const combatants = combat.combatants.map((combatant) => {
+    if (combatant.conditions.length === 0) return combatant;
+    const conditions = combatant.conditions.flatMap((condition) => {
+      if (condition.expiry?.combatantId !== combatantId) return condition;
+      const expiry = updateExpiry(condition.expiry);
+      return expiry ? { ...condition, expiry } : [];
+    });
+    return { ...combatant, conditions };
+  });
+  return { ...combat, combatants };
+}
+
+export function expireAtTurnStart(combat: Combat, combatantId: string): Combat {
+  return updateExpiries(combat, combatantId, (expiry) => {
+    const turnCount = Math.max(0, expiry.turnCount - 1);
+    return turnCount === 0 && expiry.boundary === 'start' ? null : { ...expiry, turnCount };
+  });
+}
+
+export function expireAtTurnEnd(combat: Combat, combatantId: string): Combat {
+  return updateExpiries(combat, combatantId, (expiry) => (expiry.turnCount === 0 ? null : expiry));
+}
+
+/** Ties the expiries of a row that is being removed to the start of the following row's turn. */
+export function transferExpiries(combat: Combat, removedId: string, followingId: string): Combat {
+  return updateExpiries(combat, removedId, ({ turnCount }) => ({
+    combatantId: followingId,
+    boundary: 'start',
+    turnCount,
+  }));
+}
+
+/** Returns the expiry of a condition that lasts `roundCount` full rounds from the current turn. */
+export function createRoundExpiry(
+  { activeCombatantId }: Combat,
+  targetId: string,
+  roundCount: number,
+): ConditionExpiry {
+  return activeCombatantId === null
+    ? { combatantId: targetId, boundary: 'end', turnCount: roundCount }
+    : { combatantId: activeCombatantId, boundary: 'start', turnCount: roundCount };
+}
+
+/** Returns "Poisoned · 2" for a condition with two rounds left. */
+export function formatCondition({ name, expiry }: AppliedCondition): string {
+  return expiry ? `${name} · ${Math.max(1, expiry.turnCount)}` : name;
+}

@@ -1,0 +1,47 @@
+import type { Art } from '../art/index.ts';
+import {
+  createCharacterTemplate,
+  createMonsterTemplate,
+  type CombatantTemplate,
+} from '../combat/index.ts';
+import { getGameSystem, type EncounterRating, type Statblock } from '../gameSystems/index.ts';
+import type { PlayerCharacter } from '../party/index.ts';
+import type { EncounterInput } from './encounter.ts';
+
+interface RosterMonster {
+  id: string;
+  statblock: Statblock;
+  art: Art;
+}
+
+/** Who takes part in an encounter. */
+export interface Roster {
+  groups: (RosterMonster & { count: number })[];
+  characters: PlayerCharacter[];
+}
+
+/** Omits the absent characters, and the entries whose monster is not in `monsters`. */
+export function createRoster(
+  { entries, absentCharacterIds = [] }: Pick<EncounterInput, 'entries' | 'absentCharacterIds'>,
+  monsters: readonly RosterMonster[],
+  party: readonly PlayerCharacter[],
+): Roster {
+  const groups = entries.flatMap(({ monsterId, count }) => {
+    const monster = monsters.find(({ id }) => id === monsterId);
+    return monster ? { ...monster, count } : [];
+  });
+  return { groups, characters: party.filter(({ id }) => !absentCharacterIds.includes(id)) };
+}
+
+/** Returns null if `characters` is empty. */
+export function rateEncounter({ groups, characters }: Roster): EncounterRating | null {
+  const sheets = characters.map(({ sheet }) => sheet);
+  return sheets[0] ? getGameSystem(sheets[0].system).rateEncounter(groups, sheets) : null;
+}
+
+export function listRosterTemplates({ groups, characters }: Roster): CombatantTemplate[] {
+  const monsterTemplates = groups.flatMap((group) =>
+    Array<CombatantTemplate>(group.count).fill(createMonsterTemplate(group)),
+  );
+  return [...characters.map(createCharacterTemplate), ...monsterTemplates];
+}

@@ -1,0 +1,129 @@
+import type { Combatant, Side } from '../combat/index.ts';
+import type { RollDie } from '../random/index.ts';
+
+export interface LabelledValue {
+  label: string;
+  value: string;
+}
+
+/** A button that performs one of a game system's actions. */
+export interface ActionChip<Action> {
+  label: string;
+  detail?: string;
+  /** The feature has no use left. */
+  isSpent?: boolean;
+  action: Action;
+}
+
+/** A button that shows further chips. */
+export interface ChipGroup<Action> {
+  label: string;
+  detail?: string;
+  chips: ActionChip<Action>[];
+}
+
+export type QuickRollChip<Action> = ActionChip<Action> | ChipGroup<Action>;
+
+/** One number of a roll: `formula` "d20 (14) + 4", `total` 18 and `label` "to hit". */
+export interface RollPart {
+  formula: string;
+  total: number;
+  label: string;
+  isDamage?: boolean;
+}
+
+export interface RolledDamage {
+  amount: number;
+  type: string | null;
+  isCritical: boolean;
+}
+
+/** A result that only the GM sees. */
+export interface Roll<Action> {
+  title: string;
+  parts: RollPart[];
+  outcome?: string;
+  /** The GM has already seen it, so the tracker does not show it again. */
+  isLogOnly?: boolean;
+  /** What the damage sheet offers to enter. */
+  damage?: RolledDamage;
+  /** Ways to roll it again, such as with advantage. */
+  rerolls?: ActionChip<Action>[];
+}
+
+export interface CombatantChanges<Stats, Action> extends Partial<Combatant<Stats>> {
+  rolls?: Roll<Action>[];
+}
+
+export interface Prompt<Action> {
+  title: string;
+  choices: ActionChip<Action>[];
+  /** One answer applies to every combatant whose prompt has the same `title`. */
+  isShared?: boolean;
+}
+
+export interface CombatantTag {
+  label: string;
+  color: 'condition' | 'danger' | 'warning' | 'info' | 'accent';
+}
+
+export interface SideInitiativeRule {
+  dieSideCount: number;
+  getFirstSide(roll: number): Side;
+}
+
+/**
+ * A game system's part of a fight. Every method is pure, given its `rollDie`. A `Hit` holds the
+ * circumstances in which one target takes damage.
+ */
+export interface CombatRules<Sheet, Statblock, Stats, Action, Hit> {
+  readonly sideLabels: Record<Side, string>;
+  /** Names the individual roll: "d6 + Agility". */
+  readonly initiativeLabel: string;
+  readonly sideInitiative: SideInitiativeRule | null;
+  readonly hasLairActions: boolean;
+  /** Conditions that the tracker offers besides those of the content pack. */
+  readonly extraConditions: readonly { name: string; text: string }[];
+  rollsInitiativeEachRound(stats: Stats): boolean;
+  getHitDice(statblock: Statblock): string | null;
+
+  readonly defaultHit: Hit;
+  /** Returns the damage that remains of `amount` after saves, defences or armor. */
+  adjustDamage(
+    target: Combatant<Stats>,
+    amount: number,
+    hit: Hit,
+    rollDie: RollDie,
+  ): { amount: number; rolls: Roll<Action>[] };
+  /** Returns what an adjusted `amount` changes besides HP. `target` has not lost them yet. */
+  takeDamage(target: Combatant<Stats>, amount: number, hit: Hit): CombatantChanges<Stats, Action>;
+  /** Returns `combatants` with their reactions to the damage dealt since `previousCombatants`. */
+  reactToLosses(
+    previousCombatants: readonly Combatant<Stats>[],
+    combatants: readonly Combatant<Stats>[],
+  ): readonly Combatant<Stats>[];
+  /** Clears what the system tracks at 0 HP. */
+  reviveStats(stats: Stats): Stats;
+
+  startTurn(combatant: Combatant<Stats>, rollDie: RollDie): CombatantChanges<Stats, Action>;
+  performAction(
+    combatant: Combatant<Stats>,
+    action: Action,
+    rollDie: RollDie,
+  ): CombatantChanges<Stats, Action>;
+  findPrompt(combatant: Combatant<Stats>, isActive: boolean): Prompt<Action> | null;
+  listTags(combatant: Combatant<Stats>): CombatantTag[];
+  listChips(combatant: Combatant<Stats>, statblock: Statblock | null): QuickRollChip<Action>[];
+  /** Lists what `combatant` can do during the turns of others. */
+  listOffTurnChips(
+    combatant: Combatant<Stats>,
+    statblock: Statblock | null,
+  ): QuickRollChip<Action>[];
+
+  listRewards(
+    defeatedEnemies: readonly Combatant<Stats>[],
+    characterCount: number,
+  ): LabelledValue[];
+  /** Copies the statistics that outlast a fight to `sheet`. */
+  updateSheet(sheet: Sheet, stats: Stats): Sheet;
+}

@@ -1,0 +1,68 @@
+import type { CombatantTag, CombatRules, LabelledValue } from '../../combatRules.ts';
+import { formatInteger, sumValues } from '../../encounterRating.ts';
+import type { Dnd5eCharacter } from '../character.ts';
+import type { Dnd5eStatblock } from '../statblock.ts';
+import { findPrompt, performAction } from './actions.ts';
+import { listChips, listLegendaryChips } from './chips.ts';
+import { CONCENTRATING } from './concentration.ts';
+import { adjustDamage, DEFAULT_DND5E_HIT, takeDamage } from './damage.ts';
+import { clearDeathSaves, isDying } from './deathSaves.ts';
+import { findLegendaryResistance, LEGENDARY_ACTIONS, rechargeResources } from './resources.ts';
+import type { Dnd5eAction, Dnd5eCombatant, Dnd5eHit, Dnd5eStats } from './types.ts';
+
+function listTags(combatant: Dnd5eCombatant): CombatantTag[] {
+  const { deathSuccesses, deathFailures, resources } = combatant.stats;
+  if (isDying(combatant)) {
+    return [{ label: `Dying · ${deathSuccesses} saved, ${deathFailures} failed`, color: 'danger' }];
+  }
+  const legendaryResistance = findLegendaryResistance(combatant.stats);
+  return resources.flatMap((resource): CombatantTag[] => {
+    const { name, remainingCount, maxCount } = resource;
+    const count = `${remainingCount}/${maxCount}`;
+    if (name === LEGENDARY_ACTIONS) return [{ label: `Legendary ${count}`, color: 'accent' }];
+    if (resource === legendaryResistance) return [{ label: `Resist ${count}`, color: 'accent' }];
+    return remainingCount === 0 ? [{ label: `${name} spent`, color: 'warning' }] : [];
+  });
+}
+
+function listRewards(enemies: readonly Dnd5eCombatant[], characterCount: number): LabelledValue[] {
+  const xp = sumValues(enemies.map(({ stats }) => stats.xp));
+  const total = { label: 'XP', value: formatInteger(xp) };
+  if (characterCount < 2) return [total];
+  return [total, { label: 'XP each', value: formatInteger(Math.floor(xp / characterCount)) }];
+}
+
+export const DND5E_COMBAT_RULES: CombatRules<
+  Dnd5eCharacter,
+  Dnd5eStatblock,
+  Dnd5eStats,
+  Dnd5eAction,
+  Dnd5eHit
+> = {
+  sideLabels: { party: 'Party', enemies: 'Enemies' },
+  initiativeLabel: 'd20 + modifier',
+  sideInitiative: null,
+  hasLairActions: true,
+  extraConditions: [CONCENTRATING],
+  rollsInitiativeEachRound: () => false,
+  getHitDice: ({ hitDice }) => hitDice || null,
+
+  defaultHit: DEFAULT_DND5E_HIT,
+  adjustDamage,
+  takeDamage,
+  reactToLosses: (_previousCombatants, combatants) => combatants,
+  reviveStats: clearDeathSaves,
+
+  startTurn(combatant, rollDie) {
+    const { resources, rolls } = rechargeResources(combatant.stats, rollDie);
+    return { stats: { ...combatant.stats, resources, isDeathSaveDue: isDying(combatant) }, rolls };
+  },
+  performAction,
+  findPrompt,
+  listTags,
+  listChips,
+  listOffTurnChips: listLegendaryChips,
+
+  listRewards,
+  updateSheet: (sheet) => sheet,
+};

@@ -1,0 +1,43 @@
+import type { LabelledValue } from './combatRules.ts';
+
+export const DIFFICULTIES = ['trivial', 'easy', 'medium', 'hard', 'deadly'] as const;
+export type Difficulty = (typeof DIFFICULTIES)[number];
+
+export interface MonsterGroup<Statblock> {
+  statblock: Statblock;
+  count: number;
+}
+
+/** One way to judge an encounter, with the steps that lead to `result`. */
+export interface DifficultyReading {
+  title: string;
+  result: string;
+  steps: LabelledValue[];
+  note?: string;
+}
+
+export interface EncounterRating {
+  difficulty: Difficulty;
+  /** The number that `thresholds` are compared with. */
+  score: number;
+  /** `score` with its unit: "600 adjusted XP". */
+  scoreLabel: string;
+  /** The lowest scores of easy, medium, hard and deadly. */
+  thresholds: readonly number[];
+  /** The first one gives `difficulty`. */
+  readings: DifficultyReading[];
+}
+
+/** Thresholds are inclusive. */
+export function getDifficulty(score: number, thresholds: readonly number[]): Difficulty {
+  return DIFFICULTIES[thresholds.filter((threshold) => score >= threshold).length] ?? 'deadly';
+}
+
+export function sumValues(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}
+
+/** Returns "12,500". */
+export function formatInteger(value: number): string {
+  return String(value).replace(/\B(?=(\d{3})+$)/g, ',');
+}

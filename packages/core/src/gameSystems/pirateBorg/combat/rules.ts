@@ -1,0 +1,53 @@
+import type { CombatantTag, CombatRules } from '../../combatRules.ts';
+import type { PirateBorgCharacter } from '../character.ts';
+import type { PirateBorgStatblock } from '../statblock.ts';
+import { findPrompt, performAction } from './actions.ts';
+import { advanceRecovery, describeBrokenState, isBrokenRollDue } from './broken.ts';
+import { listChips } from './chips.ts';
+import { adjustDamage, DEFAULT_PIRATE_BORG_HIT, takeDamage } from './damage.ts';
+import { triggerMorale } from './morale.ts';
+import type {
+  PirateBorgCombatAction,
+  PirateBorgCombatant,
+  PirateBorgHit,
+  PirateBorgStats,
+} from './types.ts';
+
+function listTags(combatant: PirateBorgCombatant): CombatantTag[] {
+  const { broken, isLeader } = combatant.stats;
+  if (isBrokenRollDue(combatant)) return [{ label: 'Broken', color: 'danger' }];
+  if (broken) return [{ label: describeBrokenState(broken), color: 'danger' }];
+  return isLeader ? [{ label: 'Leader', color: 'accent' }] : [];
+}
+
+export const PIRATE_BORG_COMBAT_RULES: CombatRules<
+  PirateBorgCharacter,
+  PirateBorgStatblock,
+  PirateBorgStats,
+  PirateBorgCombatAction,
+  PirateBorgHit
+> = {
+  sideLabels: { party: 'Crew', enemies: 'Enemies' },
+  initiativeLabel: 'd6 + Agility',
+  sideInitiative: { dieSideCount: 6, getFirstSide: (roll) => (roll <= 3 ? 'enemies' : 'party') },
+  hasLairActions: false,
+  extraConditions: [],
+  rollsInitiativeEachRound: ({ isShip }) => isShip,
+  getHitDice: () => null,
+
+  defaultHit: DEFAULT_PIRATE_BORG_HIT,
+  adjustDamage,
+  takeDamage,
+  reactToLosses: triggerMorale,
+  reviveStats: (stats) => ({ ...stats, broken: null, moraleTrigger: null }),
+
+  startTurn: advanceRecovery,
+  performAction,
+  findPrompt,
+  listTags,
+  listChips,
+  listOffTurnChips: () => [],
+
+  listRewards: () => [],
+  updateSheet: (sheet, { armorTier, luck }) => ({ ...sheet, armorTier, luck: luck ?? sheet.luck }),
+};
