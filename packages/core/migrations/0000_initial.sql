@@ -31,11 +31,27 @@ CREATE INDEX `scenes_campaign_id` ON `scenes` (`campaign_id`);--> statement-brea
 CREATE TABLE `combat_revisions` (
 	`campaign_id` text NOT NULL,
 	`revision` integer NOT NULL,
-	`combat` text NOT NULL,
+	`is_undone` integer NOT NULL,
+	`log` text NOT NULL,
+	`party_changes` text NOT NULL,
+	`combat` text,
 	PRIMARY KEY(`campaign_id`, `revision`),
 	FOREIGN KEY (`campaign_id`) REFERENCES `campaigns`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `encounters` (
+	`id` text PRIMARY KEY NOT NULL,
+	`campaign_id` text NOT NULL,
+	`name` text NOT NULL,
+	`entries` text NOT NULL,
+	`absent_character_ids` text NOT NULL,
+	`is_group_initiative` integer NOT NULL,
+	`is_hp_rolled` integer NOT NULL,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`campaign_id`) REFERENCES `campaigns`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `encounters_campaign_id` ON `encounters` (`campaign_id`);--> statement-breakpoint
 CREATE TABLE `entitlement` (
 	`id` integer PRIMARY KEY DEFAULT 1 NOT NULL,
 	`trial_started_at` integer NOT NULL,
