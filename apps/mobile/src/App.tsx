@@ -1,4 +1,5 @@
 import { ArtProvider } from '@tableside/ui/art';
+import { DocumentRenderer, DocumentRendererContext } from '@tableside/ui/handout';
 import { ReanimatedEntrance } from '@tableside/ui/layout';
 import { commonStyles, EntranceContext, HapticsContext } from '@tableside/ui/primitives';
 import { SceneRendererContext } from '@tableside/ui/scene';
@@ -39,7 +40,9 @@ export function App({ services, slots = {} }: AppProps): ReactNode {
                     >
                       <ScreenErrorBoundary>
                         <AppCoreProvider>
-                          <AppShell />
+                          <DocumentRendererContext value={DocumentRenderer}>
+                            <AppShell />
+                          </DocumentRendererContext>
                         </AppCoreProvider>
                       </ScreenErrorBoundary>
                     </ArtProvider>

@@ -3,12 +3,14 @@ import { LoadingState } from '@tableside/ui/primitives';
 import { getWorkspace } from '@tableside/core/settings';
 import { ThemeProvider } from '@tableside/ui/theme';
 import type { ReactNode } from 'react';
+import { DiceSheetHost } from '../features/dice/DiceSheet.tsx';
 import { QuickActions } from '../features/displayBar/QuickActions.tsx';
 import { HostLifecycle } from '../features/session/HostLifecycle.tsx';
 import { UnlockSheetHost } from '../features/unlock/UnlockSheetHost.tsx';
 import { UnlockPromptProvider, useTopicQuery, WorkspaceContext } from '../hooks/index.ts';
 import { NavigationProvider } from '../navigation/NavigationProvider.tsx';
 import { RootNavigator } from '../navigation/RootNavigator.tsx';
+import { TableOverlays } from './TableOverlays.tsx';
 
 const QUICK_ACTIONS = <QuickActions />;
 
@@ -33,10 +35,13 @@ export function AppShell(): ReactNode {
             <QuickActionsContext value={isGm && workspace.campaign ? QUICK_ACTIONS : null}>
               {/* A new key discards the screens and sheets of the previous role or campaign. */}
               <NavigationProvider key={`${workspace.settings.role} ${workspace.campaign?.id}`}>
-                <PortalHost>
-                  <RootNavigator />
-                  <UnlockSheetHost />
-                </PortalHost>
+                <TableOverlays>
+                  <PortalHost>
+                    <RootNavigator />
+                    <DiceSheetHost />
+                    <UnlockSheetHost />
+                  </PortalHost>
+                </TableOverlays>
               </NavigationProvider>
             </QuickActionsContext>
           </UnlockPromptProvider>

@@ -6,6 +6,7 @@ import {
   type RunCommand,
 } from '../commands/index.ts';
 import { createDatabase, openUserDatabase, type Reader } from '../database/index.ts';
+import { createRollLog, type RollLog } from '../dice/index.ts';
 import { startEntitlementMonitor, type EntitlementMonitor } from '../entitlement/index.ts';
 import type { GameSystemId } from '../gameSystems/index.ts';
 import { createSessionHost, openTableStore, type SessionHost } from '../sessionHost/index.ts';
@@ -21,6 +22,7 @@ export interface AppCore {
   readonly entitlement: EntitlementMonitor;
   readonly openSceneEditor: OpenSceneEditor;
   readonly host: SessionHost;
+  readonly rollLog: RollLog;
   close(): Promise<void>;
 }
 
@@ -49,6 +51,7 @@ export async function openAppCore(services: CoreServices): Promise<AppCore> {
     entitlement,
     openSceneEditor,
     host,
+    rollLog: createRollLog(tableStore, clock),
     async close() {
       entitlement.stop();
       await host.stop();

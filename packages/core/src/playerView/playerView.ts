@@ -1,7 +1,9 @@
 import type { Art } from '../art/index.ts';
 import type { HealthBand } from '../combat/index.ts';
+import type { PlayerRoll } from '../dice/index.ts';
 import type { Rectangle, SceneBackground, SceneContent } from '../drawing/index.ts';
 import type { GameSystemId } from '../gameSystems/index.ts';
+import type { PlayerHandout } from '../handouts/index.ts';
 import type { DeviceProfile } from '../pairing/index.ts';
 
 export interface PlayerCampaign {
@@ -40,6 +42,8 @@ export interface SharedContent {
   campaign: PlayerCampaign | null;
   scene: PlayerScene | null;
   combat: PlayerCombat;
+  handout: PlayerHandout | null;
+  roll: PlayerRoll | null;
 }
 
 /** Everything that one device may know. The host transmits nothing else. */
@@ -55,15 +59,17 @@ export const EMPTY_SHARED_CONTENT: SharedContent = {
   campaign: null,
   scene: null,
   combat: EMPTY_PLAYER_COMBAT,
+  handout: null,
+  roll: null,
 };
 
 /** Lists the art in `view`. The host sends these figures, and no others. */
 export function listViewArt(view: PlayerView): Art[] {
   const rowArt = view.combat.rows.map((row) => row.art);
-  return view.campaign ? [view.campaign.cover, ...rowArt] : rowArt;
+  return [view.campaign?.cover, view.handout?.art, ...rowArt].flatMap((art) => art ?? []);
 }
 
 /** Lists the images that the device with `view` may download. */
 export function listViewImagePaths(view: PlayerView): string[] {
-  return listViewArt(view).flatMap((art) => art.imagePath ?? []);
+  return [...listViewArt(view), view.handout].flatMap((part) => part?.imagePath ?? []);
 }

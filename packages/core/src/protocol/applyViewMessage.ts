@@ -33,7 +33,7 @@ function reuseEqualRows(
 }
 
 function getViewChanges(
-  { scene, combat }: PlayerView,
+  { scene, combat, handout }: PlayerView,
   message: Exclude<ViewMessage, { t: 'figures' }>,
 ): Partial<PlayerView> {
   switch (message.t) {
@@ -51,6 +51,16 @@ function getViewChanges(
           rows: reuseEqualRows(combat.rows, message.rows),
         },
       };
+    case 'handout': {
+      const { kind, title, html, art, imagePath, pageIndex, pageCount } = message;
+      return { handout: { kind, title, html, art, imagePath, pageIndex, pageCount } };
+    }
+    case 'handout.page':
+      return { handout: handout && { ...handout, pageIndex: message.pageIndex } };
+    case 'handout.close':
+      return { handout: null };
+    case 'roll':
+      return { roll: message.roll };
     case 'scene':
       return { scene: applySceneProperties(scene, message.properties) };
     case 'canvas.delta':

@@ -3,6 +3,7 @@ import type { FigurePaths } from '../art/index.ts';
 import { listViewArt, type PlayerScene, type PlayerView } from '../playerView/index.ts';
 import { EMPTY_SCENE_CONTENT } from './applyViewMessage.ts';
 import { diffSceneContent } from './canvasOperations.ts';
+import { getNextHandoutMessage } from './getNextHandoutMessage.ts';
 import type { ViewMessage, ViewReplica } from './hostMessages.ts';
 
 function pickMissingFigures(
@@ -59,6 +60,11 @@ export function getNextViewMessage(
   }
 
   if (!dequal(sent.combat, target.combat)) return { t: 'combat', ...target.combat };
+
+  if (!dequal(sent.roll, target.roll)) return { t: 'roll', roll: target.roll };
+
+  const handoutMessage = getNextHandoutMessage(sent.handout, target.handout);
+  if (handoutMessage) return handoutMessage;
 
   const sceneMessage = getNextSceneMessage(sent.scene, target.scene);
   if (sceneMessage) return sceneMessage;

@@ -1,5 +1,7 @@
 import type { FigurePaths } from '../art/index.ts';
+import type { PlayerRoll } from '../dice/index.ts';
 import type { GameSystemId } from '../gameSystems/index.ts';
+import type { PlayerHandout } from '../handouts/index.ts';
 import type { DeviceProfile } from '../pairing/index.ts';
 import type {
   PlayerCampaign,
@@ -22,6 +24,10 @@ export type ViewMessage =
   | { t: 'device'; device: DeviceProfile }
   | { t: 'campaign'; system: GameSystemId; campaign: PlayerCampaign | null }
   | ({ t: 'combat' } & PlayerCombat)
+  | ({ t: 'handout' } & PlayerHandout)
+  | { t: 'handout.page'; pageIndex: number }
+  | { t: 'handout.close' }
+  | { t: 'roll'; roll: PlayerRoll | null }
   | { t: 'scene'; properties: PlayerSceneProperties | null }
   | { t: 'canvas.delta'; ops: CanvasOperation[] };
 

@@ -1,5 +1,6 @@
 import { createPlayerScene } from '../canvas/index.ts';
 import { createPlayerCombat } from '../combat/index.ts';
+import { createPlayerRoll } from '../dice/index.ts';
 import { DEFAULT_DISPLAY_PROFILE, type DeviceProfile } from '../pairing/index.ts';
 import { EMPTY_SHARED_CONTENT, type PlayerView, type SharedContent } from '../playerView/index.ts';
 import type { TableState } from './tableState.ts';
@@ -17,6 +18,8 @@ function createSharedContent(state: TableState): SharedContent {
     campaign: campaign && { name: campaign.name, cover: campaign.cover },
     scene: liveScene && createPlayerScene(liveScene, state.liveSceneContent),
     combat: createPlayerCombat(state.combat),
+    handout: state.handout,
+    roll: state.sharedRoll && createPlayerRoll(state.sharedRoll),
   };
 }
 

@@ -3,6 +3,7 @@ import { EMPTY_COMBAT, getCombatRevision } from '../combat/index.ts';
 import type { ChangeTopic } from '../commands/index.ts';
 import type { Reader } from '../database/index.ts';
 import { DEFAULT_GAME_SYSTEM_ID } from '../gameSystems/index.ts';
+import { findShownHandout } from '../handouts/index.ts';
 import { EMPTY_SCENE_CONTENT } from '../protocol/index.ts';
 import { getWorkspace } from '../settings/index.ts';
 import { getTableSession, listDevices } from '../tableSession/index.ts';
@@ -15,6 +16,8 @@ export const INITIAL_TABLE_STATE: TableState = {
   sessionCode: '',
   devices: [],
   combat: EMPTY_COMBAT,
+  handout: null,
+  sharedRoll: null,
   liveScene: null,
   liveSceneContent: EMPTY_SCENE_CONTENT,
 };
@@ -34,6 +37,12 @@ const TABLE_LOADERS: readonly TableLoader[] = [
   {
     topic: 'devices',
     load: async (reader) => ({ devices: await listDevices(reader) }),
+  },
+  {
+    topic: 'handout',
+    load: async (reader, campaignId) => ({
+      handout: campaignId ? await findShownHandout(reader, campaignId) : null,
+    }),
   },
   {
     topic: 'scenes',

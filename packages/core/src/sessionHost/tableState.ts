@@ -1,8 +1,10 @@
 import type { Campaign } from '../campaign/index.ts';
 import type { Scene } from '../canvas/index.ts';
 import type { Combat } from '../combat/index.ts';
+import type { RollResult } from '../dice/index.ts';
 import type { SceneContent } from '../drawing/index.ts';
 import type { GameSystemId } from '../gameSystems/index.ts';
+import type { PlayerHandout } from '../handouts/index.ts';
 import type { PairedDevice } from '../tableSession/index.ts';
 
 /** The GM's state from which every `PlayerView` is derived. It includes secrets. */
@@ -13,6 +15,8 @@ export interface TableState {
   sessionCode: string;
   devices: readonly PairedDevice[];
   combat: Combat;
+  handout: PlayerHandout | null;
+  sharedRoll: RollResult | null;
   liveScene: Scene | null;
   liveSceneContent: SceneContent;
 }

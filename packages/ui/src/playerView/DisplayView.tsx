@@ -2,6 +2,8 @@ import type { Size } from '@tableside/core/drawing';
 import type { PlayerView } from '@tableside/core/playerView';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { DisplayRoll } from '../dice/index.ts';
+import { DisplayHandout } from '../handout/index.ts';
 import { commonStyles, createTitleStyle, MaxFontScaleContext, Text } from '../primitives/index.ts';
 import { SceneView } from '../scene/index.ts';
 import { useTheme } from '../theme/index.ts';
@@ -36,6 +38,8 @@ function DisplayLayers({ view }: { view: PlayerView }): ReactNode {
     <View style={useStyles().layers}>
       {view.combat.rows.length > 0 && <DisplayInitiative combat={view.combat} />}
       <MainLayer view={view} />
+      {view.handout && <DisplayHandout handout={view.handout} />}
+      {view.roll && <DisplayRoll roll={view.roll} />}
     </View>
   );
 }

@@ -2,6 +2,8 @@ import type { PlayerView } from '@tableside/core/playerView';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Illustration } from '../art/index.ts';
+import { PersonalRoll } from '../dice/index.ts';
+import { PersonalHandout } from '../handout/index.ts';
 import { commonStyles, Header, Text } from '../primitives/index.ts';
 import { SceneView } from '../scene/index.ts';
 import { createStyleHook, SCREEN_PADDING } from '../theme/index.ts';
@@ -12,6 +14,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   container: { flex: 1, backgroundColor: colors.background },
   landscape: { flexDirection: 'row' },
   picture: { flex: 1, backgroundColor: colors.displayBackground },
+  handout: { flex: 6 },
   blank: { flex: 1, backgroundColor: colors.scrim },
   artwork: { flex: 1, justifyContent: 'flex-end', padding: 20 },
   rowsBelow: { flex: 1.9 },
@@ -22,6 +25,7 @@ const useStyles = createStyleHook(({ colors }) => ({
 function SharedPicture({ view }: { view: PlayerView }): ReactNode {
   const styles = useStyles();
   if (view.isBlanked) return <View aria-label="Blank display" style={styles.blank} />;
+  if (view.handout) return <PersonalHandout handout={view.handout} />;
   if (view.scene) return <SceneView scene={view.scene} style={commonStyles.fill} />;
 
   const activeRow = view.combat.rows.find(({ id }) => id === view.combat.activeRowId);
@@ -56,7 +60,7 @@ export function PersonalView({ view, actions }: PersonalViewProps): ReactNode {
         {actions}
       </Header>
       <View style={[commonStyles.fill, isLandscape && styles.landscape]}>
-        <View style={styles.picture}>
+        <View style={[styles.picture, view.handout && styles.handout]}>
           <SharedPicture view={view} />
         </View>
         {view.combat.rows.length > 0 && (
@@ -66,6 +70,7 @@ export function PersonalView({ view, actions }: PersonalViewProps): ReactNode {
             </ScrollView>
           </View>
         )}
+        {view.roll && <PersonalRoll roll={view.roll} />}
       </View>
     </View>
   );

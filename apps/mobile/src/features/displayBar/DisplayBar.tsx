@@ -1,11 +1,13 @@
 import type { PlayerView } from '@tableside/core/playerView';
 import { Illustration } from '@tableside/ui/art';
+import { HandoutThumbnail } from '@tableside/ui/handout';
 import { commonStyles, Row, Text, Touchable } from '@tableside/ui/primitives';
 import { SceneView } from '@tableside/ui/scene';
 import { createStyleHook, MIN_TOUCH_SIZE, SCREEN_PADDING } from '@tableside/ui/theme';
 import { useState, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
+import { DiceButton } from '../dice/DiceButton.tsx';
 import { BlankButton } from './BlankButton.tsx';
 import { DisplayPreviewSheet } from './DisplayPreviewSheet.tsx';
 import { formatAudience, formatDisplayTitle } from './displayStatus.ts';
@@ -34,7 +36,12 @@ const useStyles = createStyleHook(({ colors, borderRadius }) => ({
   connectedIndicator: { backgroundColor: colors.success },
 }));
 
-function Thumbnail({ view: { scene, combat, campaign } }: { view: PlayerView }): ReactNode {
+function Thumbnail({
+  view: { handout, scene, combat, campaign },
+}: {
+  view: PlayerView;
+}): ReactNode {
+  if (handout) return <HandoutThumbnail handout={handout} />;
   if (scene) return <SceneView scene={scene} style={commonStyles.fill} />;
   const art = combat.rows.find(({ id }) => id === combat.activeRowId)?.art ?? campaign?.cover;
   return art && <Illustration art={art} style={commonStyles.fill} />;
@@ -74,6 +81,7 @@ export function DisplayBar(): ReactNode {
           </Row>
         </View>
       </Touchable>
+      <DiceButton />
       <BlankButton hasLabel />
       {isPreviewOpen && <DisplayPreviewSheet view={view} onClose={() => setIsPreviewOpen(false)} />}
     </Row>

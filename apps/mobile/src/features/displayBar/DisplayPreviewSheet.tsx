@@ -8,6 +8,7 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useOpenTab } from '../../navigation/routes.ts';
+import { HandoutControls } from '../handouts/HandoutControls.tsx';
 import { formatAudience } from './displayStatus.ts';
 import { useConnectedDevices } from './tableHooks.ts';
 
@@ -43,6 +44,7 @@ export function DisplayPreviewSheet({
       <View style={styles.frame} onLayout={handleLayout}>
         {size && <DisplayView view={view} size={size} />}
       </View>
+      <HandoutControls />
       {view.isBlanked && (
         <Notice
           level="warning"

@@ -1,6 +1,7 @@
 import type { PlayerView } from '@tableside/core/playerView';
 import type { PairedDevice } from '@tableside/core/tableSession';
 import { formatCount } from '@tableside/core/text';
+import { formatHandoutTitle } from '../handouts/handoutTitle.ts';
 
 export function formatAudience(devices: readonly PairedDevice[]): string {
   const displayCount = devices.filter(({ kind }) => kind === 'display').length;
@@ -15,6 +16,7 @@ export function formatAudience(devices: readonly PairedDevice[]): string {
 /** Names the front-most layer of `view`. */
 export function formatDisplayTitle(view: PlayerView, liveSceneName: string | undefined): string {
   if (view.isBlanked) return 'Blanked';
+  if (view.handout) return formatHandoutTitle(view.handout);
   if (liveSceneName !== undefined) return liveSceneName;
   return view.combat.rows.length > 0 ? 'Turn order' : 'Campaign cover';
 }

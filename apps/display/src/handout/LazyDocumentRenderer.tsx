@@ -1,0 +1,25 @@
+import type { DocumentRendererProps } from '@tableside/ui/handout';
+import { useEffect, type ComponentType, type ReactNode } from 'react';
+import { createStore, useStore } from 'zustand';
+
+const PRELOAD_DELAY_MS = 3_000;
+
+// Unlike React.lazy, a failed download leaves the rest of the picture on screen.
+const rendererStore = createStore<{ Renderer?: ComponentType<DocumentRendererProps> }>(() => ({}));
+
+function loadRenderer(): void {
+  void import('./documentRenderer.ts').then(({ DocumentRenderer }) =>
+    rendererStore.setState({ Renderer: DocumentRenderer }),
+  );
+}
+
+/** Downloads the renderer after the first picture, so that the first handout does not wait for it. */
+export function scheduleDocumentRendererLoad(): void {
+  setTimeout(loadRenderer, PRELOAD_DELAY_MS);
+}
+
+export function LazyDocumentRenderer(props: DocumentRendererProps): ReactNode {
+  const { Renderer } = useStore(rendererStore);
+  useEffect(loadRenderer, []);
+  return Renderer && <Renderer {...props} />;
+}

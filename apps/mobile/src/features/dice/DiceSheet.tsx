@@ -1,0 +1,75 @@
+import { formatRollDetail, type LoggedRoll } from '@tableside/core/dice';
+import { DieShape } from '@tableside/ui/dice';
+import { Sheet } from '@tableside/ui/layout';
+import { Button, Column, ListRow } from '@tableside/ui/primitives';
+import Clock from 'lucide-react-native/icons/clock';
+import { useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { useAppCore } from '../../hooks/index.ts';
+import { useDiceOverlayStore } from './diceContext.tsx';
+import { DicePad } from './DicePad.tsx';
+import { DiceTray } from './DiceTray.tsx';
+import { ExpressionField } from './ExpressionField.tsx';
+import { ShowPlayersButton } from './ShowPlayersButton.tsx';
+import { formatRollTotals, useRollDice } from './useRollDice.ts';
+
+function HistoryRow({ result }: { result: LoggedRoll }): ReactNode {
+  const title = `${result.label}: ${formatRollTotals(result)}`;
+  return (
+    <ListRow
+      title={title}
+      subtitle={result.parts.map(({ roll }) => formatRollDetail(roll)).join(' · ')}
+      leading={
+        <DieShape sideCount={result.parts[0]?.roll.dice[0]?.sideCount ?? 0} label="" size={32} />
+      }
+      actions={<ShowPlayersButton label={`Show players ${title}`} result={result} />}
+    />
+  );
+}
+
+function DiceSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const { rolls } = useStore(useAppCore().rollLog.store);
+  const rollDice = useRollDice();
+  const [isHistoryOpen, setIsHistoryOpen] = useState(false);
+  const rollExpression = (expression: string): void => rollDice({ label: 'Roll', expression });
+
+  return (
+    <>
+      <Sheet
+        title="Dice"
+        actions={
+          rolls.length > 0 && (
+            <Button
+              isCompact
+              label="History"
+              icon={Clock}
+              variant="quiet"
+              onPress={() => setIsHistoryOpen(true)}
+            />
+          )
+        }
+        footer={<ExpressionField onRoll={rollExpression} />}
+        onClose={onClose}
+      >
+        <DiceTray result={rolls[0]} />
+        <DicePad onRoll={rollExpression} />
+      </Sheet>
+      {isHistoryOpen && (
+        <Sheet title="Roll history" subtitle="Latest first" onClose={() => setIsHistoryOpen(false)}>
+          <Column gap={6}>
+            {rolls.map((result) => (
+              <HistoryRow key={result.id} result={result} />
+            ))}
+          </Column>
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+/** Opens the dice overlay above the current screen or sheet when a `DiceButton` asks for it. */
+export function DiceSheetHost(): ReactNode {
+  const store = useDiceOverlayStore();
+  const isSheetOpen = useStore(store, (state) => state.isSheetOpen);
+  return isSheetOpen && <DiceSheet onClose={() => store.setState({ isSheetOpen: false })} />;
+}

@@ -1,0 +1,62 @@
+import { closeHandout, turnHandoutPage, type PlayerHandout } from '@tableside/core/handouts';
+import { Button, commonStyles, IconButton, Row, Text } from '@tableside/ui/primitives';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, type ReactNode } from 'react';
+import { useActiveCampaign, useCommand } from '../../hooks/index.ts';
+import { useTableState } from '../displayBar/tableHooks.ts';
+import { useHandoutBannerStore } from './handoutBannerContext.tsx';
+
+export function HandoutButtons({ handout }: { handout: PlayerHandout }): ReactNode {
+  const campaignId = useActiveCampaign().id;
+  const turnPage = useCommand(turnHandoutPage);
+  const runClose = useCommand(closeHandout);
+  const { pageIndex, pageCount } = handout;
+
+  return (
+    <Row wraps>
+      {pageCount > 1 && (
+        <Row style={commonStyles.grow}>
+          <IconButton
+            label="Previous page"
+            icon={ChevronLeft}
+            variant="secondary"
+            disabled={pageIndex === 0}
+            onPress={() => turnPage({ campaignId, step: -1 })}
+          />
+          <Text
+            isCentered
+            variant="control"
+            aria-label={`Page ${pageIndex + 1} of ${pageCount}`}
+            style={commonStyles.grow}
+          >
+            {`${pageIndex + 1} / ${pageCount}`}
+          </Text>
+          <IconButton
+            label="Next page"
+            icon={ChevronRight}
+            variant="primary"
+            disabled={pageIndex === pageCount - 1}
+            onPress={() => turnPage({ campaignId, step: 1 })}
+          />
+        </Row>
+      )}
+      <Button
+        isCompact
+        label="Close handout"
+        icon={X}
+        style={commonStyles.grow}
+        onPress={() => runClose(campaignId)}
+      />
+    </Row>
+  );
+}
+
+/** The buttons of the shown handout, if there is one, as part of a screen. They replace the banner. */
+export function HandoutControls(): ReactNode {
+  const handout = useTableState((state) => state.handout);
+  const bannerStore = useHandoutBannerStore();
+  useEffect(() => bannerStore.setState({ isOpen: false }), [bannerStore]);
+  return handout && <HandoutButtons handout={handout} />;
+}

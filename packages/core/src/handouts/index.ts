@@ -1,0 +1,4 @@
+export * from './commands.ts';
+export * from './handout.ts';
+export * from './pageLayout.ts';
+export * from './tables.ts';

@@ -1,0 +1,2 @@
+export * from './DieShape.tsx';
+export * from './SharedRoll.tsx';
