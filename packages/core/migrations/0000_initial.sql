@@ -1,3 +1,18 @@
+CREATE TABLE `custom_monsters` (
+	`id` text PRIMARY KEY NOT NULL,
+	`system` text NOT NULL,
+	`name` text NOT NULL,
+	`type` text NOT NULL,
+	`challenge` text NOT NULL,
+	`art` text NOT NULL,
+	`statblock` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `monster_pictures` (
+	`monster_id` text PRIMARY KEY NOT NULL,
+	`image_path` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `campaigns` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
@@ -59,6 +74,18 @@ CREATE TABLE `entitlement` (
 	`last_observed_at` integer NOT NULL,
 	`max_observed_at` integer NOT NULL,
 	`unlocked` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `shown_handouts` (
+	`campaign_id` text PRIMARY KEY NOT NULL,
+	`kind` text NOT NULL,
+	`title` text NOT NULL,
+	`html` text NOT NULL,
+	`art` text,
+	`image_path` text,
+	`page_index` integer NOT NULL,
+	`page_count` integer NOT NULL,
+	FOREIGN KEY (`campaign_id`) REFERENCES `campaigns`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
 CREATE TABLE `journal_entries` (
