@@ -1,8 +1,11 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { ScreenErrorBoundary } from '../components/ScreenErrorBoundary.tsx';
+import { BestiaryScreen } from '../features/bestiary/BestiaryScreen.tsx';
+import { MonsterScreen } from '../features/bestiary/MonsterScreen.tsx';
 import { CampaignListScreen } from '../features/campaigns/CampaignListScreen.tsx';
 import { FirstRunScreen } from '../features/firstRun/FirstRunScreen.tsx';
+import { LicencesScreen } from '../features/licences/LicencesScreen.tsx';
 import { PlayerModeScreen } from '../features/playerMode/PlayerModeScreen.tsx';
 import { SettingsScreen } from '../features/settings/SettingsScreen.tsx';
 import { useWorkspace } from '../hooks/index.ts';
@@ -27,10 +30,13 @@ export function RootNavigator(): ReactNode {
       {settings.role === 'gm' && campaign !== null && (
         <Stack.Group>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="Bestiary" component={BestiaryScreen} />
+          <Stack.Screen name="Monster" component={MonsterScreen} />
         </Stack.Group>
       )}
       {settings.role === 'gm' && <Stack.Screen name="Campaigns" component={CampaignListScreen} />}
       <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Licences" component={LicencesScreen} />
     </Stack.Navigator>
   );
 }

@@ -17,6 +17,9 @@ export type TabRoutes = {
 export type RootRoutes = {
   FirstRun: undefined;
   PlayerMode: undefined;
+  Bestiary: undefined;
+  Monster: { monsterId: string };
+  Licences: undefined;
   Campaigns: undefined;
   JournalEntry: { entryId: string };
   Settings: undefined;

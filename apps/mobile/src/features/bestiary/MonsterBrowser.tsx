@@ -1,62 +1,125 @@
-import { listPackMonsters, type MonsterSummary } from '@tableside/core/content';
+import {
+  EMPTY_MONSTER_FILTER,
+  filterMonsters,
+  listMonsterChallenges,
+  listMonsterTypes,
+  type BestiaryEntry,
+} from '@tableside/core/bestiary';
+import type { GameSystemId } from '@tableside/core/gameSystems';
 import { createSearchIndex } from '@tableside/core/search';
-import { capitalizeText } from '@tableside/core/text';
-import { Portrait } from '@tableside/ui/art';
 import { SearchField } from '@tableside/ui/forms';
-import { Button, EmptyState, ListRow, LoadingState, Text } from '@tableside/ui/primitives';
+import { Button, Chip, EmptyState, LoadingState } from '@tableside/ui/primitives';
 import { SCREEN_PADDING } from '@tableside/ui/theme';
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { ItemList } from '../../components/ItemList.tsx';
-import { useGameSystem, useTopicQuery } from '../../hooks/index.ts';
+import { useWorkspace } from '../../hooks/index.ts';
+import { FilterChip } from './FilterChip.tsx';
+import { MonsterRow } from './MonsterRow.tsx';
+import { useMonsters } from './useMonster.ts';
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: SCREEN_PADDING, paddingBottom: 8 },
+  search: { paddingHorizontal: SCREEN_PADDING },
+  filterBar: { flexGrow: 0, flexShrink: 0 },
+  filters: { gap: 6, paddingHorizontal: SCREEN_PADDING, paddingVertical: 4 },
 });
 
 interface MonsterBrowserProps {
+  /** By default, the active campaign's system. */
+  systemId?: GameSystemId;
+  /** The first chip of the filter bar. */
+  systemChip?: ReactNode;
+  selectedId?: string;
   columnCount?: number;
-  onSelect: (monster: MonsterSummary) => void;
+  onSelect: (monster: BestiaryEntry) => void;
 }
 
-/** Searches the monsters of the active campaign's system. */
-export function MonsterBrowser({ columnCount, onSelect }: MonsterBrowserProps): ReactNode {
-  const gameSystem = useGameSystem();
-  const monsters = useTopicQuery(['contentPack', gameSystem.id, 'monsters'], ({ contentPacks }) =>
-    listPackMonsters(contentPacks[gameSystem.id]),
-  );
+/** Searches and filters the bundled and custom monsters of one system. */
+export function MonsterBrowser({
+  systemId,
+  systemChip,
+  selectedId,
+  columnCount,
+  onSelect,
+}: MonsterBrowserProps): ReactNode {
+  const { system: activeSystemId } = useWorkspace();
+  const monsters = useMonsters(systemId ?? activeSystemId);
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState(EMPTY_MONSTER_FILTER);
   const searchMonsters = useMemo(
     () => createSearchIndex(monsters ?? [], ({ name }) => name),
     [monsters],
   );
-  const [query, setQuery] = useState('');
-  const matches = useMemo(() => searchMonsters(query), [searchMonsters, query]);
+  const matches = useMemo(
+    () => filterMonsters(searchMonsters(query), filter),
+    [searchMonsters, query, filter],
+  );
   if (monsters === undefined) return <LoadingState />;
+
+  const lacksCustomMonsters = filter.isCustomOnly && !monsters.some(({ isCustom }) => isCustom);
+
+  function showAllMonsters(): void {
+    setQuery('');
+    setFilter(EMPTY_MONSTER_FILTER);
+  }
 
   return (
     <>
       <View style={styles.search}>
         <SearchField label="Search monsters" query={query} onChangeQuery={setQuery} />
       </View>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.filterBar}
+        contentContainerStyle={styles.filters}
+      >
+        {systemChip}
+        <FilterChip
+          label="Type"
+          options={listMonsterTypes(monsters)}
+          values={filter.types}
+          matchCount={matches.length}
+          onChange={(types) => setFilter({ ...filter, types })}
+        />
+        <FilterChip
+          label="Challenge"
+          options={listMonsterChallenges(monsters)}
+          values={filter.challenges}
+          matchCount={matches.length}
+          onChange={(challenges) => setFilter({ ...filter, challenges })}
+        />
+        <Chip
+          role="checkbox"
+          label="Mine"
+          aria-checked={filter.isCustomOnly}
+          isSelected={filter.isCustomOnly}
+          onPress={() => setFilter({ ...filter, isCustomOnly: !filter.isCustomOnly })}
+        />
+      </ScrollView>
       {matches.length === 0 ? (
-        <EmptyState figure="spyglass" title="No monster by that name">
-          <Button label="Show all" onPress={() => setQuery('')} />
+        <EmptyState
+          figure={lacksCustomMonsters ? 'quill-ink' : 'spyglass'}
+          title={lacksCustomMonsters ? 'No monsters of your own yet' : 'No monster matches'}
+          message={
+            lacksCustomMonsters
+              ? 'Make one with New monster in the Bestiary, or copy and edit any other.'
+              : 'Try another spelling or fewer filters.'
+          }
+        >
+          <Button label="Show all" onPress={showAllMonsters} />
         </EmptyState>
       ) : (
         <ItemList
-          key={query}
+          // A new key scrolls to the best match.
+          key={JSON.stringify([query, filter])}
           items={matches}
           columnCount={columnCount}
           renderItem={(monster) => (
-            <ListRow
-              title={monster.name}
-              subtitle={capitalizeText(monster.type)}
-              leading={<Portrait art={monster.art} size={44} />}
-              trailing={
-                <Text variant="controlSmall" color="accent">
-                  {gameSystem.formatChallenge(monster.challenge)}
-                </Text>
-              }
+            <MonsterRow
+              monster={monster}
+              isSelected={monster.id === selectedId}
               onPress={() => onSelect(monster)}
             />
           )}

@@ -3,7 +3,8 @@ import { Button, commonStyles, IconButton, Row, Text } from '@tableside/ui/primi
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, type ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
+import { useStore } from 'zustand';
 import { useActiveCampaign, useCommand } from '../../hooks/index.ts';
 import { useTableState } from '../displayBar/tableHooks.ts';
 import { useHandoutBannerStore } from './handoutBannerContext.tsx';
@@ -57,6 +58,9 @@ export function HandoutButtons({ handout }: { handout: PlayerHandout }): ReactNo
 export function HandoutControls(): ReactNode {
   const handout = useTableState((state) => state.handout);
   const bannerStore = useHandoutBannerStore();
-  useEffect(() => bannerStore.setState({ isOpen: false }), [bannerStore]);
+  const { isOpen: isBannerOpen } = useStore(bannerStore);
+  useLayoutEffect(() => {
+    if (isBannerOpen) bannerStore.setState({ isOpen: false });
+  }, [bannerStore, isBannerOpen]);
   return handout && <HandoutButtons handout={handout} />;
 }

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { SystemPicker } from '../../components/SystemPicker.tsx';
 import { useCommand, useWorkspace } from '../../hooks/index.ts';
 import type { RootScreenProps } from '../../navigation/routes.ts';
+import { AboutSection } from '../licences/AboutSection.tsx';
 import { UnlockSection } from '../unlock/UnlockSection.tsx';
 import { RoleSection } from './RoleSection.tsx';
 
@@ -21,6 +22,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
         />
         {settings.role === 'gm' && <UnlockSection />}
         <RoleSection />
+        <AboutSection />
       </ScrollArea>
     </Screen>
   );

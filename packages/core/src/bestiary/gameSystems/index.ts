@@ -10,6 +10,7 @@ import { describePirateBorgStatblock } from './describePirateBorgStatblock.ts';
 
 export * from './completeStatblock.ts';
 export * from './monsterArt.ts';
+export * from './monsterFormSchema.ts';
 
 export const CHALLENGES_BY_SYSTEM: Record<GameSystemId, readonly string[]> = {
   dnd5e: DND5E_CHALLENGES,

@@ -12,7 +12,7 @@ import { DND5E_CHALLENGES } from './challenge.ts';
 
 const MAX_FEATURE_NAME_LENGTH = 100;
 const MAX_FEATURE_TEXT_LENGTH = 5000;
-const MAX_FEATURE_COUNT = 50;
+export const MAX_FEATURE_COUNT = 50;
 const MAX_LINE_LENGTH = 500;
 
 export const DND5E_SIZES = ['Tiny', 'Small', 'Medium', 'Large', 'Huge', 'Gargantuan'] as const;

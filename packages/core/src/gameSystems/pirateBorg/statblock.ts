@@ -8,7 +8,7 @@ import {
 } from '../../validation/index.ts';
 import { armorTierSchema } from './armor.ts';
 
-const MAX_ENTRY_COUNT = 20;
+export const MAX_ENTRY_COUNT = 20;
 const MAX_TEXT_LENGTH = 2000;
 
 /** The app's own ratings, from the weakest to the strongest. The game has no challenge rating. */

@@ -1,0 +1,75 @@
+import { getGameSystem } from '@tableside/core/gameSystems';
+import { formatCount } from '@tableside/core/text';
+import { Pane, SafeArea, useWindowLayout } from '@tableside/ui/layout';
+import { commonStyles, Row } from '@tableside/ui/primitives';
+import { useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useWorkspace } from '../../hooks/index.ts';
+import { useAppNavigation } from '../../navigation/routes.ts';
+import { BestiaryAddButtons } from './BestiaryAddButtons.tsx';
+import { MonsterBrowser } from './MonsterBrowser.tsx';
+import { MonsterPane } from './MonsterPane.tsx';
+import { SystemChip } from './SystemChip.tsx';
+import { useMonsters } from './useMonster.ts';
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row' },
+  listPane: { width: 410 },
+});
+
+/** The monster list. A wide window shows the selected monster beside it. */
+export function BestiaryPanes({ initialMonsterId }: { initialMonsterId?: string }): ReactNode {
+  const navigation = useAppNavigation();
+  const { isWide } = useWindowLayout();
+  const [systemId, setSystemId] = useState(useWorkspace().system);
+  const [selectedId, setSelectedId] = useState(initialMonsterId);
+  const monsters = useMonsters(systemId);
+  const shownId = isWide ? (selectedId ?? monsters?.[0]?.id) : undefined;
+
+  function openMonster({ id }: { id: string }): void {
+    Keyboard.dismiss();
+    if (isWide) setSelectedId(id);
+    else navigation.navigate('Monster', { monsterId: id });
+  }
+
+  return (
+    <SafeArea>
+      <View style={styles.panes}>
+        <View style={isWide ? styles.listPane : commonStyles.fill}>
+          <Pane
+            title="Bestiary"
+            subtitle={
+              monsters ? formatCount(monsters.length, 'monster') : getGameSystem(systemId).name
+            }
+            footer={
+              <Row wraps style={commonStyles.fill}>
+                <BestiaryAddButtons systemId={systemId} onSaved={openMonster} />
+              </Row>
+            }
+            onBack={navigation.goBack}
+          >
+            <MonsterBrowser
+              key={systemId}
+              systemId={systemId}
+              systemChip={<SystemChip systemId={systemId} onChange={setSystemId} />}
+              selectedId={shownId}
+              onSelect={openMonster}
+            />
+          </Pane>
+        </View>
+        {shownId !== undefined && (
+          <MonsterPane
+            key={shownId}
+            monsterId={shownId}
+            onOpenCopy={openMonster}
+            onDeleted={() => setSelectedId(undefined)}
+          />
+        )}
+      </View>
+    </SafeArea>
+  );
+}
+
+export function BestiaryScreen(): ReactNode {
+  return <BestiaryPanes />;
+}
