@@ -19,6 +19,11 @@ export function splitLines(text: string): string[] {
   return text.trim().split(/\s*\n\s*/);
 }
 
+/** Splits each line of `text` at " | ". */
+export function splitCells(text: string): string[][] {
+  return splitLines(text).map((line) => line.split(' | '));
+}
+
 /** Numbers the rows from the lowest total of `dice`, which defaults to one die that fits them. */
 export function createTable(source: RowsSource, dice?: string): RollTable<GeneratorRow> {
   const sourceRows: readonly RowSource[] =

@@ -15,6 +15,16 @@ export const DOCUMENT_KINDS = ['panel', 'condition', 'spell', 'item'] as const;
 export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
 export type EntryKind = DocumentKind | 'table' | 'generator';
 
+export const RARITIES = [
+  'Mundane',
+  'Common',
+  'Uncommon',
+  'Rare',
+  'Very rare',
+  'Legendary',
+  'Artifact',
+] as const;
+
 /** Maps a filter's name, such as "School", to the values under which an entry is listed. */
 export type Facets = Readonly<Record<string, readonly string[]>>;
 
