@@ -7,7 +7,13 @@ import {
   type GameSystemId,
 } from '../gameSystems/index.ts';
 import type { RollDie } from '../random/index.ts';
-import { getPartText, runGenerator, type Generator, type GeneratorResult } from './generator.ts';
+import {
+  getPartNumber,
+  getPartText,
+  runGenerator,
+  type Generator,
+  type GeneratorResult,
+} from './generator.ts';
 import { findPackEntry } from './packQueries.ts';
 
 /** The generators whose results become campaign records. Only some systems have "character". */
@@ -67,7 +73,7 @@ export function generateTreasure(
 
 export function convertToPirate(generator: Generator, result: GeneratorResult): CharacterSheet {
   const getText = (label: string): string => getPartText(result, label);
-  const getNumber = (label: string): number => Number.parseInt(getText(label), 10);
+  const getNumber = (label: string): number => getPartNumber(result, label);
   return {
     ...EMPTY_PIRATE_BORG_CHARACTER,
     name: getText('Name'),

@@ -123,8 +123,13 @@ export function getPartText(result: GeneratorResult, label: string): string {
 
   const { text, quantity, value, bonusLabel } = part;
   if (bonusLabel !== undefined) {
-    return String(Math.max(1, Number(text) + Number(getPartText(result, bonusLabel))));
+    return String(Math.max(1, Number(text) + getPartNumber(result, bonusLabel)));
   }
   if (quantity === 1) return value === null ? text : `${text} (${value})`;
   return value === null ? `${quantity} × ${text}` : `${quantity} × ${text} (${value} each)`;
+}
+
+/** Returns the integer with which a part's text starts. */
+export function getPartNumber(result: GeneratorResult, label: string): number {
+  return Number.parseInt(getPartText(result, label).replace('−', '-'), 10);
 }
