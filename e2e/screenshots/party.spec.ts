@@ -4,6 +4,7 @@ import { defineScenario } from './capture.ts';
 
 defineScenario('party', async ({ system, startTable, capturePage }) => {
   const { gm } = await startTable({ seedData: (core) => createSampleCampaign(core, system) });
+  await pressControl(gm, 'Party', 'tab');
   await pressControl(gm, /Mara Vell|Salt Annie/);
   await capturePage(gm, 'form');
   await pressControl(gm, 'Change portrait');

@@ -6,6 +6,7 @@ import { MonsterScreen } from '../features/bestiary/MonsterScreen.tsx';
 import { CampaignListScreen } from '../features/campaigns/CampaignListScreen.tsx';
 import { FirstRunScreen } from '../features/firstRun/FirstRunScreen.tsx';
 import { LicencesScreen } from '../features/licences/LicencesScreen.tsx';
+import { JournalEntryScreen } from '../features/journal/JournalEntryScreen.tsx';
 import { PlayerModeScreen } from '../features/playerMode/PlayerModeScreen.tsx';
 import { SettingsScreen } from '../features/settings/SettingsScreen.tsx';
 import { useWorkspace } from '../hooks/index.ts';
@@ -32,6 +33,7 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="Bestiary" component={BestiaryScreen} />
           <Stack.Screen name="Monster" component={MonsterScreen} />
+          <Stack.Screen name="JournalEntry" component={JournalEntryScreen} />
         </Stack.Group>
       )}
       {settings.role === 'gm' && <Stack.Screen name="Campaigns" component={CampaignListScreen} />}

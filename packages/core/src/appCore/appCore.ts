@@ -9,6 +9,7 @@ import { createDatabase, openUserDatabase, type Reader } from '../database/index
 import { createRollLog, type RollLog } from '../dice/index.ts';
 import { startEntitlementMonitor, type EntitlementMonitor } from '../entitlement/index.ts';
 import type { GameSystemId } from '../gameSystems/index.ts';
+import { createJournalAutosave, type JournalAutosave } from '../journal/index.ts';
 import { createSessionHost, openTableStore, type SessionHost } from '../sessionHost/index.ts';
 import { initializeTableSession } from '../tableSession/index.ts';
 import type { CoreServices } from './coreServices.ts';
@@ -21,6 +22,7 @@ export interface AppCore {
   readonly changeBus: ChangeBus;
   readonly entitlement: EntitlementMonitor;
   readonly openSceneEditor: OpenSceneEditor;
+  readonly journalAutosave: JournalAutosave;
   readonly host: SessionHost;
   readonly rollLog: RollLog;
   close(): Promise<void>;
@@ -39,6 +41,7 @@ export async function openAppCore(services: CoreServices): Promise<AppCore> {
   const runCommand = createCommandRunner({ database, changeBus, clock, random, isLocked });
   await runCommand(initializeTableSession, undefined);
 
+  const journalAutosave = createJournalAutosave(runCommand, clock);
   const openSceneEditor = createSceneEditorCache(reader, runCommand, isLocked);
   const tableStore = await openTableStore(reader, changeBus, openSceneEditor);
   const host = createSessionHost({ services, reader, runCommand, tableStore });
@@ -50,9 +53,11 @@ export async function openAppCore(services: CoreServices): Promise<AppCore> {
     changeBus,
     entitlement,
     openSceneEditor,
+    journalAutosave,
     host,
     rollLog: createRollLog(tableStore, clock),
     async close() {
+      await journalAutosave.saveDrafts();
       entitlement.stop();
       await host.stop();
       changeBus.unsubscribeAll();

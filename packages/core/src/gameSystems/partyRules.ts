@@ -44,6 +44,7 @@ export interface RestResult<Sheet> {
 
 export interface Rest<Sheet> {
   name: string;
+  duration: 'short' | 'long';
   description: string;
   getResult(character: RestingCharacter<Sheet>, rollDie: RollDie): RestResult<Sheet>;
 }

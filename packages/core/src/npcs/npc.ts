@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { artSchema } from '../art/index.ts';
+import type { Handout } from '../handouts/index.ts';
 import { createTextSchema, nameSchema } from '../validation/index.ts';
 
 const MAX_ROLE_LENGTH = 120;
@@ -17,4 +18,8 @@ export type NpcDraft = z.infer<typeof npcDraftSchema>;
 export interface Npc extends NpcDraft {
   id: string;
   campaignId: string;
+}
+
+export function createNpcHandout({ name, art }: NpcDraft): Handout {
+  return { kind: 'art', name, art };
 }

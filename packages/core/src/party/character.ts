@@ -1,11 +1,17 @@
 import { z } from 'zod';
 import { artSchema } from '../art/index.ts';
 import { characterSheetSchema } from '../gameSystems/index.ts';
+import { createIntegerSchema } from '../validation/index.ts';
+
+export const hpSchema = createIntegerSchema(0, 9999);
 
 export const characterDraftSchema = z.object({
   sheet: characterSheetSchema,
   art: artSchema,
   source: z.enum(['manual', 'scan', 'import']),
+  /** Null means `sheet.maxHp`. If it is omitted, the character keeps its HP. */
+  hp: hpSchema.nullable().optional(),
+  conditions: z.array(z.string()).optional(),
 });
 export type CharacterDraft = z.infer<typeof characterDraftSchema>;
 
@@ -16,4 +22,12 @@ export interface PlayerCharacter extends CharacterDraft {
   /** Condition names, such as "Poisoned". */
   conditions: string[];
   createdAt: number;
+}
+
+/** A fight writes these among the conditions of a character that it leaves at 0 HP. */
+const ZERO_HP_CONDITIONS = ['Dead', 'Stable'];
+
+/** Returns the `conditions` that still apply at `hp`. */
+export function selectConditionsAtHp(conditions: readonly string[], hp: number): string[] {
+  return conditions.filter((name) => hp === 0 || !ZERO_HP_CONDITIONS.includes(name));
 }

@@ -1,9 +1,15 @@
-import { eq } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import { getCampaign } from '../campaign/index.ts';
 import { defineCommand } from '../commands/index.ts';
 import type { Reader } from '../database/index.ts';
+import { lootItemTable } from '../loot/index.ts';
 import { createId } from '../random/index.ts';
-import { characterDraftSchema, type CharacterDraft, type PlayerCharacter } from './character.ts';
+import {
+  characterDraftSchema,
+  selectConditionsAtHp,
+  type CharacterDraft,
+  type PlayerCharacter,
+} from './character.ts';
 import { getCharacter } from './queries.ts';
 import { characterTable } from './tables.ts';
 
@@ -21,6 +27,18 @@ async function validateDraft(
   return characterDraftSchema.parse(draft);
 }
 
+type CharacterStatus = Pick<PlayerCharacter, 'hp' | 'conditions'>;
+
+function resolveStatus(draft: CharacterDraft, previousStatus: CharacterStatus): CharacterStatus {
+  const {
+    sheet,
+    hp: enteredHp = previousStatus.hp,
+    conditions = previousStatus.conditions,
+  } = draft;
+  const hp = Math.min(enteredHp ?? sheet.maxHp, sheet.maxHp);
+  return { hp, conditions: selectConditionsAtHp(conditions, hp) };
+}
+
 export const addCharacter = defineCommand({
   topics: ['party'],
   async execute(
@@ -31,8 +49,7 @@ export const addCharacter = defineCommand({
       ...(await validateDraft(transaction, campaignId, draft)),
       id: createId(random),
       campaignId,
-      hp: draft.sheet.maxHp,
-      conditions: [],
+      ...resolveStatus(draft, { hp: draft.sheet.maxHp, conditions: [] }),
       createdAt: now,
     };
     await transaction.insert(characterTable).values(character);
@@ -47,32 +64,47 @@ export const updateCharacter = defineCommand({
     { characterId, draft }: { characterId: string; draft: CharacterDraft },
   ): Promise<void> {
     const character = await getCharacter(transaction, characterId);
-    const isAtMaxHp = character.hp === character.sheet.maxHp;
     await transaction
       .update(characterTable)
       .set({
         ...(await validateDraft(transaction, character.campaignId, draft)),
-        hp: isAtMaxHp ? draft.sheet.maxHp : Math.min(character.hp, draft.sheet.maxHp),
+        ...resolveStatus(draft, character),
       })
       .where(eq(characterTable.id, characterId));
   },
 });
 
-/** Returns the input with which `restoreCharacter` reverts the deletion. */
+export interface CharacterDeletion {
+  character: PlayerCharacter;
+  claimedItemIds: string[];
+}
+
+/**
+ * The foreign key unclaims the character's loot. Returns the input with which `restoreCharacter`
+ * reverts the deletion.
+ */
 export const deleteCharacter = defineCommand({
-  topics: ['party'],
+  topics: ['party', 'loot'],
   isAllowedWhenLocked: true,
-  async execute({ transaction }, characterId: string): Promise<PlayerCharacter> {
+  async execute({ transaction }, characterId: string): Promise<CharacterDeletion> {
     const character = await getCharacter(transaction, characterId);
+    const claimedItems = await transaction
+      .select({ id: lootItemTable.id })
+      .from(lootItemTable)
+      .where(eq(lootItemTable.claimedBy, characterId));
     await transaction.delete(characterTable).where(eq(characterTable.id, characterId));
-    return character;
+    return { character, claimedItemIds: claimedItems.map(({ id }) => id) };
   },
 });
 
 export const restoreCharacter = defineCommand({
-  topics: ['party'],
+  topics: ['party', 'loot'],
   isAllowedWhenLocked: true,
-  async execute({ transaction }, character: PlayerCharacter): Promise<void> {
+  async execute({ transaction }, { character, claimedItemIds }: CharacterDeletion): Promise<void> {
     await transaction.insert(characterTable).values(character);
+    await transaction
+      .update(lootItemTable)
+      .set({ claimedBy: character.id })
+      .where(inArray(lootItemTable.id, claimedItemIds));
   },
 });

@@ -1,19 +1,44 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { formatCount } from '@tableside/core/text';
 import { Screen } from '@tableside/ui/layout';
-import { IconButton } from '@tableside/ui/primitives';
+import { IconButton, SegmentBar, type ChipOption } from '@tableside/ui/primitives';
 import Library from 'lucide-react-native/icons/library-big';
 import Settings from 'lucide-react-native/icons/settings';
-import type { ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import { useActiveCampaign, useGameSystem } from '../../hooks/index.ts';
-import { useAppNavigation } from '../../navigation/routes.ts';
+import { useAppNavigation, type CampaignSegment, type TabRoutes } from '../../navigation/routes.ts';
+import { JournalSegment } from '../journal/JournalSegment.tsx';
+import { LootSegment } from '../loot/LootSegment.tsx';
+import { NpcSegment } from '../npcs/NpcSegment.tsx';
 import { PartySegment } from '../party/PartySegment.tsx';
 import { useParty } from '../party/useParty.ts';
+import { LockedNotice } from './records/LockedNotice.tsx';
+import type { SegmentProps } from './records/RecordBrowser.tsx';
 
-export function CampaignScreen(): ReactNode {
-  const navigation = useAppNavigation();
+const SEGMENTS: readonly ChipOption<CampaignSegment>[] = [
+  { value: 'journal', label: 'Journal' },
+  { value: 'npcs', label: 'NPCs' },
+  { value: 'loot', label: 'Loot' },
+  { value: 'party', label: 'Party' },
+];
+
+const SEGMENT_COMPONENTS: Record<CampaignSegment, ComponentType<SegmentProps>> = {
+  journal: JournalSegment,
+  npcs: NpcSegment,
+  loot: LootSegment,
+  party: PartySegment,
+};
+
+export function CampaignScreen({
+  route,
+  navigation,
+}: BottomTabScreenProps<TabRoutes, 'Campaign'>): ReactNode {
+  const { navigate } = useAppNavigation();
   const campaign = useActiveCampaign();
   const gameSystem = useGameSystem();
   const characterCount = useParty()?.length ?? 0;
+  const segment = route.params?.segment ?? 'journal';
+  const Segment = SEGMENT_COMPONENTS[segment];
 
   return (
     <Screen
@@ -21,20 +46,21 @@ export function CampaignScreen(): ReactNode {
       subtitle={`${gameSystem.name} · ${formatCount(characterCount, 'character')}`}
       actions={
         <>
-          <IconButton
-            label="All campaigns"
-            icon={Library}
-            onPress={() => navigation.navigate('Campaigns')}
-          />
-          <IconButton
-            label="Settings"
-            icon={Settings}
-            onPress={() => navigation.navigate('Settings')}
-          />
+          <IconButton label="All campaigns" icon={Library} onPress={() => navigate('Campaigns')} />
+          <IconButton label="Settings" icon={Settings} onPress={() => navigate('Settings')} />
         </>
       }
     >
-      <PartySegment />
+      <SegmentBar
+        segments={SEGMENTS}
+        value={segment}
+        onChange={(nextSegment) => navigation.replaceParams({ segment: nextSegment })}
+      />
+      <LockedNotice />
+      <Segment
+        selectedId={route.params?.recordId}
+        onSelect={(recordId) => navigation.replaceParams({ segment, recordId })}
+      />
     </Screen>
   );
 }

@@ -3,11 +3,12 @@ import { characterDraftSchema, type CharacterDraft } from '@tableside/core/party
 import { formatCount } from '@tableside/core/text';
 import { Notice } from '@tableside/ui/primitives';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { Controller, useForm, type FieldPath } from 'react-hook-form';
+import { useForm, type FieldPath } from 'react-hook-form';
 import { FormSheet } from '../../components/FormSheet.tsx';
 import { GeneratedFields } from '../../components/GeneratedFields.tsx';
-import { PortraitPicker } from '../../components/PortraitPicker.tsx';
 import { useGameSystem } from '../../hooks/index.ts';
+import { PortraitField } from '../campaigns/records/PortraitField.tsx';
+import { StatusFields } from './StatusFields.tsx';
 
 interface CharacterFormSheetProps {
   title: string;
@@ -25,10 +26,10 @@ export function CharacterFormSheet({
   unreadPaths = [],
   ...sheetProps
 }: CharacterFormSheetProps): ReactNode {
-  const { characterForm, characterArtOptions } = useGameSystem();
+  const { characterForm } = useGameSystem();
   const form = useForm({
     resolver: zodResolver(characterDraftSchema),
-    defaultValues: initialDraft,
+    defaultValues: { hp: null, conditions: [], ...initialDraft },
     mode: unreadPaths.length > 0 ? 'onChange' : 'onSubmit',
   });
 
@@ -47,18 +48,9 @@ export function CharacterFormSheet({
           message={`${formatCount(unreadPaths.length, 'field')} could not be read. Check the marked values before you save.`}
         />
       )}
-      <Controller
-        control={form.control}
-        name="art"
-        render={({ field }) => (
-          <PortraitPicker
-            art={field.value}
-            figures={characterArtOptions.figures}
-            onChange={field.onChange}
-          />
-        )}
-      />
+      <PortraitField />
       <GeneratedFields sections={characterForm} basePath="sheet" />
+      <StatusFields />
     </FormSheet>
   );
 }

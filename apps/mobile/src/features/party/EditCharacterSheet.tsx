@@ -5,11 +5,9 @@ import {
   type CharacterDraft,
   type PlayerCharacter,
 } from '@tableside/core/party';
-import { useToast } from '@tableside/ui/layout';
-import { IconButton } from '@tableside/ui/primitives';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { useAppCore, useCommand } from '../../hooks/index.ts';
+import { useAppCore } from '../../hooks/index.ts';
+import { DeleteButton } from '../campaigns/records/DeleteButton.tsx';
 import { CharacterFormSheet } from './CharacterFormSheet.tsx';
 
 interface EditCharacterSheetProps {
@@ -19,37 +17,26 @@ interface EditCharacterSheetProps {
 
 export function EditCharacterSheet({ character, onClose }: EditCharacterSheetProps): ReactNode {
   const { runCommand } = useAppCore();
-  const runDelete = useCommand(deleteCharacter);
-  const runRestore = useCommand(restoreCharacter);
-  const showToast = useToast();
+  const isAtMaxHp = character.hp === character.sheet.maxHp;
 
   async function saveCharacter(draft: CharacterDraft): Promise<void> {
     await runCommand(updateCharacter, { characterId: character.id, draft });
     onClose();
   }
 
-  function deleteWithUndo(): void {
-    runDelete(character.id, (deletedCharacter) => {
-      onClose();
-      showToast({
-        message: `${character.sheet.name} was deleted`,
-        action: { label: 'Undo', onPress: () => runRestore(deletedCharacter) },
-      });
-    });
-  }
-
   return (
     <CharacterFormSheet
       title="Edit character"
-      initialDraft={character}
+      initialDraft={{ ...character, hp: isAtMaxHp ? null : character.hp }}
       submitLabel="Save"
       secondaryAction={
-        <IconButton
+        <DeleteButton
           label="Delete character"
-          icon={Trash}
-          variant="secondaryDanger"
-          size={48}
-          onPress={deleteWithUndo}
+          recordId={character.id}
+          recordName={character.sheet.name}
+          deleteCommand={deleteCharacter}
+          restoreCommand={restoreCharacter}
+          onDeleted={onClose}
         />
       }
       onSubmit={saveCharacter}

@@ -1,49 +1,71 @@
-import type { PlayerCharacter } from '@tableside/core/party';
-import { Portrait } from '@tableside/ui/art';
-import { ScrollArea } from '@tableside/ui/layout';
-import { Button, EmptyState, ListRow, LoadingState } from '@tableside/ui/primitives';
-import Plus from 'lucide-react-native/icons/plus';
+import type { CharacterSheet, Rest } from '@tableside/core/gameSystems';
+import { ScrollArea, useWindowLayout } from '@tableside/ui/layout';
+import { EmptyState, LoadingState, Row } from '@tableside/ui/primitives';
+import { SCREEN_PADDING } from '@tableside/ui/theme';
+import Campfire from 'lucide-react-native/icons/flame-kindling';
+import Moon from 'lucide-react-native/icons/moon';
 import { useState, type ReactNode } from 'react';
-import { HitPointMeter } from '../../components/HitPointMeter.tsx';
-import { useGameSystem, useUnlockGuard } from '../../hooks/index.ts';
-import { AddCharacterSheet } from './AddCharacterSheet.tsx';
+import { StyleSheet, View } from 'react-native';
+import { useGameSystem } from '../../hooks/index.ts';
+import { GuardedButton } from '../campaigns/records/GuardedButton.tsx';
+import type { SegmentProps } from '../campaigns/records/RecordBrowser.tsx';
+import { AddCharacterButtons } from './AddCharacterButtons.tsx';
+import { CharacterCard } from './CharacterCard.tsx';
 import { EditCharacterSheet } from './EditCharacterSheet.tsx';
+import { RestSheet } from './RestSheet.tsx';
 import { useParty } from './useParty.ts';
 
-export function PartySegment(): ReactNode {
+const REST_ICONS = { short: Campfire, long: Moon };
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -3 },
+  cell: { paddingHorizontal: 3, paddingBottom: 6 },
+  footer: { paddingHorizontal: SCREEN_PADDING, paddingTop: 8, paddingBottom: 10 },
+});
+
+export function PartySegment({ selectedId, onSelect }: SegmentProps): ReactNode {
   const party = useParty();
-  const gameSystem = useGameSystem();
-  const guardEditor = useUnlockGuard();
-  const [isAdding, setIsAdding] = useState(false);
-  const [editedCharacter, setEditedCharacter] = useState<PlayerCharacter | null>(null);
+  const { rests } = useGameSystem().party;
+  const { hasRail } = useWindowLayout();
+  const [openRest, setOpenRest] = useState<Rest<CharacterSheet> | null>(null);
   if (party === undefined) return <LoadingState />;
 
-  const openAddSheet = (): void => guardEditor(() => setIsAdding(true));
+  if (party.length === 0) {
+    return (
+      <EmptyState figure="three-friends" title="Who sits at your table?">
+        <AddCharacterButtons />
+      </EmptyState>
+    );
+  }
 
+  const selectedCharacter = party.find(({ id }) => id === selectedId);
   return (
     <>
-      {party.length === 0 ? (
-        <EmptyState figure="three-friends" title="Who sits at your table?">
-          <Button label="Add character" variant="primary" icon={Plus} onPress={openAddSheet} />
-        </EmptyState>
-      ) : (
-        <ScrollArea gap={6}>
+      <ScrollArea gap={2}>
+        <View style={styles.grid}>
           {party.map((character) => (
-            <ListRow
-              key={character.id}
-              title={character.sheet.name}
-              subtitle={gameSystem.describeCharacter(character.sheet)}
-              leading={<Portrait art={character.art} size={44} />}
-              trailing={<HitPointMeter hp={character.hp} maxHp={character.sheet.maxHp} />}
-              onPress={() => setEditedCharacter(character)}
-            />
+            <View key={character.id} style={[styles.cell, { width: hasRail ? '50%' : '100%' }]}>
+              <CharacterCard character={character} onPress={() => onSelect(character.id)} />
+            </View>
           ))}
-          <Button label="Add character" icon={Plus} onPress={openAddSheet} />
-        </ScrollArea>
-      )}
-      {isAdding && <AddCharacterSheet onClose={() => setIsAdding(false)} />}
-      {editedCharacter && (
-        <EditCharacterSheet character={editedCharacter} onClose={() => setEditedCharacter(null)} />
+        </View>
+        <Row wraps>
+          <AddCharacterButtons />
+        </Row>
+      </ScrollArea>
+      <Row wraps style={styles.footer}>
+        {rests.map((rest) => (
+          <GuardedButton
+            key={rest.name}
+            label={rest.name}
+            icon={REST_ICONS[rest.duration]}
+            onPress={() => setOpenRest(rest)}
+          />
+        ))}
+      </Row>
+      {openRest && <RestSheet rest={openRest} party={party} onClose={() => setOpenRest(null)} />}
+      {selectedCharacter && (
+        <EditCharacterSheet character={selectedCharacter} onClose={() => onSelect(undefined)} />
       )}
     </>
   );

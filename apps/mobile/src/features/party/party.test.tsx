@@ -4,8 +4,14 @@ import { fillField, pressControl, renderApp } from '../../testing/index.ts';
 
 const seedData = (core, campaign) => addTestCharacter(core, campaign, 'Borin');
 
+async function renderParty(options) {
+  const app = await renderApp(options);
+  await pressControl('Party', 'tab');
+  return app;
+}
+
 test('an added character appears in the party', async () => {
-  await renderApp();
+  await renderParty();
 
   await pressControl('Add character');
   await fillField('Name', 'Mara Vell');
@@ -17,7 +23,7 @@ test('an added character appears in the party', async () => {
 });
 
 test('a level above 20 shows the valid range', async () => {
-  await renderApp();
+  await renderParty();
 
   await pressControl('Add character');
   await fillField('Level', '21');
@@ -27,7 +33,7 @@ test('a level above 20 shows the valid range', async () => {
 });
 
 test('the Pirate Borg form has no AC field', async () => {
-  await renderApp({ system: 'pirateborg' });
+  await renderParty({ system: 'pirateborg' });
 
   await pressControl('Add character');
   await screen.findByLabelText('Devil’s Luck');
@@ -36,7 +42,7 @@ test('the Pirate Borg form has no AC field', async () => {
 });
 
 test('Undo restores a deleted character', async () => {
-  await renderApp({ seedData });
+  await renderParty({ seedData });
   await pressControl(/Borin/);
   await pressControl('Delete character');
 

@@ -5,12 +5,14 @@ import type { Dnd5eCharacter } from './character.ts';
 
 const SHORT_REST: Rest<Dnd5eCharacter> = {
   name: 'Short rest',
+  duration: 'short',
   description: 'One hour. Players spend Hit Dice, and you enter what they roll.',
   getResult: ({ sheet }) => ({ healingAmount: 0, sheet, explanation: 'Hit Dice' }),
 };
 
 const LONG_REST: Rest<Dnd5eCharacter> = {
   name: 'Long rest',
+  duration: 'long',
   description: 'Eight hours. Everyone with at least 1 HP heals fully.',
   getResult: ({ sheet, hp }) =>
     hp === 0

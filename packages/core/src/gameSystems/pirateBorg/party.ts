@@ -21,12 +21,14 @@ function rollHealing(
 
 const SHORT_REST: Rest<PirateBorgCharacter> = {
   name: 'Short rest',
+  duration: 'short',
   description: 'Ten minutes. Each pirate heals d4, unless starving or infected.',
   getResult: (character, rollDie) => rollHealing(character, 4, rollDie),
 };
 
 const NIGHT_REST: Rest<PirateBorgCharacter> = {
   name: 'Night’s rest',
+  duration: 'long',
   description: 'Each pirate heals d8, and an empty pool of Devil’s Luck is rolled again.',
   getResult(character, rollDie) {
     const result = rollHealing(character, 8, rollDie);

@@ -1,0 +1,30 @@
+import { MAX_COLUMN_WIDTH, Pane, ScrollArea, Sheet, useWindowLayout } from '@tableside/ui/layout';
+import { ItemColorContext } from '@tableside/ui/primitives';
+import type { ReactNode } from 'react';
+
+interface RecordDetailProps {
+  title: string;
+  subtitle?: string;
+  footer: ReactNode;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** The `detail` of a `RecordBrowser`: a pane in a wide window, and otherwise a sheet. */
+export function RecordDetail({ onClose, children, ...props }: RecordDetailProps): ReactNode {
+  if (!useWindowLayout().isWide) {
+    return (
+      <Sheet {...props} onClose={onClose}>
+        {children}
+      </Sheet>
+    );
+  }
+
+  return (
+    <ItemColorContext value="surfaceRaised">
+      <Pane {...props} maxWidth={MAX_COLUMN_WIDTH}>
+        <ScrollArea>{children}</ScrollArea>
+      </Pane>
+    </ItemColorContext>
+  );
+}

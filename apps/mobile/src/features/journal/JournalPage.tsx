@@ -1,0 +1,120 @@
+import { MAX_JOURNAL_TITLE_LENGTH } from '@tableside/core/journal';
+import { memoizeByReference } from '@tableside/core/memoize';
+import { createTitleStyle } from '@tableside/ui/primitives';
+import {
+  applyOpacity,
+  createStyleHook,
+  FONT_FAMILIES,
+  useTheme,
+  type Theme,
+} from '@tableside/ui/theme';
+import type { ReactNode } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import {
+  EnrichedTextInput,
+  type EnrichedTextInputProps,
+  type HtmlStyle,
+  type TextShortcut,
+} from 'react-native-enriched-html';
+
+const PAGE_PADDING = 18;
+const MAX_LINE_WIDTH = 720;
+const NO_MENTION_INDICATORS: string[] = [];
+
+const TEXT_SHORTCUTS: TextShortcut[] = [
+  { trigger: '# ', style: 'h1' },
+  { trigger: '## ', style: 'h2' },
+  { trigger: '- ', style: 'unordered_list' },
+  { trigger: '1. ', style: 'ordered_list' },
+  { trigger: '> ', style: 'blockquote' },
+];
+
+const getHtmlStyle = memoizeByReference(({ colors }: Theme): HtmlStyle => ({
+  h1: { fontSize: 26, bold: true },
+  h2: { fontSize: 22, bold: true },
+  h3: { fontSize: 19, bold: true },
+  blockquote: {
+    color: colors.documentAccent,
+    borderColor: colors.documentAccent,
+    borderWidth: 3,
+    gapWidth: 12,
+  },
+  ul: { bulletColor: colors.documentAccent, bulletSize: 6, marginLeft: 8, gapWidth: 12 },
+  ol: { markerColor: colors.documentAccent, marginLeft: 8, gapWidth: 8 },
+}));
+
+const useStyles = createStyleHook((theme) => ({
+  page: {
+    flex: 1,
+    alignItems: 'center',
+    overflow: 'hidden',
+    borderRadius: theme.borderRadius,
+    backgroundColor: theme.colors.documentBackground,
+  },
+  column: { flex: 1, width: '100%', maxWidth: MAX_LINE_WIDTH },
+  title: {
+    ...createTitleStyle(theme, 20),
+    marginHorizontal: PAGE_PADDING,
+    paddingHorizontal: 0,
+    paddingTop: 16,
+    paddingBottom: 8,
+    color: theme.colors.documentAccent,
+    borderBottomWidth: 1.5,
+    borderColor: applyOpacity(theme.colors.documentAccent, 0.6),
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  body: {
+    flex: 1,
+    paddingHorizontal: PAGE_PADDING,
+    paddingVertical: 12,
+    color: theme.colors.documentText,
+    fontFamily: FONT_FAMILIES.document,
+    fontSize: 19,
+    lineHeight: 27,
+  },
+}));
+
+interface JournalPageProps {
+  titleProps: TextInputProps;
+  bodyProps: EnrichedTextInputProps;
+}
+
+/** The parchment with an entry's title and body inputs. */
+export function JournalPage({ titleProps, bodyProps }: JournalPageProps): ReactNode {
+  const theme = useTheme();
+  const styles = useStyles();
+  const inputColors = {
+    placeholderTextColor: applyOpacity(theme.colors.documentText, 0.65),
+    cursorColor: theme.colors.documentAccent,
+  };
+
+  return (
+    <View style={styles.page}>
+      <View style={styles.column}>
+        <TextInput
+          aria-label="Title"
+          placeholder="Title"
+          enterKeyHint="next"
+          submitBehavior="submit"
+          maxLength={MAX_JOURNAL_TITLE_LENGTH}
+          maxFontSizeMultiplier={1.4}
+          style={styles.title}
+          {...inputColors}
+          {...titleProps}
+        />
+        <EnrichedTextInput
+          accessibilityLabel="Entry text"
+          placeholder="What happened, and what comes next?"
+          htmlStyle={getHtmlStyle(theme)}
+          textShortcuts={TEXT_SHORTCUTS}
+          mentionIndicators={NO_MENTION_INDICATORS}
+          linkRegex={null}
+          style={styles.body}
+          {...inputColors}
+          {...bodyProps}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,93 @@
+import type { JournalSummary } from '@tableside/core/journal';
+import { createId } from '@tableside/core/random';
+import { useWindowLayout } from '@tableside/ui/layout';
+import { SCREEN_PADDING } from '@tableside/ui/theme';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useActiveCampaign, useAppCore, useCurrentTime, useServices } from '../../hooks/index.ts';
+import { GuardedButton } from '../campaigns/records/GuardedButton.tsx';
+import { RecordBrowser, type SegmentProps } from '../campaigns/records/RecordBrowser.tsx';
+import { useRecordSearch } from '../campaigns/records/useRecordSearch.ts';
+import { useOpenCampaignRecord } from '../campaigns/useOpenCampaignRecord.ts';
+import { JournalEntryPane } from './JournalEntryPane.tsx';
+import { EXCERPT_LENGTH, JournalRow } from './JournalRow.tsx';
+import { SaveFailureNotice } from './SaveFailureNotice.tsx';
+import { useJournal } from './useJournal.ts';
+
+const TIME_LABEL_INTERVAL_MS = 60_000;
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: SCREEN_PADDING, paddingBottom: 8 },
+  editorPane: { flex: 1, paddingTop: SCREEN_PADDING },
+});
+
+function getSearchText({ title, plainText }: JournalSummary): string {
+  return `${title} ${plainText}`;
+}
+
+export function JournalSegment({ selectedId, onSelect }: SegmentProps): ReactNode {
+  const { random } = useServices();
+  const campaignId = useActiveCampaign().id;
+  const openRecord = useOpenCampaignRecord();
+  const now = useCurrentTime(TIME_LABEL_INTERVAL_MS);
+  const paneEntryId = useWindowLayout().isWide ? selectedId : undefined;
+  const [query, setQuery] = useState('');
+
+  const excerpts = useJournal(EXCERPT_LENGTH);
+  // The whole text of every entry is read only for a search.
+  const searchedEntries = useJournal(query === '' ? EXCERPT_LENGTH : undefined);
+  const matches = useRecordSearch(searchedEntries, query, getSearchText);
+
+  const failedSave = useStore(useAppCore().journalAutosave.store, (drafts) =>
+    [...drafts.values()].find(
+      ({ draft, error }) => error && draft.campaignId === campaignId && draft.id !== paneEntryId,
+    ),
+  );
+
+  return (
+    <>
+      {failedSave && (
+        <View style={styles.notice}>
+          <SaveFailureNotice
+            error={failedSave.error}
+            actionLabel="Open"
+            onPress={() => openRecord('journal', failedSave.draft.id)}
+          />
+        </View>
+      )}
+      <RecordBrowser
+        recordCount={excerpts?.length}
+        matches={matches}
+        search={{ label: 'Search the journal', query, onChangeQuery: setQuery }}
+        figure="quill-ink"
+        emptyTitle="What is the story so far?"
+        selectionPrompt="Choose an entry to read or edit"
+        createButtons={
+          <GuardedButton
+            label="New entry"
+            variant="primary"
+            icon={Plus}
+            onPress={() => openRecord('journal', createId(random))}
+          />
+        }
+        renderItem={(entry) => (
+          <JournalRow
+            entry={entry}
+            now={now}
+            isSelected={entry.id === paneEntryId}
+            onPress={() => openRecord('journal', entry.id)}
+          />
+        )}
+        detail={
+          paneEntryId !== undefined && (
+            <View style={styles.editorPane}>
+              <JournalEntryPane entryId={paneEntryId} onDeleted={() => onSelect(undefined)} />
+            </View>
+          )
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,79 @@
+import {
+  formatMoney,
+  selectUnclaimedCoins,
+  sumLootAmounts,
+  type LootItem,
+} from '@tableside/core/loot';
+import type { PlayerCharacter } from '@tableside/core/party';
+import { Card, Chip, commonStyles, Row, Text } from '@tableside/ui/primitives';
+import Split from 'lucide-react-native/icons/split';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useGameSystem } from '../../hooks/index.ts';
+import { GuardedButton } from '../campaigns/records/GuardedButton.tsx';
+import { listClaimOptions } from './lootLabels.ts';
+
+const styles = StyleSheet.create({
+  card: { gap: 8, paddingBottom: 10 },
+  owners: { rowGap: 0 },
+  splitButton: { flexGrow: 0 },
+});
+
+/** Limits the list to the items with this `claimedBy`. */
+export type ClaimFilter = Pick<LootItem, 'claimedBy'>;
+
+interface LootTotalsProps {
+  items: readonly LootItem[];
+  party: readonly PlayerCharacter[];
+  filter: ClaimFilter | null;
+  onChangeFilter: (filter: ClaimFilter | null) => void;
+  onSplitCoins: () => void;
+}
+
+export function LootTotals(props: LootTotalsProps): ReactNode {
+  const { items, party, filter, onChangeFilter, onSplitCoins } = props;
+  const { currency } = useGameSystem().party;
+  const canSplit = party.length > 0 && selectUnclaimedCoins(currency, items).length > 0;
+
+  function formatTotal(summedItems: readonly LootItem[]): string {
+    return formatMoney(currency, sumLootAmounts(currency, summedItems));
+  }
+
+  return (
+    <Card style={styles.card}>
+      <Row wraps>
+        <View accessible style={commonStyles.grow}>
+          <Text variant="overline" color="textMuted">
+            Party total
+          </Text>
+          <Text variant="numeral" color="accent">
+            {formatTotal(items)}
+          </Text>
+        </View>
+        {canSplit && (
+          <GuardedButton
+            isCompact
+            label="Split coins"
+            icon={Split}
+            style={styles.splitButton}
+            onPress={onSplitCoins}
+          />
+        )}
+      </Row>
+      <Row wraps gap={6} style={styles.owners}>
+        {listClaimOptions(party).map(({ value: claimedBy, label }) => {
+          const isSelected = filter?.claimedBy === claimedBy;
+          return (
+            <Chip
+              key={claimedBy}
+              label={label}
+              detail={formatTotal(items.filter((item) => item.claimedBy === claimedBy))}
+              isSelected={isSelected}
+              onPress={() => onChangeFilter(isSelected ? null : { claimedBy })}
+            />
+          );
+        })}
+      </Row>
+    </Card>
+  );
+}

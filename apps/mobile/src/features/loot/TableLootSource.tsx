@@ -1,0 +1,39 @@
+import type { LootRoll } from '@tableside/core/loot';
+import { createDieRoller } from '@tableside/core/random';
+import { generateTreasure, type Generator } from '@tableside/core/toolkit';
+import { Icon, IconBadge, ListRow, LoadingState, Section } from '@tableside/ui/primitives';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Dices from 'lucide-react-native/icons/dices';
+import type { ReactNode } from 'react';
+import { useServices } from '../../hooks/index.ts';
+import { useGenerator } from '../toolkit/packHooks.ts';
+
+/** One row for each of the game system's treasure tables. */
+export function TableLootSource({ onRoll }: { onRoll: (roll: LootRoll) => void }): ReactNode {
+  const treasureGenerator = useGenerator('treasure');
+  const { random } = useServices();
+  if (!treasureGenerator) return <LoadingState />;
+
+  function rollTreasure(generator: Generator, tierIndex: number): void {
+    const treasure = generateTreasure(generator, tierIndex, createDieRoller(random));
+    onRoll({
+      source: 'table',
+      items: treasure.map(({ name, quantity, value }) => ({ name, qty: quantity, value })),
+    });
+  }
+
+  const tierNames = treasureGenerator.variants?.names ?? ['Treasure'];
+  return (
+    <Section title="From a table">
+      {tierNames.map((tierName, tierIndex) => (
+        <ListRow
+          key={tierName}
+          title={tierName}
+          leading={<IconBadge icon={Dices} color="accent" />}
+          trailing={<Icon icon={ChevronRight} color="textMuted" />}
+          onPress={() => rollTreasure(treasureGenerator, tierIndex)}
+        />
+      ))}
+    </Section>
+  );
+}

@@ -1,0 +1,70 @@
+import { deleteNpc, restoreNpc, type Npc } from '@tableside/core/npcs';
+import { Illustration } from '@tableside/ui/art';
+import { useWindowLayout } from '@tableside/ui/layout';
+import { Button, commonStyles, Icon, IconButton, Row, Text } from '@tableside/ui/primitives';
+import { useTheme } from '@tableside/ui/theme';
+import Cast from 'lucide-react-native/icons/cast';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactNode } from 'react';
+import { useUnlockGuard } from '../../hooks/index.ts';
+import { DeleteButton } from '../campaigns/records/DeleteButton.tsx';
+import { RecordDetail } from '../campaigns/records/RecordDetail.tsx';
+
+interface NpcDetailProps {
+  npc: Npc;
+  onShow: () => void;
+  onEdit: () => void;
+  onClose: () => void;
+}
+
+export function NpcDetail({ npc, onShow, onEdit, onClose }: NpcDetailProps): ReactNode {
+  const { borderRadius } = useTheme();
+  const { isWide } = useWindowLayout();
+  const guardEditor = useUnlockGuard();
+
+  return (
+    <RecordDetail
+      title={npc.name}
+      subtitle={npc.role || undefined}
+      footer={
+        <>
+          <DeleteButton
+            label="Delete NPC"
+            recordId={npc.id}
+            recordName={npc.name}
+            deleteCommand={deleteNpc}
+            restoreCommand={restoreNpc}
+            onDeleted={onClose}
+          />
+          <IconButton
+            label="Edit NPC"
+            icon={Pencil}
+            variant="secondary"
+            size={48}
+            onPress={() => guardEditor(onEdit)}
+          />
+          <Button
+            label="Show to players"
+            variant="primary"
+            icon={Cast}
+            style={commonStyles.fill}
+            onPress={onShow}
+          />
+        </>
+      }
+      onClose={onClose}
+    >
+      <Illustration art={npc.art} style={{ height: isWide ? 300 : 200, borderRadius }} />
+      <Row gap={6}>
+        <Icon icon={EyeOff} size={14} color="textMuted" />
+        <Text role="heading" variant="overline" color="textMuted">
+          Private notes
+        </Text>
+      </Row>
+      <Text selectable color={npc.notes ? 'text' : 'textMuted'}>
+        {npc.notes || 'No notes yet. Players only ever see the portrait and the name.'}
+      </Text>
+    </RecordDetail>
+  );
+}
