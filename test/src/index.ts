@@ -1,6 +1,7 @@
 export * from './cleanup.ts';
 export * from './faultProxy.ts';
 export * from './fixtures.ts';
+export * from './importSamples/index.ts';
 export * from './manualClock.ts';
 export * from './playerMessages.ts';
 export * from './testClient.ts';

@@ -1,3 +1,11 @@
-export type { Dnd5eMonsterDraft } from './statblockText/gameSystems/dnd5e/parseDnd5eText.ts';
-export type { PirateBorgMonsterDraft } from './statblockText/gameSystems/pirateBorg/parsePirateBorgText.ts';
+export type { CharacterSheetDraft } from './drafts/characterSheetDraft.ts';
+export type {
+  Dnd5eMonsterDraft,
+  MonsterDraft,
+  PirateBorgMonsterDraft,
+} from './drafts/monsterDraft.ts';
+export * from './gameSystems/summarizeRecord.ts';
+export { ImportFileError } from './importFile/importFileError.ts';
+export * from './importFile/importRecord.ts';
+export * from './importFile/parseImportFile.ts';
 export * from './statblockText/parseStatblockText.ts';

@@ -3,7 +3,7 @@ const COMPOUND_WORD_PATTERN = /^(?:foot|half|self|two)-|-\n(?:based|foot|handed|
 /** A hyphen before a number is not a bullet but the minus of a wrapped "1d4 - 1". */
 const BULLET_PATTERN = /^[*•]\s|^-\s(?!\d{1,4}(?:[\s)]|d\d|$))/;
 
-function normalizeCharacters(text: string): string {
+export function normalizeCharacters(text: string): string {
   return (
     text
       // Expands fractions and ligatures. On whole text, normalize() is quadratic in combining marks.

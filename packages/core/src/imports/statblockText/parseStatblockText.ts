@@ -1,16 +1,12 @@
 import { UserFacingError } from '../../errors/index.ts';
-import { parseDnd5eText, type Dnd5eMonsterDraft } from './gameSystems/dnd5e/parseDnd5eText.ts';
-import {
-  parsePirateBorgText,
-  type PirateBorgMonsterDraft,
-} from './gameSystems/pirateBorg/parsePirateBorgText.ts';
+import type { MonsterDraft } from '../drafts/monsterDraft.ts';
+import { parseDnd5eText } from './gameSystems/dnd5e/parseDnd5eText.ts';
+import { parsePirateBorgText } from './gameSystems/pirateBorg/parsePirateBorgText.ts';
 import { normalizeLines } from './normalizeLines.ts';
 
 export const MAX_STATBLOCK_TEXT_LENGTH = 30_000;
 
 const HP_ENTRY_PATTERN = /^(?:HP|Hit Points):?\s\d{1,4}(?:$|,? [^a-z])/gm;
-
-export type MonsterDraft = Dnd5eMonsterDraft | PirateBorgMonsterDraft;
 
 /**
  * Reads one statblock in the 2014, 2024 or Pirate Borg layout. Throws a `UserFacingError` if `text`

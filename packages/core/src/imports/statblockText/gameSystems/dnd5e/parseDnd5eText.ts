@@ -1,30 +1,7 @@
-import { dnd5eStatblockSchema, type Dnd5eStatblock } from '../../../../gameSystems/index.ts';
-import { createDraft, type Draft } from '../../draft.ts';
+import { createDnd5eMonsterDraft, type Dnd5eMonsterDraft } from '../../../drafts/monsterDraft.ts';
 import { findBodyStart, readBody, restoreLineBreaks } from './readBody.ts';
 import { readStatistics } from './readStatistics.ts';
 import { readTitle } from './readTitle.ts';
-
-export type Dnd5eMonsterDraft = Draft<Dnd5eStatblock>;
-
-const partialStatblockSchema = dnd5eStatblockSchema.partial();
-
-const EXPECTED_FIELDS: readonly (keyof Dnd5eStatblock)[] = [
-  'name',
-  'size',
-  'type',
-  'alignment',
-  'ac',
-  'hp',
-  'hitDice',
-  'initMod',
-  'speed',
-  'abilities',
-  'senses',
-  'languages',
-  'challenge',
-  'xp',
-  'actions',
-];
 
 const FIRST_STATISTIC_PATTERN = /^Armou?r Class\b|\b(?:Armou?r\sClass|AC|Hit\sPoints|HP):?\s?\d/im;
 /** Matches a statistic that no other game system prints. */
@@ -41,7 +18,7 @@ export function parseDnd5eText(lines: readonly string[]): Dnd5eMonsterDraft | nu
   const statisticsText = remainingLines.slice(0, bodyStart).join('\n');
   if (!DISTINCTIVE_STATISTIC_PATTERN.test(statisticsText)) return null;
 
-  const draft = createDraft<Dnd5eStatblock>('dnd5e', partialStatblockSchema, EXPECTED_FIELDS, [
+  const draft = createDnd5eMonsterDraft([
     ...readTitle(text.slice(0, titleLength).trim()),
     ...readStatistics(statisticsText),
     ...readBody(remainingLines.slice(bodyStart)),

@@ -5,7 +5,7 @@ import {
   type Dnd5eFeatureField,
   type Dnd5eStatblock,
 } from '../../../../gameSystems/index.ts';
-import type { Reading } from '../../draft.ts';
+import type { Reading } from '../../../drafts/draft.ts';
 import { TITLE_PATTERN } from '../../titles.ts';
 import { startsWithStatisticLabel } from './readStatistics.ts';
 import { findFeatureName, splitFeatures } from './splitFeatures.ts';
@@ -68,11 +68,18 @@ function splitSections(lines: readonly string[]): Section[] {
   return [...sectionsByTitle.values()];
 }
 
-function readFeatures(field: Dnd5eFeatureField, features: Dnd5eFeature[]): Reading<Dnd5eStatblock> {
-  return {
-    sourceText: features.map(({ name, text }) => `${name}. ${text}`).join('\n'),
-    values: features.length > 0 ? { [field]: features } : null,
-  };
+function formatFeature({ name, text }: Dnd5eFeature): string {
+  return name === '' ? text : `${name}. ${text}`;
+}
+
+/** An invalid feature, such as one without a name, becomes unread text and spares the others. */
+function readFeatures(
+  field: Dnd5eFeatureField,
+  features: Dnd5eFeature[],
+): Reading<Dnd5eStatblock>[] {
+  return features
+    .filter(({ name, text }) => name !== '' || text !== '')
+    .map((feature) => ({ sourceText: formatFeature(feature), values: { [field]: [feature] } }));
 }
 
 function readIntroduction(sourceText: string): Reading<Dnd5eStatblock> {
@@ -80,24 +87,31 @@ function readIntroduction(sourceText: string): Reading<Dnd5eStatblock> {
   return { sourceText, values: match && { legendaryActionCount: Number(match[1] ?? match[2]) } };
 }
 
-function readSection({ title, lines }: Section): Reading<Dnd5eStatblock>[] {
+/** Reads the features under the heading `title`. A section without a field becomes unread text. */
+export function readSection(
+  title: string,
+  { introduction = '', features }: { introduction?: string; features: Dnd5eFeature[] },
+): Reading<Dnd5eStatblock>[] {
   const field = DND5E_FEATURE_SECTIONS.find(
     (section) => section.title.toLowerCase() === title.toLowerCase(),
   )?.field;
-  if (field === undefined) return [{ sourceText: `${title}: ${lines.join(' ')}`, values: null }];
-
-  const { introduction, features } = splitFeatures(lines);
-  if (field !== 'traits') return [readIntroduction(introduction), readFeatures(field, features)];
+  if (field === undefined) {
+    const text = [introduction, ...features.map(formatFeature)].join('\n').trim();
+    return [{ sourceText: text && `${title}: ${text}`, values: null }];
+  }
+  if (field !== 'traits') return [readIntroduction(introduction), ...readFeatures(field, features)];
 
   const otherTraits = features.filter((trait) => !isSpellcastingTrait(trait));
   return [
     readIntroduction(introduction),
-    readFeatures('traits', otherTraits),
-    readFeatures('spellcasting', features.filter(isSpellcastingTrait)),
+    ...readFeatures('traits', otherTraits),
+    ...readFeatures('spellcasting', features.filter(isSpellcastingTrait)),
   ];
 }
 
 /** Reads the traits and the action sections. */
 export function readBody(lines: readonly string[]): Reading<Dnd5eStatblock>[] {
-  return splitSections(lines).flatMap(readSection);
+  return splitSections(lines).flatMap((section) =>
+    readSection(section.title, splitFeatures(section.lines)),
+  );
 }

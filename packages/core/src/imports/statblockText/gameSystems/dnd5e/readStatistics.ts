@@ -1,5 +1,5 @@
 import type { Dnd5eStatblock } from '../../../../gameSystems/index.ts';
-import type { Reading } from '../../draft.ts';
+import type { Reading } from '../../../drafts/draft.ts';
 import {
   readAbilities,
   readAc,

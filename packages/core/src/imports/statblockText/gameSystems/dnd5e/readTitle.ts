@@ -1,5 +1,5 @@
 import { DND5E_SIZES, type Dnd5eStatblock } from '../../../../gameSystems/index.ts';
-import type { Reading } from '../../draft.ts';
+import type { Reading } from '../../../drafts/draft.ts';
 import { capitalizeWord, normalizeNameCase } from '../../titles.ts';
 
 const SIZES = DND5E_SIZES.join('|');
@@ -31,6 +31,12 @@ function readTypeLine(match: RegExpExecArray): Reading<Dnd5eStatblock> {
       ...(alignment && { alignment: alignment.replace(/\n/g, ' ').toLowerCase() }),
     },
   };
+}
+
+/** Reads a type line that a file holds apart from the name. */
+export function readTypeText(text: string): Reading<Dnd5eStatblock> {
+  const [typeLine] = text.matchAll(TYPE_LINE_PATTERN);
+  return typeLine ? readTypeLine(typeLine) : { sourceText: text, values: null };
 }
 
 /** Reads the name and the type line from `text`, which is all that precedes the statistics. */

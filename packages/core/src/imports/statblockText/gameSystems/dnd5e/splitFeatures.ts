@@ -27,11 +27,16 @@ interface FeatureLines {
   lines: string[];
 }
 
+/** Tells whether `label`, such as "Hit" or "1/Day Each", belongs inside a feature's text. */
+export function isInnerLabel(label: string): boolean {
+  return INNER_LABEL_PATTERN.test(label) || SPELL_LIST_PATTERN.test(`${label}:`);
+}
+
 /** Returns the name of the feature that starts at `lines[index]`, or null if none does. */
 export function findFeatureName(lines: readonly string[], index: number): string | null {
   const text = lines.slice(index, index + MAX_NAME_LINE_COUNT).join(' ');
   const name = FEATURE_NAME_PATTERN.exec(text)?.[1];
-  if (name === undefined || INNER_LABEL_PATTERN.test(name)) return null;
+  if (name === undefined || isInnerLabel(name)) return null;
   // Only the part in brackets may wrap. Otherwise a stray heading would join the next name.
   const [unbracketedName = ''] = name.split(' (');
   return lines[index]?.startsWith(unbracketedName) ? name : null;

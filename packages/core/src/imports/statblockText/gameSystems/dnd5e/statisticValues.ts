@@ -6,7 +6,7 @@ import {
   getChallengeXp,
   type Dnd5eStatblock,
 } from '../../../../gameSystems/index.ts';
-import type { Reading } from '../../draft.ts';
+import type { Reading } from '../../../drafts/draft.ts';
 
 export type StatisticValues = Reading<Dnd5eStatblock>['values'];
 

@@ -1,24 +1,13 @@
+import type { PirateBorgStatblock } from '../../../../gameSystems/index.ts';
+import { readField, type Reading } from '../../../drafts/draft.ts';
 import {
-  pirateBorgStatblockSchema,
-  type PirateBorgStatblock,
-} from '../../../../gameSystems/index.ts';
-import { createDraft, type Draft, type Reading } from '../../draft.ts';
+  createPirateBorgMonsterDraft,
+  type PirateBorgMonsterDraft,
+} from '../../../drafts/monsterDraft.ts';
 import { normalizeNameCase, TITLE_PATTERN } from '../../titles.ts';
 import { scanStatistics, type ScannedStatistic } from './scanStatistics.ts';
 
-export type PirateBorgMonsterDraft = Draft<PirateBorgStatblock>;
-
-const partialStatblockSchema = pirateBorgStatblockSchema.partial();
-
-const EXPECTED_FIELDS: readonly (keyof PirateBorgStatblock)[] = [
-  'name',
-  'type',
-  'challenge',
-  'hp',
-  'armorTier',
-  'morale',
-  'actions',
-];
+type SpecialRule = PirateBorgStatblock['specialRules'][number];
 
 const FIRST_STATISTIC_PATTERN = /\b(?:HP|Hit Points|Morale):?\s?\d|^\d{1,4} ?HP\b/im;
 const STATISTIC_LABEL_PATTERN = /^(?:Attacks?|Armou?r|Morale):/i;
@@ -84,28 +73,24 @@ function readStatistics(statistics: readonly ScannedStatistic[]): Reading<Pirate
   ];
 }
 
-/** Reads named paragraphs as special rules, and the prose before them as the description. */
-function readProse(
-  introduction: readonly string[],
-  lines: readonly string[],
-): Reading<PirateBorgStatblock>[] {
-  const descriptionLines = [...introduction];
-  const rules: { name: string; lines: string[] }[] = [];
+/** Splits `lines` into named paragraphs and the prose before the first of them. */
+export function splitRules(lines: readonly string[]): {
+  introduction: string;
+  rules: SpecialRule[];
+} {
+  const introduction = { text: '' };
+  const rules: SpecialRule[] = [];
   for (const line of lines) {
     const [, title, label, keyword, text = ''] = RULE_PATTERN.exec(line) ?? [];
     const name = title ?? label ?? keyword;
-    if (name === undefined) (rules.at(-1)?.lines ?? descriptionLines).push(line);
-    else rules.push({ name: normalizeNameCase(name), lines: [text] });
+    if (name === undefined) (rules.at(-1) ?? introduction).text += ` ${line}`;
+    else rules.push({ name: normalizeNameCase(name), text });
   }
-  const description = descriptionLines.join(' ');
-  const specialRules = rules.map((rule) => ({ name: rule.name, text: rule.lines.join(' ') }));
-  return [
-    { sourceText: description, values: description === '' ? null : { description } },
-    {
-      sourceText: specialRules.map(({ name, text }) => `${name}: ${text}`).join('\n'),
-      values: specialRules.length > 0 ? { specialRules } : null,
-    },
-  ];
+  return { introduction: introduction.text.trim(), rules };
+}
+
+export function readRule(rule: SpecialRule): Reading<PirateBorgStatblock> {
+  return { sourceText: `${rule.name}: ${rule.text}`, values: { specialRules: [rule] } };
 }
 
 /** Reads a Pirate Borg creature or ship. Returns null if `lines` hold neither. */
@@ -114,19 +99,16 @@ export function parsePirateBorgText(lines: readonly string[]): PirateBorgMonster
   const titleLength = text.search(FIRST_STATISTIC_PATTERN);
   if (titleLength === -1) return null;
 
-  const [nameLine = '', ...introduction] = text.slice(0, titleLength).trim().split('\n');
+  const [nameLine = '', ...subtitleLines] = text.slice(0, titleLength).trim().split('\n');
   const name = normalizeNameCase(nameLine.replace(/ ?[:,–—-]$/, ''));
   const { statistics, proseLines } = separateProse(unwrapLines(text.slice(titleLength)));
-  const draft = createDraft<PirateBorgStatblock>(
-    'pirateborg',
-    partialStatblockSchema,
-    EXPECTED_FIELDS,
-    [
-      { sourceText: nameLine, values: { name } },
-      ...readStatistics(statistics),
-      ...readProse(introduction, proseLines),
-    ],
-  );
+  const { introduction, rules } = splitRules(proseLines);
+  const draft = createPirateBorgMonsterDraft([
+    { sourceText: nameLine, values: { name } },
+    ...readStatistics(statistics),
+    readField('Description', 'description', [...subtitleLines, introduction].join(' ').trim()),
+    ...rules.map(readRule),
+  ]);
   const coreValues = [draft.hp, draft.morale, draft.armorTier];
   return coreValues.filter((value) => value !== undefined).length > 1 ? draft : null;
 }

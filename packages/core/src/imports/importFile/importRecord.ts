@@ -1,0 +1,10 @@
+import type { CharacterSheetDraft } from '../drafts/characterSheetDraft.ts';
+import type { MonsterDraft } from '../drafts/monsterDraft.ts';
+
+export type ImportRecord =
+  | { kind: 'character'; character: CharacterSheetDraft }
+  | { kind: 'monster'; monster: MonsterDraft };
+
+export function getRecordDraft(record: ImportRecord): CharacterSheetDraft | MonsterDraft {
+  return record.kind === 'character' ? record.character : record.monster;
+}
