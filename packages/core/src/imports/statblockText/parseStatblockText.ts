@@ -8,6 +8,13 @@ export const MAX_STATBLOCK_TEXT_LENGTH = 30_000;
 
 const HP_ENTRY_PATTERN = /^(?:HP|Hit Points):?\s\d{1,4}(?:$|,? [^a-z])/gm;
 
+/** Text from a whole web page ends with its readers' comments. */
+function removeComments(lines: string[]): string[] {
+  const hpIndex = lines.findIndex((line) => /\b(?:HP|Hit Points)/i.test(line));
+  const commentsIndex = lines.indexOf('Comments', hpIndex);
+  return commentsIndex === -1 ? lines : lines.slice(0, commentsIndex);
+}
+
 /**
  * Reads one statblock in the 2014, 2024 or Pirate Borg layout. Throws a `UserFacingError` if `text`
  * holds none, holds several, or is longer than `MAX_STATBLOCK_TEXT_LENGTH`.
@@ -18,7 +25,7 @@ export function parseStatblockText(text: string): MonsterDraft {
       `That is too long for a statblock. Paste ${MAX_STATBLOCK_TEXT_LENGTH} characters or fewer.`,
     );
   }
-  const lines = normalizeLines(text);
+  const lines = removeComments(normalizeLines(text));
   if ([...lines.join('\n').matchAll(HP_ENTRY_PATTERN)].length > 1) {
     throw new UserFacingError('That looks like several statblocks. Paste one at a time.');
   }

@@ -2,6 +2,7 @@ import { createDnd5eMonsterDraft, type Dnd5eMonsterDraft } from '../../../drafts
 import { findBodyStart, readBody, restoreLineBreaks } from './readBody.ts';
 import { readStatistics } from './readStatistics.ts';
 import { readTitle } from './readTitle.ts';
+import { isPageText, repairLine } from './repairLines.ts';
 
 const FIRST_STATISTIC_PATTERN = /^Armou?r Class\b|\b(?:Armou?r\sClass|AC|Hit\sPoints|HP):?\s?\d/im;
 /** Matches a statistic that no other game system prints. */
@@ -9,7 +10,10 @@ const DISTINCTIVE_STATISTIC_PATTERN = /\b(?:Armou?r\sClass|AC|Challenge|CR):?\s?
 
 /** Reads a 2014 or 2024 statblock. Returns null if `lines` hold neither. */
 export function parseDnd5eText(lines: readonly string[]): Dnd5eMonsterDraft | null {
-  const text = lines.join('\n');
+  const text = lines
+    .filter((line) => !isPageText(line))
+    .map(repairLine)
+    .join('\n');
   const titleLength = text.search(FIRST_STATISTIC_PATTERN);
   if (titleLength === -1) return null;
 
@@ -22,6 +26,7 @@ export function parseDnd5eText(lines: readonly string[]): Dnd5eMonsterDraft | nu
     ...readTitle(text.slice(0, titleLength).trim()),
     ...readStatistics(statisticsText),
     ...readBody(remainingLines.slice(bodyStart)),
+    ...lines.filter(isPageText).map((sourceText) => ({ sourceText, values: null })),
   ]);
   // Prose can mention one of these values, as in "the door has AC 15".
   const coreValues = [draft.ac, draft.hp, draft.abilities, draft.challenge];

@@ -8,7 +8,7 @@ import {
 import type { Reading } from '../../../drafts/draft.ts';
 import { TITLE_PATTERN } from '../../titles.ts';
 import { startsWithStatisticLabel } from './readStatistics.ts';
-import { findFeatureName, splitFeatures } from './splitFeatures.ts';
+import { ATTACK_ACTION_PATTERN, findFeatureName, splitFeatures } from './splitFeatures.ts';
 
 /** Sections that accompany a statblock and have no field in it. */
 const UNSUPPORTED_TITLES = ['Lair Actions', 'Mythic Actions', 'Regional Effects', 'Description'];
@@ -50,6 +50,15 @@ export function findBodyStart(lines: readonly string[]): number {
     return !isStatistic && findFeatureName(lines, index) !== null;
   });
   return bodyStart === -1 ? lines.length : bodyStart;
+}
+
+/** Inserts the "Actions" heading before the first attack, if `lines` lack that heading. */
+function restoreActionsHeading(lines: readonly string[]): readonly string[] {
+  const index = lines.findIndex(
+    (line) => line.startsWith('Multiattack') || ATTACK_ACTION_PATTERN.test(line),
+  );
+  if (index === -1 || lines.some((line) => /^Actions:?$/i.test(line))) return lines;
+  return [...lines.slice(0, index), 'Actions', ...lines.slice(index)];
 }
 
 /** Groups `lines` by heading. A heading that repeats, as after a page break, resumes its section. */
@@ -111,7 +120,7 @@ export function readSection(
 
 /** Reads the traits and the action sections. */
 export function readBody(lines: readonly string[]): Reading<Dnd5eStatblock>[] {
-  return splitSections(lines).flatMap((section) =>
+  return splitSections(restoreActionsHeading(lines)).flatMap((section) =>
     readSection(section.title, splitFeatures(section.lines)),
   );
 }

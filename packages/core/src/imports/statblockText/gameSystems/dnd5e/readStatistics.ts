@@ -38,9 +38,9 @@ const STATISTICS: readonly Statistic[] = [
   { label: 'Saving\\sThrows|Saves', readValues: readSaves },
   { label: 'Immunities', readValues: readCombinedImmunities },
   { label: 'Challenge(?:\\sRating)?|CR', readValues: readChallenge, isSingleLine: true },
-  // The proficiency bonus follows from the challenge rating, and a statblock has no gear field.
+  // The proficiency bonus follows from the challenge rating.
   { label: 'Proficiency\\sBonus', readValues: () => ({}), isSingleLine: true },
-  { label: 'Gear', readValues: () => null },
+  { label: 'Gear', readValues: (text) => ({ traits: [{ name: 'Gear', text }] }) },
   createTextStatistic('Speed', 'speed'),
   createTextStatistic('Skills', 'skills'),
   createTextStatistic('(?:Damage\\s)?Vulnerabilities', 'vulnerabilities'),
@@ -55,6 +55,8 @@ const LABELS = `\\b(?:${STATISTICS.map(({ label }) => `(${label})`).join('|')})(
 const LABEL_PATTERN = new RegExp(`${LABELS}[:.]?`, 'gi');
 const LABEL_LINE_PATTERN = new RegExp(`^${LABELS}[:.]`, 'i');
 const SCORE_COLUMN_HEADINGS_PATTERN = /\b(?:Ability\s)?(?:Score\s)?Mod\sSave\b/gi;
+const UNSPACED_LABEL_PATTERN =
+  /(?:Throws|Skills|Vulnerabilities|Resistances|Immunities|Gear|Senses|Languages|Mod|Save)(?=[A-Z])/g;
 
 export function startsWithStatisticLabel(line: string): boolean {
   return LABEL_LINE_PATTERN.test(line);
@@ -96,7 +98,9 @@ function readEntry(text: string, entry: Entry, end: number | undefined): Reading
 
 /** Reads the labelled entries between the type line and the first feature. */
 export function readStatistics(statisticsText: string): Reading<Dnd5eStatblock>[] {
-  const text = statisticsText.replace(SCORE_COLUMN_HEADINGS_PATTERN, '');
+  const text = statisticsText
+    .replace(UNSPACED_LABEL_PATTERN, '$& ')
+    .replace(SCORE_COLUMN_HEADINGS_PATTERN, '');
   const entries = findEntries(text);
   return STATISTICS.flatMap((statistic) => {
     const index = entries.findIndex((entry) => entry.statistic === statistic);

@@ -14,7 +14,8 @@ const TYPE_LINE_PATTERN = new RegExp(
 
 function readName(lines: readonly string[], nameIndex: number): Reading<Dnd5eStatblock>[] {
   return lines.map((line, index) => ({
-    sourceText: line,
+    // A page often repeats the name as its title.
+    sourceText: index !== nameIndex && line === lines[nameIndex] ? '' : line,
     values: index === nameIndex ? { name: normalizeNameCase(line) } : null,
   }));
 }

@@ -4,15 +4,31 @@ import { TITLE_PATTERN } from '../../titles.ts';
 /** A long feature name can wrap over this many lines. */
 const MAX_NAME_LINE_COUNT = 3;
 
-const FEATURE_NAME_PATTERN = new RegExp(`^(${TITLE_PATTERN.source})[.:](?: |$)`);
+/** A line of this length comes from text that was copied without hard wraps. */
+const MIN_UNWRAPPED_LINE_LENGTH = 130;
+
+const USAGE_LIMIT = /(?: \([^()]{1,80}\))?/.source;
+/** The words that mark a short sentence, such as "It then dies." */
+const SENTENCE_WORDS =
+  "[Aa]n?|[Tt]h(?:at|e|eir|ese|ey|is)|[Ii]ts?|[Hh]e|[Ss]he|[Yy]ou|All|Any|Each|If|No|On|Otherwise|are|can|can['’]t|ends?|has|is|must|takes?";
+const NAME_WORD = `(?!(?:${SENTENCE_WORDS})\\b)[A-Za-z'’-]{1,20}`;
+const TITLE_CASE_NAME_PATTERN = new RegExp(
+  `^(${TITLE_PATTERN.source}(?:!${USAGE_LIMIT})?)[.:](?: |$)`,
+);
+const ATTACK_NAME_PATTERN = new RegExp(
+  `^([A-Z+][^.:()]{0,40}?${USAGE_LIMIT})[.:] (?:Melee|Ranged) .{0,30}(?:Attack|Roll):`,
+);
+const SENTENCE_CASE_NAME_PATTERN = new RegExp(
+  `^(?=[A-Z])(${NAME_WORD}(?: (?=[a-z])${NAME_WORD}){1,2}${USAGE_LIMIT})\\. [A-Z]`,
+);
 /** Matches the labels inside a feature's text that look like feature names. */
 const INNER_LABEL_PATTERN =
   /^(?:Melee|Ranged) .{0,30}(?:Attack|Roll)$|^(?:Hit|Miss|Hit or Miss|Trigger|Response|At Will|Legendary Action Uses)$|^Cantrips|(?:Saving Throw|Failures?|Success)$/i;
 const SPELL_LIST_PATTERN = /^(?:Cantrips\b|At will:|\d ?\/ ?day(?: each)?:|\d\w\w[ -]level ?[(:])/i;
 
 /** Matches the end of a sentence, of a page footer, or of an attack that lacks its full stop. */
-const PARAGRAPH_END_PATTERN = /(?:[.:!?][)"”]?|\d|\bdamage)$/;
-const ATTACK_ACTION_PATTERN = /^[^.:]{1,100}[.:] (?:Melee|Ranged) /;
+const PARAGRAPH_END_PATTERN = /(?:[.:!?][)"”]?|(?<!DC \d?)\d|\bdamage)$/;
+export const ATTACK_ACTION_PATTERN = /^[^.:]{1,100}[.:] (?:Melee|Ranged) /;
 
 /** Features whose text consists of named options, as "Fire Breath" is one in "Breath Weapons". */
 const FEATURES_WITH_OPTIONS = [
@@ -35,7 +51,11 @@ export function isInnerLabel(label: string): boolean {
 /** Returns the name of the feature that starts at `lines[index]`, or null if none does. */
 export function findFeatureName(lines: readonly string[], index: number): string | null {
   const text = lines.slice(index, index + MAX_NAME_LINE_COUNT).join(' ');
-  const name = FEATURE_NAME_PATTERN.exec(text)?.[1];
+  const match =
+    TITLE_CASE_NAME_PATTERN.exec(text) ??
+    ATTACK_NAME_PATTERN.exec(text) ??
+    SENTENCE_CASE_NAME_PATTERN.exec(lines[index] ?? '');
+  const name = match?.[1];
   if (name === undefined || isInnerLabel(name)) return null;
   // Only the part in brackets may wrap. Otherwise a stray heading would join the next name.
   const [unbracketedName = ''] = name.split(' (');
@@ -48,13 +68,16 @@ function isOptionOf(parent: FeatureLines, name: string): boolean {
   );
 }
 
+function startsParagraph(lines: readonly string[], index: number): boolean {
+  const previousLine = lines[index - 1] ?? '';
+  if (SPELL_LIST_PATTERN.test(lines[index] ?? '')) return true;
+  if (!/[.:]$/.test(previousLine)) return false;
+  return previousLine.length >= MIN_UNWRAPPED_LINE_LENGTH || findFeatureName(lines, index) !== null;
+}
+
 function joinFeatureLines({ name, lines }: FeatureLines): Dnd5eFeature {
   const text = lines
-    .map((line, index) => {
-      const isOption =
-        index > 0 && lines[index - 1]?.endsWith('.') && findFeatureName(lines, index);
-      return `${isOption || SPELL_LIST_PATTERN.test(line) ? '\n' : ' '}${line}`;
-    })
+    .map((line, index) => `${startsParagraph(lines, index) ? '\n' : ' '}${line}`)
     .join('')
     .trim();
   return { name, text: text.slice(name.length + 1).trim() };
@@ -82,7 +105,8 @@ export function splitFeatures(lines: readonly string[]): {
     }
     current.lines.push(line);
     isInSpellList ||= SPELL_LIST_PATTERN.test(line);
-    isAtSentenceStart = current === introduction || PARAGRAPH_END_PATTERN.test(line);
+    const hasText = line.slice(0, -1) !== current.name;
+    isAtSentenceStart = current === introduction || (hasText && PARAGRAPH_END_PATTERN.test(line));
   }
   return { introduction: introduction.lines.join(' '), features: features.map(joinFeatureLines) };
 }

@@ -1,8 +1,9 @@
 import { formatDiceExpression, tryParseDiceExpression } from '../../../../dice/index.ts';
 import {
   DND5E_ABILITIES,
-  DND5E_CHALLENGES,
+  findChallengeByValue,
   getAbilityModifier,
+  getChallengeValue,
   getChallengeXp,
   type Dnd5eStatblock,
 } from '../../../../gameSystems/index.ts';
@@ -13,6 +14,9 @@ export type StatisticValues = Reading<Dnd5eStatblock>['values'];
 const ABILITY_NAME = `\\b(${DND5E_ABILITIES.join('|')})[a-z]{0,9}`;
 const ABILITY_NAME_PATTERN = new RegExp(ABILITY_NAME, 'g');
 const SAVE_PATTERN = new RegExp(`${ABILITY_NAME}:? ?([+-]) ?(\\d{1,2})\\b`, 'g');
+const CHALLENGE_PATTERN =
+  /^(1\/[248]|0?\.\d{1,3}|\d{1,2})[,;]? ?(\([^()]*\)|XP:? ?[\d,. ]{1,8})?[,;.]? ?(?:PB:? ?\+\d)?$/i;
+const XP_PATTERN = /^\(?(?:XP:? ?)?(\d{1,3}[,. ]\d{3}|\d{1,6})\b/i;
 const CONDITION_PATTERN =
   /^(?:blinded|charmed|deafened|exhaustion|frightened|grappled|incapacitated|invisible|paralyzed|petrified|poisoned|prone|restrained|stunned|unconscious)/i;
 
@@ -24,7 +28,7 @@ export function readAc(text: string): StatisticValues {
 }
 
 export function readHp(text: string): StatisticValues {
-  const match = /^(\d{1,4}) ?(?:\(([^()]*)\))?$/.exec(text);
+  const match = /^(\d{1,4}) ?(?:\(([^()]*)\))?\.?$/.exec(text);
   if (match === null) return null;
   const hitDice = tryParseDiceExpression(match[2] ?? '');
   return { hp: Number(match[1]), ...(hitDice && { hitDice: formatDiceExpression(hitDice) }) };
@@ -75,8 +79,9 @@ export function readCombinedImmunities(text: string): StatisticValues {
 }
 
 export function readChallenge(text: string): StatisticValues {
-  const [, challenge = '', details = ''] = /^([\d/]{1,3}) ?(\([^()]*\))?$/.exec(text) ?? [];
-  if (!DND5E_CHALLENGES.includes(challenge)) return null;
-  const xpText = /^\((?:XP )?(\d[\d, ]{0,7})/i.exec(details)?.[1];
+  const [, rating, details = ''] = CHALLENGE_PATTERN.exec(text) ?? [];
+  const challenge = rating && findChallengeByValue(getChallengeValue(rating));
+  if (!challenge) return null;
+  const xpText = XP_PATTERN.exec(details)?.[1];
   return { challenge, xp: xpText ? Number(xpText.replace(/\D/g, '')) : getChallengeXp(challenge) };
 }

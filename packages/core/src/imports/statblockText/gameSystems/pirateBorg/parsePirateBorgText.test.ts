@@ -62,6 +62,26 @@ describe('the Pirate Borg layout', () => {
     expect(draft).toMatchObject({ armorTier: 1, unreadText: ['Morale special'] });
   });
 
+  test('values below their labels are read', () => {
+    const draft = parseStatblockText('Cook\nHP\n4\nMorale\n6\nArmor\nNone\nLadle\nd4');
+
+    expect(draft).toMatchObject({
+      hp: 4,
+      armorTier: 0,
+      actions: [{ name: 'Ladle', damage: 'd4' }],
+    });
+  });
+
+  test('armor may be given as a tier', () => {
+    expect(parseStatblockText('Guard\nHP 6 Armor: Tier 2 (-d4)')).toHaveProperty('armorTier', 2);
+  });
+
+  test('a vessel without guns is a ship', () => {
+    const draft = parseStatblockText('Skiff\nHP 10 Hull none Speed 2" Agility +1 Ram d4 Crew 1/8');
+
+    expect(draft).toMatchObject({ type: 'Ship', ship: { speed: 2, broadsides: null } });
+  });
+
   test('a ship is read', () => {
     const text =
       'Mudlark\nHP 30 Hull -d4 Agility +2 Speed 5 Skill -1\nBroadsides 2@d8 Small Arms d4 Ram d6\nCrew 3/10 Cargo 2';

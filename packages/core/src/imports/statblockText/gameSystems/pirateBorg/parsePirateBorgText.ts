@@ -9,6 +9,9 @@ import { scanStatistics, type ScannedStatistic } from './scanStatistics.ts';
 
 type SpecialRule = PirateBorgStatblock['specialRules'][number];
 
+/** The values of the statistics that a small vessel leaves out. */
+const OMITTED_SHIP_VALUES = { broadsides: null, smallArms: null, crewSkill: 0, cargo: 0 };
+
 const FIRST_STATISTIC_PATTERN = /\b(?:HP|Hit Points|Morale):?\s?\d|^\d{1,4} ?HP\b/im;
 const STATISTIC_LABEL_PATTERN = /^(?:Attacks?|Armou?r|Morale):/i;
 const RULE_PATTERN = new RegExp(
@@ -17,7 +20,10 @@ const RULE_PATTERN = new RegExp(
 
 /** Joins each line that continues a sentence or a labelled value to the line before it. */
 function unwrapLines(text: string): string[] {
-  return text.replace(/\n(?=[a-z\d(+-]|DR ?\d)/g, ' ').split('\n');
+  return text
+    .replace(/^(Armou?r|Hull|Morale|Attacks?):?\n/gim, '$1: ')
+    .replace(/\n(?=[a-z\d(+-]|DR ?\d)/g, ' ')
+    .split('\n');
 }
 
 /** Reads statistics up to the first prose. After it, only lines with an explicit label hold any. */
@@ -65,7 +71,10 @@ function readStatistics(statistics: readonly ScannedStatistic[]): Reading<Pirate
         sourceText: sourceText.trim(),
         values: creature ?? null,
       })),
-    { sourceText: joinSourceTexts(shipStatistics), values: { ship } },
+    {
+      sourceText: joinSourceTexts(shipStatistics),
+      values: { type: 'Ship', ship: { ...OMITTED_SHIP_VALUES, ...ship } },
+    },
     {
       sourceText: joinSourceTexts(attacks),
       values: attacks.length > 0 ? { actions: attacks.map(({ action }) => action) } : null,

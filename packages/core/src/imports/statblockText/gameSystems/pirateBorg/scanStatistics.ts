@@ -4,6 +4,7 @@ import {
   type PirateBorgShip,
   type PirateBorgStatblock,
 } from '../../../../gameSystems/index.ts';
+import { capitalizeText } from '../../../../text/index.ts';
 import { capitalizeWord, normalizeNameCase } from '../../titles.ts';
 
 interface StatisticValues {
@@ -44,7 +45,7 @@ function defineBattery(label: string, field: 'broadsides' | 'smallArms'): Statis
 }
 
 function defineShipNumber(label: string, field: keyof PirateBorgShip): Statistic {
-  return defineStatistic(`${label}:? ${MODIFIER}`, (value) => ({
+  return defineStatistic(`${label}:? ${MODIFIER}(?:["”]| hexes)?`, (value) => ({
     ship: { [field]: Number(value) },
   }));
 }
@@ -64,6 +65,9 @@ const STATISTICS: readonly Statistic[] = [
   })),
   defineStatistic(`(?:${ARMOR})?No armou?r|(?:${ARMOR}|Hull:? )(?:none|[-–—](?! ?d\\d))`, () => ({
     creature: { armorTier: 0 },
+  })),
+  defineStatistic(`(?:${ARMOR}|Hull:? )Tier ([0-3])(?: \\(?-?d[246]\\)?)?`, (tier) => ({
+    creature: { armorTier: Number(tier) },
   })),
   defineStatistic(
     `(?:${ARMOR}|Hull:? )?(?:${NAME},? )?\\(?-1?d([246])\\)?(?: \\(([^()]{1,60})\\))?`,
@@ -93,7 +97,7 @@ const STATISTICS: readonly Statistic[] = [
     `(?:Attacks?: |or |and )?${NAME}:? \\(?${DAMAGE}(?: damage)?\\)?(?: \\(([^()]{1,500})\\))?(?! (?:HP|rounds?|turns?)\\b)`,
     (name = '', damage = '', note) => ({
       action: {
-        name: normalizeNameCase(name),
+        name: capitalizeText(normalizeNameCase(name)),
         damage: damage.toLowerCase(),
         ...(note && { note }),
       },
