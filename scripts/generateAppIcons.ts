@@ -1,8 +1,10 @@
-// Renders the PNG files in apps/mobile/assets from the SVG files in its source directory.
+// Renders the icons of the app and the extension from the SVG files in apps/mobile/assets/source.
 import path from 'node:path';
 import sharp, { type Sharp } from 'sharp';
 
 const ASSET_DIRECTORY = path.join(import.meta.dirname, '../apps/mobile/assets');
+const EXTENSION_ICON_DIRECTORY = path.join(import.meta.dirname, '../apps/extension/public/icon');
+const EXTENSION_ICON_SIZES_PX = [16, 32, 48, 128];
 const ICON_SIZE_PX = 1024;
 /** An Android launcher shows the central 72 dp of a 108 dp adaptive icon. */
 const ADAPTIVE_ICON_SIZE_PX = (ICON_SIZE_PX * 108) / 72;
@@ -40,4 +42,10 @@ const imagesByFileName = {
 
 for (const [fileName, image] of Object.entries(imagesByFileName)) {
   await image.png({ compressionLevel: 9 }).toFile(path.join(ASSET_DIRECTORY, fileName));
+}
+
+for (const sizePx of EXTENSION_ICON_SIZES_PX) {
+  await renderSource('die.svg', sizePx).toFile(
+    path.join(EXTENSION_ICON_DIRECTORY, `${sizePx}.png`),
+  );
 }

@@ -1,0 +1,72 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { chromium, type BrowserContext, type Page } from '@playwright/test';
+import { addCleanup, createTemporaryDirectory } from '@tableside/test';
+import { getChromiumPath, getLaunchOptions } from './chromium.ts';
+
+const EXTENSION_DIRECTORY = path.join(
+  import.meta.dirname,
+  '../../apps/extension/.output/chrome-mv3',
+);
+const POPUP_VIEWPORT = { width: 380, height: 600 };
+
+export interface ExtensionBrowser {
+  readonly context: BrowserContext;
+  /** Opens `url`, presses the extension's toolbar button, and returns the popup's page. */
+  openPopup(url: string): Promise<Page>;
+}
+
+/** Starts Chromium with the built extension. No outside host name resolves in it. */
+export async function launchExtensionBrowser(): Promise<ExtensionBrowser> {
+  if (!existsSync(EXTENSION_DIRECTORY))
+    throw new Error('The built extension is required: run npm run build:extension');
+
+  const context = await chromium.launchPersistentContext(createTemporaryDirectory(), {
+    // The headless shell does not run extensions.
+    executablePath: getChromiumPath(),
+    args: [...(getLaunchOptions().args ?? []), '--enable-unsafe-extension-debugging'],
+    ignoreDefaultArgs: ['--disable-extensions'],
+    viewport: POPUP_VIEWPORT,
+  });
+  addCleanup(() => context.close());
+  const browser = context.browser();
+  if (!browser) throw new Error('context has no browser');
+  const session = await browser.newBrowserCDPSession();
+  const { id: extensionId } = await session.send('Extensions.loadUnpacked', {
+    path: EXTENSION_DIRECTORY,
+  });
+  const tab = context.pages()[0] ?? (await context.newPage());
+  const popup = await context.newPage();
+
+  return {
+    context,
+    async openPopup(url) {
+      await tab.goto(url);
+      await tab.bringToFront();
+      const { targetInfos } = await session.send('Target.getTargets', {
+        filter: [{ type: 'tab' }],
+      });
+      const target = targetInfos.find((targetInfo) => targetInfo.url === url);
+      if (!target) throw new Error(`no tab has url ${url}`);
+      await session.send('Extensions.triggerAction', {
+        id: extensionId,
+        targetId: target.targetId,
+      });
+      // The press grants activeTab. Playwright cannot drive the toolbar's own popup, so a background tab loads the same page.
+      await popup.goto(`chrome-extension://${extensionId}/popup.html`);
+      return popup;
+    },
+  };
+}
+
+/** Collects the paths of the files that `page` downloads, as each one completes. */
+export function recordDownloads(page: Page): string[] {
+  const directory = createTemporaryDirectory();
+  const filePaths: string[] = [];
+  page.on('download', async (download) => {
+    const filePath = path.join(directory, download.suggestedFilename());
+    await download.saveAs(filePath);
+    filePaths.push(filePath);
+  });
+  return filePaths;
+}
