@@ -1,5 +1,7 @@
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
+import { pipeline } from 'node:stream/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { addCleanup } from './cleanup.ts';
 import { LOOPBACK_HOST } from './testCore.ts';
 
@@ -7,23 +9,38 @@ export interface FaultProxy {
   readonly port: number;
   /** Going offline resets the open connections and every new one. */
   setOnline(isOnline: boolean): void;
+  /** Resets the open connections, discarding the data in transit. */
+  cutConnections(): void;
+  /** Holds each chunk for `delayMs`, in both directions. */
+  setDelay(delayMs: number): void;
+  /** While stalled, connections stay open but nothing is read from either side. */
+  setStalled(isStalled: boolean): void;
 }
 
 /** Forwards loopback connections to `targetPort`, and simulates network faults between the two. */
 export async function startFaultProxy(targetPort: number): Promise<FaultProxy> {
   const sockets = new Set<Socket>();
   let isOnline = true;
+  let delayMs = 0;
+  let stall: PromiseWithResolvers<void> | undefined;
+
+  async function* applyFaults(chunks: AsyncIterable<Buffer>): AsyncIterable<Buffer> {
+    for await (const chunk of chunks) {
+      if (delayMs > 0) await sleep(delayMs);
+      await stall?.promise;
+      yield chunk;
+    }
+  }
 
   function forwardData(source: Socket, destination: Socket): void {
     sockets.add(source);
-    source.pipe(destination);
     source.on('error', () => destination.destroy());
     source.on('close', () => sockets.delete(source));
+    pipeline(source, applyFaults, destination).catch(() => destination.destroy());
   }
 
-  function setOnline(nextIsOnline: boolean): void {
-    isOnline = nextIsOnline;
-    if (!isOnline) sockets.forEach((socket) => socket.destroy());
+  function cutConnections(): void {
+    sockets.forEach((socket) => socket.destroy());
   }
 
   const server = createServer({ noDelay: true }, (clientSocket) => {
@@ -34,9 +51,27 @@ export async function startFaultProxy(targetPort: number): Promise<FaultProxy> {
   });
   await once(server.listen(0, LOOPBACK_HOST), 'listening');
   addCleanup(() => {
-    setOnline(false);
     server.close();
+    cutConnections();
   });
 
-  return { port: (server.address() as AddressInfo).port, setOnline };
+  return {
+    port: (server.address() as AddressInfo).port,
+    cutConnections,
+    setOnline(nextIsOnline) {
+      isOnline = nextIsOnline;
+      if (!isOnline) cutConnections();
+    },
+    setDelay(nextDelayMs) {
+      delayMs = nextDelayMs;
+    },
+    setStalled(isStalled) {
+      if (isStalled) {
+        stall ??= Promise.withResolvers();
+      } else {
+        stall?.resolve();
+        stall = undefined;
+      }
+    },
+  };
 }

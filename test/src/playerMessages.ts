@@ -12,12 +12,15 @@ const PLAYER: Recipient = { id: 'player', kind: 'player', displayName: 'Player o
 /** Returns an array that receives, synchronously, every payload that the host sends to `recipient`. */
 export function recordPlayerMessages(core: TestCore, recipient = PLAYER): SocketData[] {
   const messages: SocketData[] = [];
-  const channel = createMessageChannel({
-    remoteAddress: '',
-    isWritable: () => true,
-    send: (data) => messages.push(data),
-    close() {},
-  });
+  const channel = createMessageChannel(
+    {
+      remoteAddress: '',
+      isWritable: () => true,
+      send: (data) => messages.push(data),
+      close() {},
+    },
+    core.services.clock,
+  );
   const sendView = createViewSender(channel, core.services.figurePaths);
 
   sendView(createPlayerView(core.host.tableStore.getState(), recipient));

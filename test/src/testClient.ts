@@ -5,10 +5,13 @@ import type { Clock, SocketClient, SocketData } from '@tableside/core/services';
 import {
   createSessionClient,
   type JoinRequest,
+  type OutboxEntry,
   type PairedState,
+  type Pairing,
   type SessionClient,
   type SessionState,
 } from '@tableside/core/sessionClient';
+import { nodeRandom } from '@tableside/node';
 import { WebSocket } from 'ws';
 import { addCleanup } from './cleanup.ts';
 import { createManualClock } from './manualClock.ts';
@@ -56,6 +59,13 @@ export interface TestClient extends SessionClient {
   receivedData: SocketData[];
   getPairedState(): PairedState;
   getView(): PlayerView;
+  /** Starts another client on this one's storage, as a reload or a second browser tab does. */
+  openTab(): TestClient;
+}
+
+interface DeviceStorage {
+  pairing: Pairing | null;
+  outboxEntries: Map<string, OutboxEntry>;
 }
 
 /** Resolves as soon as the client's state satisfies `isExpected`. */
@@ -73,26 +83,23 @@ export function waitForSessionState(
   });
 }
 
-/** Joins with the production client. Resolves on the first snapshot, or when the join has failed. */
-export async function joinTestClient(
-  table: TableAddress,
-  profile: DeviceProfile = DEFAULT_DISPLAY_PROFILE,
-  clock: Clock = createManualClock(),
-): Promise<TestClient> {
+function createTestClient(clock: Clock, storage: DeviceStorage): TestClient {
   const receivedData: SocketData[] = [];
   const socketClient = createRecordingSocketClient(receivedData);
   const client = createSessionClient({
     socketClient,
     clock,
-    storedPairing: null,
-    savePairing() {},
+    random: nodeRandom,
+    outboxStorage: {
+      storedEntries: [...storage.outboxEntries.values()],
+      saveEntry: (entry) => storage.outboxEntries.set(entry.request.id, entry),
+      deleteEntry: (requestId) => storage.outboxEntries.delete(requestId),
+    },
+    storedPairing: storage.pairing,
+    savePairing: (pairing) => (storage.pairing = pairing),
   });
   addCleanup(client.stop);
-
-  client.join({ ...table, profile });
-  await waitForSessionState(client, (state) =>
-    state.status === 'paired' ? state.replica !== null : state.status === 'unpaired',
-  );
+  client.start();
 
   function getPairedState(): PairedState {
     const state = client.store.getState();
@@ -106,5 +113,20 @@ export async function joinTestClient(
     return replica.view;
   }
 
-  return { ...client, receivedData, getPairedState, getView };
+  const openTab = (): TestClient => createTestClient(clock, storage);
+  return { ...client, receivedData, getPairedState, getView, openTab };
+}
+
+/** Joins with the production client. Resolves on the first snapshot, or when the join has failed. */
+export async function joinTestClient(
+  table: TableAddress,
+  profile: DeviceProfile = DEFAULT_DISPLAY_PROFILE,
+  clock: Clock = createManualClock(),
+): Promise<TestClient> {
+  const client = createTestClient(clock, { pairing: null, outboxEntries: new Map() });
+  client.join({ ...table, profile });
+  await waitForSessionState(client, (state) =>
+    state.status === 'paired' ? state.replica !== null : state.status === 'unpaired',
+  );
+  return client;
 }

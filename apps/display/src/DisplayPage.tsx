@@ -10,6 +10,7 @@ import { useStore } from 'zustand';
 import { BrowserJoin } from './BrowserJoin.tsx';
 import { CssEntrance } from './CssEntrance.tsx';
 import { FullScreenButton } from './FullScreenButton.tsx';
+import { LazyPersonalDevice } from './personalDevice/LazyPersonalDevice.tsx';
 import { Canvas2dRenderer } from './scene/Canvas2dRenderer.tsx';
 
 interface DisplayPageProps {
@@ -30,6 +31,7 @@ export function DisplayPage({ client, invitation }: DisplayPageProps): ReactNode
               client={client}
               state={state}
               SafeArea={Fragment}
+              PersonalDevice={LazyPersonalDevice}
               menuItems={<FullScreenButton />}
             />
           ) : (

@@ -1,13 +1,17 @@
-import { systemClock, webSocketClient } from '@tableside/core/services';
+import { systemClock } from '@tableside/core/services';
 import { createSessionClient } from '@tableside/core/sessionClient';
+import { loadOutboxStorage } from './outboxStorage.ts';
 import { loadPairing, savePairing } from './pairingStorage.ts';
+import { createProbingSocketClient } from './probingSocketClient.ts';
 
 // The user interface is a separate chunk, so the snapshot arrives while that chunk is compiled.
 const pendingPageModule = import('./renderPage.tsx');
 
 const client = createSessionClient({
-  socketClient: webSocketClient,
+  socketClient: createProbingSocketClient(),
   clock: systemClock,
+  random: { getBytes: (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount)) },
+  outboxStorage: loadOutboxStorage(),
   storedPairing: loadPairing(),
   savePairing,
 });

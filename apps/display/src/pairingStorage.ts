@@ -8,8 +8,10 @@ export function getPageAddress(): HostAddress {
   return { host: location.hostname, port: Number(location.port) };
 }
 
+/** A receiver keeps its own pairing, and passes the token in the fragment. */
 export function loadPairing(): Pairing | null {
-  const deviceToken = localStorage.getItem(DEVICE_TOKEN_KEY);
+  const receiverToken = new URLSearchParams(location.hash.slice(1)).get('deviceToken');
+  const deviceToken = receiverToken ?? localStorage.getItem(DEVICE_TOKEN_KEY);
   return deviceToken === null ? null : { address: getPageAddress(), deviceToken };
 }
 

@@ -1,4 +1,5 @@
 import { ArtProvider } from '@tableside/ui/art';
+import { ClockContext } from '@tableside/ui/countdown';
 import { DocumentRenderer, DocumentRendererContext } from '@tableside/ui/handout';
 import { ReanimatedEntrance } from '@tableside/ui/layout';
 import { commonStyles, EntranceContext, HapticsContext } from '@tableside/ui/primitives';
@@ -41,7 +42,9 @@ export function App({ services, slots = {} }: AppProps): ReactNode {
                       <ScreenErrorBoundary>
                         <AppCoreProvider>
                           <DocumentRendererContext value={DocumentRenderer}>
-                            <AppShell />
+                            <ClockContext value={services.clock}>
+                              <AppShell />
+                            </ClockContext>
                           </DocumentRendererContext>
                         </AppCoreProvider>
                       </ScreenErrorBoundary>

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { DiceSheetHost } from '../features/dice/DiceSheet.tsx';
 import { QuickActions } from '../features/displayBar/QuickActions.tsx';
 import { HostLifecycle } from '../features/session/HostLifecycle.tsx';
+import { SessionBanners } from '../features/session/SessionBanners.tsx';
 import { UnlockSheetHost } from '../features/unlock/UnlockSheetHost.tsx';
 import { UnlockPromptProvider, useTopicQuery, WorkspaceContext } from '../hooks/index.ts';
 import { NavigationProvider } from '../navigation/NavigationProvider.tsx';
@@ -42,6 +43,7 @@ export function AppShell(): ReactNode {
                     <UnlockSheetHost />
                   </PortalHost>
                 </TableOverlays>
+                {isGm && <SessionBanners />}
               </NavigationProvider>
             </QuickActionsContext>
           </UnlockPromptProvider>

@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { CountBadge } from '@tableside/ui/chat';
 import {
   commonStyles,
   Icon,
@@ -16,6 +17,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useUnreadCount } from '../features/session/sessionHooks.ts';
 import type { TabRoutes } from './routes.ts';
 
 // Five labels share a 360 pt width.
@@ -35,6 +37,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   barTab: { flex: 1, minHeight: 52, gap: 2, paddingBottom: 4 },
   rail: { backgroundColor: colors.surface },
   railTab: { width: 80, height: 72, flexShrink: 1, gap: 2 },
+  badge: { position: 'absolute', top: -6, left: 15 },
   label: { fontSize: 11, lineHeight: 15 },
 }));
 
@@ -44,18 +47,24 @@ function TabButtons({
   style,
 }: BottomTabBarProps & Pick<ViewProps, 'style'>): ReactNode {
   const styles = useStyles();
+  const unreadCount = useUnreadCount();
   return state.routes.map(({ key, name }, index) => {
+    const badgeCount = name === 'Session' ? unreadCount : 0;
     const color = index === state.index ? 'accent' : 'textMuted';
     return (
       <Touchable
         key={key}
         role="tab"
         aria-label={name}
+        accessibilityHint={badgeCount > 0 ? `${badgeCount} unread` : undefined}
         aria-selected={index === state.index}
         style={[commonStyles.center, style]}
         onPress={() => navigation.navigate(name)}
       >
-        <Icon icon={TAB_ICONS[name as keyof TabRoutes]} size={23} color={color} />
+        <View>
+          <Icon icon={TAB_ICONS[name as keyof TabRoutes]} size={23} color={color} />
+          <CountBadge count={badgeCount} style={styles.badge} />
+        </View>
         <Text color={color} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.label}>
           {name}
         </Text>

@@ -11,7 +11,7 @@ export type TabRoutes = {
   Combat: undefined;
   Toolkit: undefined;
   Campaign: { segment: CampaignSegment; recordId?: string } | undefined;
-  Session: undefined;
+  Session: { segment: 'pairing' | 'messages' | 'alerts' | 'xCard' } | undefined;
 };
 
 export type RootRoutes = {

@@ -10,6 +10,7 @@ import { createRollLog, type RollLog } from '../dice/index.ts';
 import { startEntitlementMonitor, type EntitlementMonitor } from '../entitlement/index.ts';
 import type { GameSystemId } from '../gameSystems/index.ts';
 import { createJournalAutosave, type JournalAutosave } from '../journal/index.ts';
+import { openSafetySignalLog } from '../safetySignals/index.ts';
 import { createSessionHost, openTableStore, type SessionHost } from '../sessionHost/index.ts';
 import { initializeTableSession } from '../tableSession/index.ts';
 import type { CoreServices } from './coreServices.ts';
@@ -44,7 +45,8 @@ export async function openAppCore(services: CoreServices): Promise<AppCore> {
   const journalAutosave = createJournalAutosave(runCommand, clock);
   const openSceneEditor = createSceneEditorCache(reader, runCommand, isLocked);
   const tableStore = await openTableStore(reader, changeBus, openSceneEditor);
-  const host = createSessionHost({ services, reader, runCommand, tableStore });
+  const safetySignalLog = await openSafetySignalLog(reader, runCommand);
+  const host = createSessionHost({ services, reader, runCommand, tableStore, safetySignalLog });
 
   return {
     reader,

@@ -2,7 +2,10 @@ import type { ErrorReporter, Unsubscribe } from '../services/index.ts';
 
 /** Names a group of tables. A query key starts with the topic that invalidates it. */
 export type ChangeTopic =
+  | 'alerts'
+  | 'breaks'
   | 'campaigns'
+  | 'characterLinks'
   | 'combat'
   | 'devices'
   | 'encounters'
@@ -10,10 +13,12 @@ export type ChangeTopic =
   | 'journal'
   | 'loot'
   | 'monsters'
+  | 'messages'
   | 'npcs'
   | 'party'
   | 'scenes'
   | 'settings'
+  | 'sharedHandouts'
   | 'tableSession';
 
 export type ChangeListener = (topics: readonly ChangeTopic[]) => Promise<void>;

@@ -15,11 +15,11 @@ function isMalformedIpAddress(host: string): boolean {
 }
 
 /** Parses a typed address. The scheme and the port are optional. */
-export function parseHostAddress(text: string): HostAddress | null {
+export function parseHostAddress(text: string, defaultPort = DEFAULT_PORT): HostAddress | null {
   // The decimal keypad of many locales has a comma in place of the period.
   const normalizedText = text.replace(/\s/g, '').replaceAll(',', '.').toLowerCase();
   const [, host, portText] = ADDRESS_PATTERN.exec(normalizedText) ?? [];
-  const port = Number(portText ?? DEFAULT_PORT);
+  const port = Number(portText ?? defaultPort);
   if (host === undefined || isMalformedIpAddress(host) || port < 1 || port > MAX_PORT) return null;
   return { host, port };
 }

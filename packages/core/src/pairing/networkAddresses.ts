@@ -1,4 +1,5 @@
 import type { NetworkAddress } from '../services/index.ts';
+import type { HostAddress } from './hostAddress.ts';
 
 /** In order of preference. Other devices cannot reach a cellular address. */
 const INTERFACE_KINDS = ['hotspot', 'physical', 'unknown', 'virtual', 'vpn', 'cellular'] as const;
@@ -56,4 +57,14 @@ export function selectHost(
 
   const localAddress = rankedAddresses.find(({ kind }) => kind !== 'vpn' && kind !== 'virtual');
   return localAddress?.address ?? null;
+}
+
+/** Returns true if a device that was paired at `previous` can still reach the host there. */
+export function isStillReachable(
+  previous: HostAddress,
+  current: HostAddress,
+  addresses: readonly NetworkAddress[],
+): boolean {
+  const isAssigned = addresses.some(({ address }) => address === previous.host);
+  return previous.port === current.port && (previous.host === current.host || isAssigned);
 }

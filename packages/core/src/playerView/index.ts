@@ -1,1 +1,2 @@
 export * from './playerView.ts';
+export * from './sessionContent.ts';

@@ -5,6 +5,7 @@ import type { Rectangle, SceneBackground, SceneContent } from '../drawing/index.
 import type { GameSystemId } from '../gameSystems/index.ts';
 import type { PlayerHandout } from '../handouts/index.ts';
 import type { DeviceProfile } from '../pairing/index.ts';
+import type { SessionContent } from './sessionContent.ts';
 
 export interface PlayerCampaign {
   name: string;
@@ -47,7 +48,7 @@ export interface SharedContent {
 }
 
 /** Everything that one device may know. The host transmits nothing else. */
-export interface PlayerView extends SharedContent {
+export interface PlayerView extends SharedContent, SessionContent {
   system: GameSystemId;
   device: DeviceProfile;
   isBlanked: boolean;
@@ -66,10 +67,17 @@ export const EMPTY_SHARED_CONTENT: SharedContent = {
 /** Lists the art in `view`. The host sends these figures, and no others. */
 export function listViewArt(view: PlayerView): Art[] {
   const rowArt = view.combat.rows.map((row) => row.art);
-  return [view.campaign?.cover, view.handout?.art, ...rowArt].flatMap((art) => art ?? []);
+  const receivedArt = view.receivedHandouts.map(({ handout }) => handout.art);
+  return [view.campaign?.cover, view.handout?.art, ...receivedArt, ...rowArt].flatMap(
+    (art) => art ?? [],
+  );
 }
 
 /** Lists the images that the device with `view` may download. */
 export function listViewImagePaths(view: PlayerView): string[] {
-  return [...listViewArt(view), view.handout].flatMap((part) => part?.imagePath ?? []);
+  const receivedHandouts = view.receivedHandouts.map(({ handout }) => handout);
+  const messageImages = view.messages.map(({ image }) => image);
+  return [...listViewArt(view), ...receivedHandouts, ...messageImages, view.handout].flatMap(
+    (part) => part?.imagePath ?? [],
+  );
 }

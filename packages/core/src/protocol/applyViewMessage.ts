@@ -9,6 +9,7 @@ import {
 } from '../playerView/index.ts';
 import { applyCanvasOperations } from './canvasOperations.ts';
 import type { ViewMessage, ViewReplica } from './hostMessages.ts';
+import { getSessionChanges } from './sessionMessages.ts';
 
 export const EMPTY_SCENE_CONTENT: SceneContent = { elements: [], activeStroke: null };
 
@@ -33,9 +34,10 @@ function reuseEqualRows(
 }
 
 function getViewChanges(
-  { scene, combat, handout }: PlayerView,
+  view: PlayerView,
   message: Exclude<ViewMessage, { t: 'figures' }>,
 ): Partial<PlayerView> {
+  const { scene, combat, handout } = view;
   switch (message.t) {
     case 'blank':
       return message.on ? { isBlanked: true, ...EMPTY_SHARED_CONTENT } : { isBlanked: false };
@@ -67,6 +69,8 @@ function getViewChanges(
       return {
         scene: scene && { ...scene, content: applyCanvasOperations(scene.content, message.ops) },
       };
+    default:
+      return getSessionChanges(view, message);
   }
 }
 

@@ -1,10 +1,16 @@
 import { dequal } from 'dequal/lite';
 import type { FigurePaths } from '../art/index.ts';
-import { listViewArt, type PlayerScene, type PlayerView } from '../playerView/index.ts';
+import {
+  EMPTY_SESSION_CONTENT,
+  listViewArt,
+  type PlayerScene,
+  type PlayerView,
+} from '../playerView/index.ts';
 import { EMPTY_SCENE_CONTENT } from './applyViewMessage.ts';
 import { diffSceneContent } from './canvasOperations.ts';
 import { getNextHandoutMessage } from './getNextHandoutMessage.ts';
 import type { ViewMessage, ViewReplica } from './hostMessages.ts';
+import { getNextReceivedHandoutsMessage, getNextSessionMessage } from './sessionMessages.ts';
 
 function pickMissingFigures(
   view: PlayerView,
@@ -19,10 +25,14 @@ function pickMissingFigures(
   return missingPaths;
 }
 
-/** Returns the replica that a connection starts with. The scene's content follows as deltas. */
+/** Returns the replica that a connection starts with. Scene and session content follow it. */
 export function createSnapshot(view: PlayerView, bundledPaths: FigurePaths): ViewReplica {
   return {
-    view: { ...view, scene: view.scene && { ...view.scene, content: EMPTY_SCENE_CONTENT } },
+    view: {
+      ...view,
+      ...EMPTY_SESSION_CONTENT,
+      scene: view.scene && { ...view.scene, content: EMPTY_SCENE_CONTENT },
+    },
     figurePaths: pickMissingFigures(view, {}, bundledPaths),
   };
 }
@@ -66,9 +76,14 @@ export function getNextViewMessage(
   const handoutMessage = getNextHandoutMessage(sent.handout, target.handout);
   if (handoutMessage) return handoutMessage;
 
+  const sessionMessage = getNextSessionMessage(sent, target);
+  if (sessionMessage) return sessionMessage;
+
   const sceneMessage = getNextSceneMessage(sent.scene, target.scene);
   if (sceneMessage) return sceneMessage;
 
-  // Blank ends last, so the display never shows a partly restored view.
-  return sent.isBlanked && !target.isBlanked ? { t: 'blank', on: false } : null;
+  // Blank ends after the shared content, so the display never shows a partly restored view.
+  if (sent.isBlanked && !target.isBlanked) return { t: 'blank', on: false };
+
+  return getNextReceivedHandoutsMessage(sent, target);
 }

@@ -10,6 +10,7 @@ import type {
   PlayerView,
 } from '../playerView/index.ts';
 import type { CanvasOperation } from './canvasOperations.ts';
+import type { SessionMessage } from './sessionMessages.ts';
 
 /** What a client has received. The host keeps an identical copy for each connection. */
 export interface ViewReplica {
@@ -19,6 +20,7 @@ export interface ViewReplica {
 
 /** A change to a `ViewReplica`. */
 export type ViewMessage =
+  | SessionMessage
   | { t: 'blank'; on: boolean }
   | { t: 'figures'; figurePaths: FigurePaths }
   | { t: 'device'; device: DeviceProfile }
@@ -34,12 +36,17 @@ export type ViewMessage =
 export type RefusalReason =
   'wrongCode' | 'tooManyAttempts' | 'tableFull' | 'versionMismatch' | 'notPaired';
 
+/** After "retry" the client repeats the request later; after "rejected" it never does. */
+export type RequestResult = 'accepted' | 'retry' | 'rejected';
+
 export type HostMessage =
   | { t: 'welcome'; deviceToken: string }
   | { t: 'refused'; reason: RefusalReason }
   | ({ t: 'snapshot' } & ViewReplica)
   | { t: 'synced' }
   | { t: 'pong' }
+  | { t: 'ack'; id: string; result: RequestResult }
+  | { t: 'xcard.read'; id: string }
   | ViewMessage;
 
 /** `seq` counts the messages on one connection, starting at 1. */

@@ -2,10 +2,10 @@ import { formatHostAddress, type HostAddress } from '../pairing/index.ts';
 import {
   HEARTBEAT_INTERVAL_MS,
   HEARTBEAT_TIMEOUT_MS,
+  parseHostMessage,
   type DeviceMessage,
   type HandshakeMessage,
   type HostMessage,
-  type SequencedHostMessage,
 } from '../protocol/index.ts';
 import type { CancelTimer, Clock, SocketClient } from '../services/index.ts';
 import { createRestartableTimer, startInterval } from '../timing/index.ts';
@@ -41,7 +41,7 @@ export function openHostConnection(options: HostConnectionOptions): HostConnecti
     onOpen: () => socket.send(JSON.stringify(handshake)),
     onClose: handleLoss,
     onMessage(data) {
-      const message = JSON.parse(data as string) as SequencedHostMessage;
+      const message = parseHostMessage(data as string, clock.now());
       if (message.seq !== expectedSeq) return handleLoss();
       expectedSeq += 1;
       timeoutTimer.start(HEARTBEAT_TIMEOUT_MS);

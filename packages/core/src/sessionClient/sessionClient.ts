@@ -7,9 +7,13 @@ import {
   type HostMessage,
   type ViewReplica,
 } from '../protocol/index.ts';
-import type { Clock, SocketClient } from '../services/index.ts';
+import type { Clock, RandomSource, SocketClient } from '../services/index.ts';
 import { createRestartableTimer } from '../timing/index.ts';
 import { openHostConnection, type HostConnection } from './hostConnection.ts';
+import { createOutbox } from './outbox.ts';
+import type { OutboxStorage } from './outboxEntry.ts';
+import { createPlayerActions, type PlayerActions } from './playerActions.ts';
+import { createReceiptReporter, type ReportReceipt } from './receipts.ts';
 import type {
   JoinFailure,
   JoinRequest,
@@ -24,12 +28,16 @@ const HIDDEN_RETRY_DELAY_MS = 10_000;
 export interface SessionClientOptions {
   socketClient: SocketClient;
   clock: Clock;
+  random: RandomSource;
+  outboxStorage: OutboxStorage;
   storedPairing: Pairing | null;
   savePairing(pairing: Pairing | null): void;
 }
 
-export interface SessionClient {
+export interface SessionClient extends PlayerActions {
   readonly store: StoreApi<SessionState>;
+  /** The id of this device's latest X-card that the GM has acknowledged. */
+  readonly readXCardIdStore: StoreApi<string | null>;
   /** Connects if the device is paired. */
   start(): void;
   /** Closes the connection and keeps the pairing. */
@@ -37,7 +45,11 @@ export interface SessionClient {
   join(request: JoinRequest): void;
   /** Deletes the pairing here and, if the host is reachable, there. */
   leave(): void;
+  /** Reconnects as the same device to a host whose address has changed. */
+  changeAddress(address: HostAddress): void;
   setVisible(isVisible: boolean): void;
+  /** The GM's messages count as read while the thread is open on a visible device. */
+  setThreadOpen(isThreadOpen: boolean): void;
 }
 
 /** The connection policy of a player's device or a display: pairing, reconnecting and leaving. */
@@ -48,17 +60,29 @@ export function createSessionClient(options: SessionClientOptions): SessionClien
       ? { status: 'paired', pairing: storedPairing, isConnected: false, replica: null }
       : { status: 'unpaired', failure: null },
   );
+  const readXCardIdStore = createStore<string | null>(() => null);
   const retryTimer = createRestartableTimer(clock, resume);
+  const outbox = createOutbox(clock, options.outboxStorage);
   let connection: HostConnection | undefined;
+  let reportReceipt: ReportReceipt | undefined;
   let isVisible = true;
+  let isThreadOpen = false;
 
   function updatePairedState(changes: Partial<PairedState>): void {
     const state = store.getState();
     if (state.status === 'paired') store.setState({ ...state, ...changes }, true);
   }
 
+  function sendReceipt(): void {
+    const state = store.getState();
+    if (state.status !== 'paired' || state.replica === null) return;
+    reportReceipt?.(state.replica.view.messages, isVisible && isThreadOpen);
+  }
+
   function stop(): void {
     retryTimer.cancel();
+    outbox.setConnection(null);
+    reportReceipt = undefined;
     connection?.close();
     connection = undefined;
     updatePairedState({ isConnected: false });
@@ -67,10 +91,14 @@ export function createSessionClient(options: SessionClientOptions): SessionClien
   function unpair(failure: JoinFailure | null): void {
     stop();
     savePairing(null);
+    // Unsent requests must not reach the next table that this device joins.
+    for (const { request } of outbox.store.getState()) outbox.removeEntry(request.id);
     store.setState({ status: 'unpaired', failure }, true);
   }
 
   function acceptPairing(pairing: Pairing): void {
+    outbox.setConnection((request) => connection?.send(request));
+    reportReceipt = createReceiptReporter((receipt) => connection?.send(receipt));
     if (store.getState().status === 'paired') return;
     savePairing(pairing);
     store.setState({ status: 'paired', pairing, isConnected: false, replica: null }, true);
@@ -88,6 +116,7 @@ export function createSessionClient(options: SessionClientOptions): SessionClien
     const hasStalePicture =
       state.status === 'paired' && !state.isConnected && state.replica !== null;
     if (isComplete || !hasStalePicture) updatePairedState({ replica, isConnected: true });
+    sendReceipt();
   }
 
   function connect(address: HostAddress, handshake: HandshakeMessage): void {
@@ -98,6 +127,10 @@ export function createSessionClient(options: SessionClientOptions): SessionClien
       switch (message.t) {
         case 'pong':
           return;
+        case 'ack':
+          return outbox.handleResult(message.id, message.result);
+        case 'xcard.read':
+          return readXCardIdStore.setState(message.id, true);
         case 'welcome':
           return acceptPairing({ address, deviceToken: message.deviceToken });
         case 'refused':
@@ -131,7 +164,9 @@ export function createSessionClient(options: SessionClientOptions): SessionClien
   }
 
   return {
+    ...createPlayerActions(outbox, options.random),
     store,
+    readXCardIdStore,
     start: resume,
     stop,
     join({ address, sessionCode, profile }) {
@@ -141,6 +176,18 @@ export function createSessionClient(options: SessionClientOptions): SessionClien
     leave() {
       connection?.send({ t: 'leave' });
       unpair(null);
+    },
+    changeAddress(address) {
+      const state = store.getState();
+      if (state.status !== 'paired') return;
+      const pairing = { ...state.pairing, address };
+      savePairing(pairing);
+      updatePairedState({ pairing });
+      resume();
+    },
+    setThreadOpen(nextIsThreadOpen) {
+      isThreadOpen = nextIsThreadOpen;
+      sendReceipt();
     },
     setVisible(nextIsVisible) {
       const hasWoken = nextIsVisible && !isVisible;

@@ -22,7 +22,7 @@ export function acceptClient(
   connection: WebSocketConnection,
 ): WebSocketHandlers {
   const { clock, errorReporter } = context.services;
-  const channel = createMessageChannel(connection);
+  const channel = createMessageChannel(connection, clock);
   const rateLimiter = createRateLimiter(clock, CLIENT_MESSAGE_RATE_LIMIT);
   const heartbeatTimer = createRestartableTimer(clock, () => connection.close(CloseCode.goingAway));
   let state: ConnectionState = { status: 'awaitingHandshake' };
@@ -37,7 +37,7 @@ export function acceptClient(
     if (state.status === 'closed') return;
     if (typeof result === 'string') return channel.refuse(result);
 
-    const device = serveDevice(context, channel, result.deviceId);
+    const device = serveDevice(context, channel, result);
     state = { status: 'serving', device };
     channel.send({ t: 'welcome', deviceToken: result.deviceToken });
     device.sendCurrentView();

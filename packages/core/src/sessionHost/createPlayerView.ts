@@ -3,6 +3,7 @@ import { createPlayerCombat } from '../combat/index.ts';
 import { createPlayerRoll } from '../dice/index.ts';
 import { DEFAULT_DISPLAY_PROFILE, type DeviceProfile } from '../pairing/index.ts';
 import { EMPTY_SHARED_CONTENT, type PlayerView, type SharedContent } from '../playerView/index.ts';
+import { createSessionContent } from './createSessionContent.ts';
 import type { TableState } from './tableState.ts';
 
 export interface Recipient extends DeviceProfile {
@@ -33,5 +34,6 @@ export function createPlayerView(state: TableState, recipient: Recipient): Playe
     device: { kind: recipient.kind, displayName: recipient.displayName },
     isBlanked: state.isBlanked,
     ...(state.isBlanked ? EMPTY_SHARED_CONTENT : createSharedContent(state)),
+    ...createSessionContent(state, recipient),
   };
 }

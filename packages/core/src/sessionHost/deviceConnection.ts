@@ -1,9 +1,21 @@
+import { CloseCode } from '../lanServer/index.ts';
+import { markMessages } from '../messages/index.ts';
 import type { DeviceMessage } from '../protocol/index.ts';
-import { markDeviceSeen, removeDevice } from '../tableSession/index.ts';
+import {
+  findDeviceByToken,
+  formatDeviceName,
+  markDeviceSeen,
+  markSessionStarted,
+  removeDevice,
+  type DeviceCredentials,
+  type PairedDevice,
+} from '../tableSession/index.ts';
 import { createPlayerView } from './createPlayerView.ts';
 import type { HostContext } from './hostContext.ts';
 import type { MessageChannel } from './messageChannel.ts';
+import { createRequestHandler } from './playerRequests.ts';
 import { createViewSender } from './viewSender.ts';
+import { sendXCardReceipts } from './xCardReceipts.ts';
 
 export interface DeviceConnection {
   sendCurrentView(): void;
@@ -13,17 +25,26 @@ export interface DeviceConnection {
 
 /** Serves an authenticated connection. The sender of every message is `deviceId`. */
 export function serveDevice(
-  { services, tableStore, runCommand, presence }: HostContext,
+  context: HostContext,
   channel: MessageChannel,
-  deviceId: string,
+  { deviceId, deviceToken }: DeviceCredentials,
 ): DeviceConnection {
+  const { services, tableStore, runCommand, presence } = context;
+  const handleRequest = createRequestHandler(context, deviceId);
   const sendView = createViewSender(channel, services.figurePaths);
   let lastSeenAt = services.clock.now();
 
+  function findDevice(): PairedDevice | undefined {
+    return tableStore.getState().devices.find(({ id }) => id === deviceId);
+  }
+
   function sendCurrentView(): void {
     const state = tableStore.getState();
-    const device = state.devices.find(({ id }) => id === deviceId);
-    if (device) sendView(createPlayerView(state, device));
+    const device = findDevice();
+    if (device) return sendView(createPlayerView(state, device));
+
+    // After a reattachment the token belongs to another row, as which the client reconnects.
+    if (findDeviceByToken(state.devices, deviceToken)) channel.close(CloseCode.goingAway);
     else channel.refuse('notPaired');
   }
 
@@ -33,15 +54,28 @@ export function serveDevice(
 
   async function handleMessage(message: DeviceMessage): Promise<void> {
     lastSeenAt = services.clock.now();
-    switch (message.t) {
-      case 'ping':
-        return channel.send({ t: 'pong' });
-      case 'leave':
-        return runCommand(removeDevice, deviceId);
+    if (message.t === 'ping') return channel.send({ t: 'pong' });
+    if (message.t === 'leave') return runCommand(removeDevice, deviceId);
+
+    const device = findDevice();
+    if (device?.kind !== 'player') return channel.close(CloseCode.policyViolation);
+    if (message.t === 'receipt') {
+      const { lastMessageId, status } = message;
+      // A receipt that cannot be stored is repeated on the next connection.
+      return runCommand(markMessages, { deviceId, sender: 'gm', lastMessageId, status }).catch(
+        services.errorReporter.report,
+      );
     }
+    const senderName = formatDeviceName(device, tableStore.getState().devices);
+    const result = await handleRequest(message, senderName);
+    channel.send({ t: 'ack', id: message.id, result });
   }
 
+  if (presence.store.getState().size === 0) {
+    runCommand(markSessionStarted, undefined).catch(services.errorReporter.report);
+  }
   const unsubscribe = tableStore.subscribe(sendCurrentView);
+  const stopReceipts = sendXCardReceipts(context.safetySignalLog, channel, deviceId);
   const removeConnection = presence.addConnection(deviceId);
   saveLastSeenAt();
 
@@ -50,6 +84,7 @@ export function serveDevice(
     handleMessage,
     dispose() {
       unsubscribe();
+      stopReceipts();
       removeConnection();
       saveLastSeenAt();
     },

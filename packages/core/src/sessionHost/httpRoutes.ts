@@ -30,6 +30,16 @@ const createAssetResponse = memoizeByReference(
   }),
 );
 
+/** Answers a page's reconnection probe and a receiver's check of its pairing. */
+function createStatusResponse({ tableStore }: HostContext, deviceToken: string): HttpResponse {
+  const isPaired = findDeviceByToken(tableStore.getState().devices, deviceToken) !== undefined;
+  return {
+    status: 200,
+    headers: { 'Content-Type': 'application/json', 'Cache-Control': 'no-store' },
+    body: strToU8(JSON.stringify({ isPaired })),
+  };
+}
+
 function canDownloadImage(context: HostContext, deviceToken: string, imagePath: string): boolean {
   const state = context.tableStore.getState();
   const device = findDeviceByToken(state.devices, deviceToken);
@@ -50,6 +60,7 @@ export async function handleHttpRequest(
 
   const imagePath = request.path.slice(1);
   const deviceToken = request.query.get('deviceToken') ?? '';
+  if (request.path === '/status') return createStatusResponse(context, deviceToken);
   if (!canDownloadImage(context, deviceToken, imagePath)) return NOT_FOUND_RESPONSE;
 
   return {

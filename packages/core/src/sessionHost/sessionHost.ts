@@ -5,7 +5,8 @@ import type { RunCommand } from '../commands/index.ts';
 import { startLanServer } from '../lanServer/index.ts';
 import type { Reader } from '../database/index.ts';
 import { MAX_CLIENT_MESSAGE_BYTES, WRONG_CODE_RATE_LIMIT } from '../protocol/index.ts';
-import type { TcpListener } from '../services/index.ts';
+import type { SafetySignalLog } from '../safetySignals/index.ts';
+import type { TcpListener, Unsubscribe } from '../services/index.ts';
 import { getTableSession, updateTableSession } from '../tableSession/index.ts';
 import { createRateLimiter } from '../timing/index.ts';
 import { acceptClient } from './acceptClient.ts';
@@ -13,6 +14,8 @@ import type { HostContext } from './hostContext.ts';
 import { handleHttpRequest } from './httpRoutes.ts';
 import { createPresence, type Presence } from './presence.ts';
 import type { TableStore } from './tableStore.ts';
+import { watchAlert, watchBreak } from './watchCountdowns.ts';
+import { watchShownHandout } from './watchShownHandout.ts';
 
 export type ListenerState =
   { status: 'stopped' | 'failed' } | { status: 'listening'; port: number };
@@ -21,6 +24,7 @@ export interface SessionHost {
   readonly tableStore: TableStore;
   readonly listenerStore: StoreApi<ListenerState>;
   readonly presenceStore: Presence['store'];
+  readonly safetySignalLog: SafetySignalLog;
   /** Listens on the stored port, replacing any listener: the OS may close one in the background. */
   start(): Promise<void>;
   stop(): Promise<void>;
@@ -32,22 +36,26 @@ interface SessionHostOptions {
   services: CoreServices;
   reader: Reader;
   runCommand: RunCommand;
+  safetySignalLog: SafetySignalLog;
   tableStore: TableStore;
 }
 
 export function createSessionHost(options: SessionHostOptions): SessionHost {
-  const { services, reader, runCommand, tableStore } = options;
+  const { services, reader, runCommand, tableStore, safetySignalLog } = options;
   const { tcpServer, clock, errorReporter } = services;
   const context: HostContext = {
-    services,
-    tableStore,
-    runCommand,
+    ...options,
     presence: createPresence(),
     wrongCodeLimiter: createRateLimiter(clock, WRONG_CODE_RATE_LIMIT),
   };
   const listenerStore = createStore<ListenerState>(() => ({ status: 'stopped' }));
   const mutex = new Mutex();
   let listener: TcpListener | undefined;
+  let watcherSubscriptions: Unsubscribe[] = [];
+
+  function stopWatchers(): void {
+    for (const unsubscribe of watcherSubscriptions) unsubscribe();
+  }
 
   async function closeListener(): Promise<void> {
     await listener?.close().catch(errorReporter.report);
@@ -75,9 +83,17 @@ export function createSessionHost(options: SessionHostOptions): SessionHost {
   return {
     tableStore,
     listenerStore,
+    safetySignalLog,
     presenceStore: context.presence.store,
     start: () =>
       mutex.runExclusive(async () => {
+        // Timers stall in the background, so the watchers compare their deadlines again.
+        stopWatchers();
+        watcherSubscriptions = [
+          watchAlert(context),
+          watchBreak(context),
+          watchShownHandout(context),
+        ];
         await closeListener();
         try {
           listenerStore.setState({ status: 'listening', port: await openListener() }, true);
@@ -88,6 +104,7 @@ export function createSessionHost(options: SessionHostOptions): SessionHost {
       }),
     stop: () =>
       mutex.runExclusive(async () => {
+        stopWatchers();
         await closeListener();
         listenerStore.setState({ status: 'stopped' }, true);
       }),

@@ -7,9 +7,11 @@ import { findShownHandout } from '../handouts/index.ts';
 import { EMPTY_SCENE_CONTENT } from '../protocol/index.ts';
 import { getWorkspace } from '../settings/index.ts';
 import { getTableSession, listDevices } from '../tableSession/index.ts';
+import { EMPTY_SESSION_RECORDS, SESSION_LOADERS } from './sessionLoaders.ts';
 import type { TableState } from './tableState.ts';
 
 export const INITIAL_TABLE_STATE: TableState = {
+  ...EMPTY_SESSION_RECORDS,
   system: DEFAULT_GAME_SYSTEM_ID,
   campaign: null,
   isBlanked: false,
@@ -22,12 +24,13 @@ export const INITIAL_TABLE_STATE: TableState = {
   liveSceneContent: EMPTY_SCENE_CONTENT,
 };
 
-interface TableLoader {
+export interface TableLoader {
   topic: ChangeTopic;
   load(reader: Reader, campaignId: string | undefined): Promise<Partial<TableState>>;
 }
 
 const TABLE_LOADERS: readonly TableLoader[] = [
+  ...SESSION_LOADERS,
   {
     topic: 'combat',
     load: async (reader, campaignId) => ({

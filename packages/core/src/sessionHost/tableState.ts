@@ -6,9 +6,10 @@ import type { SceneContent } from '../drawing/index.ts';
 import type { GameSystemId } from '../gameSystems/index.ts';
 import type { PlayerHandout } from '../handouts/index.ts';
 import type { PairedDevice } from '../tableSession/index.ts';
+import type { SessionRecords } from './sessionLoaders.ts';
 
 /** The GM's state from which every `PlayerView` is derived. It includes secrets. */
-export interface TableState {
+export interface TableState extends SessionRecords {
   system: GameSystemId;
   campaign: Campaign | null;
   isBlanked: boolean;

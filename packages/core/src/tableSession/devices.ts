@@ -1,14 +1,23 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
-import { eq } from 'drizzle-orm';
-import { defineCommand } from '../commands/index.ts';
+import { eq, isNull } from 'drizzle-orm';
+import { defineCommand, type ChangeTopic } from '../commands/index.ts';
 import type { Reader } from '../database/index.ts';
 import type { DeviceProfile } from '../pairing/index.ts';
 import { createId } from '../random/index.ts';
 import { nameSchema } from '../validation/index.ts';
-import { pairedDeviceTable } from './tables.ts';
+import { pairedDeviceTable, tableSessionTable } from './tables.ts';
 
 const DEVICE_TOKEN_BYTE_COUNT = 24;
+
+/** The topics of every query that joins the paired devices. */
+export const DEVICE_TOPICS: ChangeTopic[] = [
+  'devices',
+  'breaks',
+  'characterLinks',
+  'messages',
+  'sharedHandouts',
+];
 
 export type PairedDevice = typeof pairedDeviceTable.$inferSelect;
 
@@ -29,18 +38,32 @@ export function findDeviceByToken(
   return devices.find((device) => device.deviceTokenHash === deviceTokenHash);
 }
 
+/** Numbers the second and later of the `devices` that have the same name. */
+export function formatDeviceName(device: PairedDevice, devices: readonly PairedDevice[]): string {
+  const { id, displayName } = device;
+  const index = devices
+    .filter((candidate) => candidate.kind === device.kind && candidate.displayName === displayName)
+    .findIndex((candidate) => candidate.id === id);
+  return index > 0 ? `${displayName} (${index + 1})` : displayName;
+}
+
 /** Lists displays before players, each in the order of pairing. */
 export function listDevices(reader: Reader): Promise<PairedDevice[]> {
   return reader
     .select()
     .from(pairedDeviceTable)
+    .where(isNull(pairedDeviceTable.removedAt))
     .orderBy(pairedDeviceTable.kind, pairedDeviceTable.pairedAt);
 }
 
 export const pairDevice = defineCommand({
-  topics: ['devices'],
+  topics: ['devices', 'tableSession'],
   isAllowedWhenLocked: true,
   async execute({ transaction, now, random }, profile: DeviceProfile): Promise<DeviceCredentials> {
+    if ((await listDevices(transaction)).length === 0) {
+      await transaction.update(tableSessionTable).set({ pairedAddress: null });
+    }
+
     const deviceId = createId(random);
     const deviceToken = bytesToHex(random.getBytes(DEVICE_TOKEN_BYTE_COUNT));
     await transaction.insert(pairedDeviceTable).values({
@@ -67,7 +90,7 @@ export const markDeviceSeen = defineCommand({
 });
 
 export const renameDevice = defineCommand({
-  topics: ['devices'],
+  topics: DEVICE_TOPICS,
   isAllowedWhenLocked: true,
   async execute({ transaction }, input: Pick<PairedDevice, 'id' | 'displayName'>): Promise<void> {
     await transaction
@@ -78,9 +101,12 @@ export const renameDevice = defineCommand({
 });
 
 export const removeDevice = defineCommand({
-  topics: ['devices'],
+  topics: DEVICE_TOPICS,
   isAllowedWhenLocked: true,
-  async execute({ transaction }, deviceId: string): Promise<void> {
-    await transaction.delete(pairedDeviceTable).where(eq(pairedDeviceTable.id, deviceId));
+  async execute({ transaction, now }, deviceId: string): Promise<void> {
+    await transaction
+      .update(pairedDeviceTable)
+      .set({ removedAt: now })
+      .where(eq(pairedDeviceTable.id, deviceId));
   },
 });

@@ -1,7 +1,11 @@
+import { isNull, lt, or } from 'drizzle-orm';
 import { defineCommand } from '../commands/index.ts';
 import type { Reader } from '../database/index.ts';
 import { createSessionCode, DEFAULT_PORT } from '../pairing/index.ts';
 import { tableSessionTable } from './tables.ts';
+
+/** A device that connects later than this after `startedAt` begins another evening of play. */
+const MAX_SESSION_DURATION_MS = 12 * 60 * 60 * 1000;
 
 export type TableSession = Omit<typeof tableSessionTable.$inferSelect, 'id'>;
 
@@ -37,5 +41,17 @@ export const issueSessionCode = defineCommand({
   isAllowedWhenLocked: true,
   async execute({ transaction, random }): Promise<void> {
     await transaction.update(tableSessionTable).set({ sessionCode: createSessionCode(random) });
+  },
+});
+
+export const markSessionStarted = defineCommand({
+  topics: ['tableSession'],
+  isAllowedWhenLocked: true,
+  async execute({ transaction, now }): Promise<void> {
+    const { startedAt } = tableSessionTable;
+    await transaction
+      .update(tableSessionTable)
+      .set({ startedAt: now })
+      .where(or(isNull(startedAt), lt(startedAt, now - MAX_SESSION_DURATION_MS)));
   },
 });

@@ -20,3 +20,11 @@ export function formatTimeAgo(time: number, now: number): string {
   if (minuteCount < MINUTES_PER_DAY) return `${Math.floor(minuteCount / MINUTES_PER_HOUR)} h ago`;
   return formatRelativeDay(time, now);
 }
+
+/** Like `formatTimeAgo`, but it keeps the minutes after the first hour. */
+export function formatElapsedTime(time: number, now: number): string {
+  const minuteCount = differenceInMinutes(now, time);
+  if (minuteCount < MINUTES_PER_HOUR || minuteCount >= MINUTES_PER_DAY)
+    return formatTimeAgo(time, now);
+  return `${Math.floor(minuteCount / MINUTES_PER_HOUR)} h ${minuteCount % MINUTES_PER_HOUR} min ago`;
+}

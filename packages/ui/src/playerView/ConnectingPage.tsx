@@ -5,8 +5,14 @@ import { JoinPage } from './JoinPage.tsx';
 // A reachable host answers sooner, and rendering this page would only delay its picture.
 const APPEARANCE_DELAY_MS = 1000;
 
+interface ConnectingPageProps {
+  /** Further buttons. */
+  children: ReactNode;
+  onLeave: () => void;
+}
+
 /** Shown by a paired device that has no picture yet. */
-export function ConnectingPage({ onLeave }: { onLeave: () => void }): ReactNode {
+export function ConnectingPage({ children, onLeave }: ConnectingPageProps): ReactNode {
   const [isVisible, setIsVisible] = useState(false);
   useEffect(() => {
     const timerId = setTimeout(() => setIsVisible(true), APPEARANCE_DELAY_MS);
@@ -20,6 +26,7 @@ export function ConnectingPage({ onLeave }: { onLeave: () => void }): ReactNode 
       message="Stay on the same network as the GM, whose app must be open."
     >
       <LoadingState />
+      {children}
       <Button label="Leave table" onPress={onLeave} />
     </JoinPage>
   );

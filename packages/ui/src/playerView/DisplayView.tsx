@@ -9,6 +9,7 @@ import { SceneView } from '../scene/index.ts';
 import { useTheme } from '../theme/index.ts';
 import { DisplayArtwork } from './DisplayArtwork.tsx';
 import { DisplayInitiative } from './DisplayInitiative.tsx';
+import { DisplayOverlays } from './DisplayOverlays.tsx';
 import { createDisplayStyleHook, DisplayScaleContext, REFERENCE_SIZE } from './displayScale.ts';
 
 const useStyles = createDisplayStyleHook((theme, scale) => ({
@@ -40,6 +41,7 @@ function DisplayLayers({ view }: { view: PlayerView }): ReactNode {
       <MainLayer view={view} />
       {view.handout && <DisplayHandout handout={view.handout} />}
       {view.roll && <DisplayRoll roll={view.roll} />}
+      <DisplayOverlays view={view} />
     </View>
   );
 }

@@ -1,26 +1,42 @@
+import type { PlayerView } from '@tableside/core/playerView';
 import { getImageUrl, type PairedState, type SessionClient } from '@tableside/core/sessionClient';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useCallback, useState, type ComponentType, type ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ArtProvider } from '../art/index.ts';
-import { commonStyles, IconButton } from '../primitives/index.ts';
+import { commonStyles } from '../primitives/index.ts';
 import { ThemeProvider } from '../theme/index.ts';
 import { ConnectingPage } from './ConnectingPage.tsx';
 import { DeviceMenu } from './DeviceMenu.tsx';
 import { DisplayView } from './DisplayView.tsx';
-import { PersonalView } from './PersonalView.tsx';
 import { ReconnectingMark } from './ReconnectingMark.tsx';
+
+export interface PersonalDeviceProps {
+  client: SessionClient;
+  view: PlayerView;
+  isConnected: boolean;
+  /** The device menu while it is open. It covers its parent. */
+  menu: ReactNode;
+  onOpenMenu: () => void;
+}
 
 interface PairedViewProps {
   client: SessionClient;
   state: PairedState;
   /** Keeps a personal device's view clear of system bars. A display uses the whole screen. */
   SafeArea: ComponentType<{ children: ReactNode }>;
+  /** Renders a player's own device with the platform's image picker and back action. */
+  PersonalDevice: ComponentType<PersonalDeviceProps>;
   menuItems?: ReactNode;
 }
 
 /** Everything that a paired device shows, in the app and in a browser. */
-export function PairedView({ client, state, SafeArea, menuItems }: PairedViewProps): ReactNode {
+export function PairedView({
+  client,
+  state,
+  SafeArea,
+  PersonalDevice,
+  menuItems,
+}: PairedViewProps): ReactNode {
   const { pairing, replica, isConnected } = state;
   const windowSize = useWindowDimensions();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -32,13 +48,22 @@ export function PairedView({ client, state, SafeArea, menuItems }: PairedViewPro
   if (replica === null) {
     return (
       <SafeArea>
-        <ConnectingPage onLeave={client.leave} />
+        <ConnectingPage onLeave={client.leave}>{menuItems}</ConnectingPage>
       </SafeArea>
     );
   }
 
   const { view, figurePaths } = replica;
   const openMenu = (): void => setIsMenuOpen(true);
+  const menu = isMenuOpen && (
+    <DeviceMenu
+      deviceName={view.device.displayName}
+      onLeave={client.leave}
+      onClose={() => setIsMenuOpen(false)}
+    >
+      {menuItems}
+    </DeviceMenu>
+  );
 
   return (
     <ThemeProvider systemId={view.system}>
@@ -53,24 +78,19 @@ export function PairedView({ client, state, SafeArea, menuItems }: PairedViewPro
                 style={StyleSheet.absoluteFill}
                 onPress={openMenu}
               />
+              {!isConnected && <ReconnectingMark />}
+              {menu}
             </>
           ) : (
             <SafeArea>
-              <PersonalView
+              <PersonalDevice
+                client={client}
                 view={view}
-                actions={<IconButton label="Menu" icon={Ellipsis} onPress={openMenu} />}
+                isConnected={isConnected}
+                menu={menu}
+                onOpenMenu={openMenu}
               />
             </SafeArea>
-          )}
-          {!isConnected && <ReconnectingMark />}
-          {isMenuOpen && (
-            <DeviceMenu
-              deviceName={view.device.displayName}
-              onLeave={client.leave}
-              onClose={() => setIsMenuOpen(false)}
-            >
-              {menuItems}
-            </DeviceMenu>
           )}
         </View>
       </ArtProvider>

@@ -42,6 +42,10 @@ function getTitle({ combat, campaign }: PlayerView): string {
   return combat.rows.length > 0 ? formatRoundTitle(combat.round) : (campaign?.name ?? 'Tableside');
 }
 
+function getSubtitle({ character, device }: PlayerView): string {
+  return character ? `Playing ${character.name}` : `Joined as ${device.displayName}`;
+}
+
 interface PersonalViewProps {
   view: PlayerView;
   /** Buttons at the end of the header. */
@@ -56,7 +60,7 @@ export function PersonalView({ view, actions }: PersonalViewProps): ReactNode {
 
   return (
     <View style={styles.container}>
-      <Header title={getTitle(view)} subtitle={`Joined as ${view.device.displayName}`}>
+      <Header title={getTitle(view)} subtitle={getSubtitle(view)}>
         {actions}
       </Header>
       <View style={[commonStyles.fill, isLandscape && styles.landscape]}>

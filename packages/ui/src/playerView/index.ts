@@ -1,6 +1,11 @@
+export * from './AlertCard.tsx';
+export { formatReadyTally } from './DisplayBreak.tsx';
+export { DisplayScaleContext } from './displayScale.ts';
 export * from './DisplayView.tsx';
 export { HEALTH_BANDS } from './HealthBandLabel.tsx';
 export * from './JoinPage.tsx';
 export * from './joinMessages.ts';
+export * from './LiveAlert.tsx';
 export * from './PairedView.tsx';
+export * from './PersonalView.tsx';
 export * from './ProfileForm.tsx';

@@ -8,6 +8,7 @@ import { useState, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
 import { DiceButton } from '../dice/DiceButton.tsx';
+import { OverlayThumbnail } from '../session/OverlayThumbnail.tsx';
 import { BlankButton } from './BlankButton.tsx';
 import { DisplayPreviewSheet } from './DisplayPreviewSheet.tsx';
 import { formatAudience, formatDisplayTitle } from './displayStatus.ts';
@@ -68,6 +69,7 @@ export function DisplayBar(): ReactNode {
           <ErrorBoundary fallback={null} resetKeys={[liveSceneName]}>
             <Thumbnail view={view} />
           </ErrorBoundary>
+          <OverlayThumbnail view={view} />
         </View>
         <View style={commonStyles.fill}>
           <Text variant="control" numberOfLines={1}>

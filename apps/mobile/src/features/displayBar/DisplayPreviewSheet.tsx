@@ -7,8 +7,9 @@ import MonitorOff from 'lucide-react-native/icons/monitor-off';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useOpenTab } from '../../navigation/routes.ts';
 import { HandoutControls } from '../handouts/HandoutControls.tsx';
+import { DismissAlertButton } from '../session/alerts/DismissAlertButton.tsx';
+import { useOpenPairing } from '../session/sessionHooks.ts';
 import { formatAudience } from './displayStatus.ts';
 import { useConnectedDevices } from './tableHooks.ts';
 
@@ -32,11 +33,11 @@ export function DisplayPreviewSheet({
   const styles = useStyles();
   const devices = useConnectedDevices();
   const [size, handleLayout] = useMeasuredSize();
-  const openTab = useOpenTab();
+  const openPairingSegment = useOpenPairing();
 
   function openPairing(): void {
     onClose();
-    openTab('Session');
+    openPairingSegment();
   }
 
   return (
@@ -44,6 +45,7 @@ export function DisplayPreviewSheet({
       <View style={styles.frame} onLayout={handleLayout}>
         {size && <DisplayView view={view} size={size} />}
       </View>
+      <DismissAlertButton />
       <HandoutControls />
       {view.isBlanked && (
         <Notice

@@ -16,6 +16,8 @@ export function formatAudience(devices: readonly PairedDevice[]): string {
 /** Names the front-most layer of `view`. */
 export function formatDisplayTitle(view: PlayerView, liveSceneName: string | undefined): string {
   if (view.isBlanked) return 'Blanked';
+  if (view.alert) return `Alert: ${view.alert.text}`;
+  if (view.tableBreak) return 'Break';
   if (view.handout) return formatHandoutTitle(view.handout);
   if (liveSceneName !== undefined) return liveSceneName;
   return view.combat.rows.length > 0 ? 'Turn order' : 'Campaign cover';

@@ -6,7 +6,9 @@ import type { ReactNode } from 'react';
 import { StatusBar } from 'react-native';
 import { useStore } from 'zustand';
 import { useKeepAwake } from '../../hooks/index.ts';
+import { AppPersonalDevice } from './AppPersonalDevice.tsx';
 import { JoinScreen } from './JoinScreen.tsx';
+import { RescanButton } from './RescanButton.tsx';
 import { useSessionClient } from './useSessionClient.ts';
 
 function ClientScreen({ client }: { client: SessionClient }): ReactNode {
@@ -18,7 +20,13 @@ function ClientScreen({ client }: { client: SessionClient }): ReactNode {
   return (
     <>
       <StatusBar barStyle="light-content" hidden={isDisplay} />
-      <PairedView client={client} state={state} SafeArea={SafeArea} />
+      <PairedView
+        client={client}
+        state={state}
+        SafeArea={SafeArea}
+        PersonalDevice={AppPersonalDevice}
+        menuItems={!state.isConnected && <RescanButton client={client} />}
+      />
     </>
   );
 }

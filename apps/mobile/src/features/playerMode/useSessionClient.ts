@@ -1,5 +1,6 @@
 import {
   createSessionClient,
+  loadFileOutboxStorage,
   type Pairing,
   type SessionClient,
 } from '@tableside/core/sessionClient';
@@ -13,6 +14,8 @@ const PAIRING_KEY = 'pairing';
 
 async function loadSessionClient({
   secureStore,
+  fileStore,
+  random,
   socketClient,
   clock,
   errorReporter,
@@ -22,6 +25,8 @@ async function loadSessionClient({
   return createSessionClient({
     socketClient,
     clock,
+    random,
+    outboxStorage: await loadFileOutboxStorage(fileStore, errorReporter),
     storedPairing: storedJson === null ? null : (JSON.parse(storedJson) as Pairing),
     savePairing(pairing) {
       const pendingWrite = pairing

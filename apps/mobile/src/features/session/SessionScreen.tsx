@@ -1,14 +1,64 @@
-import { formatCount } from '@tableside/core/text';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { formatElapsedTime } from '@tableside/core/text';
 import { Screen } from '@tableside/ui/layout';
+import { SegmentBar } from '@tableside/ui/primitives';
 import type { ReactNode } from 'react';
+import { useCurrentTime } from '../../hooks/index.ts';
+import type { TabRoutes } from '../../navigation/routes.ts';
 import { useConnectedDevices } from '../displayBar/tableHooks.ts';
+import { AlertsSegment } from './alerts/AlertsSegment.tsx';
+import { BreakButton } from './breaks/BreakButton.tsx';
+import { MessagesSegment } from './messages/MessagesSegment.tsx';
+import { useDraftStores } from './messages/useDraftStores.ts';
 import { PairingSegment } from './pairing/PairingSegment.tsx';
+import { RELATIVE_TIME_INTERVAL_MS, useTableSession, useUnreadCount } from './sessionHooks.ts';
+import { ShareImageButton } from './sharing/ShareImageButton.tsx';
+import { XCardSegment } from './xCard/XCardSegment.tsx';
 
-export function SessionScreen(): ReactNode {
-  const connectedCount = useConnectedDevices().length;
+export function SessionScreen({
+  route,
+  navigation,
+}: BottomTabScreenProps<TabRoutes, 'Session'>): ReactNode {
+  const segment = route.params?.segment ?? 'pairing';
+  const now = useCurrentTime(RELATIVE_TIME_INTERVAL_MS);
+  const startedAt = useTableSession()?.startedAt ?? now;
+  const isAnyDeviceConnected = useConnectedDevices().length > 0;
+  const unreadCount = useUnreadCount();
+  const getDraftStore = useDraftStores();
+
   return (
-    <Screen title="Session" subtitle={`${formatCount(connectedCount, 'device')} connected`}>
-      <PairingSegment />
+    <Screen
+      title="Session"
+      subtitle={
+        isAnyDeviceConnected
+          ? `Started ${formatElapsedTime(startedAt, now)}`
+          : 'No devices connected'
+      }
+      actions={
+        <>
+          <ShareImageButton />
+          <BreakButton />
+        </>
+      }
+    >
+      <SegmentBar
+        segments={[
+          { value: 'pairing', label: 'Pairing' },
+          {
+            value: 'messages',
+            label: 'Messages',
+            detail: unreadCount > 0 ? String(unreadCount) : undefined,
+          },
+          { value: 'alerts', label: 'Alerts' },
+          { value: 'xCard', label: 'X-card' },
+        ]}
+        value={segment}
+        onChange={(nextSegment) => navigation.setParams({ segment: nextSegment })}
+      />
+      {segment === 'pairing' && <PairingSegment />}
+      {segment === 'messages' && <MessagesSegment getDraftStore={getDraftStore} />}
+      {segment === 'alerts' && <AlertsSegment />}
+      {segment === 'xCard' && <XCardSegment />}
     </Screen>
   );
 }

@@ -1,20 +1,79 @@
-import type { PairedDevice } from '@tableside/core/tableSession';
+import { reattachDevice } from '@tableside/core/sessionHost';
+import {
+  findSuggestedCandidate,
+  formatDeviceName,
+  listReattachCandidates,
+  type PairedDevice,
+} from '@tableside/core/tableSession';
 import { formatTimeAgo } from '@tableside/core/text';
-import { IconBadge, ListRow, Section, Text } from '@tableside/ui/primitives';
-import Smartphone from 'lucide-react-native/icons/smartphone';
+import { Button, IconBadge, ListRow, Row, Section, Text } from '@tableside/ui/primitives';
+import { createStyleHook } from '@tableside/ui/theme';
+import Link from 'lucide-react-native/icons/link';
 import Tv from 'lucide-react-native/icons/tv';
 import { useState, type ReactNode } from 'react';
-import { useCurrentTime } from '../../../hooks/index.ts';
-import { useConnectedDevices, useTableState } from '../../displayBar/tableHooks.ts';
+import { View } from 'react-native';
+import { useCommand, useCurrentTime } from '../../../hooks/index.ts';
+import { useTableState } from '../../displayBar/tableHooks.ts';
+import { DeviceAvatar } from '../DeviceAvatar.tsx';
+import { RELATIVE_TIME_INTERVAL_MS, useCharacterLink, useConnectedIds } from '../sessionHooks.ts';
 import { DeviceSheet } from './DeviceSheet.tsx';
 
-const REFRESH_INTERVAL_MS = 30_000;
+const KIND_LABELS = { display: 'Display', player: 'Player' };
+
+const useStyles = createStyleHook(({ colors, borderRadius }) => ({
+  withSuggestion: { borderRadius, backgroundColor: colors.activeSurface },
+  suggestion: { padding: 8, paddingLeft: 12 },
+  question: { flex: 1 },
+}));
+
+function DeviceRow({ device, onPress }: { device: PairedDevice; onPress: () => void }): ReactNode {
+  const styles = useStyles();
+  const devices = useTableState((state) => state.devices);
+  const connectedIds = useConnectedIds();
+  const link = useCharacterLink(device.id);
+  const now = useCurrentTime(RELATIVE_TIME_INTERVAL_MS);
+  const runReattach = useCommand(reattachDevice);
+  const isConnected = connectedIds.has(device.id);
+  const suggestion = findSuggestedCandidate(
+    device,
+    listReattachCandidates(device, devices, connectedIds),
+  );
+
+  return (
+    <View style={suggestion && styles.withSuggestion}>
+      <ListRow
+        title={formatDeviceName(device, devices)}
+        subtitle={link?.characterName ?? KIND_LABELS[device.kind]}
+        leading={<DeviceAvatar deviceId={device.id} kind={device.kind} />}
+        trailing={
+          <Text variant="caption" color={isConnected ? 'success' : 'warning'}>
+            {isConnected ? 'Connected' : `Lost ${formatTimeAgo(device.lastSeenAt, now)}`}
+          </Text>
+        }
+        onPress={onPress}
+      />
+      {suggestion && (
+        <Row style={styles.suggestion}>
+          <Text variant="caption" style={styles.question}>
+            Is this “{formatDeviceName(suggestion, devices)}”, back after a new scan?
+          </Text>
+          <Button
+            isCompact
+            label="Reattach"
+            variant="primary"
+            icon={Link}
+            onPress={() => runReattach({ newDeviceId: device.id, previousDeviceId: suggestion.id })}
+          />
+        </Row>
+      )}
+    </View>
+  );
+}
 
 export function DeviceList(): ReactNode {
   const devices = useTableState((state) => state.devices);
-  const connectedDevices = useConnectedDevices();
-  const now = useCurrentTime(REFRESH_INTERVAL_MS);
-  const [openedDevice, setOpenedDevice] = useState<PairedDevice | null>(null);
+  const [openedId, setOpenedId] = useState<string | null>(null);
+  const openedDevice = devices.find(({ id }) => id === openedId);
 
   return (
     <Section title="At the table">
@@ -25,25 +84,10 @@ export function DeviceList(): ReactNode {
           leading={<IconBadge icon={Tv} color="textMuted" />}
         />
       )}
-      {devices.map((device) => {
-        const isConnected = connectedDevices.includes(device);
-        const isDisplay = device.kind === 'display';
-        return (
-          <ListRow
-            key={device.id}
-            title={device.displayName}
-            subtitle={isDisplay ? 'Display' : 'Player'}
-            leading={<IconBadge icon={isDisplay ? Tv : Smartphone} />}
-            trailing={
-              <Text variant="caption" color={isConnected ? 'success' : 'warning'}>
-                {isConnected ? 'Connected' : `Lost ${formatTimeAgo(device.lastSeenAt, now)}`}
-              </Text>
-            }
-            onPress={() => setOpenedDevice(device)}
-          />
-        );
-      })}
-      {openedDevice && <DeviceSheet device={openedDevice} onClose={() => setOpenedDevice(null)} />}
+      {devices.map((device) => (
+        <DeviceRow key={device.id} device={device} onPress={() => setOpenedId(device.id)} />
+      ))}
+      {openedDevice && <DeviceSheet device={openedDevice} onClose={() => setOpenedId(null)} />}
     </Section>
   );
 }

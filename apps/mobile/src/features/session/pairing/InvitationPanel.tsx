@@ -5,11 +5,13 @@ import { useToast } from '@tableside/ui/layout';
 import { Button, Chip, Column, EmptyState, LoadingState, Row } from '@tableside/ui/primitives';
 import Network from 'lucide-react-native/icons/network';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Tv from 'lucide-react-native/icons/tv';
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useAppCore, useCommand, useTopicQuery, useWorkspace } from '../../../hooks/index.ts';
 import { AddressSheet } from './AddressSheet.tsx';
 import { InvitationCard } from './InvitationCard.tsx';
+import { ReceiverSheet } from './ReceiverSheet.tsx';
 import { useLanAddresses } from './useLanAddresses.ts';
 
 /** Shows how to join, or why nobody can. */
@@ -22,6 +24,7 @@ export function InvitationPanel(): ReactNode {
   const runIssueCode = useCommand(issueSessionCode);
   const showToast = useToast();
   const [isChoosingAddress, setIsChoosingAddress] = useState(false);
+  const [isPairingReceiver, setIsPairingReceiver] = useState(false);
 
   if (listener.status === 'failed') {
     return (
@@ -43,6 +46,9 @@ export function InvitationPanel(): ReactNode {
 
   const { sessionCode, hostPreference } = tableSession;
   const host = selectHost(addresses, hostPreference);
+  const { port } = listener;
+  const invitation =
+    host === null ? null : { v: PROTOCOL_VERSION, host, port, sessionCode, sys: system };
 
   function issueCode(): void {
     runIssueCode(undefined, () =>
@@ -52,7 +58,7 @@ export function InvitationPanel(): ReactNode {
 
   return (
     <Column gap={4}>
-      {host === null ? (
+      {invitation === null ? (
         <EmptyState
           figure="aerial-signal"
           title="Join a local network or hotspot"
@@ -66,24 +72,21 @@ export function InvitationPanel(): ReactNode {
         </EmptyState>
       ) : (
         <>
-          <InvitationCard
-            invitation={{
-              v: PROTOCOL_VERSION,
-              host,
-              port: listener.port,
-              sessionCode,
-              sys: system,
-            }}
-          />
+          <InvitationCard invitation={invitation} />
           <Row wraps gap={6}>
+            <Chip label="Pair a receiver" icon={Tv} onPress={() => setIsPairingReceiver(true)} />
             <Chip
-              label="Change address"
+              label="Address"
+              aria-label="Change address"
               icon={Network}
               onPress={() => setIsChoosingAddress(true)}
             />
             <Chip label="New code" icon={RefreshCw} onPress={issueCode} />
           </Row>
         </>
+      )}
+      {isPairingReceiver && invitation && (
+        <ReceiverSheet invitation={invitation} onClose={() => setIsPairingReceiver(false)} />
       )}
       {isChoosingAddress && (
         <AddressSheet

@@ -4,7 +4,9 @@ import { Column, commonStyles } from '@tableside/ui/primitives';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useKeepAwake } from '../../../hooks/index.ts';
+import { InitiativeRequestRow } from '../InitiativeRequestRow.tsx';
 import { DeviceList } from './DeviceList.tsx';
+import { EndSessionButton } from './EndSessionButton.tsx';
 import { InvitationPanel } from './InvitationPanel.tsx';
 
 const styles = StyleSheet.create({ sideBySide: { flexDirection: 'row' } });
@@ -19,9 +21,11 @@ export function PairingSegment(): ReactNode {
         <View style={isWide && commonStyles.fill}>
           <InvitationPanel />
         </View>
-        <View style={isWide && commonStyles.fill}>
+        <Column gap={12} style={isWide && commonStyles.fill}>
           <DeviceList />
-        </View>
+          <InitiativeRequestRow />
+          <EndSessionButton />
+        </Column>
       </Column>
     </ScrollArea>
   );

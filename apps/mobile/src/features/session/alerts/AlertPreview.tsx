@@ -1,0 +1,21 @@
+import type { AlertContent } from '@tableside/core/alerts';
+import { AlertCard, DisplayScaleContext, PHONE_ALERT_SCALE } from '@tableside/ui/playerView';
+import type { ReactNode } from 'react';
+import { useWorkspace } from '../../../hooks/index.ts';
+
+export function formatAlertTimer(dismissSeconds: number): string {
+  return dismissSeconds === 0 ? 'Until dismissed' : `${dismissSeconds} s`;
+}
+
+export function AlertPreview({
+  alert,
+}: {
+  alert: Omit<AlertContent, 'dismissSeconds'>;
+}): ReactNode {
+  const { system } = useWorkspace();
+  return (
+    <DisplayScaleContext value={PHONE_ALERT_SCALE}>
+      <AlertCard alert={alert} system={system} />
+    </DisplayScaleContext>
+  );
+}

@@ -1,0 +1,56 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  addAlertPreset,
+  alertContentSchema,
+  deleteAlertPreset,
+  updateAlertPreset,
+  type AlertPreset,
+} from '@tableside/core/alerts';
+import { useToast } from '@tableside/ui/layout';
+import { Button } from '@tableside/ui/primitives';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { FormSheet } from '../../../components/FormSheet.tsx';
+import { useAppCore, useCommand } from '../../../hooks/index.ts';
+import { AlertFields } from './AlertFields.tsx';
+
+interface EditPresetSheetProps {
+  preset: AlertPreset;
+  onClose: () => void;
+}
+
+export function EditPresetSheet({ preset, onClose }: EditPresetSheetProps): ReactNode {
+  const { runCommand } = useAppCore();
+  const form = useForm({ resolver: zodResolver(alertContentSchema), defaultValues: preset });
+  const runDelete = useCommand(deleteAlertPreset);
+  const runAdd = useCommand(addAlertPreset);
+  const showToast = useToast();
+
+  function deletePreset(): void {
+    runDelete(preset.id, () => {
+      onClose();
+      showToast({
+        message: 'Preset deleted',
+        action: { label: 'Undo', onPress: () => runAdd(preset) },
+      });
+    });
+  }
+
+  return (
+    <FormSheet
+      title="Edit preset"
+      form={form}
+      submitLabel="Save"
+      secondaryAction={
+        <Button label="Delete" variant="secondaryDanger" icon={Trash} onPress={deletePreset} />
+      }
+      onSubmit={(content) =>
+        runCommand(updateAlertPreset, { ...content, id: preset.id }).then(onClose)
+      }
+      onClose={onClose}
+    >
+      <AlertFields />
+    </FormSheet>
+  );
+}

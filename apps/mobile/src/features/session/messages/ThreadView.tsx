@@ -1,0 +1,106 @@
+import type { MessageImage } from '@tableside/core/chat';
+import { importImage } from '@tableside/core/images';
+import { markMessages, sendGmMessage } from '@tableside/core/messages';
+import type { PairedDevice } from '@tableside/core/tableSession';
+import {
+  ChatComposer,
+  createThreadItem,
+  ImageViewer,
+  MessageList,
+  type ChatDraft,
+} from '@tableside/ui/chat';
+import { Sheet, useForegroundChange } from '@tableside/ui/layout';
+import { Button, LoadingState } from '@tableside/ui/primitives';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useAppCore, useCommand, useErrorHandler, useServices } from '../../../hooks/index.ts';
+import { DeleteThreadButton } from './DeleteThreadButton.tsx';
+import type { DraftStore } from './useDraftStores.ts';
+import { usePhotoPicker } from './usePhotoPicker.ts';
+import { useThreadMessages } from './useThreadMessages.ts';
+
+function GmComposer({
+  deviceId,
+  draftStore,
+}: {
+  deviceId: string;
+  draftStore: DraftStore;
+}): ReactNode {
+  const services = useServices();
+  const { runCommand } = useAppCore();
+  const handleError = useErrorHandler();
+  const pickPhoto = usePhotoPicker();
+
+  async function pickImage(): Promise<MessageImage | null> {
+    const uri = await pickPhoto();
+    return uri === null ? null : importImage(services, uri, 'art');
+  }
+
+  async function sendDraft(draft: ChatDraft<MessageImage>): Promise<boolean> {
+    try {
+      await runCommand(sendGmMessage, { ...draft, deviceId });
+      return true;
+    } catch (error) {
+      handleError(error);
+      return false;
+    }
+  }
+
+  return (
+    <ChatComposer
+      draftStore={draftStore}
+      pickImage={pickImage}
+      getImageUri={({ imagePath }) => services.fileStore.getUri(imagePath)}
+      onSend={sendDraft}
+    />
+  );
+}
+
+interface ThreadViewProps {
+  device: PairedDevice;
+  draftStore: DraftStore;
+}
+
+/** One player's thread. Its messages count as read while it is mounted in the foreground. */
+export function ThreadView({ device, draftStore }: ThreadViewProps): ReactNode {
+  const { fileStore } = useServices();
+  const { messages, hasEarlierMessages, loadEarlierMessages } = useThreadMessages(device.id);
+  const runMark = useCommand(markMessages);
+  const [openedImageUri, setOpenedImageUri] = useState<string | null>(null);
+  const [isInForeground, setIsInForeground] = useState(true);
+  useForegroundChange(setIsInForeground);
+
+  const unreadMessages = messages?.filter(
+    ({ sender, status }) => sender === 'player' && status !== 'read',
+  );
+  const lastMessageId = unreadMessages?.at(-1)?.id;
+  useEffect(() => {
+    if (lastMessageId === undefined || !isInForeground) return;
+    runMark({ deviceId: device.id, sender: 'player', lastMessageId, status: 'read' });
+  }, [runMark, device.id, lastMessageId, isInForeground]);
+
+  if (!messages) return <LoadingState />;
+  return (
+    <>
+      <MessageList
+        items={messages.map((message) => createThreadItem(message, 'gm', fileStore.getUri))}
+        emptyMessage={`Only ${device.displayName} can read what you write here.`}
+        header={
+          hasEarlierMessages && (
+            <Button label="Show earlier messages" onPress={loadEarlierMessages} />
+          )
+        }
+        onOpenImage={setOpenedImageUri}
+      />
+      {device.removedAt === null ? (
+        <GmComposer deviceId={device.id} draftStore={draftStore} />
+      ) : (
+        <DeleteThreadButton device={device} />
+      )}
+      {openedImageUri !== null && (
+        <Sheet isFullHeight title="Picture" onClose={() => setOpenedImageUri(null)}>
+          <ImageViewer uri={openedImageUri} />
+        </Sheet>
+      )}
+    </>
+  );
+}

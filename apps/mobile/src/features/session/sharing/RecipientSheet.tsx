@@ -1,0 +1,101 @@
+import { createPlayerHandout, type Handout } from '@tableside/core/handouts';
+import { addTableHandout, sendPrivateHandout } from '@tableside/core/sharedHandouts';
+import { formatDeviceName, type PairedDevice } from '@tableside/core/tableSession';
+import { formatCount } from '@tableside/core/text';
+import { SwitchRow } from '@tableside/ui/forms';
+import { Sheet, useToast } from '@tableside/ui/layout';
+import { Button, commonStyles, Section, Text } from '@tableside/ui/primitives';
+import { useMutation } from '@tanstack/react-query';
+import Cast from 'lucide-react-native/icons/cast';
+import Lock from 'lucide-react-native/icons/lock';
+import { useState, type ReactNode } from 'react';
+import { useActiveCampaign, useAppCore, useErrorHandler } from '../../../hooks/index.ts';
+import { useShowHandout } from '../../handouts/useShowHandout.ts';
+import { DeviceAvatar } from '../DeviceAvatar.tsx';
+import { usePlayerDevices } from '../sessionHooks.ts';
+
+interface RecipientSheetProps {
+  handout: Handout;
+  /** A preview of the handout. */
+  children?: ReactNode;
+  onClose: () => void;
+}
+
+/** Sends a handout to the whole table, or to the chosen players alone. */
+export function RecipientSheet({ handout, children, onClose }: RecipientSheetProps): ReactNode {
+  const { runCommand } = useAppCore();
+  const campaignId = useActiveCampaign().id;
+  const players = usePlayerDevices();
+  const showHandout = useShowHandout();
+  const showToast = useToast();
+  const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  const deviceIds = selectedIds.filter((id) => players.some((player) => player.id === id));
+
+  function setSelected({ id }: PairedDevice, isSelected: boolean): void {
+    setSelectedIds(
+      isSelected ? [...deviceIds, id] : deviceIds.filter((deviceId) => deviceId !== id),
+    );
+  }
+
+  async function shareHandout(audience: 'everyone' | 'selected'): Promise<void> {
+    if (audience === 'everyone') {
+      await runCommand(addTableHandout, { campaignId, handout: createPlayerHandout(handout) });
+      return showHandout(handout);
+    }
+    await runCommand(sendPrivateHandout, { campaignId, handout, deviceIds });
+    showToast({ message: `Sent privately to ${formatCount(deviceIds.length, 'player')}` });
+  }
+
+  const { mutate, isPending } = useMutation({
+    mutationFn: shareHandout,
+    onSuccess: onClose,
+    onError: useErrorHandler(),
+  });
+
+  return (
+    <Sheet
+      title="Who sees it?"
+      subtitle={handout.kind === 'art' ? handout.name : handout.title}
+      onClose={onClose}
+      footer={
+        deviceIds.length === 0 ? (
+          <Button
+            label="Show everyone"
+            icon={Cast}
+            isBusy={isPending}
+            style={commonStyles.fill}
+            onPress={() => mutate('everyone')}
+          />
+        ) : (
+          <Button
+            label={`Send to ${formatCount(deviceIds.length, 'player')}`}
+            variant="primary"
+            icon={Lock}
+            isBusy={isPending}
+            style={commonStyles.fill}
+            onPress={() => mutate('selected')}
+          />
+        )
+      }
+    >
+      {children}
+      {players.length === 0 ? (
+        <Text color="textMuted">
+          To send this to one player alone, have them join with their phone.
+        </Text>
+      ) : (
+        <Section title="Only these players">
+          {players.map((player) => (
+            <SwitchRow
+              key={player.id}
+              title={formatDeviceName(player, players)}
+              leading={<DeviceAvatar deviceId={player.id} />}
+              isOn={deviceIds.includes(player.id)}
+              onChange={(isOn) => setSelected(player, isOn)}
+            />
+          ))}
+        </Section>
+      )}
+    </Sheet>
+  );
+}

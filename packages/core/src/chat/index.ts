@@ -1,0 +1,3 @@
+export * from './chat.ts';
+export * from './encodeUpload.ts';
+export * from './readJpegSize.ts';

@@ -1,0 +1,2 @@
+export * from './pairReceiver.ts';
+export * from './receiverProtocol.ts';

@@ -1,0 +1,3 @@
+export * from './safetySignalLog.ts';
+export * from './storage.ts';
+export * from './tables.ts';

@@ -1,0 +1,3 @@
+export * from './commands.ts';
+export * from './queries.ts';
+export * from './tables.ts';

@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+import { Image, View } from 'react-native';
+import { commonStyles } from '../primitives/index.ts';
+import { useTheme } from '../theme/index.ts';
+
+/** Shows a whole picture in the space of its parent. */
+export function ImageViewer({ uri }: { uri: string }): ReactNode {
+  const backgroundColor = useTheme().colors.displayBackground;
+  return (
+    <View style={[commonStyles.fill, { backgroundColor }]}>
+      <Image aria-label="Picture" source={{ uri }} resizeMode="contain" style={commonStyles.fill} />
+    </View>
+  );
+}

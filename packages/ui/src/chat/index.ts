@@ -1,0 +1,5 @@
+export * from './ChatComposer.tsx';
+export * from './CountBadge.tsx';
+export * from './ImageViewer.tsx';
+export * from './MessageList.tsx';
+export * from './threadItem.ts';

@@ -1,0 +1,2 @@
+export * from './PersonalDevice.tsx';
+export { HandoutRow } from './ReceivedHandouts.tsx';

@@ -1,0 +1,46 @@
+import type { MessageStatus } from '@tableside/core/chat';
+import type { OutboxEntry, SessionClient } from '@tableside/core/sessionClient';
+import { use, useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import { ClockContext } from '../countdown/index.ts';
+
+// The receipt disappears, so that a neighbour who glances at the phone later learns nothing.
+const RECEIPT_DURATION_MS = 5_000;
+
+function findUnsentXCardId(entries: readonly OutboxEntry[]): string | undefined {
+  return entries.find(({ request }) => request.t === 'xcard')?.request.id;
+}
+
+interface XCard {
+  /** The state of the latest X-card, shortly after it has changed. */
+  receipt: MessageStatus | null;
+  sendXCard: () => void;
+}
+
+export function useXCard(client: SessionClient): XCard {
+  const clock = use(ClockContext);
+  const unsentId = useStore(client.outboxStore, findUnsentXCardId);
+  const readId = useStore(client.readXCardIdStore);
+  const [xCardId, setXCardId] = useState(unsentId);
+  const [expiredStatus, setExpiredStatus] = useState<MessageStatus | null>(null);
+
+  function getStatus(): MessageStatus | null {
+    if (xCardId === undefined) return null;
+    if (unsentId !== undefined) return 'sending';
+    return readId === xCardId ? 'read' : 'delivered';
+  }
+
+  const status = getStatus();
+  useEffect(() => {
+    if (status === null || status === 'sending') return;
+    return clock.setTimer(() => setExpiredStatus(status), RECEIPT_DURATION_MS);
+  }, [clock, status, xCardId]);
+
+  return {
+    receipt: status === expiredStatus ? null : status,
+    sendXCard() {
+      setExpiredStatus(null);
+      setXCardId(client.sendXCard());
+    },
+  };
+}
