@@ -1,3 +1,21 @@
+CREATE TABLE `active_alert` (
+	`id` text PRIMARY KEY NOT NULL,
+	`level` text NOT NULL,
+	`speaker` text NOT NULL,
+	`text` text NOT NULL,
+	`dismiss_seconds` integer NOT NULL,
+	`pushed_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `alert_presets` (
+	`id` text PRIMARY KEY NOT NULL,
+	`level` text NOT NULL,
+	`speaker` text NOT NULL,
+	`text` text NOT NULL,
+	`dismiss_seconds` integer NOT NULL,
+	`created_at` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `custom_monsters` (
 	`id` text PRIMARY KEY NOT NULL,
 	`system` text NOT NULL,
@@ -11,6 +29,21 @@ CREATE TABLE `custom_monsters` (
 CREATE TABLE `monster_pictures` (
 	`monster_id` text PRIMARY KEY NOT NULL,
 	`image_path` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `break_participants` (
+	`device_id` text PRIMARY KEY NOT NULL,
+	`break_id` text NOT NULL,
+	`status` text NOT NULL,
+	FOREIGN KEY (`device_id`) REFERENCES `paired_devices`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`break_id`) REFERENCES `table_break`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `table_break` (
+	`id` text PRIMARY KEY NOT NULL,
+	`started_at` integer NOT NULL,
+	`ends_at` integer NOT NULL,
+	`is_over` integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `campaigns` (
@@ -43,6 +76,15 @@ CREATE TABLE `scenes` (
 );
 --> statement-breakpoint
 CREATE INDEX `scenes_campaign_id` ON `scenes` (`campaign_id`);--> statement-breakpoint
+CREATE TABLE `character_links` (
+	`device_id` text NOT NULL,
+	`character_id` text NOT NULL,
+	`initiative_request` text,
+	PRIMARY KEY(`device_id`, `character_id`),
+	FOREIGN KEY (`device_id`) REFERENCES `paired_devices`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`character_id`) REFERENCES `characters`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `combat_revisions` (
 	`campaign_id` text NOT NULL,
 	`revision` integer NOT NULL,
@@ -115,6 +157,23 @@ CREATE TABLE `loot_items` (
 --> statement-breakpoint
 CREATE INDEX `loot_items_campaign_id` ON `loot_items` (`campaign_id`);--> statement-breakpoint
 CREATE INDEX `loot_items_claimed_by` ON `loot_items` (`claimed_by`);--> statement-breakpoint
+CREATE TABLE `messages` (
+	`position` integer PRIMARY KEY NOT NULL,
+	`id` text NOT NULL,
+	`device_id` text NOT NULL,
+	`sender` text NOT NULL,
+	`text` text NOT NULL,
+	`image` text,
+	`handout_id` text,
+	`sent_at` integer NOT NULL,
+	`status` text NOT NULL,
+	FOREIGN KEY (`device_id`) REFERENCES `paired_devices`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`handout_id`) REFERENCES `shared_handouts`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `messages_device_id` ON `messages` (`device_id`);--> statement-breakpoint
+CREATE INDEX `messages_handout_id` ON `messages` (`handout_id`);--> statement-breakpoint
+CREATE UNIQUE INDEX `messages_device_id_id` ON `messages` (`device_id`,`id`);--> statement-breakpoint
 CREATE TABLE `npcs` (
 	`id` text PRIMARY KEY NOT NULL,
 	`campaign_id` text NOT NULL,
@@ -139,6 +198,14 @@ CREATE TABLE `characters` (
 );
 --> statement-breakpoint
 CREATE INDEX `characters_campaign_id` ON `characters` (`campaign_id`);--> statement-breakpoint
+CREATE TABLE `safety_signals` (
+	`id` text PRIMARY KEY NOT NULL,
+	`device_id` text NOT NULL,
+	`sender_name` text NOT NULL,
+	`sent_at` integer NOT NULL,
+	`acknowledged` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `settings` (
 	`id` integer PRIMARY KEY DEFAULT 1 NOT NULL,
 	`role` text,
@@ -147,13 +214,24 @@ CREATE TABLE `settings` (
 	FOREIGN KEY (`active_campaign_id`) REFERENCES `campaigns`(`id`) ON UPDATE no action ON DELETE set null
 );
 --> statement-breakpoint
+CREATE TABLE `shared_handouts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`campaign_id` text NOT NULL,
+	`handout` text NOT NULL,
+	`is_private` integer NOT NULL,
+	`shared_at` integer NOT NULL,
+	FOREIGN KEY (`campaign_id`) REFERENCES `campaigns`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `shared_handouts_campaign_id` ON `shared_handouts` (`campaign_id`,`is_private`);--> statement-breakpoint
 CREATE TABLE `paired_devices` (
 	`id` text PRIMARY KEY NOT NULL,
 	`kind` text NOT NULL,
 	`display_name` text NOT NULL,
 	`device_token_hash` text NOT NULL,
 	`paired_at` integer NOT NULL,
-	`last_seen_at` integer NOT NULL
+	`last_seen_at` integer NOT NULL,
+	`removed_at` integer
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `paired_devices_device_token_hash` ON `paired_devices` (`device_token_hash`);--> statement-breakpoint
@@ -162,7 +240,9 @@ CREATE TABLE `table_session` (
 	`session_code` text NOT NULL,
 	`port` integer NOT NULL,
 	`host_preference` text,
-	`is_blanked` integer NOT NULL
+	`is_blanked` integer NOT NULL,
+	`paired_address` text,
+	`started_at` integer
 );
 --> statement-breakpoint
 CREATE TABLE `custom_roll_tables` (
