@@ -7,6 +7,8 @@ import { DiceSheetHost } from '../features/dice/DiceSheet.tsx';
 import { QuickActions } from '../features/displayBar/QuickActions.tsx';
 import { HostLifecycle } from '../features/session/HostLifecycle.tsx';
 import { SessionBanners } from '../features/session/SessionBanners.tsx';
+import { ReferenceSheetHost } from '../features/toolkit/referenceSheet.tsx';
+import { ToolkitProvider } from '../features/toolkit/toolkitContext.tsx';
 import { UnlockSheetHost } from '../features/unlock/UnlockSheetHost.tsx';
 import { UnlockPromptProvider, useTopicQuery, WorkspaceContext } from '../hooks/index.ts';
 import { NavigationProvider } from '../navigation/NavigationProvider.tsx';
@@ -37,11 +39,14 @@ export function AppShell(): ReactNode {
               {/* A new key discards the screens and sheets of the previous role or campaign. */}
               <NavigationProvider key={`${workspace.settings.role} ${workspace.campaign?.id}`}>
                 <TableOverlays>
-                  <PortalHost>
-                    <RootNavigator />
-                    <DiceSheetHost />
-                    <UnlockSheetHost />
-                  </PortalHost>
+                  <ToolkitProvider>
+                    <PortalHost>
+                      <RootNavigator />
+                      <ReferenceSheetHost />
+                      <DiceSheetHost />
+                      <UnlockSheetHost />
+                    </PortalHost>
+                  </ToolkitProvider>
                 </TableOverlays>
                 {isGm && <SessionBanners />}
               </NavigationProvider>

@@ -9,6 +9,7 @@ import { LicencesScreen } from '../features/licences/LicencesScreen.tsx';
 import { JournalEntryScreen } from '../features/journal/JournalEntryScreen.tsx';
 import { PlayerModeScreen } from '../features/playerMode/PlayerModeScreen.tsx';
 import { SettingsScreen } from '../features/settings/SettingsScreen.tsx';
+import { EntryScreen } from '../features/toolkit/detail/EntryPane.tsx';
 import { useWorkspace } from '../hooks/index.ts';
 import type { RootRoutes } from './routes.ts';
 import { TabNavigator } from './TabNavigator.tsx';
@@ -31,6 +32,7 @@ export function RootNavigator(): ReactNode {
       {settings.role === 'gm' && campaign !== null && (
         <Stack.Group>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="ToolkitEntry" component={EntryScreen} />
           <Stack.Screen name="Bestiary" component={BestiaryScreen} />
           <Stack.Screen name="Monster" component={MonsterScreen} />
           <Stack.Screen name="JournalEntry" component={JournalEntryScreen} />

@@ -23,6 +23,7 @@ export type RootRoutes = {
   Campaigns: undefined;
   JournalEntry: { entryId: string };
   Settings: undefined;
+  ToolkitEntry: { entryId: string };
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 };
 

@@ -19,7 +19,8 @@ export type ChangeTopic =
   | 'scenes'
   | 'settings'
   | 'sharedHandouts'
-  | 'tableSession';
+  | 'tableSession'
+  | 'toolkit';
 
 export type ChangeListener = (topics: readonly ChangeTopic[]) => Promise<void>;
 

@@ -1,1 +1,3 @@
+export * from './excerpt.ts';
+export * from './globalSearch.ts';
 export * from './searchIndex.ts';

@@ -1,7 +1,10 @@
 import uFuzzy from '@leeoniya/ufuzzy';
 
 const MAX_QUERY_LENGTH = 80;
-const MAX_REORDERED_TERM_COUNT = 3;
+const WORD_SEPARATOR_PATTERN = /[\s.,;:!?()[\]“”/·–—]+/g;
+
+/** Exceeds any item count or text length, so that two such numbers fit in one sort key. */
+const KEY_BASE = 2 ** 24;
 
 // intraMode 1 allows one inserted, substituted, transposed or deleted character in each term.
 const matcher = new uFuzzy({ intraMode: 1 });
@@ -15,36 +18,73 @@ function normalizeText(text: string): string {
     .trim();
 }
 
+/** Sorts numeric keys natively, because a comparator is too slow without a JIT compiler. */
+function sortByRank(indexes: readonly number[], getRank: (index: number) => number): number[] {
+  const keys = new Float64Array(indexes.map((index) => getRank(index) * KEY_BASE + index));
+  return Array.from(keys.sort()).map((key) => key % KEY_BASE);
+}
+
+/** A match at the start of `text` ranks first, then one at the start of a later word. */
+function rankMatchPosition(text: string, query: string): number {
+  if (text.startsWith(query)) return 0;
+  return text.includes(` ${query}`) ? 1 : 2;
+}
+
 /** Returns the matching items, best first. An empty query matches every item. */
 export type SearchItems<Item> = (query: string) => readonly Item[];
 
-/** Indexes `items` for a search that ignores case and accents, and allows one typo in each word. */
+/**
+ * Indexes `items` for a search that ignores case and accents, and allows one typo in each word of
+ * `getText`. The words of `getDetails` match by their start, without typos.
+ */
 export function createSearchIndex<Item>(
   items: readonly Item[],
   getText: (item: Item) => string,
+  getDetails: (item: Item) => string = () => '',
 ): SearchItems<Item> {
+  const allIndexes = [...items.keys()];
   const texts = items.map((item) => normalizeText(getText(item)));
+  const fullTexts = items.map((item, index) =>
+    ` ${texts[index]} ${normalizeText(getDetails(item))}`.replace(WORD_SEPARATOR_PATTERN, ' '),
+  );
 
-  /** Ranks by match position, then by length, so that "goblin" precedes "hobgoblin". */
   function findExactIndexes(query: string): number[] {
-    return texts
-      .map((text, index) => ({ index, offset: text.indexOf(query), length: text.length }))
-      .filter(({ offset }) => offset !== -1)
-      .sort((left, right) => left.offset - right.offset || left.length - right.length)
-      .map(({ index }) => index);
+    const indexes = allIndexes.filter((index) => texts[index]?.includes(query));
+    return sortByRank(indexes, (index) => {
+      const text = texts[index] ?? '';
+      return rankMatchPosition(text, query) * KEY_BASE + text.length;
+    });
+  }
+
+  function findWordIndexes(query: string): number[] {
+    // Scripts that are written without spaces have no word starts.
+    const terms = query
+      .split(WORD_SEPARATOR_PATTERN)
+      .filter((term) => term !== '')
+      .map((term) => (/^\w/.test(term) ? ` ${term}` : term));
+    const indexes = terms.reduce(
+      (candidates, term) => candidates.filter((index) => fullTexts[index]?.includes(term)),
+      terms.length === 0 ? [] : allIndexes,
+    );
+    return sortByRank(indexes, (index) => fullTexts[index]?.length ?? 0);
   }
 
   function findFuzzyIndexes(query: string): number[] {
-    const [indexes] = matcher.search(texts, query, MAX_REORDERED_TERM_COUNT, 0);
-    const getLength = (index: number): number => texts[index]?.length ?? 0;
-    return (indexes ?? []).sort((left, right) => getLength(left) - getLength(right));
+    const terms = matcher.split(query);
+    // uFuzzy allows no typo in a term of one or two characters.
+    if (terms.every((term) => term.length < 3)) return [];
+    const indexes = terms.reduce(
+      (candidates, term) => matcher.filter(texts, term, candidates) ?? [],
+      allIndexes,
+    );
+    return sortByRank(indexes, (index) => texts[index]?.length ?? 0);
   }
 
   return (rawQuery) => {
     const query = normalizeText(rawQuery.slice(0, MAX_QUERY_LENGTH));
     if (query === '') return items;
 
-    const indexes = new Set([...findExactIndexes(query), ...findFuzzyIndexes(query)]);
-    return [...indexes].map((index) => items[index] as Item);
+    const indexes = findExactIndexes(query).concat(findWordIndexes(query), findFuzzyIndexes(query));
+    return [...new Set(indexes)].map((index) => items[index] as Item);
   };
 }

@@ -1,3 +1,4 @@
+import { isGameSystemId, type GameSystemId } from '../gameSystems/index.ts';
 import type { Generator } from './generator.ts';
 import type { RollTable } from './rollTable.ts';
 
@@ -14,6 +15,15 @@ export type EntryIcon = (typeof ENTRY_ICONS)[number];
 export const DOCUMENT_KINDS = ['panel', 'condition', 'spell', 'item'] as const;
 export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
 export type EntryKind = DocumentKind | 'table' | 'generator';
+
+export const ENTRY_CATEGORIES = {
+  panel: 'Rules',
+  condition: 'Rules',
+  spell: 'Spells',
+  item: 'Items',
+  table: 'Tables',
+  generator: 'Generators',
+} as const satisfies Record<EntryKind, string>;
 
 export const RARITIES = [
   'Mundane',
@@ -57,3 +67,13 @@ export interface GeneratorEntry extends EntrySummary {
 }
 
 export type Entry = DocumentEntry | TableEntry | GeneratorEntry;
+
+export function isDocumentEntry(entry: Entry): entry is DocumentEntry {
+  return typeof entry.content === 'string';
+}
+
+/** Returns the system whose pack holds `entryId`, or null for one of the GM's own tables. */
+export function getEntrySystemId(entryId: string): GameSystemId | null {
+  const [prefix] = entryId.split(':');
+  return isGameSystemId(prefix) ? prefix : null;
+}

@@ -2,6 +2,8 @@ import type { RollDie } from '../random/index.ts';
 import { rollOnTable, type RollTable, type TableRow } from './rollTable.ts';
 import { expandTemplate } from './template.ts';
 
+const MAX_REROLL_ATTEMPTS = 10;
+
 /** `text` and `quantity` are templates for `expandTemplate`. */
 export interface GeneratorRow extends TableRow {
   quantity?: string;
@@ -96,13 +98,29 @@ function rerollMatchingParts(
   return { variantIndex, parts };
 }
 
+/** Rolls again while the text is unchanged, because an unchanged part looks like a missed tap. */
 export function rerollPart(
   generator: Generator,
   result: GeneratorResult,
   label: string,
   rollDie: RollDie,
 ): GeneratorResult {
-  return rerollMatchingParts(generator, result, (part) => part.label === label, rollDie);
+  let nextResult = result;
+  for (let attempt = 0; attempt < MAX_REROLL_ATTEMPTS; attempt += 1) {
+    nextResult = rerollMatchingParts(generator, result, (part) => part.label === label, rollDie);
+    if (getPartText(nextResult, label) !== getPartText(result, label)) break;
+  }
+  return nextResult;
+}
+
+/** Keeps the variant of `previousResult`, unless the generator rolls its variant. */
+export function rerollAll(
+  generator: Generator,
+  previousResult: GeneratorResult | undefined,
+  rollDie: RollDie,
+): GeneratorResult {
+  const variantIndex = generator.variants?.isRolled ? undefined : previousResult?.variantIndex;
+  return runGenerator(generator, rollDie, variantIndex);
 }
 
 /** Rerolls the parts that depend on the variant, and keeps the others. */

@@ -19,14 +19,22 @@ export interface TableRoll<Row extends TableRow = TableRow> {
   row: Row;
 }
 
+export function findTableRoll<Row extends TableRow>(
+  { rows }: RollTable<Row>,
+  total: number,
+): TableRoll<Row> | null {
+  const row = rows.find(({ min, max }) => min <= total && total <= max);
+  return row ? { total, row } : null;
+}
+
 export function rollOnTable<Row extends TableRow>(
-  { dice, rows }: RollTable<Row>,
+  table: RollTable<Row>,
   rollDie: RollDie,
 ): TableRoll<Row> {
-  const { total } = rollDice(dice, rollDie);
-  const row = rows.find(({ min, max }) => min <= total && total <= max);
-  if (row === undefined) throw new RangeError(`total ${total} of dice ${dice} matches no row`);
-  return { total, row };
+  const { total } = rollDice(table.dice, rollDie);
+  const roll = findTableRoll(table, total);
+  if (roll === null) throw new RangeError(`total ${total} of dice ${table.dice} matches no row`);
+  return roll;
 }
 
 export function formatRowRange({ min, max }: Pick<TableRow, 'min' | 'max'>): string {

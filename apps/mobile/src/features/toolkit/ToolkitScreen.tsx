@@ -1,26 +1,110 @@
-import { Screen, useWindowLayout } from '@tableside/ui/layout';
-import { useState, type ReactNode } from 'react';
+import { Pane, SafeArea, useWindowLayout } from '@tableside/ui/layout';
+import { SearchField } from '@tableside/ui/forms';
+import { commonStyles, EmptyState, LoadingState } from '@tableside/ui/primitives';
+import { createStyleHook, SCREEN_PADDING } from '@tableside/ui/theme';
+import { useMemo, useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useActiveCampaign } from '../../hooks/index.ts';
-import { useOpenTab } from '../../navigation/routes.ts';
-import { MonsterBrowser } from '../bestiary/MonsterBrowser.tsx';
-import { AddMonsterSheet } from '../combat/adding/AddMonsterSheet.tsx';
+import { useAppNavigation } from '../../navigation/routes.ts';
+import { EntryBrowser } from './browser/EntryBrowser.tsx';
+import { SearchResults } from './browser/SearchResults.tsx';
+import { EntryPane } from './detail/EntryPane.tsx';
+import { useEntries, usePinnedIds, useSendEntry } from './entryHooks.ts';
+
+const LIST_PANE_SHARE = 0.42;
+const MIN_CARD_WIDTH = 150;
+const PREFERRED_CARD_WIDTH = 200;
+
+const useStyles = createStyleHook(({ colors }) => ({
+  panes: { flex: 1, flexDirection: 'row' },
+  search: { paddingHorizontal: SCREEN_PADDING, paddingBottom: 8 },
+  results: { backgroundColor: colors.background },
+}));
+
+function getColumnCount(listWidth: number, fontScale: number): number {
+  const maxCount = Math.floor(listWidth / (MIN_CARD_WIDTH * fontScale));
+  return Math.max(1, Math.min(maxCount, Math.round(listWidth / PREFERRED_CARD_WIDTH)));
+}
 
 export function ToolkitScreen(): ReactNode {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
   const campaign = useActiveCampaign();
   const { isWide } = useWindowLayout();
-  const openTab = useOpenTab();
-  const [monsterId, setMonsterId] = useState<string | null>(null);
+  const { width, fontScale } = useWindowDimensions();
+  const listWidth = isWide ? width * LIST_PANE_SHARE : width;
+  const [query, setQuery] = useState('');
+  const [openedId, setOpenedId] = useState<string>();
+  const isSearching = query.trim() !== '';
+
+  const entries = useEntries();
+  const pinnedIds = usePinnedIds();
+  const pinnedEntries = useMemo(
+    () =>
+      entries && pinnedIds?.flatMap((pinnedId) => entries.find(({ id }) => id === pinnedId) ?? []),
+    [entries, pinnedIds],
+  );
+  // The first pin is opened once, so that unpinning it does not replace the detail pane.
+  if (openedId === undefined && pinnedEntries?.[0]) setOpenedId(pinnedEntries[0].id);
+  const selectedId = isWide ? entries?.find(({ id }) => id === openedId)?.id : undefined;
+  const hasSpells = entries?.some(({ kind }) => kind === 'spell') ?? true;
+
+  function openEntry(entryId: string): void {
+    Keyboard.dismiss();
+    setOpenedId(entryId);
+    if (!isWide) navigation.navigate('ToolkitEntry', { entryId });
+  }
+  const listProps = { selectedId, onOpen: openEntry, onSend: useSendEntry(openEntry) };
+
+  // The browser stays mounted under the results, which keeps its segment, filters and position.
+  const lists = entries && pinnedEntries && (
+    <View style={commonStyles.fill}>
+      <View aria-hidden={isSearching} style={commonStyles.fill}>
+        <EntryBrowser
+          entries={entries}
+          pinnedEntries={pinnedEntries}
+          columnCount={getColumnCount(listWidth, fontScale)}
+          {...listProps}
+        />
+      </View>
+      {isSearching && (
+        <View style={[StyleSheet.absoluteFill, styles.results]}>
+          <SearchResults
+            entries={entries}
+            query={query}
+            onClear={() => setQuery('')}
+            {...listProps}
+          />
+        </View>
+      )}
+    </View>
+  );
 
   return (
-    <Screen title="Toolkit" subtitle={campaign.name}>
-      <MonsterBrowser columnCount={isWide ? 3 : 1} onSelect={({ id }) => setMonsterId(id)} />
-      {monsterId !== null && (
-        <AddMonsterSheet
-          monsterId={monsterId}
-          onAdd={() => openTab('Combat')}
-          onClose={() => setMonsterId(null)}
-        />
-      )}
-    </Screen>
+    <SafeArea>
+      <View style={styles.panes}>
+        <View style={isWide ? { width: listWidth } : commonStyles.fill}>
+          <Pane title="Toolkit" subtitle={campaign.name}>
+            <View style={styles.search}>
+              <SearchField
+                label={`Search rules, monsters, ${hasSpells ? 'spells' : 'gear'}, notes`}
+                query={query}
+                onChangeQuery={setQuery}
+              />
+            </View>
+            {lists ?? <LoadingState />}
+          </Pane>
+        </View>
+        {isWide && (
+          <View style={commonStyles.fill}>
+            {selectedId === undefined ? (
+              lists && <EmptyState figure="spell-book" title="Choose something to look up" />
+            ) : (
+              <EntryPane key={selectedId} entryId={selectedId} />
+            )}
+          </View>
+        )}
+      </View>
+    </SafeArea>
   );
 }

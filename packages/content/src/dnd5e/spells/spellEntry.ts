@@ -34,13 +34,14 @@ function listCastingTags({ castingTime, isRitual, requiresConcentration }: Spell
 function formatSpellMarkup(spell: Spell): string {
   const { components, material, duration, higherLevels } = spell;
   return `
+    _${formatSpellType(spell)}${spell.isRitual ? ' (ritual)' : ''}_
     **Casting time:** ${spell.castingTime}
     **Range:** ${spell.range}
     **Components:** ${components.join(', ')}${material && ` (${material})`}
     **Duration:** ${spell.requiresConcentration ? `Concentration, ${duration.toLowerCase()}` : duration}
     ${spell.markup}
     ${higherLevels && `**At higher levels.** ${higherLevels}`}
-    _${formatSpellType(spell)}${spell.isRitual ? ' (ritual)' : ''}: ${spell.classes.join(', ')}_`;
+    **Classes:** ${spell.classes.join(', ')}`;
 }
 
 export function createSpellEntry(spell: Spell): EntrySource {

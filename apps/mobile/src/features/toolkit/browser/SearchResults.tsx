@@ -1,0 +1,132 @@
+import {
+  createGlobalSearch,
+  getExcerpt,
+  SEARCH_CATEGORIES,
+  type SearchCategory,
+  type SearchHit,
+  type SearchResults as Results,
+} from '@tableside/core/search';
+import type { EntrySummary } from '@tableside/core/toolkit';
+import { Portrait } from '@tableside/ui/art';
+import {
+  Button,
+  EmptyState,
+  ListRow,
+  LoadingState,
+  SegmentBar,
+  Tag,
+} from '@tableside/ui/primitives';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { ItemList } from '../../../components/ItemList.tsx';
+import { useWorkspace } from '../../../hooks/index.ts';
+import { useAppNavigation } from '../../../navigation/routes.ts';
+import { MonsterRow } from '../../bestiary/MonsterRow.tsx';
+import { useMonsters } from '../../bestiary/useMonster.ts';
+import { useOpenCampaignRecord } from '../../campaigns/useOpenCampaignRecord.ts';
+import { useJournal } from '../../journal/useJournal.ts';
+import { useLoot } from '../../loot/useLoot.ts';
+import { useNpcs } from '../../npcs/useNpcs.ts';
+import { EntryBadge } from '../EntryBadge.tsx';
+import { EntryRow, type EntryListProps } from './EntryCard.tsx';
+
+/** Returns undefined while the sources load. */
+function useSearchResults(entries: readonly EntrySummary[], query: string): Results | undefined {
+  const monsters = useMonsters(useWorkspace().system);
+  const journal = useJournal();
+  const npcs = useNpcs();
+  const loot = useLoot();
+  const searchAll = useMemo(
+    () =>
+      monsters &&
+      journal &&
+      npcs &&
+      loot &&
+      createGlobalSearch({ entries, monsters, journal, npcs, loot }),
+    [entries, monsters, journal, npcs, loot],
+  );
+  return useMemo(() => searchAll?.(query), [searchAll, query]);
+}
+
+function HitRow({
+  hit,
+  query,
+  ...listProps
+}: EntryListProps & { hit: SearchHit; query: string }): ReactNode {
+  const navigation = useAppNavigation();
+  const openCampaignRecord = useOpenCampaignRecord();
+  if (hit.kind === 'entry') return <EntryRow entry={hit.entry} {...listProps} />;
+
+  const openHit = (): void => {
+    Keyboard.dismiss();
+    if (hit.kind === 'monster') navigation.navigate('Monster', { monsterId: hit.id });
+    else openCampaignRecord(hit.kind, hit.id);
+  };
+  if (hit.kind === 'monster') return <MonsterRow monster={hit.monster} onPress={openHit} />;
+
+  const badge = <EntryBadge icon={hit.kind === 'loot' ? 'coins' : 'book'} />;
+  return (
+    <ListRow
+      title={hit.name || 'Untitled'}
+      subtitle={getExcerpt(hit.details, query) || undefined}
+      leading={hit.art ? <Portrait art={hit.art} size={44} /> : badge}
+      trailing={<Tag label={hit.category} color="accent" />}
+      onPress={openHit}
+    />
+  );
+}
+
+interface SearchResultsProps extends EntryListProps {
+  entries: readonly EntrySummary[];
+  query: string;
+  onClear: () => void;
+}
+
+export function SearchResults({
+  entries,
+  query: typedQuery,
+  onClear,
+  ...listProps
+}: SearchResultsProps): ReactNode {
+  const query = useDeferredValue(typedQuery);
+  const results = useSearchResults(entries, query);
+  const [chosenCategory, setChosenCategory] = useState<SearchCategory | 'All'>('All');
+  if (results === undefined) return <LoadingState />;
+
+  const { hits, hitCounts } = results;
+  if (hits.length === 0) {
+    return (
+      <EmptyState
+        figure="spyglass"
+        title="Nothing by that name"
+        message="Try fewer words, or another spelling."
+      >
+        <Button label="Back to the toolkit" onPress={onClear} />
+      </EmptyState>
+    );
+  }
+
+  const categories = SEARCH_CATEGORIES.filter((name) => name in hitCounts);
+  const category = categories.find((name) => name === chosenCategory) ?? 'All';
+  return (
+    <>
+      <SegmentBar
+        segments={[
+          { value: 'All', label: 'All', detail: String(hits.length) },
+          ...categories.map((name) => ({
+            value: name,
+            label: name,
+            detail: String(hitCounts[name]),
+          })),
+        ]}
+        value={category}
+        onChange={setChosenCategory}
+      />
+      <ItemList
+        key={`${category} ${query}`}
+        items={category === 'All' ? hits : hits.filter((hit) => hit.category === category)}
+        renderItem={(hit) => <HitRow hit={hit} query={query} {...listProps} />}
+      />
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import type { EntrySummary } from '@tableside/core/toolkit';
+
+/** One row of the browser. `heading` is set on the first row of a section. */
+export interface GridRow {
+  id: string;
+  heading: string | undefined;
+  entries: EntrySummary[];
+}
+
+/** Fills rows of `columnCount` entries, and starts a new row wherever the section changes. */
+export function arrangeGridRows(
+  entries: readonly EntrySummary[],
+  columnCount: number,
+  getSection: (entry: EntrySummary) => string | undefined,
+): GridRow[] {
+  const rows: GridRow[] = [];
+  let previousSection: string | undefined;
+  for (const entry of entries) {
+    const section = getSection(entry);
+    const heading = section === previousSection ? undefined : section;
+    const row = rows.at(-1);
+    if (row && heading === undefined && row.entries.length < columnCount) row.entries.push(entry);
+    else rows.push({ id: `${section} ${entry.id}`, heading, entries: [entry] });
+    previousSection = section;
+  }
+  return rows;
+}

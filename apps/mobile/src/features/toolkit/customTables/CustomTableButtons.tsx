@@ -1,0 +1,61 @@
+import { deleteCustomTable, restoreCustomTable, type TableEntry } from '@tableside/core/toolkit';
+import { useToast } from '@tableside/ui/layout';
+import { Button, Chip, commonStyles, IconButton, Row } from '@tableside/ui/primitives';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+import { useCommand, useUnlockGuard } from '../../../hooks/index.ts';
+import { TableFormSheet } from './TableFormSheet.tsx';
+
+export function NewTableChip({ onSaved }: { onSaved: (tableId: string) => void }): ReactNode {
+  const guardEditor = useUnlockGuard();
+  const [isAdding, setIsAdding] = useState(false);
+
+  return (
+    <>
+      <Chip label="New table" icon={Plus} onPress={() => guardEditor(() => setIsAdding(true))} />
+      {isAdding && <TableFormSheet onSaved={onSaved} onClose={() => setIsAdding(false)} />}
+    </>
+  );
+}
+
+interface CustomTableButtonsProps {
+  entry: TableEntry;
+  onDeleted?: () => void;
+}
+
+export function CustomTableButtons({ entry, onDeleted }: CustomTableButtonsProps): ReactNode {
+  const guardEditor = useUnlockGuard();
+  const runDelete = useCommand(deleteCustomTable);
+  const runRestore = useCommand(restoreCustomTable);
+  const showToast = useToast();
+  const [isEditing, setIsEditing] = useState(false);
+
+  function deleteWithUndo(): void {
+    runDelete(entry.id, (table) => {
+      onDeleted?.();
+      const action = { label: 'Undo', onPress: (): void => runRestore(table) };
+      showToast({ message: `${table.name} was deleted`, action });
+    });
+  }
+
+  return (
+    <Row gap={6}>
+      <Button
+        isCompact
+        label="Edit table"
+        icon={Pencil}
+        style={commonStyles.fill}
+        onPress={() => guardEditor(() => setIsEditing(true))}
+      />
+      <IconButton
+        label="Delete table"
+        icon={Trash}
+        variant="secondaryDanger"
+        onPress={deleteWithUndo}
+      />
+      {isEditing && <TableFormSheet entry={entry} onClose={() => setIsEditing(false)} />}
+    </Row>
+  );
+}

@@ -1,0 +1,36 @@
+import type { GeneratorResult } from '@tableside/core/toolkit';
+import { useState, type ReactNode } from 'react';
+import { createStore, type StoreApi } from 'zustand';
+import { createRequiredContext } from '../../hooks/index.ts';
+
+/** Results are kept by entry id, so that they are still there when the GM opens the entry again. */
+interface ToolkitState {
+  /** The entry that the reference sheet shows. */
+  referenceId: string | null;
+  tableTotals: Readonly<Record<string, number>>;
+  generatorResults: Readonly<Record<string, GeneratorResult>>;
+  setTableTotal(entryId: string, total: number): void;
+  setGeneratorResult(entryId: string, result: GeneratorResult): void;
+}
+
+function createToolkitStore(): StoreApi<ToolkitState> {
+  return createStore<ToolkitState>((set) => ({
+    referenceId: null,
+    tableTotals: {},
+    generatorResults: {},
+    setTableTotal: (entryId, total) =>
+      set(({ tableTotals }) => ({ tableTotals: { ...tableTotals, [entryId]: total } })),
+    setGeneratorResult: (entryId, result) =>
+      set((state) => ({ generatorResults: { ...state.generatorResults, [entryId]: result } })),
+  }));
+}
+
+const [ToolkitContext, useToolkitStore] =
+  createRequiredContext<StoreApi<ToolkitState>>('ToolkitContext');
+
+export { useToolkitStore };
+
+export function ToolkitProvider({ children }: { children: ReactNode }): ReactNode {
+  const [store] = useState(createToolkitStore);
+  return <ToolkitContext value={store}>{children}</ToolkitContext>;
+}
