@@ -12,6 +12,7 @@ interface FilterChipProps {
   options: readonly string[];
   values: readonly string[];
   matchCount: number;
+  matchNoun?: string;
   onChange: (values: string[]) => void;
 }
 
@@ -21,6 +22,7 @@ export function FilterChip({
   options,
   values,
   matchCount,
+  matchNoun = 'monster',
   onChange,
 }: FilterChipProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
@@ -48,7 +50,7 @@ export function FilterChip({
             <>
               <Button label="Clear" disabled={values.length === 0} onPress={() => onChange([])} />
               <Button
-                label={`Show ${formatCount(matchCount, 'monster')}`}
+                label={`Show ${formatCount(matchCount, matchNoun)}`}
                 variant="primary"
                 style={commonStyles.fill}
                 onPress={closeSheet}

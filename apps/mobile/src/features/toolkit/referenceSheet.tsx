@@ -3,7 +3,7 @@ import { Sheet } from '@tableside/ui/layout';
 import { useCallback, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { DocumentBody } from './detail/DocumentBody.tsx';
-import { PinButton, SendButton } from './detail/EntryButtons.tsx';
+import { EntryFooter } from './detail/EntryFooter.tsx';
 import { EntryBadge } from './EntryBadge.tsx';
 import { useEntry } from './entryHooks.ts';
 import { useToolkitStore } from './toolkitContext.tsx';
@@ -26,12 +26,7 @@ function ReferenceSheet({ entryId }: { entryId: string }): ReactNode {
       title={entry.name}
       subtitle={entry.summary}
       leading={<EntryBadge icon={entry.icon} />}
-      footer={
-        <>
-          <PinButton entryId={entry.id} />
-          <SendButton isPrimary handout={createEntryHandout(entry)} />
-        </>
-      }
+      footer={<EntryFooter entryId={entry.id} handout={createEntryHandout(entry)} />}
       onClose={() => store.setState({ referenceId: null })}
     >
       <DocumentBody entry={entry} onOpenLink={openReference} />

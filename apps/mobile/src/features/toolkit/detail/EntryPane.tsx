@@ -6,7 +6,7 @@ import type { RootScreenProps } from '../../../navigation/routes.ts';
 import { useEntry } from '../entryHooks.ts';
 import { useOpenReference } from '../referenceSheet.tsx';
 import { DocumentBody } from './DocumentBody.tsx';
-import { PinButton, SendButton } from './EntryButtons.tsx';
+import { EntryFooter } from './EntryFooter.tsx';
 import { GeneratorPane } from './GeneratorPane.tsx';
 import { TablePane } from './TablePane.tsx';
 
@@ -16,12 +16,7 @@ function DocumentPane({ entry, onBack }: { entry: DocumentEntry; onBack?: () => 
     <Pane
       title={ENTRY_CATEGORIES[entry.kind]}
       subtitle={entry.facets.Topic?.join(', ')}
-      footer={
-        <>
-          <PinButton entryId={entry.id} />
-          <SendButton isPrimary handout={createEntryHandout(entry)} />
-        </>
-      }
+      footer={<EntryFooter entryId={entry.id} handout={createEntryHandout(entry)} />}
       onBack={onBack}
     >
       <ScrollArea>

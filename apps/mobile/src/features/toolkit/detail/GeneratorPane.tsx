@@ -14,7 +14,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useServices } from '../../../hooks/index.ts';
 import { useToolkitStore } from '../toolkitContext.tsx';
-import { PinButton, RollButton, SendButton } from './EntryButtons.tsx';
+import { EntryFooter } from './EntryFooter.tsx';
 import { ResultActions } from './ResultActions.tsx';
 import { ResultParts } from './ResultParts.tsx';
 
@@ -43,14 +43,14 @@ export function GeneratorPane({ entry, onBack }: GeneratorPaneProps): ReactNode 
       title={entry.name}
       subtitle="Tap any part to reroll it"
       footer={
-        <>
-          <PinButton entryId={entryId} />
-          <SendButton handout={createGeneratorHandout(entry, result)} />
-          <RollButton
-            label="Reroll all"
-            onPress={() => setGeneratorResult(entryId, rerollAll(generator, result, rollDie))}
-          />
-        </>
+        <EntryFooter
+          entryId={entryId}
+          handout={createGeneratorHandout(entry, result)}
+          rollAction={{
+            label: 'Reroll all',
+            onPress: () => setGeneratorResult(entryId, rerollAll(generator, result, rollDie)),
+          }}
+        />
       }
       onBack={onBack}
     >

@@ -20,7 +20,7 @@ import { useServices } from '../../../hooks/index.ts';
 import { useRollDice } from '../../dice/useRollDice.ts';
 import { CustomTableButtons } from '../customTables/CustomTableButtons.tsx';
 import { useToolkitStore } from '../toolkitContext.tsx';
-import { PinButton, RollButton, SendButton } from './EntryButtons.tsx';
+import { EntryFooter } from './EntryFooter.tsx';
 
 const PROMPT_HTML = '<p><i>Roll, or tap a row to choose it.</i></p>';
 
@@ -102,11 +102,11 @@ export function TablePane({
       title={entry.name}
       subtitle={entry.summary}
       footer={
-        <>
-          <PinButton entryId={entryId} />
-          <SendButton handout={roll && createTableHandout(entry, roll)} />
-          <RollButton label={`Roll ${table.dice}`} onPress={rollTable} />
-        </>
+        <EntryFooter
+          entryId={entryId}
+          handout={roll && createTableHandout(entry, roll)}
+          rollAction={{ label: `Roll ${table.dice}`, onPress: rollTable }}
+        />
       }
       onBack={onBack}
     >
