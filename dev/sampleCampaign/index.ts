@@ -3,6 +3,7 @@ import { createCampaign, type Campaign } from '@tableside/core/campaign';
 import { getGameSystem, type GameSystemId } from '@tableside/core/gameSystems';
 import { updateSettings } from '@tableside/core/settings';
 import { addSampleCombat } from './sampleCombat.ts';
+import { addSampleMonster } from './sampleMonster.ts';
 import { addSampleParty } from './sampleParty.ts';
 import { addSampleScene } from './sampleScene.ts';
 
@@ -20,6 +21,7 @@ export async function createSampleCampaign(core: AppCore, system: GameSystemId):
   });
   const party = await addSampleParty(core, campaign);
   await addSampleCombat(core, campaign, party);
+  await addSampleMonster(core, system);
   await addSampleScene(core, campaign);
   await core.runCommand(updateSettings, { role: 'gm', activeCampaignId: campaign.id });
   return campaign;

@@ -22,6 +22,13 @@ function createPackEntry<PackMonster extends MonsterSummary>(
   return { ...monster, art, system, isCustom: false };
 }
 
+function createSortKey(name: string): string {
+  return name
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
+
 /** Lists the bundled and custom monsters of `system` by name. */
 export async function listMonsters(
   { reader, contentPacks }: MonsterSources,
@@ -42,7 +49,7 @@ export async function listMonsters(
   ];
   // localeCompare calls into the platform for each comparison on Hermes.
   return entries
-    .map((entry) => ({ entry, sortKey: entry.name.normalize('NFD').toLowerCase() }))
+    .map((entry) => ({ entry, sortKey: createSortKey(entry.name) }))
     .sort(
       (left, right) => Number(left.sortKey > right.sortKey) - Number(left.sortKey < right.sortKey),
     )

@@ -4,7 +4,7 @@ import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Illustration, Portrait } from '../art/index.ts';
 import { createDisplayStyleHook, useDisplayScale } from '../playerView/displayScale.ts';
-import { commonStyles, createTitleStyle, Text } from '../primitives/index.ts';
+import { createTitleStyle, Text } from '../primitives/index.ts';
 import { Parchment, RichTextBlocks } from '../richText/index.ts';
 import { useTheme } from '../theme/index.ts';
 
@@ -20,6 +20,7 @@ const useStyles = createDisplayStyleHook(({ borderRadius }, scale) => ({
   },
   fullHeight: { height: HANDOUT_PAGE.height * scale },
   header: { flexDirection: 'row', alignItems: 'center', gap: HANDOUT_PAGE.portraitGap * scale },
+  title: { flex: 1, minWidth: 0 },
   columns: { flexGrow: 1, flexDirection: 'row', gap: HANDOUT_PAGE.columnGap * scale },
   column: { flex: 1, gap: 24 * scale },
   illustration: { flex: 1, borderRadius: borderRadius * scale },
@@ -57,7 +58,7 @@ export function DocumentPage({ handout }: { handout: PlayerHandout }): ReactNode
         <Text
           role="heading"
           color="documentAccent"
-          style={[commonStyles.fill, createTitleStyle(theme, layout.titleFontSize * scale)]}
+          style={[styles.title, createTitleStyle(theme, layout.titleFontSize * scale)]}
         >
           {title}
         </Text>

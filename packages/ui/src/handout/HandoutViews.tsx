@@ -9,7 +9,7 @@ import { DocumentRendererContext } from './documentRendererContext.ts';
 import { HandoutPicture } from './HandoutPicture.tsx';
 
 const useStyles = createDisplayStyleHook((theme, scale) => ({
-  backdrop: { flex: 1, backgroundColor: applyOpacity(theme.colors.displayBackground, 0.88) },
+  backdrop: { flex: 1, backgroundColor: applyOpacity(theme.colors.displayBackground, 0.93) },
   picture: { flex: 1, backgroundColor: theme.colors.displayBackground },
   displayCaption: {
     ...createTitleStyle(theme, 56 * scale),

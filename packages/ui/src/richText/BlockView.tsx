@@ -1,7 +1,7 @@
 import { joinRuns, TITLE_LINE_HEIGHT, type RichTextBlock } from '@tableside/core/richText';
 import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { commonStyles, createTitleStyle, Text } from '../primitives/index.ts';
+import { createTitleStyle, Text } from '../primitives/index.ts';
 import { useTheme } from '../theme/index.ts';
 import { RichTextContext } from './richTextContext.ts';
 import { RichTextTable } from './RichTextTable.tsx';
@@ -9,7 +9,10 @@ import { RunText } from './RunText.tsx';
 import { StatRow } from './StatRow.tsx';
 import { TaperedRule } from './TaperedRule.tsx';
 
-const styles = StyleSheet.create({ listItem: { flexDirection: 'row' } });
+const styles = StyleSheet.create({
+  listItem: { flexDirection: 'row' },
+  listText: { flex: 1, minWidth: 0 },
+});
 
 interface BlockViewProps {
   block: RichTextBlock;
@@ -66,7 +69,7 @@ export function BlockView({ block, previousBlock }: BlockViewProps): ReactNode {
             color="documentAccent"
             style={{ minWidth: indent }}
           />
-          <RunText runs={block.runs} style={commonStyles.fill} />
+          <RunText runs={block.runs} style={styles.listText} />
         </View>
       );
     }

@@ -1,7 +1,10 @@
 import type { Art } from '@tableside/core/art';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Portrait } from '../art/index.ts';
-import { commonStyles, Row, Text } from '../primitives/index.ts';
+import { Row, Text } from '../primitives/index.ts';
+
+const styles = StyleSheet.create({ title: { flex: 1, minWidth: 0 } });
 
 /** The heading of a document on a phone or tablet, with a portrait if `art` is given. */
 export function DocumentTitle({ title, art }: { title: string; art?: Art | null }): ReactNode {
@@ -12,7 +15,7 @@ export function DocumentTitle({ title, art }: { title: string; art?: Art | null 
         variant="title"
         color="documentAccent"
         maxFontSizeMultiplier={1.4}
-        style={commonStyles.fill}
+        style={styles.title}
       >
         {title}
       </Text>

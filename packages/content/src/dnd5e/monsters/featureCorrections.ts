@@ -46,6 +46,7 @@ export const FEATURE_CORRECTIONS: Readonly<Record<string, FeatureCorrection>> = 
   'Black Dragon Wyrmling': { replacedText: { Sd8: '5d8' } },
   'Copper Dragon Wyrmling': { replacedText: { '1 5-foot': '15-foot' } },
   'Cult Fanatic': { replacedText: { 'spell casting': 'spellcasting' } },
+  Djinni: { replacedText: { 'thunderwave 3/day': 'thunderwave\n3/day' } },
   Doppelganger: {
     replacedText: {
       'it has surprised.': 'it has surprised, during the first round of combat only.',

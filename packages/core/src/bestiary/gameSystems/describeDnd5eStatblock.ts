@@ -16,8 +16,9 @@ import {
 import { capitalizeText, formatCount } from '../../text/index.ts';
 import { createCheckRoll, describeProperties, splitAtPattern } from './statblockParts.ts';
 
-const ATTACK_LABEL_PATTERN =
-  /((?:Melee or Ranged|Melee|Ranged) (?:Weapon|Spell) Attack:|\b(?:Hit|Failure|Success):)/;
+// Matches a sub-heading at the start of a line ("Fire Breath."), or a label in an attack.
+const ITALIC_PATTERN =
+  /(^[A-Z][a-z]+(?: (?:[A-Z][a-z]+|by|of|the|to)){0,3}\.(?= )|(?:Melee or Ranged|Melee|Ranged) (?:Weapon|Spell) Attack:|\b(?:Hit|Failure|Success):)/;
 const RECHARGE_PATTERN = /(\(Recharge [1-6](?: ?[-–] ?6)?\))/i;
 const SKILL_PATTERN = /([A-Za-z][A-Za-z ]{0,30} [-−+]\d{1,2}\b)/;
 const WALKING_SPEED_PATTERN = /^(\d{1,4}) ?(?:ft\.?|feet)?/;
@@ -47,7 +48,7 @@ function describeFeature(feature: Dnd5eFeature): RichTextBlock[] {
 
   const [firstLine = [], ...otherLines] = feature.text
     .split(/\s*\n\s*/)
-    .map((line) => splitAtPattern(line, ATTACK_LABEL_PATTERN, (text) => ({ text, isItalic: true })))
+    .map((line) => splitAtPattern(line, ITALIC_PATTERN, (text) => ({ text, isItalic: true })))
     .map((runs) => runs.flatMap((run) => splitRollRuns(run, label)));
 
   const roll = createAttackRoll(feature, label);

@@ -64,7 +64,7 @@ function createBatteryActions(
 ): PirateBorgAction[] {
   if (battery === null) return [];
   return [
-    { name, damage: battery.damage, note: battery.count > 1 ? `× ${battery.count} attacks` : '' },
+    { name, damage: battery.damage, note: battery.count > 1 ? `${battery.count} attacks` : '' },
   ];
 }
 
@@ -78,7 +78,7 @@ function listShipActions({ broadsides, smallArms, ram }: PirateBorgShip): Pirate
 
 function describeAction({ name, damage, note }: PirateBorgAction): Property {
   const damageRun = { text: damage, roll: { label: name, expression: damage, caption: 'damage' } };
-  return [name, [damageRun, ...describeRuleText(note ? ` ${note}` : '', name)]];
+  return [name, [damageRun, ...describeRuleText(note ? ` · ${note}` : '', name)]];
 }
 
 export function describePirateBorgStatblock(statblock: PirateBorgStatblock): RichTextBlock[] {

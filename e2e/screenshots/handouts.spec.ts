@@ -1,0 +1,56 @@
+import { createStatblockHandout, findMonster } from '@tableside/core/bestiary';
+import { resolveRollRequest } from '@tableside/core/dice';
+import { showHandout, turnHandoutPage } from '@tableside/core/handouts';
+import { hostTable } from '../support/hostedTable.ts';
+import { joinAsDisplay, joinAsPlayer, VIEWPORTS } from '../support/index.ts';
+import { defineScenario, TV_VIEWPORT_NAMES } from './capture.ts';
+
+const MONSTER_IDS = {
+  dnd5e: ['dnd5e:goblin', 'dnd5e:vampire'],
+  pirateborg: ['pirateborg:bridal-jelly', 'pirateborg:the-infernal-kettle'],
+};
+
+const LETTER = {
+  kind: 'document',
+  title: 'A water-stained letter',
+  html: `<p>Come to the old lighthouse at <b>low tide</b>, and bring:</p>
+    <ul><li>The silver key</li><li>A lantern with <i>green</i> glass</li></ul>
+    <table><tr><th>Bell<th>Meaning<tr><td>Once<td>The way is clear<tr><td>Twice<td>Run</table>
+    <blockquote>Burn this when you have read it.</blockquote>`,
+};
+
+const ATTACK = {
+  label: 'Cutlass',
+  expression: 'd20 + 4',
+  caption: 'to hit',
+  damage: [{ expression: 'd6 + 2', caption: 'slashing' }],
+};
+
+defineScenario(
+  'handouts',
+  async ({ system, viewport, startTable, capturePage }) => {
+    const { core, campaign, invitationUrl } = await hostTable(system);
+    const page = await (await startTable()).openDevice(viewport);
+    if (viewport === VIEWPORTS.phone) await joinAsPlayer(page, invitationUrl, 'Player one');
+    else await joinAsDisplay(page, invitationUrl);
+    const [shortMonster, longMonster] = await Promise.all(
+      MONSTER_IDS[system].map((id) => findMonster(core, id)),
+    );
+
+    async function captureHandout(name, handout) {
+      await core.runCommand(showHandout, { campaignId: campaign.id, handout });
+      await page.getByRole('heading', { name: handout.title ?? handout.name }).waitFor();
+      await capturePage(page, name);
+    }
+
+    await captureHandout('letter', LETTER);
+    await captureHandout('statblock', createStatblockHandout(shortMonster));
+    await captureHandout('statblockLong', createStatblockHandout(longMonster));
+    await core.runCommand(turnHandoutPage, { campaignId: campaign.id, step: 1 });
+    await capturePage(page, 'statblockLongTurned');
+    await captureHandout('art', { kind: 'art', name: longMonster.name, art: longMonster.art });
+    core.rollLog.shareRoll(resolveRollRequest(ATTACK, (sideCount) => sideCount - 3));
+    await capturePage(page, 'roll');
+  },
+  [...TV_VIEWPORT_NAMES, 'phone'],
+);
