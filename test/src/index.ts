@@ -6,3 +6,4 @@ export * from './manualClock.ts';
 export * from './playerMessages.ts';
 export * from './testClient.ts';
 export * from './testCore.ts';
+export * from './testTable.ts';

@@ -10,7 +10,7 @@ export function keepScreenAwake(): void {
   function enableNoSleep(): void {
     // The constructor creates a video element, which would delay the first picture.
     noSleep ??= new NoSleep();
-    if (!noSleep.enabled) noSleep.enable().catch(console.warn);
+    if (!noSleep.enabled) noSleep.enable();
   }
 
   if (isSecureContext) enableNoSleep();

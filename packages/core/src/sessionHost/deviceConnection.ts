@@ -4,6 +4,7 @@ import type { DeviceMessage } from '../protocol/index.ts';
 import {
   findDeviceByToken,
   formatDeviceName,
+  hashDeviceToken,
   markDeviceSeen,
   markSessionStarted,
   removeDevice,
@@ -32,10 +33,13 @@ export function serveDevice(
   const { services, tableStore, runCommand, presence } = context;
   const handleRequest = createRequestHandler(context, deviceId);
   const sendView = createViewSender(channel, services.figurePaths);
+  const deviceTokenHash = hashDeviceToken(deviceToken);
   let lastSeenAt = services.clock.now();
 
+  /** Returns undefined once the device has been removed or its token has been replaced. */
   function findDevice(): PairedDevice | undefined {
-    return tableStore.getState().devices.find(({ id }) => id === deviceId);
+    const device = tableStore.getState().devices.find(({ id }) => id === deviceId);
+    return device?.deviceTokenHash === deviceTokenHash ? device : undefined;
   }
 
   function sendCurrentView(): void {

@@ -26,7 +26,7 @@ export interface DeviceCredentials {
   deviceToken: string;
 }
 
-function hashDeviceToken(deviceToken: string): string {
+export function hashDeviceToken(deviceToken: string): string {
   return bytesToHex(sha256(utf8ToBytes(deviceToken)));
 }
 
