@@ -6,6 +6,7 @@ import { addSampleCombat } from './sampleCombat.ts';
 import { addSampleMonster } from './sampleMonster.ts';
 import { addSampleParty } from './sampleParty.ts';
 import { addSampleScene } from './sampleScene.ts';
+import { addSampleTable } from './sampleTable.ts';
 
 const CAMPAIGN_NAMES: Record<GameSystemId, string> = {
   dnd5e: 'The Sunken Crown',
@@ -23,6 +24,7 @@ export async function createSampleCampaign(core: AppCore, system: GameSystemId):
   await addSampleCombat(core, campaign, party);
   await addSampleMonster(core, system);
   await addSampleScene(core, campaign);
+  await addSampleTable(core, campaign);
   await core.runCommand(updateSettings, { role: 'gm', activeCampaignId: campaign.id });
   return campaign;
 }

@@ -8,6 +8,7 @@ import { SHOP_GENERATOR, TAVERN_GENERATOR, WEATHER_GENERATOR } from './generator
 import { TREASURE_GENERATOR } from './generators/treasure.ts';
 import { MAGIC_ITEMS } from './magicItems/index.ts';
 import { createMagicItemEntry } from './magicItems/magicItem.ts';
+import { DND5E_PANELS } from './panels/index.ts';
 import { DND5E_SPELLS } from './spells/index.ts';
 import { createSpellEntry } from './spells/spellEntry.ts';
 import { DUNGEON_TABLES } from './tables/dungeon.ts';
@@ -21,6 +22,7 @@ const ITEM_ENTRIES = [
 
 export const DND5E_TOOLKIT: ToolkitSource = {
   entries: [
+    ...DND5E_PANELS,
     ...createConditionEntries(DND5E_CONDITIONS),
     ...TOWN_TABLES,
     ...WILDERNESS_TABLES,

@@ -5,12 +5,14 @@ import { NAME_GENERATOR, NPC_GENERATOR, PIRATE_GENERATOR } from './generators/pe
 import { PORT_GENERATOR, SHOP_GENERATOR, WEATHER_GENERATOR } from './generators/places.ts';
 import { TREASURE_GENERATOR } from './generators/treasure.ts';
 import { ENCOUNTER_GENERATOR, JOB_GENERATOR, SHIP_GENERATOR } from './generators/voyages.ts';
+import { PIRATE_BORG_PANELS } from './panels/index.ts';
 import { ASHORE_TABLES } from './tables/ashore.ts';
 import { SEA_TABLES } from './tables/atSea.ts';
 import { HORROR_TABLES } from './tables/horrors.ts';
 
 export const PIRATE_BORG_TOOLKIT: ToolkitSource = {
   entries: [
+    ...PIRATE_BORG_PANELS,
     ...createConditionEntries(PIRATE_BORG_CONDITIONS),
     ...SEA_TABLES,
     ...ASHORE_TABLES,

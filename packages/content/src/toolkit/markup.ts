@@ -1,8 +1,7 @@
+import { escapeHtml } from '@tableside/core/richText';
+
 function formatInlineMarkup(text: string): string {
-  return text
-    .trim()
-    .replaceAll('&', '&amp;')
-    .replaceAll('<', '&lt;')
+  return escapeHtml(text.trim())
     .replace(/\*\*(.+?)\*\*/g, '<b>$1</b>')
     .replace(/_(.+?)_/g, '<i>$1</i>');
 }

@@ -51,7 +51,7 @@ export function definePanels(topic: string, panels: readonly PanelSource[]): Ent
 
 /** Returns an overview panel, then one entry for each condition. */
 export function createConditionEntries(conditions: readonly ConditionSource[]): EntrySource[] {
-  const rows = conditions.map(({ name, summary }) => `| **${name}** | ${summary} |`);
+  const rows = conditions.map(({ name, summary }) => `| ${name} | ${summary} |`);
   const overview: PanelSource = {
     name: 'Conditions',
     summary: `${conditions.length} conditions`,

@@ -5,6 +5,7 @@ export * from './dnd5e/character.ts';
 export * from './dnd5e/combat/index.ts';
 export * from './dnd5e/quickRolls.ts';
 export * from './dnd5e/statblock.ts';
+export * from './dnd5e/xpTables.ts';
 export * from './encounterRating.ts';
 export type * from './gameSystem.ts';
 export * from './gameSystemId.ts';

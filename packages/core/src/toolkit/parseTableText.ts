@@ -30,15 +30,27 @@ function inferDice(heading: string, min: number, max: number): string | null {
   return findHeadingDice(heading, min, max) ?? poolDice;
 }
 
-function isNumberedList(lines: readonly TableLine[]): boolean {
-  if (lines.filter((line) => line.isDelimited).length > 1) return true;
+function isD66(ranges: readonly { min: number }[]): boolean {
+  return ranges.length === D66_ROW_COUNT && ranges[0]?.min === 11 && ranges.at(-1)?.min === 66;
+}
 
+function hasDelimitedNumbers(lines: readonly TableLine[]): boolean {
+  return lines.filter((line) => line.isDelimited).length > 1;
+}
+
+/** Numbers without a delimiter are row numbers only if they ascend through the totals of some dice. */
+function isNumberedList(lines: readonly TableLine[]): boolean {
   const ranges = lines.flatMap(({ range }) => range ?? []);
-  const steps = ranges.slice(1).map(({ min }, index) => min - (ranges[index]?.max ?? 0));
+  if (hasDelimitedNumbers(lines) || isD66(ranges)) return true;
+
   const dice = inferDice(lines[0]?.text ?? '', ranges[0]?.min ?? 0, ranges.at(-1)?.max ?? 0);
-  if (steps.length === 0 || dice === null) return false;
+  if (ranges.length < 2 || dice === null) return false;
   const isMostlyNumbered = ranges.length >= lines.length - 1;
-  return steps.every((step) => step === 1 || (isMostlyNumbered && step > 1));
+  return ranges.every(({ min }, index) => {
+    const previousRange = ranges[index - 1];
+    if (previousRange === undefined) return true;
+    return isMostlyNumbered ? min > previousRange.min : min === previousRange.max + 1;
+  });
 }
 
 /** A line that starts no row belongs to the heading, or continues the row above it. */
@@ -80,7 +92,7 @@ function assertRowIsValid(row: SourceRow, previousRow: SourceRow | undefined): v
 }
 
 function parseNumberedList(lines: readonly TableLine[]): ParsedTable {
-  const hasDelimiters = lines.filter((line) => line.isDelimited).length > 1;
+  const hasDelimiters = hasDelimitedNumbers(lines);
   const { heading, rows } = groupLines(
     lines,
     ({ range, isDelimited }, previousRow) =>
@@ -89,8 +101,8 @@ function parseNumberedList(lines: readonly TableLine[]): ParsedTable {
   );
 
   // Markdown allows "1." on every line, and a d66 has 36 equally likely rows.
-  const isD66 = rows.length === D66_ROW_COUNT && rows[0]?.min === 11 && rows.at(-1)?.min === 66;
-  if (isD66 || rows.every(({ max }) => max === 1)) return { heading, table: createEvenTable(rows) };
+  if (isD66(rows) || rows.every(({ max }) => max === 1))
+    return { heading, table: createEvenTable(rows) };
 
   rows.forEach((row, index) => assertRowIsValid(row, rows[index - 1]));
   const min = rows[0]?.min ?? 0;

@@ -10,7 +10,7 @@ export interface TableLine {
   isDelimited: boolean;
 }
 
-const BULLET_PATTERN = /^(?:[-*+–—] +|[•◦▪‣●○·]\s*)/;
+const BULLET_PATTERN = /^(?:[-*+–—]\s+|[•◦▪‣●○·]\s*)/;
 const MARKDOWN_RULE_PATTERN = /^[-|:=_,;\s]*$/;
 const RANGE_PATTERN =
   /^[([#]?(\d{1,4})(?: ?(?:[-–—−]|to) ?(\d{1,4})(?!\w))?(?!\w|\.\d|,\d{3}\b|-\w)/;
@@ -40,17 +40,20 @@ function parseLine(text: string, lineNumber: number): TableLine {
 }
 
 export function readTableLines(text: string): TableLine[] {
-  return text
+  const lines = text
     .replaceAll('\u00a0', ' ')
     .split(/\r\n|[\r\n\u2028\u2029]/)
-    .map((line, index) =>
-      parseLine(
-        line
-          .trim()
-          .replace(/^\||\|$/g, '')
-          .trim(),
-        index + 1,
-      ),
-    )
+    .map((line) =>
+      line
+        .trim()
+        .replace(/^\|(.*)\|$/, '$1')
+        .trim(),
+    );
+  // Beside "2 - An ogre", the line "1 - 3 goblins" holds an amount and not a range.
+  const hasDashDelimiter = lines.some((line) => /^\d+ [-–—] \D/.test(line));
+
+  return lines
+    .map((line) => (hasDashDelimiter ? line.replace(/^(\d+) [-–—] (?!\d+ [-–—] )/, '$1: ') : line))
+    .map((line, index) => parseLine(line, index + 1))
     .filter((line) => !MARKDOWN_RULE_PATTERN.test(line.text));
 }

@@ -51,3 +51,13 @@ const CORRECTIONS: Readonly<Record<string, Partial<Equipment>>> = {
 export const EQUIPMENT: readonly Equipment[] = readSrdEquipment()
   .filter(({ name }) => name !== EXCLUDED_NAME)
   .map((item) => ({ ...item, ...CORRECTIONS[item.name] }));
+
+/** Returns the markup of one table row for each matching item: its name, then `fields`. */
+export function formatEquipmentRows(
+  isMatch: (item: Equipment) => boolean,
+  fields: readonly (keyof Equipment)[],
+): string {
+  return EQUIPMENT.filter(isMatch)
+    .map((item) => `| ${item.name} | ${fields.map((field) => item[field] || '—').join(' | ')} |`)
+    .join('\n');
+}
