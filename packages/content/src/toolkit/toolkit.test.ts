@@ -21,6 +21,9 @@ import { createRecordId } from '../build/recordId.ts';
 import { PACK_SOURCES } from '../packSources.ts';
 import { defineTables } from './rollTables.ts';
 
+// The second alternative also matches a misprint such as "1dlO".
+const DICE_LIKE_PATTERN = new RegExp(`${PROSE_DICE_PATTERN.source}|\\b\\d+d\\w+`, 'gi');
+
 const dieRollers = fc.nat().map((seed) => createDieRoller(createSeededRandom(seed)));
 
 function listEntries(systemId, kind) {
@@ -57,9 +60,7 @@ describe.each(GAME_SYSTEM_IDS)('%s', (systemId) => {
   const generatorRows = generatorTables.flatMap(({ rows }) => rows);
 
   test('every bundled dice expression parses', () => {
-    const expressions = JSON.stringify(PACK_SOURCES[systemId]).match(
-      new RegExp(PROSE_DICE_PATTERN, 'gi'),
-    );
+    const expressions = JSON.stringify(PACK_SOURCES[systemId]).match(DICE_LIKE_PATTERN);
 
     expect(expressions.filter((text) => tryParseDiceExpression(text) === null)).toEqual([]);
   });
@@ -180,6 +181,7 @@ test.each([
   ['spell', 'Revivify', '3rd-level necromancy'],
   ['spell', 'Reincarnate', '<tr><td>77–96</td><td>Human</td></tr>'],
   ['spell', 'Command', '<b>Drop.</b> The target drops'],
+  ['panel', 'Encounter difficulty', '<td>3</td><td>75</td><td>150</td><td>225</td><td>400</td>'],
   ['item', 'Spear', '1d6 piercing'],
   ['item', 'Holy Avenger', 'Weapon, legendary. Requires attunement by a paladin.'],
   ['condition', 'Exhaustion', 'Level 6: the creature dies.'],

@@ -1,6 +1,8 @@
 import { DND5E_CHALLENGES, getChallengeXp, XP_THRESHOLDS } from '@tableside/core/gameSystems';
 import { definePanels } from '../../toolkit/sources.ts';
 
+const MAX_LEVEL = 20;
+
 function formatXpRow(label: string | number, xpValues: readonly number[]): string {
   return `| ${label} | ${xpValues.map((xp) => xp.toLocaleString('en-US')).join(' | ')} |`;
 }
@@ -8,8 +10,11 @@ function formatXpRow(label: string | number, xpValues: readonly number[]): strin
 const CHALLENGE_ROWS = DND5E_CHALLENGES.map((challenge) =>
   formatXpRow(challenge, [getChallengeXp(challenge)]),
 ).join('\n');
-const THRESHOLD_ROWS = XP_THRESHOLDS.map((thresholds, index) =>
-  formatXpRow(index + 1, thresholds),
+const THRESHOLD_ROWS = Array.from({ length: MAX_LEVEL }, (_, index) =>
+  formatXpRow(
+    index + 1,
+    XP_THRESHOLDS.flatMap((thresholds) => thresholds[index] ?? []),
+  ),
 ).join('\n');
 
 export const CAMPAIGN_PANELS = definePanels('Running the game', [
