@@ -8,12 +8,12 @@ import {
   EMPTY_COMBAT,
   findCombatant,
   type Alias,
-  type AppliedCondition,
   type Side,
   type SideInitiative,
 } from './combat.ts';
 import { defineCombatCommand } from './history/commands.ts';
 import { addTemplates, replaceCombat, type Addition } from './rules/adding.ts';
+import { createExpiry, type Duration } from './rules/conditions.ts';
 import { assignTempHp, dealDamage, healCombatants, type Damage } from './rules/damage.ts';
 import {
   assignInitiatives,
@@ -71,10 +71,14 @@ export const performAction = defineCombatCommand(
 
 /** Replaces a condition that has the same name. */
 export const addCondition = defineCombatCommand(
-  (combat, { combatantIds, condition }: Targets & { condition: AppliedCondition }) => {
-    const name = nameSchema.parse(condition.name);
-    return updateCombatants(combat, combatantIds, ({ conditions }) => ({
-      conditions: [...conditions.filter((other) => other.name !== name), { ...condition, name }],
+  (combat, input: Targets & { name: string; duration?: Duration }) => {
+    const { combatantIds, duration } = input;
+    const name = nameSchema.parse(input.name);
+    return updateCombatants(combat, combatantIds, ({ id, conditions }) => ({
+      conditions: [
+        ...conditions.filter((other) => other.name !== name),
+        { name, expiry: duration ? createExpiry(combat, id, duration) : null },
+      ],
     }));
   },
 );

@@ -11,12 +11,12 @@ export {
 export * from './hitPoints.ts';
 export { createPlayerCombat } from './playerCombat.ts';
 export { MAX_COMBATANT_COUNT, type Addition } from './rules/adding.ts';
-export { createRoundExpiry, formatCondition, roundCountSchema } from './rules/conditions.ts';
+export { formatCondition, MAX_ROUND_COUNT, type Duration } from './rules/conditions.ts';
 export { MAX_AMOUNT, predictHp } from './rules/damage.ts';
 export { initiativeSchema, rollInitiative } from './rules/order.ts';
 export * from './rules/prompts.ts';
 export * from './rules/templates.ts';
-export { findNextCombatant, startNextTurn } from './rules/turns.ts';
+export { findNextCombatant } from './rules/turns.ts';
 export { getCombatRules, listCombatantIds } from './rules/updateCombatants.ts';
 export type { Visibility } from './rules/visibility.ts';
 export * from './summary.ts';

@@ -84,6 +84,7 @@ export interface CombatRules<Sheet, Statblock, Stats, Action, Hit> {
   readonly hasLairActions: boolean;
   /** Conditions that the tracker offers besides those of the content pack. */
   readonly extraConditions: readonly { name: string; text: string }[];
+  isImmuneToCondition(stats: Stats, conditionName: string): boolean;
   rollsInitiativeEachRound(stats: Stats): boolean;
   getHitDice(statblock: Statblock): string | null;
 

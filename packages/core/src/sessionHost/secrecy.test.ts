@@ -12,11 +12,10 @@ import { expect, test } from 'vitest';
 import {
   advanceTurn,
   applyDamage,
-  findActiveCombatant,
+  findNextCombatant,
   setInitiative,
   setRevealed,
   setTempHp,
-  startNextTurn,
 } from '../combat/index.ts';
 
 /** Starts a fight on a live scene, on the turn of its only revealed combatant. */
@@ -43,9 +42,7 @@ const HIDDEN_CHANGES = {
   setRevealedTempHp: ({ core, campaignId, revealedId }, amount) =>
     core.runCommand(setTempHp, { campaignId, combatantIds: [revealedId], amount }),
   async startHiddenTurn({ core, campaignId }) {
-    const nextCombatant = findActiveCombatant(
-      startNextTurn(core.host.tableStore.getState().combat),
-    );
+    const nextCombatant = findNextCombatant(core.host.tableStore.getState().combat);
     if (!nextCombatant.revealed) await core.runCommand(advanceTurn, { campaignId });
   },
   async drawOnOtherScene({ core, campaign }, width) {

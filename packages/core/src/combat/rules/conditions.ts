@@ -1,7 +1,12 @@
 import { createIntegerSchema } from '../../validation/index.ts';
 import type { AppliedCondition, Combat, ConditionExpiry } from '../combat.ts';
 
-export const roundCountSchema = createIntegerSchema(1, 999);
+export const MAX_ROUND_COUNT = 99;
+const roundCountSchema = createIntegerSchema(1, MAX_ROUND_COUNT);
+
+/** A number of rounds, or until a combatant's next turn. A null `combatantId` means the target. */
+export type Duration =
+  { roundCount: number } | { boundary: ConditionExpiry['boundary']; combatantId: string | null };
 
 /** Replaces each expiry that is tied to `combatantId`. A null result removes the condition. */
 function updateExpiries(
@@ -41,15 +46,20 @@ export function transferExpiries(combat: Combat, removedId: string, followingId:
   }));
 }
 
-/** Returns the expiry of a condition that lasts `roundCount` full rounds from the current turn. */
-export function createRoundExpiry(
+/** Rounds are counted from the current turn, or before the fight by the target's own turns. */
+export function createExpiry(
   { activeCombatantId }: Combat,
   targetId: string,
-  roundCount: number,
+  duration: Duration,
 ): ConditionExpiry {
+  if ('boundary' in duration) {
+    const { boundary, combatantId } = duration;
+    return { combatantId: combatantId ?? targetId, boundary, turnCount: 1 };
+  }
+  const turnCount = roundCountSchema.parse(duration.roundCount);
   return activeCombatantId === null
-    ? { combatantId: targetId, boundary: 'end', turnCount: roundCount }
-    : { combatantId: activeCombatantId, boundary: 'start', turnCount: roundCount };
+    ? { combatantId: targetId, boundary: 'end', turnCount }
+    : { combatantId: activeCombatantId, boundary: 'start', turnCount };
 }
 
 /** Returns "Poisoned · 2" for a condition with two rounds left. */

@@ -44,6 +44,7 @@ export const DND5E_COMBAT_RULES: CombatRules<
   sideInitiative: null,
   hasLairActions: true,
   extraConditions: [CONCENTRATING],
+  isImmuneToCondition: (stats, name) => stats.conditionImmunities.includes(name.toLowerCase()),
   rollsInitiativeEachRound: () => false,
   getHitDice: ({ hitDice }) => hitDice || null,
 

@@ -12,6 +12,7 @@ export const DEFAULT_STATS: Dnd5eStats = {
   xp: 0,
   saves: { str: 0, dex: 0, con: 0, int: 0, wis: 0, cha: 0 },
   defenses: [],
+  conditionImmunities: [],
   resources: [],
   deathSuccesses: 0,
   deathFailures: 0,
@@ -28,6 +29,7 @@ export function createMonsterStats(statblock: Dnd5eStatblock): Dnd5eStats {
   const saves = { ...DEFAULT_STATS.saves };
   for (const ability of DND5E_ABILITIES) saves[ability] = getSaveModifier(statblock, ability);
   const defenses = parseDefenses(statblock);
+  const conditionImmunities = statblock.conditionImmunities.toLowerCase().match(/[a-z]+/g) ?? [];
   const resources = createResources(statblock);
-  return { ...DEFAULT_STATS, ac, initMod, xp, saves, defenses, resources };
+  return { ...DEFAULT_STATS, ac, initMod, xp, saves, defenses, conditionImmunities, resources };
 }

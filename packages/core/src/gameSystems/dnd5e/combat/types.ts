@@ -29,6 +29,8 @@ export interface Dnd5eStats {
   xp: number;
   saves: Record<Dnd5eAbility, number>;
   defenses: readonly Dnd5eDefense[];
+  /** In lower case. */
+  conditionImmunities: readonly string[];
   resources: readonly Dnd5eResource[];
   deathSuccesses: number;
   deathFailures: number;

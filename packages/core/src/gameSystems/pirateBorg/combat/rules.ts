@@ -32,6 +32,7 @@ export const PIRATE_BORG_COMBAT_RULES: CombatRules<
   sideInitiative: { dieSideCount: 6, getFirstSide: (roll) => (roll <= 3 ? 'enemies' : 'party') },
   hasLairActions: false,
   extraConditions: [],
+  isImmuneToCondition: () => false,
   rollsInitiativeEachRound: ({ isShip }) => isShip,
   getHitDice: () => null,
 
