@@ -4,6 +4,8 @@ import { ScreenErrorBoundary } from '../components/ScreenErrorBoundary.tsx';
 import { BestiaryScreen } from '../features/bestiary/BestiaryScreen.tsx';
 import { MonsterScreen } from '../features/bestiary/MonsterScreen.tsx';
 import { CampaignListScreen } from '../features/campaigns/CampaignListScreen.tsx';
+import { EncounterBuilderScreen } from '../features/encounters/builder/EncounterBuilderScreen.tsx';
+import { EncountersScreen } from '../features/encounters/EncountersScreen.tsx';
 import { FirstRunScreen } from '../features/firstRun/FirstRunScreen.tsx';
 import { LicencesScreen } from '../features/licences/LicencesScreen.tsx';
 import { JournalEntryScreen } from '../features/journal/JournalEntryScreen.tsx';
@@ -36,6 +38,8 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="Bestiary" component={BestiaryScreen} />
           <Stack.Screen name="Monster" component={MonsterScreen} />
           <Stack.Screen name="JournalEntry" component={JournalEntryScreen} />
+          <Stack.Screen name="Encounters" component={EncountersScreen} />
+          <Stack.Screen name="EncounterBuilder" component={EncounterBuilderScreen} />
         </Stack.Group>
       )}
       {settings.role === 'gm' && <Stack.Screen name="Campaigns" component={CampaignListScreen} />}

@@ -19,6 +19,9 @@ export type RootRoutes = {
   PlayerMode: undefined;
   Bestiary: undefined;
   Monster: { monsterId: string };
+  Encounters: undefined;
+  /** Without `encounterId`, it builds a new one. */
+  EncounterBuilder: { encounterId?: string };
   Licences: undefined;
   Campaigns: undefined;
   JournalEntry: { entryId: string };

@@ -45,3 +45,8 @@ export function listRosterTemplates({ groups, characters }: Roster): CombatantTe
   );
   return [...characters.map(createCharacterTemplate), ...monsterTemplates];
 }
+
+/** Returns "6 × Goblin, 1 × Ogre". */
+export function formatGroups({ groups }: Roster): string {
+  return groups.map(({ statblock, count }) => `${count} × ${statblock.name}`).join(', ');
+}

@@ -18,7 +18,6 @@ export interface ActionChip<Action> {
 /** A button that shows further chips. */
 export interface ChipGroup<Action> {
   label: string;
-  detail?: string;
   chips: ActionChip<Action>[];
 }
 
@@ -67,9 +66,15 @@ export interface CombatantTag {
   color: 'condition' | 'danger' | 'warning' | 'info' | 'accent';
 }
 
+export interface ConditionDefinition {
+  name: string;
+  rules: readonly string[];
+}
+
 export interface SideInitiativeRule {
   dieSideCount: number;
   getFirstSide(roll: number): Side;
+  describeRoll(roll: number): string;
 }
 
 /**
@@ -83,7 +88,7 @@ export interface CombatRules<Sheet, Statblock, Stats, Action, Hit> {
   readonly sideInitiative: SideInitiativeRule | null;
   readonly hasLairActions: boolean;
   /** Conditions that the tracker offers besides those of the content pack. */
-  readonly extraConditions: readonly { name: string; text: string }[];
+  readonly extraConditions: readonly ConditionDefinition[];
   isImmuneToCondition(stats: Stats, conditionName: string): boolean;
   rollsInitiativeEachRound(stats: Stats): boolean;
   getHitDice(statblock: Statblock): string | null;

@@ -9,6 +9,8 @@ import {
 import type { FormSection } from '../gameSystem.ts';
 import { ARMOR_TIERS, armorTierSchema, formatArmorTier } from './armor.ts';
 
+export const MAX_LUCK = 20;
+
 const abilitySchema = createIntegerSchema(-3, 6);
 
 export const pirateBorgCharacterSchema = z.object({
@@ -17,7 +19,7 @@ export const pirateBorgCharacterSchema = z.object({
   class: createTextSchema(MAX_NAME_LENGTH),
   maxHp: maxHpSchema,
   armorTier: armorTierSchema,
-  luck: createIntegerSchema(0, 20),
+  luck: createIntegerSchema(0, MAX_LUCK),
   luckDie: z.literal([2, 4]),
   abilities: z.object({
     strength: abilitySchema,

@@ -3,13 +3,20 @@ import { Sheet } from '@tableside/ui/layout';
 import { SegmentBar } from '@tableside/ui/primitives';
 import { useState, type ReactNode } from 'react';
 import { MonsterBrowser } from '../../bestiary/MonsterBrowser.tsx';
+import { EncounterList } from '../../encounters/EncounterList.tsx';
 import { AddMonsterSheet } from './AddMonsterSheet.tsx';
+import { NamedCombatantSheet } from './NamedCombatantSheet.tsx';
+import { NpcPicker } from './NpcPicker.tsx';
 import { PartyPicker } from './PartyPicker.tsx';
 
 const SOURCES = [
   { value: 'bestiary', label: 'Bestiary' },
   { value: 'party', label: 'Party' },
+  { value: 'encounters', label: 'Encounter' },
+  { value: 'npcs', label: 'NPC' },
+  { value: 'name', label: 'By name' },
 ] as const;
+type Source = (typeof SOURCES)[number]['value'];
 
 export function AddCombatantsSheet({
   combat,
@@ -18,17 +25,25 @@ export function AddCombatantsSheet({
   combat: Combat;
   onClose: () => void;
 }): ReactNode {
-  const [source, setSource] = useState<(typeof SOURCES)[number]['value']>('bestiary');
+  const [source, setSource] = useState<Source>('bestiary');
   const [monsterId, setMonsterId] = useState<string | null>(null);
+  const [isNaming, setIsNaming] = useState(false);
 
   return (
     <Sheet isFullHeight title="Add combatants" onClose={onClose}>
-      <SegmentBar segments={SOURCES} value={source} onChange={setSource} />
+      <SegmentBar
+        segments={SOURCES}
+        value={source}
+        onChange={(value) => (value === 'name' ? setIsNaming(true) : setSource(value))}
+      />
       {source === 'bestiary' && <MonsterBrowser onSelect={({ id }) => setMonsterId(id)} />}
       {source === 'party' && <PartyPicker combat={combat} onAddAll={onClose} />}
+      {source === 'encounters' && <EncounterList onLeave={onClose} />}
+      {source === 'npcs' && <NpcPicker onAdd={onClose} />}
       {monsterId !== null && (
         <AddMonsterSheet monsterId={monsterId} onAdd={onClose} onClose={() => setMonsterId(null)} />
       )}
+      {isNaming && <NamedCombatantSheet onAdd={onClose} onClose={() => setIsNaming(false)} />}
     </Sheet>
   );
 }

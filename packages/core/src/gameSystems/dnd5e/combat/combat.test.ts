@@ -11,6 +11,7 @@ import {
 import { findPackMonster } from '../../../content/index.ts';
 import { DND5E_DAMAGE_TYPES } from '../quickRolls.ts';
 import { parseDefenses } from './defenses.ts';
+import { rollAreaSave } from './rolls.ts';
 import { DND5E_COMBAT_RULES as rules } from './rules.ts';
 import { createMonsterStats } from './stats.ts';
 
@@ -203,6 +204,16 @@ test.each([
   expect(rolls[0].parts.map(({ formula, total }) => `${formula} = ${total}`)).toEqual(expected);
 });
 
+test.each([
+  [12, 'failed'],
+  [13, 'saved'],
+])('a goblin that rolls %i against DEX 15 has %s', async (face, expected) => {
+  const { combatant } = await loadMonster('dnd5e:goblin');
+  const areaSave = { ability: 'dex', dc: 15, success: 'saved' };
+
+  expect(rollAreaSave(combatant, areaSave, createFixedRoller(face)).save).toBe(expected);
+});
+
 test('a legendary action spends its cost', async () => {
   const { combatant, getAction } = await loadMonster('dnd5e:adult-red-dragon');
 
@@ -216,7 +227,7 @@ test('a legendary action spends its cost', async () => {
 test('a Legendary Resistance halves the damage for one use', async () => {
   const { combatant } = await loadMonster('dnd5e:adult-red-dragon');
 
-  const dragon = damageTarget(combatant, 40, { save: 'legendary' });
+  const dragon = damageTarget(combatant, 40, { save: 'saved', usesLegendaryResistance: true });
 
   expect([dragon.hp, listCounts(dragon)['Legendary Resistance']]).toEqual([236, 2]);
 });

@@ -7,7 +7,10 @@ const MIN_CONCENTRATION_DC = 10;
 
 export const CONCENTRATING = {
   name: 'Concentrating',
-  text: 'Each time it takes damage, it makes a Constitution save against DC 10 or half the damage, whichever is higher. A failure ends the spell, and so does being incapacitated.',
+  rules: [
+    'Each time it takes damage, it makes a Constitution save against DC 10 or half the damage, whichever is higher.',
+    'A failed save ends the spell, and so does being incapacitated.',
+  ],
 };
 
 type ConcentrationFields = Pick<Dnd5eCombatant, 'conditions' | 'stats'>;

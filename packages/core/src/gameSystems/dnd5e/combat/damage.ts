@@ -5,13 +5,12 @@ import { getDefenseLevel } from './defenses.ts';
 import { findLegendaryResistance, updateResource } from './resources.ts';
 import type { Dnd5eAction, Dnd5eChanges, Dnd5eCombatant, Dnd5eHit } from './types.ts';
 
-const SAVE_MULTIPLIERS = { failed: 1, saved: 0.5, legendary: 0.5, evaded: 0 };
+const SAVE_MULTIPLIERS = { failed: 1, saved: 0.5, evaded: 0 };
 const DEFENSE_MULTIPLIERS = { normal: 1, resistant: 0.5, immune: 0, vulnerable: 2 };
 const SAVE_DESCRIPTIONS = {
   failed: 'failed the save',
   saved: 'saved',
-  legendary: 'used Legendary Resistance',
-  evaded: 'avoided it',
+  evaded: 'saved',
 };
 
 export const DEFAULT_DND5E_HIT: Dnd5eHit = {
@@ -19,6 +18,7 @@ export const DEFAULT_DND5E_HIT: Dnd5eHit = {
   isMagical: false,
   isCritical: false,
   save: null,
+  usesLegendaryResistance: false,
   defenseOverride: null,
 };
 
@@ -33,6 +33,7 @@ export function adjustDamage(
   const amount = Math.floor(amountAfterSave * DEFENSE_MULTIPLIERS[defenseLevel]);
 
   const reasons = hit.save ? [SAVE_DESCRIPTIONS[hit.save]] : [];
+  if (hit.saveTotal !== undefined) reasons.unshift(`rolled ${hit.saveTotal}`);
   if (defenseLevel !== 'normal') reasons.push(defenseLevel);
   if (reasons.length === 0) return { amount, rolls: [] };
   const title = `${rolledAmount} ${hit.type ?? 'damage'}`;
@@ -49,7 +50,7 @@ export function takeDamage(target: Dnd5eCombatant, amount: number, hit: Dnd5eHit
       ...applyLethalDamage({ ...target, stats }, amount, hit.isCritical),
     };
   }
-  const resistance = hit.save === 'legendary' ? findLegendaryResistance(stats) : undefined;
+  const resistance = hit.usesLegendaryResistance ? findLegendaryResistance(stats) : undefined;
   if (!resistance) return { conditions, stats };
   return { conditions, stats: updateResource(stats, resistance.name, (count) => count - 1) };
 }

@@ -7,7 +7,10 @@ import { createDamagePart, createRollPart } from '../../rollParts.ts';
 import type { Dnd5eDamageRoll } from '../quickRolls.ts';
 import type {
   Dnd5eAction,
+  Dnd5eAreaSave,
+  Dnd5eCombatant,
   Dnd5eFeatureAction,
+  Dnd5eHit,
   Dnd5eRollMode,
   Dnd5eSaveAction,
   Dnd5eStats,
@@ -111,4 +114,15 @@ export function rollSave(
     parts: [createRollPart(rollD20(saves[ability], mode, rollDie), 'to save')],
     rerolls: listRerolls(action, ['advantage', 'disadvantage']),
   };
+}
+
+/** Rolls for a monster. A character counts as failed until the GM enters its player's result. */
+export function rollAreaSave(
+  { refType, stats }: Dnd5eCombatant,
+  { ability, dc, success }: Dnd5eAreaSave,
+  rollDie: RollDie,
+): Partial<Dnd5eHit> {
+  if (refType !== 'monster') return { save: 'failed' };
+  const saveTotal = rollD20(stats.saves[ability], 'normal', rollDie).total;
+  return { save: saveTotal >= dc ? success : 'failed', saveTotal, usesLegendaryResistance: false };
 }

@@ -1,7 +1,7 @@
 import type { Combatant } from '../../../combat/index.ts';
 import type { CombatantChanges } from '../../combatRules.ts';
 import type { Dnd5eAbility } from '../abilities.ts';
-import type { Dnd5eDamageType, Dnd5eQuickRolls } from '../quickRolls.ts';
+import type { Dnd5eDamageType, Dnd5eQuickRolls, Dnd5eSavingThrow } from '../quickRolls.ts';
 
 export const DND5E_DEFENSE_LEVELS = ['normal', 'resistant', 'immune', 'vulnerable'] as const;
 export type Dnd5eDefenseLevel = (typeof DND5E_DEFENSE_LEVELS)[number];
@@ -45,10 +45,19 @@ export interface Dnd5eHit {
   isMagical: boolean;
   /** It counts as two failed death saves at 0 HP. The amount already includes the extra dice. */
   isCritical: boolean;
-  /** `legendary` is a failed save that a Legendary Resistance turns into a success. */
-  save: 'failed' | 'saved' | 'legendary' | 'evaded' | null;
+  /** `saved` takes half damage, and `evaded` takes none. */
+  save: 'failed' | 'saved' | 'evaded' | null;
+  /** The total of the save, if the app rolled it. */
+  saveTotal?: number;
+  /** The save succeeded by spending a Legendary Resistance. */
+  usesLegendaryResistance: boolean;
   /** Replaces the level that the target's defences give. */
   defenseOverride: Dnd5eDefenseLevel | null;
+}
+
+/** A save that every target of an effect makes. `success` is what passing it gives. */
+export interface Dnd5eAreaSave extends Dnd5eSavingThrow {
+  success: 'saved' | 'evaded';
 }
 
 export type Dnd5eRollMode = 'normal' | 'advantage' | 'disadvantage' | 'critical';

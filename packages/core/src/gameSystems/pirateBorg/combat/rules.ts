@@ -1,3 +1,4 @@
+import type { Side } from '../../../combat/index.ts';
 import type { CombatantTag, CombatRules } from '../../combatRules.ts';
 import type { PirateBorgCharacter } from '../character.ts';
 import type { PirateBorgStatblock } from '../statblock.ts';
@@ -12,6 +13,12 @@ import type {
   PirateBorgHit,
   PirateBorgStats,
 } from './types.ts';
+
+const FIRST_SIDE_TEXTS = { enemies: 'enemies act first', party: 'the crew acts first' };
+
+function getFirstSide(roll: number): Side {
+  return roll <= 3 ? 'enemies' : 'party';
+}
 
 function listTags(combatant: PirateBorgCombatant): CombatantTag[] {
   const { broken, isLeader } = combatant.stats;
@@ -29,7 +36,11 @@ export const PIRATE_BORG_COMBAT_RULES: CombatRules<
 > = {
   sideLabels: { party: 'Crew', enemies: 'Enemies' },
   initiativeLabel: 'd6 + Agility',
-  sideInitiative: { dieSideCount: 6, getFirstSide: (roll) => (roll <= 3 ? 'enemies' : 'party') },
+  sideInitiative: {
+    dieSideCount: 6,
+    getFirstSide,
+    describeRoll: (roll) => `Rolled ${roll} on the d6: ${FIRST_SIDE_TEXTS[getFirstSide(roll)]}`,
+  },
   hasLairActions: false,
   extraConditions: [],
   isImmuneToCondition: () => false,

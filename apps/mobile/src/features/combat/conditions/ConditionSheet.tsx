@@ -1,0 +1,89 @@
+import {
+  addCondition,
+  formatCombatantName,
+  getCombatRules,
+  listCombatantIds,
+  type Combat,
+  type Combatant,
+  type Duration,
+} from '@tableside/core/combat';
+import { MAX_NAME_LENGTH } from '@tableside/core/validation';
+import { ChoiceField } from '@tableside/ui/forms';
+import { Sheet } from '@tableside/ui/layout';
+import { Button, commonStyles, Notice, TextField } from '@tableside/ui/primitives';
+import { useState, type ReactNode } from 'react';
+import { formatTargets } from '../damage/formatTargets.ts';
+import { useCombatCommand } from '../useCombatCommand.ts';
+import { ConditionRulesText } from './ConditionRulesText.tsx';
+import { DurationFields } from './DurationFields.tsx';
+import { useConditionRules } from './useConditionRules.ts';
+
+const CUSTOM_OPTION = 'Other';
+
+interface ConditionSheetProps {
+  combat: Combat;
+  targets: readonly Combatant[];
+  onAdd: () => void;
+  onClose: () => void;
+}
+
+export function ConditionSheet({
+  combat,
+  targets,
+  onAdd,
+  onClose,
+}: ConditionSheetProps): ReactNode {
+  const options = [...useConditionRules().map(({ name }) => name), CUSTOM_OPTION];
+  const runAdd = useCombatCommand(addCondition);
+  const [selectedOption, setSelectedOption] = useState('');
+  const [customName, setCustomName] = useState('');
+  const [duration, setDuration] = useState<Duration>();
+
+  const isCustom = selectedOption === CUSTOM_OPTION;
+  const name = isCustom ? customName.trim() : selectedOption;
+  const immuneTargets = targets.filter((row) =>
+    getCombatRules(row).isImmuneToCondition(row.stats, name),
+  );
+
+  return (
+    <Sheet
+      title="Condition"
+      subtitle={formatTargets(targets)}
+      footer={
+        <Button
+          label={name === '' ? 'Choose a condition' : `Add ${name}`}
+          variant="primary"
+          disabled={name === ''}
+          style={commonStyles.fill}
+          onPress={() => runAdd({ combatantIds: listCombatantIds(targets), name, duration }, onAdd)}
+        />
+      }
+      onClose={onClose}
+    >
+      <ChoiceField
+        label="Which one?"
+        options={options.map((value) => ({ value, label: value }))}
+        value={selectedOption}
+        onChange={setSelectedOption}
+      />
+      {isCustom && (
+        <TextField
+          autoFocus
+          label="Name of the condition"
+          placeholder="Blessed"
+          maxLength={MAX_NAME_LENGTH}
+          value={customName}
+          onChangeText={setCustomName}
+        />
+      )}
+      {immuneTargets.length > 0 && (
+        <Notice
+          level="warning"
+          message={`Immune: ${immuneTargets.map(formatCombatantName).join(', ')}`}
+        />
+      )}
+      <DurationFields combat={combat} duration={duration} onChange={setDuration} />
+      <ConditionRulesText name={name} />
+    </Sheet>
+  );
+}

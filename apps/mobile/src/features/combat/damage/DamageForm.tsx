@@ -1,0 +1,194 @@
+import {
+  applyDamage,
+  applyHealing,
+  isCreature,
+  isDefeated,
+  listCombatantIds,
+  predictHp,
+  setTempHp,
+  type Combat,
+  type Combatant,
+} from '@tableside/core/combat';
+import type { Hit, RolledDamage } from '@tableside/core/gameSystems';
+import { Sheet } from '@tableside/ui/layout';
+import { Button, Chip, Column, commonStyles, IconButton, Text } from '@tableside/ui/primitives';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Heart from 'lucide-react-native/icons/heart';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Sword from 'lucide-react-native/icons/sword';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ChipRow } from '../rolls/ChipRow.tsx';
+import { useCombatCommand } from '../useCombatCommand.ts';
+import { formatTargets } from './formatTargets.ts';
+import { Keypad } from './Keypad.tsx';
+import { TargetActionsSheet } from './TargetActionsSheet.tsx';
+import { TargetRow, type TargetDetails } from './TargetRow.tsx';
+
+/** The height of everything in the sheet but the target list, which scrolls on its own. */
+const RESERVED_HEIGHT = 556;
+const MIN_LIST_HEIGHT = 150;
+
+const styles = StyleSheet.create({
+  amount: { fontSize: 52, lineHeight: 60 },
+  damageButton: { flex: 2 },
+});
+
+export interface DamageSheetProps {
+  combat: Combat;
+  /** With none, the sheet opens on the list from which targets are selected. */
+  initialTargetIds: readonly string[];
+  onClose: () => void;
+}
+
+interface DamageFormProps extends DamageSheetProps {
+  getHit: (target: Combatant) => Hit;
+  getTargetDetails: (target: Combatant) => TargetDetails;
+  /** Called when the amount is taken from the latest roll. */
+  onUseRoll: (damage: RolledDamage) => void;
+  /** The chips that apply to every target. */
+  children: ReactNode;
+}
+
+/** The damage sheet, to which each game system adds its own options. */
+export function DamageForm({
+  combat,
+  initialTargetIds,
+  getHit,
+  getTargetDetails,
+  onUseRoll,
+  onClose,
+  children,
+}: DamageFormProps): ReactNode {
+  const runDamage = useCombatCommand(applyDamage);
+  const runHealing = useCombatCommand(applyHealing);
+  const saveTempHp = useCombatCommand(setTempHp);
+  const insets = useSafeAreaInsets();
+  const freeHeight = useWindowDimensions().height - insets.top - insets.bottom - RESERVED_HEIGHT;
+  const [targetIds, setTargetIds] = useState(initialTargetIds);
+  const [isSelecting, setIsSelecting] = useState(initialTargetIds.length === 0);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [amount, setAmount] = useState(0);
+
+  const isTarget = ({ id }: Combatant): boolean => targetIds.includes(id);
+  const targets = combat.combatants.filter(isTarget);
+  const candidates = combat.combatants.filter(
+    (row) => isTarget(row) || (isCreature(row) && !isDefeated(row)),
+  );
+  const change = { combatantIds: listCombatantIds(targets), amount };
+  const isIncomplete = amount === 0 || targets.length === 0;
+
+  function toggleTarget({ id }: Combatant): void {
+    setTargetIds((ids) => (ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]));
+  }
+
+  function dealDamage(): void {
+    const hits = Object.fromEntries(targets.map((target) => [target.id, getHit(target)]));
+    runDamage({ ...change, hits }, onClose);
+  }
+
+  function enterRoll(damage: RolledDamage): void {
+    setAmount(damage.amount);
+    onUseRoll(damage);
+  }
+
+  return (
+    <Sheet
+      title={formatTargets(targets)}
+      actions={
+        <>
+          <IconButton
+            label="More actions"
+            icon={Ellipsis}
+            variant="secondary"
+            disabled={targets.length === 0}
+            onPress={() => setIsMenuOpen(true)}
+          />
+          <IconButton
+            label="Change targets"
+            aria-expanded={isSelecting}
+            icon={ListChecks}
+            variant={isSelecting ? 'primary' : 'secondary'}
+            onPress={() => setIsSelecting(!isSelecting || targets.length === 0)}
+          />
+        </>
+      }
+      footer={
+        <>
+          <Button
+            label="Heal"
+            variant="secondarySuccess"
+            icon={Heart}
+            disabled={isIncomplete}
+            style={commonStyles.fill}
+            onPress={() => runHealing(change, onClose)}
+          />
+          <Button
+            label="Damage"
+            variant="danger"
+            icon={Sword}
+            disabled={isIncomplete}
+            style={styles.damageButton}
+            onPress={dealDamage}
+          />
+        </>
+      }
+      onClose={onClose}
+    >
+      <Column gap={4}>
+        <ChipRow>
+          {combat.rolls.map(
+            ({ title, damage }, index) =>
+              damage && (
+                <Chip
+                  key={index}
+                  label={title}
+                  detail={String(damage.amount)}
+                  onPress={() => enterRoll(damage)}
+                />
+              ),
+          )}
+          {children}
+        </ChipRow>
+        <ScrollView
+          nestedScrollEnabled
+          style={{ maxHeight: Math.max(MIN_LIST_HEIGHT, freeHeight) }}
+        >
+          {(isSelecting ? candidates : targets).map((row) => (
+            <TargetRow
+              key={row.id}
+              combatant={row}
+              hpRange={isTarget(row) ? predictHp(row, amount, getHit(row)) : null}
+              onToggle={isSelecting ? () => toggleTarget(row) : undefined}
+              {...(isTarget(row) && getTargetDetails(row))}
+            />
+          ))}
+        </ScrollView>
+        <Text
+          aria-live="polite"
+          variant="numeral"
+          color={amount === 0 ? 'textMuted' : 'text'}
+          isCentered
+          maxFontSizeMultiplier={1}
+          style={styles.amount}
+        >
+          {amount}
+        </Text>
+        <Keypad
+          amount={amount}
+          onChangeAmount={setAmount}
+          onSetTempHp={() => saveTempHp(change, onClose)}
+        />
+      </Column>
+      {isMenuOpen && (
+        <TargetActionsSheet
+          combat={combat}
+          targets={targets}
+          onChange={amount === 0 ? onClose : () => setIsMenuOpen(false)}
+          onClose={() => setIsMenuOpen(false)}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,110 @@
+import {
+  describeRoll,
+  findCombatant,
+  formatCombatantName,
+  type Combat,
+  type CombatRoll,
+} from '@tableside/core/combat';
+import type { RollPart } from '@tableside/core/gameSystems';
+import { Column, commonStyles, Entrance, IconButton, Row, Text } from '@tableside/ui/primitives';
+import { createStyleHook, MIN_TOUCH_SIZE } from '@tableside/ui/theme';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ActionChips } from './ActionChips.tsx';
+
+const MAX_HEIGHT_SHARE = 0.28;
+
+const useStyles = createStyleHook(({ colors, borderRadius }) => ({
+  card: {
+    borderRadius,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.background,
+  },
+  rolls: { gap: 8, paddingHorizontal: 14, paddingVertical: 10 },
+  title: { paddingRight: MIN_TOUCH_SIZE - 14 },
+  parts: { columnGap: 22, rowGap: 2, alignItems: 'flex-start' },
+  total: { fontSize: 30, lineHeight: 36 },
+  dismissButton: { position: 'absolute', top: 0, right: 0, backgroundColor: 'transparent' },
+}));
+
+function RollPartView({
+  part: { formula, total, label, isDamage },
+}: {
+  part: RollPart;
+}): ReactNode {
+  return (
+    <View style={commonStyles.shrink}>
+      <Text variant="numeral" color={isDamage ? 'accent' : 'text'} style={useStyles().total}>
+        {total}
+        <Text variant="caption">{`  ${label}`}</Text>
+      </Text>
+      <Text variant="caption" color="textMuted">
+        {formula}
+      </Text>
+    </View>
+  );
+}
+
+function RollView({ roll, combat }: { roll: CombatRoll; combat: Combat }): ReactNode {
+  const styles = useStyles();
+  const { combatantId, title, parts, outcome, rerolls = [] } = roll;
+  const combatant = findCombatant(combat, combatantId);
+  const name = combatant ? formatCombatantName(combatant) : '';
+
+  return (
+    <Column gap={2}>
+      <Column accessible role="alert" aria-label={`${name}, ${describeRoll(roll)}`} gap={2}>
+        <Text variant="controlSmall" style={styles.title}>
+          {title}
+          <Text variant="caption" color="textMuted">{` · ${name}`}</Text>
+        </Text>
+        <Row wraps style={styles.parts}>
+          {parts.map((part, index) => (
+            <RollPartView key={index} part={part} />
+          ))}
+        </Row>
+        {outcome ? (
+          <Text variant="caption" color="accent">
+            {outcome}
+          </Text>
+        ) : null}
+      </Column>
+      <ActionChips combatantIds={[combatantId]} chips={rerolls} />
+    </Column>
+  );
+}
+
+/** Shows the latest action's rolls, or only those of `combatantId`. A new `key` ends a dismissal. */
+export function RollResults({
+  combat,
+  combatantId,
+}: {
+  combat: Combat;
+  combatantId?: string;
+}): ReactNode {
+  const styles = useStyles();
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_SHARE;
+  const [isDismissed, setIsDismissed] = useState(false);
+  const rolls = combat.rolls.filter(
+    (roll) => !roll.isLogOnly && (combatantId === undefined || roll.combatantId === combatantId),
+  );
+  if (isDismissed || rolls.length === 0) return null;
+
+  return (
+    <Entrance effect="fade" style={styles.card}>
+      <ScrollView style={{ maxHeight }} contentContainerStyle={styles.rolls}>
+        {rolls.map((roll, index) => (
+          <RollView key={index} roll={roll} combat={combat} />
+        ))}
+      </ScrollView>
+      <IconButton
+        label="Dismiss result"
+        icon={X}
+        style={styles.dismissButton}
+        onPress={() => setIsDismissed(true)}
+      />
+    </Entrance>
+  );
+}

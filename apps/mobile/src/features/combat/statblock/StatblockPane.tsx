@@ -1,0 +1,61 @@
+import { isDefeated, type Combat, type Combatant } from '@tableside/core/combat';
+import { commonStyles, LoadingState } from '@tableside/ui/primitives';
+import { createStyleHook } from '@tableside/ui/theme';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { MissingMonster } from '../../bestiary/MissingMonster.tsx';
+import { MonsterStatblock } from '../../bestiary/MonsterStatblock.tsx';
+import { RollResults } from '../rolls/RollResults.tsx';
+import type { CombatState } from '../useCombat.ts';
+import { useCombatantMonster } from './useCombatantMonster.ts';
+
+const useStyles = createStyleHook(() => ({
+  // The end of a long statblock can be scrolled clear of the roll result.
+  statblock: { paddingBottom: 190 },
+  rolls: { position: 'absolute', left: 12, right: 12, bottom: 12 },
+}));
+
+/** Returns the active monster, or else the next one that has a statblock. */
+export function findFeaturedMonster({
+  combatants,
+  activeCombatantId,
+}: Combat): Combatant | undefined {
+  const activeIndex = Math.max(
+    0,
+    combatants.findIndex(({ id }) => id === activeCombatantId),
+  );
+  const monsters = [...combatants.slice(activeIndex), ...combatants.slice(0, activeIndex)].filter(
+    ({ refType, refId }) => refType === 'monster' && refId !== null,
+  );
+  return monsters.find((monster) => !isDefeated(monster)) ?? monsters[0];
+}
+
+export function StatblockPane({
+  state,
+  combatant,
+}: {
+  state: CombatState;
+  combatant: Combatant;
+}): ReactNode {
+  const styles = useStyles();
+  const monster = useCombatantMonster(combatant);
+
+  return (
+    <>
+      {monster === undefined && <LoadingState />}
+      {monster === null && <MissingMonster />}
+      {monster && (
+        <ScrollView key={monster.id} contentContainerStyle={commonStyles.grow}>
+          <MonsterStatblock
+            statblock={monster.statblock}
+            art={monster.art}
+            style={styles.statblock}
+          />
+        </ScrollView>
+      )}
+      <View style={styles.rolls}>
+        <RollResults key={state.revision} combat={state.combat} />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,113 @@
+import {
+  formatCombatantName,
+  isCreature,
+  isDefeated,
+  type Combatant,
+} from '@tableside/core/combat';
+import { Portrait } from '@tableside/ui/art';
+import { commonStyles, Icon, Row, Text, Touchable } from '@tableside/ui/primitives';
+import { createStyleHook } from '@tableside/ui/theme';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { HitPointMeter } from '../../../components/HitPointMeter.tsx';
+import { CombatantDetails, listDetailLabels } from './CombatantDetails.tsx';
+import { RowChips } from './RowChips.tsx';
+import { TurnGlow } from './TurnGlow.tsx';
+
+export const DRAG_DELAY_MS = 300;
+
+// A press that lasts long enough to start a drag must not also count as a tap.
+const LONG_PRESS_PROPS = { delayLongPress: DRAG_DELAY_MS, onLongPress: (): void => {} };
+
+const useStyles = createStyleHook(({ colors, borderRadius }) => ({
+  row: { borderRadius, backgroundColor: colors.surface },
+  summary: { flexDirection: 'row' },
+  identity: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingLeft: 10,
+    paddingVertical: 10,
+  },
+  initiative: { minWidth: 26, fontVariant: ['tabular-nums'] },
+  defeatedName: { textDecorationLine: 'line-through' },
+  hitPoints: { justifyContent: 'center', paddingLeft: 8, paddingRight: 12 },
+}));
+
+export interface CombatantRowHandlers {
+  onOpenCombatant: (combatantId: string) => void;
+  onOpenDamage: (targetIds: string[]) => void;
+}
+
+interface CombatantRowProps extends CombatantRowHandlers {
+  combatant: Combatant;
+  isActive: boolean;
+  showsInitiative: boolean;
+}
+
+export const CombatantRow = memo(function CombatantRow({
+  combatant,
+  isActive,
+  showsInitiative,
+  onOpenCombatant,
+  onOpenDamage,
+}: CombatantRowProps): ReactNode {
+  const styles = useStyles();
+  const { id, refType, art, number, initiative, revealed, hp, maxHp, tempHp } = combatant;
+  const name = formatCombatantName(combatant);
+  const isOut = isDefeated(combatant);
+  const initiativeLabels = showsInitiative ? [`initiative ${initiative}`] : [];
+
+  return (
+    <View style={styles.row}>
+      {isActive && <TurnGlow />}
+      <View style={styles.summary}>
+        <Touchable
+          {...LONG_PRESS_PROPS}
+          aria-label={[name, ...initiativeLabels, ...listDetailLabels(combatant)].join(', ')}
+          aria-selected={isActive}
+          style={styles.identity}
+          onPress={() => onOpenCombatant(id)}
+        >
+          {showsInitiative && (
+            <Text
+              variant="label"
+              color={isActive ? 'accent' : 'textMuted'}
+              isCentered
+              style={styles.initiative}
+            >
+              {initiative}
+            </Text>
+          )}
+          <Portrait art={art} number={number} size={44} isDimmed={!revealed || isOut} />
+          <View style={commonStyles.fill}>
+            <Row gap={6}>
+              <Text
+                variant="label"
+                color={isOut ? 'textMuted' : 'text'}
+                style={[commonStyles.shrink, isOut && styles.defeatedName]}
+              >
+                {name}
+              </Text>
+              {!revealed && <Icon icon={EyeOff} size={15} color="textMuted" />}
+            </Row>
+            <CombatantDetails combatant={combatant} />
+          </View>
+        </Touchable>
+        {isCreature(combatant) && (
+          <Touchable
+            {...LONG_PRESS_PROPS}
+            aria-label={`Damage or heal ${name}, ${hp} of ${maxHp} HP`}
+            style={styles.hitPoints}
+            onPress={() => onOpenDamage([id])}
+          >
+            <HitPointMeter hp={hp} maxHp={maxHp} tempHp={tempHp} />
+          </Touchable>
+        )}
+      </View>
+      {refType === 'monster' && !isOut && <RowChips combatant={combatant} isActive={isActive} />}
+    </View>
+  );
+});

@@ -1,0 +1,33 @@
+import { getCombatRules, type Combatant } from '@tableside/core/combat';
+import { applyOpacity, createStyleHook } from '@tableside/ui/theme';
+import type { ReactNode } from 'react';
+import { ActionChips } from '../rolls/ActionChips.tsx';
+import { useCombatantMonster } from '../statblock/useCombatantMonster.ts';
+
+const useStyles = createStyleHook(({ colors }) => ({
+  chips: { marginTop: -4, paddingHorizontal: 12, paddingBottom: 8 },
+  activeChip: { backgroundColor: applyOpacity(colors.scrim, 0.36) },
+}));
+
+/** A monster's chips on its turn, and what it can do between turns otherwise. */
+export function RowChips({
+  combatant,
+  isActive,
+}: {
+  combatant: Combatant;
+  isActive: boolean;
+}): ReactNode {
+  const styles = useStyles();
+  const monster = useCombatantMonster(combatant);
+  if (monster === undefined) return null;
+
+  const { listChips, listOffTurnChips } = getCombatRules(combatant);
+  return (
+    <ActionChips
+      combatantIds={[combatant.id]}
+      chips={(isActive ? listChips : listOffTurnChips)(combatant, monster?.statblock ?? null)}
+      style={styles.chips}
+      chipStyle={isActive && styles.activeChip}
+    />
+  );
+}

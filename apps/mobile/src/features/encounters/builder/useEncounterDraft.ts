@@ -1,0 +1,46 @@
+import {
+  encounterDraftSchema,
+  saveEncounter,
+  type Encounter,
+  type EncounterDraft,
+} from '@tableside/core/encounters';
+import { createId } from '@tableside/core/random';
+import { useState } from 'react';
+import {
+  useActiveCampaign,
+  useCommand,
+  useServices,
+  useUnlockGuard,
+} from '../../../hooks/index.ts';
+
+export const DEFAULT_ENCOUNTER_NAME = 'Untitled encounter';
+
+const EMPTY_DRAFT: EncounterDraft = {
+  ...encounterDraftSchema.parse({ name: DEFAULT_ENCOUNTER_NAME, entries: [] }),
+  name: '',
+};
+
+export function applyDefaultName(draft: EncounterDraft): EncounterDraft {
+  return { ...draft, name: draft.name.trim() || DEFAULT_ENCOUNTER_NAME };
+}
+
+export type ChangeDraft = (changes: Partial<EncounterDraft>, onSaved?: () => void) => void;
+
+/** Edits `encounter`, or a new one that is created by the first change. Every change is saved. */
+export function useEncounterDraft(encounter: Encounter | undefined): [EncounterDraft, ChangeDraft] {
+  const campaignId = useActiveCampaign().id;
+  const { random } = useServices();
+  const guardEditor = useUnlockGuard();
+  const runSave = useCommand(saveEncounter);
+  const [encounterId] = useState(() => encounter?.id ?? createId(random));
+  const [draft, setDraft] = useState<EncounterDraft>(encounter ?? EMPTY_DRAFT);
+
+  const changeDraft: ChangeDraft = (changes, onSaved) =>
+    guardEditor(() => {
+      const nextDraft = { ...draft, ...changes };
+      setDraft(nextDraft);
+      runSave({ campaignId, encounterId, draft: applyDefaultName(nextDraft) }, onSaved);
+    });
+
+  return [draft, changeDraft];
+}
