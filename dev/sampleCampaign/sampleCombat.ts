@@ -1,46 +1,132 @@
 import type { AppCore } from '@tableside/core/appCore';
+import { findMonster } from '@tableside/core/bestiary';
 import type { Campaign } from '@tableside/core/campaign';
 import {
-  addCombatants,
+  addCondition,
   advanceTurn,
   applyDamage,
-  createCharacterTemplate,
-  createMonsterTemplate,
+  formatCombatantName,
   getCombatRevision,
+  listCombatantIds,
+  runEncounter,
   setRevealed,
+  setTurnOrder,
+  type SideInitiative,
 } from '@tableside/core/combat';
-import { findPackMonster } from '@tableside/core/content';
+import {
+  createRoster,
+  listRosterTemplates,
+  saveEncounter,
+  type EncounterInput,
+} from '@tableside/core/encounters';
 import type { GameSystemId } from '@tableside/core/gameSystems';
 import type { PlayerCharacter } from '@tableside/core/party';
 
-const SAMPLE_ENEMIES: Record<GameSystemId, { minionId: string; hiddenId: string }> = {
-  dnd5e: { minionId: 'dnd5e:goblin', hiddenId: 'dnd5e:ogre' },
+interface SampleFight {
+  /** Its last monster stays hidden. */
+  encounter: EncounterInput;
+  laterEncounters: EncounterInput[];
+  /** The party's, then the monsters'. */
+  initiatives: number[];
+  sideInitiative: SideInitiative | null;
+  turnCount: number;
+  damage: Record<string, number>;
+  conditions: Record<string, { name: string; duration?: { roundCount: number } }>;
+}
+
+function createEncounter(name: string, counts: Record<string, number>): EncounterInput {
+  return {
+    name,
+    entries: Object.entries(counts).map(([monsterId, count]) => ({ monsterId, count })),
+  };
+}
+
+const SAMPLE_FIGHTS: Record<GameSystemId, SampleFight> = {
+  dnd5e: {
+    encounter: createEncounter('Ambush at the Guard Hall', { 'dnd5e:goblin': 2, 'dnd5e:ogre': 1 }),
+    laterEncounters: [
+      createEncounter('The Crypt Wakes', { 'dnd5e:skeleton': 3, 'dnd5e:specter': 1 }),
+      createEncounter('Keeper of the Crown', { 'dnd5e:adult-red-dragon': 1, 'dnd5e:kobold': 2 }),
+    ],
+    initiatives: [21, 14, 11, 17, 17, 8],
+    sideInitiative: null,
+    turnCount: 14,
+    damage: { 'Goblin 2': 4, Borin: 19 },
+    conditions: {
+      'Goblin 2': { name: 'Prone' },
+      Borin: { name: 'Poisoned', duration: { roundCount: 2 } },
+      Elowen: { name: 'Concentrating' },
+    },
+  },
   pirateborg: {
-    minionId: 'pirateborg:mismatched-skeleton',
-    hiddenId: 'pirateborg:tavern-light-angler',
+    encounter: createEncounter('Boarding at Dusk', {
+      'pirateborg:flogging-bosun': 1,
+      'pirateborg:mismatched-skeleton': 2,
+      'pirateborg:tavern-light-angler': 1,
+    }),
+    laterEncounters: [
+      createEncounter('The Press Gang', {
+        'pirateborg:press-gang-bruiser': 1,
+        'pirateborg:pressed-farmhand': 2,
+      }),
+      createEncounter('Sails to Windward', {
+        'pirateborg:privateer-schooner': 1,
+        'pirateborg:borrowed-sloop': 1,
+      }),
+    ],
+    initiatives: [],
+    sideInitiative: { roll: 2, firstSide: 'enemies' },
+    turnCount: 7,
+    damage: { 'Mismatched Skeleton 2': 3, 'Old Tobias': 8 },
+    conditions: { 'Salt Annie': { name: 'Reloading', duration: { roundCount: 2 } } },
   },
 };
 
-/** Starts a fight against two revealed minions, one of them bloodied, and one hidden monster. */
+/** Saves three encounters, and plays the first of them into a later round. */
 export async function addSampleCombat(
   core: AppCore,
   campaign: Campaign,
   party: PlayerCharacter[],
 ): Promise<void> {
   const campaignId = campaign.id;
-  const { minionId, hiddenId } = SAMPLE_ENEMIES[campaign.system];
-  const templates = party.map(createCharacterTemplate);
-  for (const monsterId of [minionId, minionId, hiddenId]) {
-    const monster = await findPackMonster(core.contentPacks[campaign.system], monsterId);
-    if (!monster) throw new RangeError(`monsterId ${monsterId} is not in the content pack`);
-    templates.push(createMonsterTemplate(monster));
+  const { encounter, laterEncounters, sideInitiative, ...fight } = SAMPLE_FIGHTS[campaign.system];
+  for (const draft of [...laterEncounters, encounter]) {
+    await core.runCommand(saveEncounter, { campaignId, draft });
   }
-  await core.runCommand(addCombatants, { campaignId, templates });
+
+  const monsters = await Promise.all(
+    encounter.entries.map(({ monsterId }) => findMonster(core, monsterId)),
+  );
+  const roster = createRoster(
+    encounter,
+    monsters.filter((monster) => monster !== null),
+    party,
+  );
+  const templates = listRosterTemplates(roster).map((template, index) => ({
+    ...template,
+    initiative: fight.initiatives[index],
+  }));
+  await core.runCommand(runEncounter, {
+    campaignId,
+    name: encounter.name,
+    templates,
+    isReplacing: false,
+  });
+  await core.runCommand(setTurnOrder, { campaignId, sideInitiative, initiatives: {} });
 
   const { combatants } = (await getCombatRevision(core.reader, campaignId)).combat;
-  const revealedIds = combatants.filter(({ refId }) => refId !== hiddenId).map(({ id }) => id);
-  const woundedIds = combatants.filter(({ number }) => number === 2).map(({ id }) => id);
+  const revealedIds = listCombatantIds(
+    combatants.filter(({ refId }) => refId !== monsters.at(-1)?.id),
+  );
   await core.runCommand(setRevealed, { campaignId, combatantIds: revealedIds, revealed: true });
-  await core.runCommand(applyDamage, { campaignId, combatantIds: woundedIds, amount: 4 });
-  await core.runCommand(advanceTurn, { campaignId });
+  for (let turn = 0; turn < fight.turnCount; turn++)
+    await core.runCommand(advanceTurn, { campaignId });
+
+  for (const combatant of combatants) {
+    const target = { campaignId, combatantIds: [combatant.id] };
+    const amount = fight.damage[formatCombatantName(combatant)];
+    const condition = fight.conditions[formatCombatantName(combatant)];
+    if (amount) await core.runCommand(applyDamage, { ...target, amount });
+    if (condition) await core.runCommand(addCondition, { ...target, ...condition });
+  }
 }

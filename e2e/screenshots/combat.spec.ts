@@ -1,27 +1,152 @@
+import { advanceTurn, listCombatantIds, setRevealed } from '@tableside/core/combat';
+import { listPackMonsters } from '@tableside/core/content';
 import { createSampleCampaign } from '@tableside/dev/sampleCampaign';
-import { pressControl } from '../support/index.ts';
-import { defineScenario } from './capture.ts';
+import { addTestMonsters, createActiveCampaign } from '@tableside/test';
+import { fillField, pressControl, VIEWPORTS } from '../support/index.ts';
+import { defineScenario, TV_VIEWPORT_NAMES } from './capture.ts';
 
-defineScenario('combat', async ({ system, startTable, capturePage }) => {
-  const { gm } = await startTable({ seedData: (core) => createSampleCampaign(core, system) });
+/** Opens Combat. `captureAfter` presses each control, a name or a name with its role, then captures. */
+async function openCombat({ system, startTable, capturePage }, seedData = createSampleCampaign) {
+  const { gm } = await startTable({ seedData: (core) => seedData(core, system) });
   await pressControl(gm, 'Combat', 'tab');
-  await pressControl(gm, /^Next: /);
-  await capturePage(gm, 'tracker');
-  await pressControl(gm, / 1, initiative/);
-  await capturePage(gm, 'combatant');
-  await pressControl(gm, 'Close');
-  await pressControl(gm, /^Damage or heal .* 1,/);
-  await pressControl(gm, '4');
-  await capturePage(gm, 'damage');
-  await pressControl(gm, 'Damage');
-  await pressControl(gm, 'Fight options');
-  await capturePage(gm, 'menu');
-  await pressControl(gm, 'Close');
-  await pressControl(gm, 'Add combatants');
-  await capturePage(gm, 'addFromBestiary');
+
+  async function captureAfter(name, ...controls) {
+    for (const control of controls) await pressControl(gm, ...[control].flat());
+    await capturePage(gm, name);
+  }
+  return { gm, captureAfter };
+}
+
+defineScenario('combat', async (context) => {
+  const { captureAfter } = await openCombat(context);
+  await captureAfter('tracker');
+  await captureAfter('roll', /^(Scimitar \+4|Knotted cat d\d)$/);
+  await captureAfter('damage', /^Damage or heal (Mara|Old Tobias)/, '4');
+  await captureAfter('combatant', 'Close', /^(Goblin 2|Flogging Bosun), /);
+  await captureAfter('statblock', 'Statblock');
+  await captureAfter(
+    'condition',
+    'Close',
+    'Add condition',
+    ['Poisoned', 'radio'],
+    ['End of next turn', 'radio'],
+  );
+  await captureAfter('alias', 'Add Poisoned', 'Give an alias');
+  await captureAfter('menu', 'Close', 'Close', 'Fight options');
+  await captureAfter('initiative', /^Initiative/);
+  await captureAfter('log', 'Close', 'Fight options', /^Log/);
+  await captureAfter('defeated', 'Close', /^Damage or heal .* 2,/, '9', 'Damage');
+  await captureAfter('summary', 'Fight options', /^End fight/);
+  await captureAfter('empty', 'Done');
+});
+
+defineScenario('combatAdding', async (context) => {
+  const { gm, captureAfter } = await openCombat(context);
+  await captureAfter('bestiary', 'Add combatants');
   await gm
     .getByRole('button', { name: /CR |Trouble/ })
     .first()
     .click();
-  await capturePage(gm, 'addMonster');
+  await captureAfter('monster', ['3', 'radio']);
+  await captureAfter('party', 'Close', ['Party', 'tab']);
+  await captureAfter('npcs', ['NPC', 'tab']);
+  await captureAfter('byName', ['By name', 'tab']);
+  await captureAfter('encounters', 'Close', ['Encounter', 'tab']);
+  await captureAfter('addOrReplace', /^Run (Ambush|Boarding)/);
 });
+
+const RULE_SCENARIOS = {
+  async dnd5e({ gm, captureAfter }) {
+    await captureAfter(
+      'setup',
+      'Add combatants',
+      ['Encounter', 'tab'],
+      /^Run Keeper/,
+      /^Replace the fight/,
+    );
+    await pressControl(gm, 'Initiative');
+    await fillField(gm, 'Adult Red Dragon', '25');
+    await captureAfter(
+      'boss',
+      'Set order',
+      'Fight options',
+      /^Add lair/,
+      'Start fight',
+      'Fire Breath DC 21',
+    );
+    const targets = ['Adult Red Dragon', 'Kobold 1', 'Borin', 'Elowen'].map((name) => [
+      name,
+      'checkbox',
+    ]);
+    await captureAfter('targets', 'Select targets', ...targets, '1', '4');
+    await captureAfter('targetActions', 'More actions');
+    await captureAfter('damageType', 'Close', 'Change targets', 'Damage type: none');
+    await captureAfter('savingThrow', ['Fire', 'radio'], 'Saving throw');
+    await captureAfter('areaDamage', 'Roll for the monsters');
+    await captureAfter('concentration', 'Damage', /^Next: /);
+    await captureAfter('deathSaves', 'Kept', /^Borin, /, ['Failure 2', 'checkbox'], 'Success');
+  },
+  async pirateborg({ gm, captureAfter }) {
+    await captureAfter('broken', /^Damage or heal Old Tobias/, '2', '0', 'Damage');
+    await captureAfter('brokenResult', '4');
+    await captureAfter('pirate', /^Old Tobias, /);
+    const targets = [1, 2].map((number) => [`Mismatched Skeleton ${number}`, 'checkbox']);
+    await captureAfter('morale', 'Close', 'Select targets', ...targets, '2', '0', 'Damage');
+    await captureAfter('moraleResult', 'Test morale 2d6');
+    await captureAfter(
+      'setup',
+      'Add combatants',
+      ['Encounter', 'tab'],
+      /^Run Sails/,
+      /^Replace the fight/,
+    );
+    await captureAfter('individualInitiative', 'Initiative');
+    await fillField(gm, 'Privateer Schooner', '12');
+    await captureAfter('broadsides', 'Set order', 'Start fight', /^Broadsides (\d ×|d)/);
+    await captureAfter('shipDamage', /^Damage or heal Borrowed/, '6');
+  },
+};
+
+defineScenario('combatRules', async (context) =>
+  RULE_SCENARIOS[context.system](await openCombat(context)),
+);
+
+defineScenario('encounters', async (context) => {
+  const { captureAfter } = await openCombat(context);
+  await captureAfter('list', 'Fight options', /^End fight/, 'Done', 'Encounters');
+  await captureAfter('menu', /^Options for (Ambush|Boarding)/);
+  await captureAfter('builder', 'Close', /^(Ambush|Boarding at Dusk)/);
+  await captureAfter('calculation', [/^(Mara Vell|Old Tobias)$/, 'switch'], /^Difficulty/);
+});
+
+defineScenario('encountersEmpty', async (context) => {
+  const { gm, captureAfter } = await openCombat(context, createActiveCampaign);
+  await captureAfter('list', 'Encounters');
+  await captureAfter('builder', 'New encounter');
+  if (await gm.getByRole('button', { name: 'Add monsters' }).isVisible()) {
+    await captureAfter('monsters', 'Add monsters');
+  }
+});
+
+defineScenario(
+  'combatDisplay',
+  async ({ system, viewport, startTable, capturePage }) => {
+    async function captureDisplay(name, seedData) {
+      const table = await startTable({ viewport: VIEWPORTS.phone, seedData });
+      const display = await table.joinDisplay(viewport);
+      await display.waitForLoadState('networkidle');
+      await capturePage(display, name);
+    }
+
+    await captureDisplay('besideScene', (core) => createSampleCampaign(core, system));
+    await captureDisplay('crowded', async (core) => {
+      const campaign = await createActiveCampaign(core, system);
+      const monsters = await listPackMonsters(core.contentPacks[system]);
+      const monsterIds = monsters.filter((_, index) => index % 5 === 0).map(({ id }) => id);
+      const combatantIds = listCombatantIds(await addTestMonsters(core, campaign, monsterIds));
+      await core.runCommand(setRevealed, { campaignId: campaign.id, combatantIds, revealed: true });
+      await core.runCommand(advanceTurn, { campaignId: campaign.id });
+    });
+  },
+  TV_VIEWPORT_NAMES,
+);

@@ -1,9 +1,9 @@
+import { MAX_AMOUNT } from '@tableside/core/combat';
 import { Column, commonStyles, Icon, Row, Text, Touchable } from '@tableside/ui/primitives';
 import { createStyleHook } from '@tableside/ui/theme';
 import Delete from 'lucide-react-native/icons/delete';
 import type { ReactNode } from 'react';
 
-const MAX_AMOUNT = 9999;
 const DIGIT_ROWS = [[7, 8, 9], [4, 5, 6], [1, 2, 3], [0]];
 
 const useStyles = createStyleHook(({ colors, borderRadius }) => ({

@@ -18,6 +18,7 @@ import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { FormSheet } from '../../../components/FormSheet.tsx';
 import { useActiveCampaign, useAppCore, useGameSystem, useServices } from '../../../hooks/index.ts';
+import { SideInitiativeFields } from './SideInitiativeFields.tsx';
 
 const formSchema = z.object({
   sideRoll: z.int().nullable(),

@@ -1,0 +1,36 @@
+import { createSampleCampaign } from '@tableside/dev/sampleCampaign';
+import { addTestMonsters, createActiveCampaign } from '@tableside/test';
+import { expect, getCenter, pressControl, test } from '../support/index.ts';
+
+test('a dragged row takes its new position on the display', async ({ startTable }) => {
+  const table = await startTable({ seedData: (core) => createSampleCampaign(core, 'dnd5e') });
+  const { gm } = table;
+  const display = await table.joinDisplay();
+  await pressControl(gm, 'Combat', 'tab');
+  const start = await getCenter(gm.getByRole('button', { name: /^Borin, initiative/ }));
+  const end = await getCenter(gm.getByRole('button', { name: /^Mara Vell, initiative/ }));
+
+  await gm.mouse.move(start.x, start.y);
+  await gm.mouse.down();
+  // A row lifts after a long press.
+  await gm.waitForTimeout(800);
+  await gm.mouse.move(end.x, end.y - 20, { steps: 20 });
+  await gm.mouse.up();
+
+  await expect(display.getByRole('listitem').first()).toHaveText('BorinBloodied');
+  await expect(gm.getByRole('dialog')).toBeHidden();
+});
+
+test('the active row scrolls into view', async ({ startTable }) => {
+  const { gm } = await startTable({
+    viewport: { width: 360, height: 480 },
+    seedData: async (core) =>
+      addTestMonsters(core, await createActiveCampaign(core), Array(8).fill('dnd5e:goblin')),
+  });
+  await pressControl(gm, 'Combat', 'tab');
+  await pressControl(gm, 'Start fight');
+
+  for (let turn = 1; turn <= 5; turn++) await pressControl(gm, /^Next: /);
+
+  await expect(gm.getByRole('button', { name: /initiative/ }).nth(5)).toBeInViewport({ ratio: 1 });
+});
