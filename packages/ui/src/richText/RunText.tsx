@@ -12,7 +12,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     color: colors.documentAccent,
     backgroundColor: applyOpacity(colors.documentAccent, 0.11),
     borderRadius: 6,
-    paddingVertical: 1,
+    paddingHorizontal: 2,
     fontFamily: FONT_FAMILIES.semiBold,
   },
   link: { color: colors.documentAccent, textDecorationLine: 'underline' },

@@ -14,6 +14,7 @@ import { useTableState } from '../displayBar/tableHooks.ts';
 import { HandoutControls } from '../handouts/HandoutControls.tsx';
 import { HandoutStatus } from '../handouts/HandoutStatus.tsx';
 import { useShowHandout } from '../handouts/useShowHandout.ts';
+import { ShareHandoutButton } from '../session/sharing/ShareHandoutButton.tsx';
 
 const MAX_FOOTER_FONT_SCALE = 1.4;
 
@@ -62,6 +63,7 @@ export function MonsterFooter({ monster }: MonsterProps): ReactNode {
           </Text>
         )}
         <Row>
+          <ShareHandoutButton createHandout={() => createStatblockHandout(monster)} />
           <Button
             label="Send as handout"
             icon={Cast}

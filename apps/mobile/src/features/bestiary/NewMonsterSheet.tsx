@@ -9,6 +9,7 @@ import {
 } from '@tableside/core/bestiary';
 import { useState, type ReactNode } from 'react';
 import { useAppCore, useServices } from '../../hooks/index.ts';
+import { blankFields } from './form/blankFields.ts';
 import { MonsterFormSheet } from './form/MonsterFormSheet.tsx';
 import type { UnreadParts } from './form/UnreadNotices.tsx';
 
@@ -25,8 +26,10 @@ interface NewMonsterSheetProps {
 export function NewMonsterSheet({ draft, art, onSaved, onClose }: NewMonsterSheetProps): ReactNode {
   const { random } = useServices();
   const { runCommand } = useAppCore();
+  const draftValues = new Map(Object.entries(draft));
+  const absentFields = draft.unreadFields?.filter((field) => draftValues.get(field) === undefined);
   const [initialValues] = useState(() => ({
-    statblock: completeStatblock(draft),
+    statblock: blankFields(completeStatblock(draft), absentFields ?? []),
     art: art ?? createRandomArt(random, MONSTER_ART_OPTIONS[draft.system]),
   }));
 

@@ -4,6 +4,7 @@ import { Sheet } from '@tableside/ui/layout';
 import { Button, Column, ListRow } from '@tableside/ui/primitives';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { useAppCore } from '../../hooks/index.ts';
 import { useDiceOverlayStore } from './diceContext.tsx';
@@ -12,6 +13,9 @@ import { DiceTray } from './DiceTray.tsx';
 import { ExpressionField } from './ExpressionField.tsx';
 import { ShowPlayersButton } from './ShowPlayersButton.tsx';
 import { formatRollTotals, useRollDice } from './useRollDice.ts';
+
+/** In a lower window the tray follows the dice, and the header repeats the total. */
+const TRAY_FIRST_MIN_HEIGHT = 600;
 
 function HistoryRow({ result }: { result: LoggedRoll }): ReactNode {
   const title = `${result.label}: ${formatRollTotals(result)}`;
@@ -31,12 +35,14 @@ function DiceSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { rolls } = useStore(useAppCore().rollLog.store);
   const rollDice = useRollDice();
   const [isHistoryOpen, setIsHistoryOpen] = useState(false);
+  const isTrayFirst = useWindowDimensions().height >= TRAY_FIRST_MIN_HEIGHT;
+  const [latestRoll] = rolls;
   const rollExpression = (expression: string): void => rollDice({ label: 'Roll', expression });
 
   return (
     <>
       <Sheet
-        title="Dice"
+        title={latestRoll && !isTrayFirst ? `Dice: ${formatRollTotals(latestRoll)}` : 'Dice'}
         actions={
           rolls.length > 0 && (
             <Button
@@ -51,8 +57,9 @@ function DiceSheet({ onClose }: { onClose: () => void }): ReactNode {
         footer={<ExpressionField onRoll={rollExpression} />}
         onClose={onClose}
       >
-        <DiceTray result={rolls[0]} />
+        {isTrayFirst && <DiceTray result={latestRoll} />}
         <DicePad onRoll={rollExpression} />
+        {!isTrayFirst && <DiceTray result={latestRoll} />}
       </Sheet>
       {isHistoryOpen && (
         <Sheet title="Roll history" subtitle="Latest first" onClose={() => setIsHistoryOpen(false)}>

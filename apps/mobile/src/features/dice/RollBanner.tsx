@@ -13,8 +13,8 @@ import { ShowPlayersButton } from './ShowPlayersButton.tsx';
 import { formatRollTotals } from './useRollDice.ts';
 
 export const ROLL_BANNER_DURATION_MS = 7_000;
-// Clears a screen's header, which holds Blank on a pushed screen.
-const TOP_OFFSET = 68;
+// Clears Blank and the close button of the tallest sheet.
+const TOP_OFFSET = 126;
 // Clears the display bar and a pane's footer.
 const WIDE_BOTTOM_OFFSET = 136;
 const MAX_FONT_SCALE = 1.4;

@@ -1,9 +1,12 @@
 import { z } from 'zod';
 import { artSchema } from '../../art/index.ts';
 import {
+  ARMOR_TIERS,
+  DND5E_SIZES,
   dnd5eStatblockSchema,
   findChallengeByValue,
   getChallengeValue,
+  PIRATE_BORG_THREAT_BANDS,
   pirateBorgStatblockSchema,
 } from '../../gameSystems/index.ts';
 
@@ -23,10 +26,13 @@ export const monsterFormSchema = z.object({
   art: artSchema,
   statblock: z.discriminatedUnion('system', [
     dnd5eStatblockSchema.extend({
+      size: z.enum(DND5E_SIZES, 'Choose a size'),
       challenge: z.preprocess(parseChallenge, dnd5eStatblockSchema.shape.challenge),
       saves: z.preprocess(omitBlankValues, dnd5eStatblockSchema.shape.saves),
     }),
     pirateBorgStatblockSchema.extend({
+      challenge: z.enum(PIRATE_BORG_THREAT_BANDS, 'Choose a threat'),
+      armorTier: z.number('Choose the armor').pipe(z.literal(ARMOR_TIERS)),
       defenceDr: pirateBorgStatblockSchema.shape.defenceDr
         .nullable()
         .transform((defenceDr) => defenceDr ?? undefined)

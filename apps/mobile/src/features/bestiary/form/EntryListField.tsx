@@ -1,11 +1,11 @@
 import { FormTextField } from '@tableside/ui/forms';
-import { Button, Column, commonStyles, IconButton, Row } from '@tableside/ui/primitives';
+import { Button, Column, commonStyles, IconButton, Row, Text } from '@tableside/ui/primitives';
 import { createStyleHook } from '@tableside/ui/theme';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { useFieldArray } from 'react-hook-form';
+import { useFieldArray, useFormContext, useFormState } from 'react-hook-form';
 import { View } from 'react-native';
 
 const useStyles = createStyleHook(({ colors, borderRadius }) => ({
@@ -34,6 +34,8 @@ export function EntryListField({
 }: EntryListFieldProps): ReactNode {
   const styles = useStyles();
   const { fields, append, remove, swap } = useFieldArray({ name });
+  const { error } = useFormContext().getFieldState(name, useFormState({ name }));
+  const listError = error?.root?.message;
 
   return (
     <Column>
@@ -69,6 +71,11 @@ export function EntryListField({
         disabled={fields.length >= maxEntryCount}
         onPress={() => append(emptyEntry)}
       />
+      {listError !== undefined && (
+        <Text role="alert" variant="caption" color="danger">
+          {listError}
+        </Text>
+      )}
     </Column>
   );
 }

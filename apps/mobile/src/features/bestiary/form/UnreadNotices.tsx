@@ -12,6 +12,7 @@ export interface UnreadParts {
 /** Lists the paths of the inputs that edit `value`: one for each ability score, for example. */
 function listInputPaths(path: string, value: unknown): string[] {
   if (typeof value !== 'object' || value === null) return [path];
+  if (Array.isArray(value)) return [`${path}.root`];
   return Object.keys(value).map((key) => `${path}.${key}`);
 }
 

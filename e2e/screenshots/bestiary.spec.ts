@@ -1,0 +1,76 @@
+import { createSampleCampaign } from '@tableside/dev/sampleCampaign';
+import { fillField, pressControl, VIEWPORTS } from '../support/index.ts';
+import { defineScenario } from './capture.ts';
+
+const MONSTER_NAMES = {
+  dnd5e: ['Goblin', 'Lich'],
+  pirateborg: ['Bridal Jelly', 'The Infernal Kettle'],
+};
+
+async function openMonster(gm, name) {
+  await fillField(gm, 'Search monsters', name);
+  await gm
+    .getByRole('button', { name: new RegExp(`^${name}`) })
+    .first()
+    .click();
+}
+
+defineScenario('bestiary', async ({ system, viewport, startTable, capturePage }) => {
+  const table = await startTable({ seedData: (core) => createSampleCampaign(core, system) });
+  const { gm } = table;
+  const [shortName, longName] = MONSTER_NAMES[system];
+  await pressControl(gm, 'Toolkit', 'tab');
+  await pressControl(gm, /^Bestiary/);
+  await capturePage(gm, 'list');
+  await pressControl(gm, 'Challenge');
+  await capturePage(gm, 'filter');
+  await pressControl(gm, 'Close');
+  await fillField(gm, 'Search monsters', 'zzzz');
+  await capturePage(gm, 'noMatch');
+
+  await openMonster(gm, shortName);
+  await capturePage(gm, 'statblock');
+  await pressControl(gm, /^Roll (Scimitar \+4|Trailing veil d4)/);
+  await capturePage(gm, 'statblockRoll');
+  if (viewport !== VIEWPORTS.tablet) await pressControl(gm, 'Back');
+
+  await table.joinPlayer('Player one');
+  await gm.getByRole('button', { name: 'Show players' }).waitFor({ state: 'hidden' });
+  await openMonster(gm, longName);
+  await pressControl(gm, 'Send as handout');
+  await gm
+    .getByText(/^(9th level|Built from)/)
+    .last()
+    .scrollIntoViewIfNeeded();
+  await capturePage(gm, 'statblockSent');
+  await pressControl(gm, 'Monster options');
+  await capturePage(gm, 'menu');
+  await pressControl(gm, /^Copy and edit/);
+  await capturePage(gm, 'form');
+  await gm.getByLabel(/^(Action|Attack|Special rule) 1 name/).scrollIntoViewIfNeeded();
+  await capturePage(gm, 'formEntries');
+});
+
+defineScenario('dice', async ({ system, startTable, capturePage }) => {
+  const { gm } = await startTable({ seedData: (core) => createSampleCampaign(core, system) });
+  await pressControl(gm, 'Dice');
+  await capturePage(gm, 'empty');
+  await pressControl(gm, 'Advantage', 'switch');
+  await pressControl(gm, 'Raise modifier');
+  await pressControl(gm, 'Roll d20');
+  await capturePage(gm, 'advantage');
+  await fillField(gm, 'Dice expression', '2d4 + 2d6 + d8 + d10 + d12 + 3');
+  await pressControl(gm, 'Roll');
+  await fillField(gm, 'Dice expression', '2d');
+  await pressControl(gm, 'Roll');
+  await capturePage(gm, 'error');
+  await pressControl(gm, 'History');
+  await capturePage(gm, 'history');
+});
+
+defineScenario('licences', async ({ system, startTable, capturePage }) => {
+  const { gm } = await startTable({ seedData: (core) => createSampleCampaign(core, system) });
+  await pressControl(gm, 'Settings');
+  await pressControl(gm, /^Licences/);
+  await capturePage(gm, 'list');
+});
