@@ -11,7 +11,7 @@ async function capturePopup(popup, name: string, expectedText: string) {
 }
 
 test('extension', async () => {
-  const { context, openPopup } = await launchExtensionBrowser();
+  const { context, popup, openPopup } = await launchExtensionBrowser();
   await serveServicePages(context);
   for (const [name, expectedText] of Object.entries({
     character: 'Ysolde Thorn',
@@ -22,10 +22,11 @@ test('extension', async () => {
     unownedMonster: 'No statblock',
     otherPage: 'Nothing to import',
   })) {
-    await capturePopup(await openPopup(SERVICE_URLS[name]), name, expectedText);
+    await openPopup(SERVICE_URLS[name]);
+    await capturePopup(popup, name, expectedText);
   }
 
-  const popup = await openPopup(SERVICE_URLS.roll20Game);
+  await openPopup(SERVICE_URLS.roll20Game);
   await capturePopup(popup, 'game', 'Rogue 2');
   await pressControl(popup, 'Select all');
   await pressControl(popup, /^Save/);
@@ -34,5 +35,6 @@ test('extension', async () => {
   await capturePopup(popup, 'gameNoMatch', 'No one by that name');
 
   await serveServicePages(context, { isSignedIn: false });
-  await capturePopup(await openPopup(SERVICE_URLS.character), 'signedOut', 'signed out');
+  await openPopup(SERVICE_URLS.character);
+  await capturePopup(popup, 'signedOut', 'signed out');
 });

@@ -12,8 +12,9 @@ const POPUP_VIEWPORT = { width: 380, height: 600 };
 
 export interface ExtensionBrowser {
   readonly context: BrowserContext;
-  /** Opens `url`, presses the extension's toolbar button, and returns the popup's page. */
-  openPopup(url: string): Promise<Page>;
+  readonly popup: Page;
+  /** Opens `url`, presses the extension's toolbar button, and loads `popup`. */
+  openPopup(url: string): Promise<void>;
 }
 
 /** Starts Chromium with the built extension. No outside host name resolves in it. */
@@ -40,6 +41,7 @@ export async function launchExtensionBrowser(): Promise<ExtensionBrowser> {
 
   return {
     context,
+    popup,
     async openPopup(url) {
       await tab.goto(url);
       await tab.bringToFront();
@@ -52,9 +54,9 @@ export async function launchExtensionBrowser(): Promise<ExtensionBrowser> {
         id: extensionId,
         targetId: target.targetId,
       });
-      // The press grants activeTab. Playwright cannot drive the toolbar's own popup, so a background tab loads the same page.
+      // The press grants activeTab. Playwright cannot drive the toolbar's own popup,
+      // so a background tab loads the same page.
       await popup.goto(`chrome-extension://${extensionId}/popup.html`);
-      return popup;
     },
   };
 }

@@ -1,4 +1,4 @@
-import { getRecordDraft, IMPORT_FILE_VERSION, type ImportRecord } from '@tableside/core/imports';
+import { getRecordName, IMPORT_FILE_VERSION, type ImportRecord } from '@tableside/core/imports';
 
 /** Matches the keys under which D&D Beyond describes an account, or the others in its campaign. */
 const ACCOUNT_KEY_PATTERN =
@@ -12,8 +12,8 @@ export interface ExportFile {
 }
 
 export function createExportFile(record: ImportRecord, data: unknown): ExportFile {
-  const words = getRecordDraft(record)
-    .name?.toLowerCase()
+  const words = getRecordName(record)
+    .toLowerCase()
     .match(/[\p{L}\p{N}]+/gu) ?? [record.kind];
   const text = JSON.stringify(
     { v: IMPORT_FILE_VERSION, kind: record.kind, data },

@@ -1,4 +1,4 @@
-import { getRecordDraft, summarizeRecord } from '@tableside/core/imports';
+import { getRecordName, summarizeRecord } from '@tableside/core/imports';
 import { Download, Skull, UserRound } from 'lucide';
 import type { ExportFile } from '../tab/exportFile.ts';
 import { createElement, createEmblem, createPrimaryButton } from './elements.ts';
@@ -7,7 +7,7 @@ import { createSavedNotice, saveFile } from './saving.ts';
 export function createRecordView(file: ExportFile): HTMLElement {
   const { record } = file;
   const { description, statistics } = summarizeRecord(record);
-  const name = getRecordDraft(record).name ?? 'Unnamed';
+  const name = getRecordName(record);
   const notices = createElement('div', { className: 'notices', role: 'status' });
 
   function handleSave(): void {

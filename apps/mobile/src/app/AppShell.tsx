@@ -5,6 +5,8 @@ import { ThemeProvider } from '@tableside/ui/theme';
 import type { ReactNode } from 'react';
 import { DiceSheetHost } from '../features/dice/DiceSheet.tsx';
 import { QuickActions } from '../features/displayBar/QuickActions.tsx';
+import { ImportProvider } from '../features/imports/importRequest.tsx';
+import { ImportSheetHost } from '../features/imports/ImportSheetHost.tsx';
 import { HostLifecycle } from '../features/session/HostLifecycle.tsx';
 import { SessionBanners } from '../features/session/SessionBanners.tsx';
 import { ReferenceSheetHost } from '../features/toolkit/referenceSheet.tsx';
@@ -40,12 +42,15 @@ export function AppShell(): ReactNode {
               <NavigationProvider key={`${workspace.settings.role} ${workspace.campaign?.id}`}>
                 <TableOverlays>
                   <ToolkitProvider>
-                    <PortalHost>
-                      <RootNavigator />
-                      <ReferenceSheetHost />
-                      <DiceSheetHost />
-                      <UnlockSheetHost />
-                    </PortalHost>
+                    <ImportProvider>
+                      <PortalHost>
+                        <RootNavigator />
+                        <ReferenceSheetHost />
+                        <DiceSheetHost />
+                        <ImportSheetHost />
+                        <UnlockSheetHost />
+                      </PortalHost>
+                    </ImportProvider>
                   </ToolkitProvider>
                 </TableOverlays>
                 {isGm && <SessionBanners />}

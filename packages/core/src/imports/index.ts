@@ -8,4 +8,7 @@ export * from './gameSystems/summarizeRecord.ts';
 export { ImportFileError } from './importFile/importFileError.ts';
 export * from './importFile/importRecord.ts';
 export * from './importFile/parseImportFile.ts';
+export * from './review/existingRecords.ts';
+export * from './review/formValues.ts';
+export * from './review/importItems.ts';
 export * from './statblockText/parseStatblockText.ts';

@@ -4,6 +4,7 @@ import { Button, commonStyles } from '@tableside/ui/primitives';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useUnlockGuard } from '../../hooks/index.ts';
+import { BestiaryImportButtons } from '../imports/BestiaryImportButtons.tsx';
 import { NewMonsterSheet } from './NewMonsterSheet.tsx';
 
 interface BestiaryAddButtonsProps {
@@ -25,6 +26,7 @@ export function BestiaryAddButtons({ systemId, onSaved }: BestiaryAddButtonsProp
         style={commonStyles.grow}
         onPress={() => guardEditor(() => setIsFormOpen(true))}
       />
+      <BestiaryImportButtons systemId={systemId} onSaved={onSaved} />
       {isFormOpen && (
         <NewMonsterSheet
           draft={{ system: systemId }}

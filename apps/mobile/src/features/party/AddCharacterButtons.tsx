@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { GuardedButton } from '../campaigns/records/GuardedButton.tsx';
+import { ImportFileButton } from '../imports/ImportFileButton.tsx';
 import { AddCharacterSheet } from './AddCharacterSheet.tsx';
 import { GenerateCharacterButton } from './GenerateCharacterButton.tsx';
 
@@ -17,6 +18,7 @@ export function AddCharacterButtons(): ReactNode {
         onPress={() => setIsAdding(true)}
       />
       <GenerateCharacterButton />
+      <ImportFileButton />
       {isAdding && <AddCharacterSheet onClose={() => setIsAdding(false)} />}
     </>
   );

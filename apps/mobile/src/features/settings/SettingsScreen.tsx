@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { SystemPicker } from '../../components/SystemPicker.tsx';
 import { useCommand, useWorkspace } from '../../hooks/index.ts';
 import type { RootScreenProps } from '../../navigation/routes.ts';
+import { ImportSection } from '../imports/ImportSection.tsx';
 import { AboutSection } from '../licences/AboutSection.tsx';
 import { UnlockSection } from '../unlock/UnlockSection.tsx';
 import { RoleSection } from './RoleSection.tsx';
@@ -21,6 +22,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
           onChange={(defaultSystem) => saveSettings({ defaultSystem })}
         />
         {settings.role === 'gm' && <UnlockSection />}
+        {settings.role === 'gm' && <ImportSection />}
         <RoleSection />
         <AboutSection />
       </ScrollArea>

@@ -10,8 +10,6 @@ export type Dnd5eMonsterDraft = Draft<Dnd5eStatblock>;
 export type PirateBorgMonsterDraft = Draft<PirateBorgStatblock>;
 export type MonsterDraft = Dnd5eMonsterDraft | PirateBorgMonsterDraft;
 
-const DEFAULT_LEGENDARY_ACTION_COUNT = 3;
-
 const partialDnd5eSchema = dnd5eStatblockSchema.partial();
 const partialPirateBorgSchema = pirateBorgStatblockSchema.partial();
 
@@ -46,9 +44,7 @@ const PIRATE_BORG_FIELDS: readonly (keyof PirateBorgStatblock)[] = [
 export function createDnd5eMonsterDraft(
   readings: readonly Reading<Dnd5eStatblock>[],
 ): Dnd5eMonsterDraft {
-  const draft = createDraft<Dnd5eStatblock>('dnd5e', partialDnd5eSchema, DND5E_FIELDS, readings);
-  if (draft.legendaryActions) draft.legendaryActionCount ||= DEFAULT_LEGENDARY_ACTION_COUNT;
-  return draft;
+  return createDraft<Dnd5eStatblock>('dnd5e', partialDnd5eSchema, DND5E_FIELDS, readings);
 }
 
 export function createPirateBorgMonsterDraft(

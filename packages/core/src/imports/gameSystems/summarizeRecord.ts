@@ -1,5 +1,5 @@
 import { formatModifier } from '../../dice/index.ts';
-import { formatArmorTier } from '../../gameSystems/index.ts';
+import { formatArmorTier, type CharacterSheet, type Statblock } from '../../gameSystems/index.ts';
 import type { CharacterSheetDraft } from '../drafts/characterSheetDraft.ts';
 import type { MonsterDraft } from '../drafts/monsterDraft.ts';
 import type { ImportRecord } from '../importFile/importRecord.ts';
@@ -28,7 +28,7 @@ function formatArmor(armorTier: number | undefined): string | undefined {
   return armorTier === undefined ? undefined : formatArmorTier(armorTier);
 }
 
-function summarizeCharacter(character: CharacterSheetDraft): RecordSummary {
+export function summarizeCharacter(character: CharacterSheet | CharacterSheetDraft): RecordSummary {
   const description = character.class ?? '';
   if (character.system === 'pirateborg') {
     const { maxHp, armorTier, luck } = character;
@@ -42,7 +42,7 @@ function summarizeCharacter(character: CharacterSheetDraft): RecordSummary {
   return { description, statistics: listStatistics({ HP: maxHp, AC: ac, Initiative: initiative }) };
 }
 
-function summarizeMonster(monster: MonsterDraft): RecordSummary {
+export function summarizeMonster(monster: Statblock | MonsterDraft): RecordSummary {
   const description = monster.type ?? '';
   if (monster.system === 'pirateborg') {
     const { hp, armorTier, morale } = monster;

@@ -5,6 +5,7 @@ export type ImportRecord =
   | { kind: 'character'; character: CharacterSheetDraft }
   | { kind: 'monster'; monster: MonsterDraft };
 
-export function getRecordDraft(record: ImportRecord): CharacterSheetDraft | MonsterDraft {
-  return record.kind === 'character' ? record.character : record.monster;
+export function getRecordName(record: ImportRecord): string {
+  const { name } = record.kind === 'character' ? record.character : record.monster;
+  return name ?? `Unnamed ${record.kind}`;
 }

@@ -17,7 +17,6 @@ import * as fc from 'fast-check';
 import { describe, expect, test, vi } from 'vitest';
 import { characterSheetSchema, statblockSchema } from '../../gameSystems/index.ts';
 import { ImportFileError } from './importFileError.ts';
-import { getRecordDraft } from './importRecord.ts';
 import { MAX_IMPORT_FILE_BYTES, parseImportFile, readImportFile } from './parseImportFile.ts';
 
 const RANGER = createDndBeyondCharacter({
@@ -170,7 +169,7 @@ describe('the result is valid fields or an ImportFileError', () => {
       expect(error).toBeInstanceOf(ImportFileError);
       return;
     }
-    const draft = getRecordDraft(record);
+    const draft = record[record.kind];
     const { options } = record.kind === 'character' ? characterSheetSchema : statblockSchema;
     expect(options.some((schema) => schema.partial().safeParse(draft).success)).toBe(true);
   }

@@ -69,5 +69,8 @@ export function parseImportFile(text: string): ImportRecord {
 /** Applies `parseImportFile` to `file`. An oversized file is refused without being read. */
 export async function readImportFile(file: ExternalFile): Promise<ImportRecord> {
   checkFileSize(file.byteLength);
-  return parseImportFile(strFromU8(await file.readBytes()));
+  const bytes = await file.readBytes().catch(() => {
+    throw new ImportFileError('It couldn’t be opened. Save it to this device and try again.');
+  });
+  return parseImportFile(strFromU8(bytes));
 }

@@ -8,6 +8,7 @@ import {
   type Dnd5eAbility,
   type Dnd5eStatblock,
 } from '../../../gameSystems/index.ts';
+import { convertHtmlToText } from '../../../richText/index.ts';
 import { readField, type Reading } from '../../drafts/draft.ts';
 import { createDnd5eMonsterDraft, type Dnd5eMonsterDraft } from '../../drafts/monsterDraft.ts';
 import { readSection } from '../../statblockText/gameSystems/dnd5e/readBody.ts';
@@ -82,12 +83,6 @@ const monsterSchema = z.object({
   mythicActionsDescription: optionalHtmlSchema,
 });
 type Monster = z.infer<typeof monsterSchema>;
-
-function convertHtmlToText(html: string): string {
-  return parseParagraphs(html)
-    .map(({ text }) => text)
-    .join(' ');
-}
 
 function getScore(monster: Monster, ability: Dnd5eAbility): number {
   return monster.stats.find(({ statId }) => statId === getStatId(ability))?.value ?? 0;

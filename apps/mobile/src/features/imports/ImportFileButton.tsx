@@ -1,0 +1,11 @@
+import FileInput from 'lucide-react-native/icons/file-input';
+import type { ReactNode } from 'react';
+import { GuardedButton } from '../campaigns/records/GuardedButton.tsx';
+import { useFileImport, type BestiaryTarget } from './importRequest.tsx';
+
+export function ImportFileButton({ bestiary }: { bestiary?: BestiaryTarget }): ReactNode {
+  const { isReading, importFiles } = useFileImport(bestiary);
+  return (
+    <GuardedButton label="Import file" icon={FileInput} isBusy={isReading} onPress={importFiles} />
+  );
+}

@@ -1,0 +1,78 @@
+import { createSampleCampaign } from '@tableside/dev/sampleCampaign';
+import {
+  createDndBeyondCharacter,
+  createRoll20Sheet,
+  DND_BEYOND_MONSTER_HTML_2024,
+  formatImportFile,
+  ROLL20_PIRATE_NPC_VALUES,
+  ROLL20_PIRATE_VALUES,
+} from '@tableside/test';
+import { importFiles, writeTemporaryFile } from '../support/importActions.ts';
+import { fillField, pressControl } from '../support/index.ts';
+import { defineScenario } from './capture.ts';
+
+const SAMPLES = {
+  dnd5e: {
+    otherSystem: 'pirateborg',
+    character: createDndBeyondCharacter({ name: 'Mara Vell' }),
+    monster: { html: DND_BEYOND_MONSTER_HTML_2024 },
+    text: 'PEAT HOUND\nMedium beast, unaligned\nArmor Class 12\nHit Points 11 (2d8 + 2)\nSpeed 40 ft.\nSTR DEX CON INT WIS CHA\n14 15 12 3 12 6\nChallenge 1/4 (50 XP)\nACTIONS\nBite. Melee Weapon Attack: +4 to hit, reach\n5 ft. Hit: 5 (1d6 + 2) pierc-\ning damage.\nHabitat: Swamp',
+  },
+  pirateborg: {
+    otherSystem: 'dnd5e',
+    character: createRoll20Sheet('Salt Annie', ROLL20_PIRATE_VALUES),
+    monster: createRoll20Sheet('Tide Warden', ROLL20_PIRATE_NPC_VALUES),
+    text: 'GALLEY GHOUL\nHP 9 Morale 7 Greasy apron -d2\nCleaver d6\nSlop. Whoever eats it tests Toughness\nDR12 or takes d4 damage.',
+  },
+};
+
+function writeSampleFile(system: string, kind: string) {
+  return writeTemporaryFile(
+    `${system}-${kind}.json`,
+    formatImportFile(kind, SAMPLES[system][kind]),
+  );
+}
+
+defineScenario('imports', async ({ system, startTable, capturePage }) => {
+  const { otherSystem, text } = SAMPLES[system];
+  const damagedFile = writeTemporaryFile('brother-odo.tableside.json', '{"v":1,"kind"');
+  const { gm } = await startTable({ seedData: (core) => createSampleCampaign(core, system) });
+  await pressControl(gm, 'Party', 'tab');
+
+  await importFiles(gm, [damagedFile]);
+  await capturePage(gm, 'malformed');
+  await pressControl(gm, 'Close');
+  await importFiles(gm, [writeSampleFile(otherSystem, 'monster')]);
+  await capturePage(gm, 'otherSystem');
+  await pressControl(gm, 'Cancel');
+
+  await importFiles(gm, [
+    writeSampleFile(system, 'character'),
+    writeSampleFile(system, 'monster'),
+    writeSampleFile(otherSystem, 'character'),
+    damagedFile,
+  ]);
+  await capturePage(gm, 'list');
+  await pressControl(gm, 'Review 2 files');
+  await capturePage(gm, 'duplicate');
+  await pressControl(gm, /^Update/);
+  await capturePage(gm, 'characterReview');
+  await pressControl(gm, 'Update character');
+  await pressControl(gm, 'Save monster');
+  await capturePage(gm, 'listDone');
+  await pressControl(gm, 'Done');
+
+  await pressControl(gm, 'Toolkit', 'tab');
+  await pressControl(gm, /^Bestiary/);
+  await capturePage(gm, 'bestiary');
+  await pressControl(gm, 'Paste a statblock');
+  await pressControl(gm, 'Review');
+  await capturePage(gm, 'pasteError');
+  await fillField(gm, 'Statblock text', text);
+  await capturePage(gm, 'pasteFound');
+  await pressControl(gm, 'Review');
+  await capturePage(gm, 'pasteReview');
+  await pressControl(gm, 'Save monster');
+  await gm.getByRole('button', { name: 'Add to combat' }).waitFor();
+  await capturePage(gm, 'pasteSaved');
+});

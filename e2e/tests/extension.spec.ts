@@ -1,0 +1,68 @@
+import { readFileSync } from 'node:fs';
+import { createActiveCampaign, runCleanups } from '@tableside/test';
+import { launchExtensionBrowser, recordDownloads } from '../support/extension.ts';
+import { importFiles } from '../support/importActions.ts';
+import { expect, pressControl, test } from '../support/index.ts';
+import { serveServicePages, SERVICE_URLS } from '../support/servicePages.ts';
+
+test.afterEach(runCleanups);
+
+test('files that the extension saves from both services import into the app', async ({
+  startTable,
+}) => {
+  const { context, popup, openPopup } = await launchExtensionBrowser();
+  await serveServicePages(context);
+  const filePaths = recordDownloads(popup);
+  for (const url of [SERVICE_URLS.character, SERVICE_URLS.monster]) {
+    await openPopup(url);
+    await pressControl(popup, 'Save import file');
+  }
+  await openPopup(SERVICE_URLS.roll20Game);
+  await pressControl(popup, /^Bell Ringer/, 'checkbox');
+  await pressControl(popup, /^Pip Quickstep/, 'checkbox');
+  await pressControl(popup, 'Save 2 import files');
+  await expect.poll(() => filePaths.length).toBe(4);
+
+  const { gm } = await startTable({ seedData: createActiveCampaign });
+  await pressControl(gm, 'Party', 'tab');
+  await importFiles(gm, filePaths.toSorted());
+  await pressControl(gm, 'Review 4 files');
+  for (const label of ['Save monster', 'Add to party', 'Save monster', 'Add to party'])
+    await pressControl(gm, label);
+
+  await expect(gm.getByText('4 of 4 imported')).toBeVisible();
+  await expect(gm.getByText(/ · HP /)).toHaveText([
+    'Construct · HP 39 · AC 16 · CR 2',
+    'Rogue 2 · HP 17 · AC 14 · Initiative +3',
+    'Monstrosity · HP 52 · AC 14 · CR 3',
+    'Ranger 5 · HP 44 · AC 13 · Initiative +3',
+  ]);
+});
+
+test('a saved character holds no account details', async () => {
+  const { context, popup, openPopup } = await launchExtensionBrowser();
+  await serveServicePages(context);
+  const filePaths = recordDownloads(popup);
+
+  await openPopup(SERVICE_URLS.character);
+  await pressControl(popup, 'Save import file');
+  await expect.poll(() => filePaths.length).toBe(1);
+
+  expect(readFileSync(filePaths[0], 'utf8')).not.toContain('account');
+});
+
+test('the popup says why it has nothing to save', async () => {
+  const { context, popup, openPopup } = await launchExtensionBrowser();
+
+  for (const [url, isSignedIn, expectedTitle] of [
+    [SERVICE_URLS.otherPage, true, 'Nothing to import here'],
+    [SERVICE_URLS.privateCharacter, true, 'This character is private'],
+    [SERVICE_URLS.failingCharacter, true, 'Couldn’t read this page'],
+    [SERVICE_URLS.character, false, 'You’re signed out'],
+  ]) {
+    await serveServicePages(context, { isSignedIn });
+    await openPopup(url);
+
+    await expect(popup.getByRole('heading', { level: 2 })).toHaveText(expectedTitle);
+  }
+});
