@@ -1,49 +1,40 @@
 import type { AppCore } from '@tableside/core/appCore';
 import type { Campaign } from '@tableside/core/campaign';
 import { createScene, setLiveScene } from '@tableside/core/canvas';
-import type { Stroke, StrokePoint } from '@tableside/core/drawing';
+import { getCombatRevision, isCreature, type Combatant } from '@tableside/core/combat';
+import type { MapTokenElement } from '@tableside/core/drawing';
+import type { GameSystemId } from '@tableside/core/gameSystems';
+import { GUARD_HALL } from './maps/guardHall.ts';
+import { createCellFrame, type SampleMap } from './maps/mapParts.ts';
+import { SHIP_DECK } from './maps/shipDeck.ts';
 
-type Vertex = [x: number, y: number];
+const SAMPLE_MAPS: Record<GameSystemId, SampleMap> = { dnd5e: GUARD_HALL, pirateborg: SHIP_DECK };
 
-const SAMPLES_PER_EDGE = 16;
-
-function createStroke(id: string, color: string, vertices: Vertex[]): Stroke {
-  const points = vertices.slice(1).flatMap(([endX, endY], edgeIndex) => {
-    const [startX, startY] = vertices[edgeIndex] as Vertex;
-    return Array.from({ length: SAMPLES_PER_EDGE + 1 }, (_, sampleIndex): StrokePoint => {
-      const ratio = sampleIndex / SAMPLES_PER_EDGE;
-      return [
-        Math.round(startX + (endX - startX) * ratio),
-        Math.round(startY + (endY - startY) * ratio),
-        0.5,
-      ];
-    });
-  });
-  return { type: 'stroke', id, tool: 'pen', color, width: 12, points };
+function createMapTokens(map: SampleMap, combatants: readonly Combatant[]): MapTokenElement[] {
+  return Object.entries(map.tokenPositions).flatMap(([group, positions]) =>
+    combatants
+      .filter(({ revealed, side }) => (revealed ? side : 'hidden') === group)
+      .flatMap(({ id }, index): MapTokenElement[] => {
+        const position = positions[index];
+        return position
+          ? [{ type: 'mapToken', id, combatantId: id, frame: createCellFrame(position, 1) }]
+          : [];
+      }),
+  );
 }
 
-function createCircle([centerX, centerY]: Vertex, radius: number): Vertex[] {
-  return Array.from({ length: 25 }, (_, index) => {
-    const angle = (index * Math.PI) / 12;
-    return [centerX + radius * Math.cos(angle), centerY + radius * Math.sin(angle)];
-  });
-}
-
-// prettier-ignore
-const STROKES = [
-  createStroke('north-wall', '#2a1f16', [[360, 860], [140, 860], [140, 260], [740, 260], [740, 460], [1020, 460], [1020, 140], [1780, 140], [1780, 860], [1540, 860], [1540, 980]]),
-  createStroke('south-wall', '#2a1f16', [[520, 860], [740, 860], [740, 640], [1020, 640], [1020, 860], [1380, 860], [1380, 980]]),
-  createStroke('pool', '#2f6690', createCircle([1590, 330], 120)),
-  createStroke('north-pillar', '#2a1f16', createCircle([1200, 330], 28)),
-  createStroke('south-pillar', '#2a1f16', createCircle([1200, 700], 28)),
-  createStroke('east-pillar', '#2a1f16', createCircle([1600, 700], 28)),
-  createStroke('arrow-shaft', '#b3301f', [[380, 700], [540, 650], [680, 560]]),
-  createStroke('arrow-head', '#b3301f', [[610, 560], [680, 560], [655, 625]]),
-];
-
+/** Adds a live map, partly explored, with a token for each combatant of the current fight. */
 export async function addSampleScene(core: AppCore, campaign: Campaign): Promise<void> {
-  const scene = await core.runCommand(createScene, { campaignId: campaign.id, name: 'Guard Hall' });
+  const campaignId = campaign.id;
+  const map = SAMPLE_MAPS[campaign.system];
+  const { combatants } = (await getCombatRevision(core.reader, campaignId)).combat;
+  const elements = [...map.elements, ...createMapTokens(map, combatants.filter(isCreature))].map(
+    (element, index) =>
+      element.type === 'settings' ? element : { ...element, id: `sample-${index}` },
+  );
+
+  const scene = await core.runCommand(createScene, { campaignId, name: map.name });
   const editor = await core.openSceneEditor(scene.id);
-  await editor.beginEdit().commit(STROKES);
-  await core.runCommand(setLiveScene, { campaignId: campaign.id, sceneId: scene.id });
+  await editor.beginEdit().commit(elements);
+  await core.runCommand(setLiveScene, { campaignId, sceneId: scene.id });
 }

@@ -2,6 +2,7 @@ import figurePaths from '@tableside/content/figures';
 import { systemClock } from '@tableside/core/services';
 import displayAssets from '@tableside/display/assets';
 import type { DeviceServices } from '@tableside/mobile/app';
+import { desktopInput } from './desktopInput.ts';
 import { createFileStore } from './fileStore.ts';
 import { imageCodec } from './imageCodec.ts';
 import { createIncomingShares } from './incomingShares.ts';
@@ -40,6 +41,7 @@ export function createDeviceServices(rpc: ProcessRpc, secret: string): DeviceSer
     incomingShares: createIncomingShares(),
     shareSheet: createShareSheet(fileStore),
     keepAwake,
+    desktopInput,
     // A computer has no haptic actuator.
     haptics: { play() {} },
   };

@@ -1,63 +1,74 @@
 import {
-  getAppendedElements,
-  SCENE_BACKGROUND_COLORS,
-  type CanvasElement,
+  FOG_BITMAP_EDGE_PX,
+  getBounds,
+  intersectRectangles,
+  toScreenRectangle,
+  type DrawCommand,
+  type Rectangle,
+  type ViewTransform,
 } from '@tableside/core/drawing';
 import type { SceneRendererProps } from '@tableside/ui/scene';
-import { useLayoutEffect, useRef, type ReactNode } from 'react';
-import { drawElements } from './drawElements.ts';
+import { memo, type ReactNode } from 'react';
+import { LayerCanvas } from './LayerCanvas.tsx';
+import { createCommandPainter, createTilePainter } from './painters.ts';
 
-interface ElementLayerProps extends Pick<SceneRendererProps, 'size' | 'transform'> {
-  elements: readonly CanvasElement[];
+const STROKE_BOX_STEP_PX = 128;
+
+/** The browser copies a whole canvas whenever it changes, so the active stroke gets a small one. */
+function getStrokeBox(commands: readonly DrawCommand[], transform: ViewTransform): Rectangle {
+  const vertices = commands.flatMap(({ contours }) => contours.flat());
+  const bounds = toScreenRectangle(getBounds(vertices), transform);
+  const x = Math.floor(bounds.x / STROKE_BOX_STEP_PX) * STROKE_BOX_STEP_PX;
+  const y = Math.floor(bounds.y / STROKE_BOX_STEP_PX) * STROKE_BOX_STEP_PX;
+  return {
+    x,
+    y,
+    width: Math.ceil((bounds.x + bounds.width - x) / STROKE_BOX_STEP_PX) * STROKE_BOX_STEP_PX,
+    height: Math.ceil((bounds.y + bounds.height - y) / STROKE_BOX_STEP_PX) * STROKE_BOX_STEP_PX,
+  };
 }
 
-/** A canvas that keeps its pixels between renders and draws only the appended elements. */
-function ElementLayer({ elements, size, transform }: ElementLayerProps): ReactNode {
-  const canvasRef = useRef<HTMLCanvasElement>(null);
-  const drawnElementsRef = useRef<readonly CanvasElement[] | null>(null);
-  const { scale, offsetX, offsetY } = transform;
-  const pixelWidth = Math.round(size.width * devicePixelRatio);
-  const pixelHeight = Math.round(size.height * devicePixelRatio);
-
-  useLayoutEffect(() => {
-    drawnElementsRef.current = null;
-  }, [pixelWidth, pixelHeight, scale, offsetX, offsetY]);
-
-  useLayoutEffect(() => {
-    const context = canvasRef.current?.getContext('2d');
-    if (!context) return;
-    const drawnElements = drawnElementsRef.current;
-    const appendedElements = drawnElements && getAppendedElements(drawnElements, elements);
-
-    context.resetTransform();
-    if (!appendedElements) context.clearRect(0, 0, pixelWidth, pixelHeight);
-    context.scale(devicePixelRatio, devicePixelRatio);
-    context.transform(scale, 0, 0, scale, offsetX, offsetY);
-    drawElements(context, appendedElements ?? elements);
-    drawnElementsRef.current = elements;
-  }, [elements, pixelWidth, pixelHeight, scale, offsetX, offsetY]);
-
-  return (
-    <canvas
-      ref={canvasRef}
-      width={pixelWidth}
-      height={pixelHeight}
-      style={{ position: 'absolute', ...size }}
-    />
-  );
+interface CommandLayerProps {
+  commands: readonly DrawCommand[];
+  box: Rectangle;
+  transform: ViewTransform;
+  pixelRatio?: number;
 }
 
-export function Canvas2dRenderer({
-  content,
-  background,
+function CommandLayer({ commands, ...props }: CommandLayerProps): ReactNode {
+  if (commands.length === 0) return null;
+  return <LayerCanvas content={commands} createPainter={createCommandPainter} {...props} />;
+}
+
+export const Canvas2dRenderer = memo(function Canvas2dRenderer({
   size,
   transform,
+  backgroundColor,
+  backdrop,
+  tileLayer,
+  drawings,
+  activeStroke,
+  fog,
 }: SceneRendererProps): ReactNode {
-  const activeElements = content.activeStroke ? [content.activeStroke] : [];
+  const box = { x: 0, y: 0, ...size };
+  const strokeBox =
+    activeStroke.length > 0 && intersectRectangles(getStrokeBox(activeStroke, transform), box);
+  const fogPixelRatio = Math.min(1, FOG_BITMAP_EDGE_PX / Math.max(size.width, size.height));
+
   return (
-    <div style={{ position: 'absolute', ...size, background: SCENE_BACKGROUND_COLORS[background] }}>
-      <ElementLayer elements={content.elements} size={size} transform={transform} />
-      <ElementLayer elements={activeElements} size={size} transform={transform} />
+    <div style={{ position: 'absolute', ...size, backgroundColor }}>
+      <CommandLayer commands={backdrop} box={box} transform={transform} />
+      {tileLayer.tileKeys.length > 0 && (
+        <LayerCanvas
+          content={tileLayer}
+          createPainter={createTilePainter}
+          box={box}
+          transform={transform}
+        />
+      )}
+      <CommandLayer commands={drawings} box={box} transform={transform} />
+      {strokeBox && <CommandLayer commands={activeStroke} box={strokeBox} transform={transform} />}
+      <CommandLayer commands={fog} box={box} transform={transform} pixelRatio={fogPixelRatio} />
     </div>
   );
-}
+});

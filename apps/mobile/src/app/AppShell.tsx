@@ -3,6 +3,7 @@ import { LoadingState } from '@tableside/ui/primitives';
 import { getWorkspace } from '@tableside/core/settings';
 import { ThemeProvider } from '@tableside/ui/theme';
 import type { ReactNode } from 'react';
+import { CanvasLifecycle } from '../features/canvas/CanvasLifecycle.tsx';
 import { DiceSheetHost } from '../features/dice/DiceSheet.tsx';
 import { QuickActions } from '../features/displayBar/QuickActions.tsx';
 import { ImportProvider } from '../features/imports/importRequest.tsx';
@@ -37,6 +38,7 @@ export function AppShell(): ReactNode {
         <ToastProvider>
           <UnlockPromptProvider>
             {isGm && <HostLifecycle />}
+            <CanvasLifecycle />
             <QuickActionsContext value={isGm && workspace.campaign ? QUICK_ACTIONS : null}>
               {/* A new key discards the screens and sheets of the previous role or campaign. */}
               <NavigationProvider key={`${workspace.settings.role} ${workspace.campaign?.id}`}>

@@ -8,6 +8,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { ScreenErrorBoundary } from '../components/ScreenErrorBoundary.tsx';
 import { CampaignScreen } from '../features/campaigns/CampaignScreen.tsx';
 import { CanvasScreen } from '../features/canvas/CanvasScreen.tsx';
+import { SharedImageImporter } from '../features/canvas/images/SharedImageImporter.tsx';
 import { CombatScreen } from '../features/combat/CombatScreen.tsx';
 import { DisplayBar } from '../features/displayBar/DisplayBar.tsx';
 import { SessionScreen } from '../features/session/SessionScreen.tsx';
@@ -64,6 +65,7 @@ export function TabNavigator(): ReactNode {
         <Tab.Screen name="Campaign" component={CampaignScreen} />
         <Tab.Screen name="Session" component={SessionScreen} />
       </Tab.Navigator>
+      <SharedImageImporter />
       {hasRail && (
         <BottomPanel>
           <DisplayBar />

@@ -1,5 +1,6 @@
 import type { CoreServices } from '@tableside/core/appCore';
 import type {
+  DesktopInput,
   DocumentPicker,
   Haptics,
   ImageCodec,
@@ -41,6 +42,8 @@ export interface DeviceServices extends CoreServices {
   shareSheet: ShareSheet;
   keepAwake: KeepAwake;
   haptics: Haptics;
+  /** Absent on a device without a wheel and a keyboard. */
+  desktopInput?: DesktopInput;
 }
 
 export type Services = DeviceServices & BackendClients;

@@ -6,7 +6,8 @@ import {
   openTestCore,
 } from '@tableside/test';
 import { expect, test } from 'vitest';
-import { startPenGesture } from './index.ts';
+import { duplicateScene, listScenes } from './index.ts';
+import { openLiveScene } from './testing/sceneFixtures.ts';
 
 async function openLiveEditor(services = createTestCoreServices()) {
   const core = await openTestCore(services);
@@ -25,16 +26,38 @@ async function listIdsAfterRestart(core) {
 }
 
 test('a stroke reaches the host before pen-up', async () => {
-  const { core, editor } = await openLiveEditor();
+  const { core, startTool } = await openLiveScene();
 
-  startPenGesture(editor.beginEdit(), { id: 'a', color: '#000000', width: 4 }).move({
-    x: 1.23,
-    y: 2,
-    pressure: 0.456,
-  });
+  startTool({ tool: 'pen' }, [1.23, 2, 0.456]);
 
   expect(core.host.tableStore.getState().liveSceneContent.activeStroke.points).toEqual([
     [1.2, 2, 0.46],
+  ]);
+});
+
+test('a commit keeps an element that was added during its edit', async () => {
+  const { editor } = await openLiveEditor();
+  const edit = editor.beginEdit();
+  await commitStrokes(editor, ['imported']);
+
+  await edit.commit([createTestStroke('drawn')]);
+
+  expect(editor.getElements().map(({ id }) => id)).toEqual(['imported', 'drawn']);
+});
+
+test('a duplicate keeps its elements when the original changes', async () => {
+  const { core, campaign, editor } = await openLiveScene([
+    createTestStroke('a'),
+    createTestStroke('b'),
+  ]);
+  const [scene] = await listScenes(core.reader, campaign.id);
+  const copy = await core.runCommand(duplicateScene, scene);
+
+  await commitStrokes(editor, []);
+
+  expect((await core.openSceneEditor(copy.id)).getElements().map(({ id }) => id)).toEqual([
+    'a',
+    'b',
   ]);
 });
 

@@ -1,12 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { TrialLockedError, type RunCommand } from '../commands/index.ts';
 import type { Reader } from '../database/index.ts';
-import type { CanvasElement, SceneContent } from '../drawing/index.ts';
+import type { SceneContent, ScenePointer } from '../drawing/index.ts';
+import { hasSameItems } from '../memoize/index.ts';
+import { rebaseElements } from './editing/elementEdits.ts';
 import { openElementStorage, type ElementStorage } from './elementStorage.ts';
+import { EMPTY_SCENE_CONTENT, type Elements } from './sceneLayers.ts';
 
 const MAX_UNDO_COUNT = 200;
-
-type Elements = readonly CanvasElement[];
 
 export interface SceneEditorState {
   /** What screens draw, including the edit in progress. */
@@ -19,7 +20,7 @@ export interface SceneEditorState {
 /** One gesture. Its previews stream from memory; `commit` stores it as one undo step. */
 export interface SceneEdit {
   readonly baseElements: Elements;
-  preview(content: SceneContent): void;
+  preview(changes: Partial<SceneContent>): void;
   /** If storing fails, this rejects and `elements` stay in memory until a later save succeeds. */
   commit(elements: Elements): Promise<void>;
   cancel(): void;
@@ -27,35 +28,55 @@ export interface SceneEdit {
 
 export interface SceneEditor {
   readonly store: StoreApi<SceneEditorState>;
+  /** Returns the committed elements, without the edit in progress. */
+  getElements(): Elements;
   /** Throws `TrialLockedError` after the trial. */
   beginEdit(): SceneEdit;
+  /** Begins and commits an edit in one step. */
+  applyEdit(update: (elements: Elements) => Elements): Promise<void>;
+  setPointer(pointer: ScenePointer | null): void;
   undo(): Promise<void>;
   redo(): Promise<void>;
 }
 
 function createSceneEditor(storage: ElementStorage, isLocked: () => boolean): SceneEditor {
   const store = createStore<SceneEditorState>(() => ({
-    content: { elements: storage.initialElements, activeStroke: null },
+    content: { ...EMPTY_SCENE_CONTENT, elements: storage.initialElements },
     history: [storage.initialElements],
     historyIndex: 0,
   }));
 
+  function getElements(): Elements {
+    const { history, historyIndex } = store.getState();
+    return history[historyIndex] ?? [];
+  }
+
+  function updateContent(changes: Partial<SceneContent>): void {
+    store.setState(({ content }) => ({ content: { ...content, ...changes } }));
+  }
+
   async function applyVersion(history: readonly Elements[], historyIndex: number): Promise<void> {
     const elements = history[historyIndex];
     if (elements === undefined) return;
-    store.setState({ content: { elements, activeStroke: null }, history, historyIndex });
+    const content = { ...store.getState().content, elements, activeStroke: null };
+    store.setState({ content, history, historyIndex });
     await storage.saveElements(elements);
   }
 
   function beginEdit(): SceneEdit {
     if (isLocked()) throw new TrialLockedError();
-    const { content: baseContent, history, historyIndex } = store.getState();
+    const baseElements = getElements();
+    const cancel = (): void => updateContent({ elements: getElements(), activeStroke: null });
 
     return {
-      baseElements: baseContent.elements,
-      preview: (content) => store.setState({ content }),
-      cancel: () => store.setState({ content: baseContent }),
-      commit(elements) {
+      baseElements,
+      preview: updateContent,
+      cancel,
+      async commit(editedElements) {
+        if (hasSameItems(editedElements, baseElements)) return cancel();
+        // An import can finish, or a shortcut can undo, while a gesture is in progress.
+        const elements = rebaseElements(baseElements, editedElements, getElements());
+        const { history, historyIndex } = store.getState();
         const earlierVersions = history.slice(0, historyIndex + 1).slice(-MAX_UNDO_COUNT);
         return applyVersion([...earlierVersions, elements], earlierVersions.length);
       },
@@ -64,7 +85,10 @@ function createSceneEditor(storage: ElementStorage, isLocked: () => boolean): Sc
 
   return {
     store,
+    getElements,
     beginEdit,
+    applyEdit: async (update) => beginEdit().commit(update(getElements())),
+    setPointer: (pointer) => updateContent({ pointer }),
     undo: () => applyVersion(store.getState().history, store.getState().historyIndex - 1),
     redo: () => applyVersion(store.getState().history, store.getState().historyIndex + 1),
   };

@@ -1,6 +1,6 @@
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { createCampaignIdColumn } from '../campaign/tables.ts';
-import type { CanvasElement, Rectangle, SceneBackground } from '../drawing/index.ts';
+import type { CanvasElement } from '../drawing/index.ts';
 
 export const sceneTable = sqliteTable(
   'scenes',
@@ -8,10 +8,9 @@ export const sceneTable = sqliteTable(
     id: text().primaryKey(),
     campaignId: createCampaignIdColumn(),
     name: text().notNull(),
-    background: text().$type<SceneBackground>().notNull(),
-    /** The part of the scene that players' screens show. */
-    viewport: text({ mode: 'json' }).$type<Rectangle>().notNull(),
     live: integer({ mode: 'boolean' }).notNull(),
+    /** True for the scene that the GM's canvas shows. */
+    isSelected: integer({ mode: 'boolean' }).notNull(),
     createdAt: integer().notNull(),
   },
   (table) => [index('scenes_campaign_id').on(table.campaignId)],

@@ -10,72 +10,93 @@ export interface Size {
 
 export type Rectangle = Point & Size;
 
-/** Maps scene units to screen units: screen = scene × scale + offset. */
-export interface ViewTransform {
-  scale: number;
-  offsetX: number;
-  offsetY: number;
-}
+/** A point in the compact form in which lists of points are stored and transmitted. */
+export type Vertex = readonly [x: number, y: number, ...attributes: number[]];
 
-/** Returns the transform that centres `viewport` in `screenSize`, as large as fits. */
-export function fitViewport(viewport: Rectangle, screenSize: Size): ViewTransform {
-  const scale = Math.min(screenSize.width / viewport.width, screenSize.height / viewport.height);
-  return {
-    scale,
-    offsetX: screenSize.width / 2 - (viewport.x + viewport.width / 2) * scale,
-    offsetY: screenSize.height / 2 - (viewport.y + viewport.height / 2) * scale,
-  };
-}
-
-export function toScenePoint(
-  screenPoint: Point,
-  { scale, offsetX, offsetY }: ViewTransform,
-): Point {
-  return { x: (screenPoint.x - offsetX) / scale, y: (screenPoint.y - offsetY) / scale };
-}
-
-export function toScreenRectangle(rectangle: Rectangle, transform: ViewTransform): Rectangle {
-  const { scale, offsetX, offsetY } = transform;
-  return {
-    x: rectangle.x * scale + offsetX,
-    y: rectangle.y * scale + offsetY,
-    width: rectangle.width * scale,
-    height: rectangle.height * scale,
-  };
-}
+export type Segment = readonly [start: Vertex, end: Vertex];
 
 export function clamp(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }
 
-export interface Segment {
-  start: Point;
-  end: Point;
+/** Rounds to a tenth of a scene unit, because every digit is stored and transmitted. */
+export function roundCoordinate(value: number): number {
+  // Adding 0 turns -0 into 0, which is what JSON would transmit.
+  return Math.round(value * 10) / 10 + 0;
 }
 
-function getPointDistance(point: Point, { start, end }: Segment): number {
-  const deltaX = end.x - start.x;
-  const deltaY = end.y - start.y;
+export function toVertex({ x, y }: Point): Vertex {
+  return [roundCoordinate(x), roundCoordinate(y)];
+}
+
+export function toPoint([x, y]: Vertex): Point {
+  return { x, y };
+}
+
+export function getDistance(from: Point, to: Point): number {
+  return Math.hypot(to.x - from.x, to.y - from.y);
+}
+
+/** Returns the clockwise angle of the direction from `from` to `to`, in radians. */
+export function getAngle(from: Point, to: Point): number {
+  return Math.atan2(to.y - from.y, to.x - from.x);
+}
+
+/** Rotates `point` clockwise around the origin by `angle` radians. */
+export function rotatePoint({ x, y }: Point, angle: number): Point {
+  const cosine = Math.cos(angle);
+  const sine = Math.sin(angle);
+  return { x: x * cosine - y * sine, y: x * sine + y * cosine };
+}
+
+export function closeContour(vertices: readonly Vertex[]): Vertex[] {
+  return [...vertices, ...vertices.slice(0, 1)];
+}
+
+/** Returns the segments of a polyline. A single vertex yields one segment of length 0. */
+export function listSegments<Item extends Vertex>(vertices: readonly Item[]): [Item, Item][] {
+  const starts = vertices.length === 1 ? vertices : vertices.slice(0, -1);
+  return starts.map((start, index) => [start, vertices[index + 1] ?? start]);
+}
+
+function getVertexDistance([x, y]: Vertex, [[startX, startY], [endX, endY]]: Segment): number {
+  const deltaX = endX - startX;
+  const deltaY = endY - startY;
   const squaredLength = deltaX ** 2 + deltaY ** 2;
-  const dotProduct = (point.x - start.x) * deltaX + (point.y - start.y) * deltaY;
+  const dotProduct = (x - startX) * deltaX + (y - startY) * deltaY;
   const ratio = squaredLength === 0 ? 0 : clamp(dotProduct / squaredLength, 0, 1);
-  return Math.hypot(start.x + ratio * deltaX - point.x, start.y + ratio * deltaY - point.y);
+  return Math.hypot(startX + ratio * deltaX - x, startY + ratio * deltaY - y);
 }
 
-function getCrossProduct({ start, end }: Segment, point: Point): number {
-  return (end.x - start.x) * (point.y - start.y) - (end.y - start.y) * (point.x - start.x);
+function getCrossProduct([[startX, startY], [endX, endY]]: Segment, [x, y]: Vertex): number {
+  return (endX - startX) * (y - startY) - (endY - startY) * (x - startX);
 }
 
-function isCrossingLine(segment: Segment, line: Segment): boolean {
-  return getCrossProduct(line, segment.start) * getCrossProduct(line, segment.end) < 0;
+function isCrossingLine([start, end]: Segment, line: Segment): boolean {
+  return getCrossProduct(line, start) * getCrossProduct(line, end) < 0;
 }
 
 export function getSegmentDistance(first: Segment, second: Segment): number {
   if (isCrossingLine(first, second) && isCrossingLine(second, first)) return 0;
   return Math.min(
-    getPointDistance(first.start, second),
-    getPointDistance(first.end, second),
-    getPointDistance(second.start, first),
-    getPointDistance(second.end, first),
+    getVertexDistance(first[0], second),
+    getVertexDistance(first[1], second),
+    getVertexDistance(second[0], first),
+    getVertexDistance(second[1], first),
   );
+}
+
+/** Returns the x of each point at which one of `edges` crosses the horizontal line `y`, ascending. */
+export function listCrossings(edges: readonly Segment[], y: number): number[] {
+  const crossings: number[] = [];
+  for (const [[startX, startY], [endX, endY]] of edges) {
+    const isCrossing = Math.min(startY, endY) <= y && y < Math.max(startY, endY);
+    if (isCrossing) crossings.push(startX + ((y - startY) * (endX - startX)) / (endY - startY));
+  }
+  return crossings.sort((left, right) => left - right);
+}
+
+export function isInsidePolygon({ x, y }: Point, vertices: readonly Vertex[]): boolean {
+  const crossings = listCrossings(listSegments(closeContour(vertices)), y);
+  return crossings.filter((crossingX) => crossingX < x).length % 2 === 1;
 }

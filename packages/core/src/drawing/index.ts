@@ -1,3 +1,11 @@
+export * from './backgrounds.ts';
 export * from './drawCommands.ts';
 export type * from './elements.ts';
+export * from './frames.ts';
 export * from './geometry.ts';
+export * from './grid.ts';
+export * from './mapTiles.ts';
+export * from './rectangles.ts';
+export * from './shapes.ts';
+export * from './text.ts';
+export * from './viewTransform.ts';

@@ -12,3 +12,20 @@ export function memoizeByReference<Key extends object, Result>(
     return entry.result;
   };
 }
+
+export function hasSameItems(left: readonly unknown[], right: readonly unknown[]): boolean {
+  return left.length === right.length && left.every((item, index) => item === right[index]);
+}
+
+/** Caches the result of the most recent call only, for results that are too large to accumulate. */
+export function memoizeLastCall<Arguments extends unknown[], Result>(
+  compute: (...args: Arguments) => Result,
+): (...args: Arguments) => Result {
+  let lastCall: { args: Arguments; result: Result } | undefined;
+  return (...args) => {
+    if (!lastCall || !hasSameItems(lastCall.args, args)) {
+      lastCall = { args, result: compute(...args) };
+    }
+    return lastCall.result;
+  };
+}

@@ -1,2 +1,3 @@
+export type * from './playerScene.ts';
 export * from './playerView.ts';
 export * from './sessionContent.ts';

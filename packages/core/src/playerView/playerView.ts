@@ -1,10 +1,10 @@
 import type { Art } from '../art/index.ts';
 import type { HealthBand } from '../combat/index.ts';
 import type { PlayerRoll } from '../dice/index.ts';
-import type { Rectangle, SceneBackground, SceneContent } from '../drawing/index.ts';
 import type { GameSystemId } from '../gameSystems/index.ts';
 import type { PlayerHandout } from '../handouts/index.ts';
 import type { DeviceProfile } from '../pairing/index.ts';
+import type { PlayerScene } from './playerScene.ts';
 import type { SessionContent } from './sessionContent.ts';
 
 export interface PlayerCampaign {
@@ -25,17 +25,6 @@ export interface PlayerCombat {
   round: number;
   activeRowId: string | null;
   rows: readonly PlayerCombatRow[];
-}
-
-export interface PlayerSceneProperties {
-  id: string;
-  background: SceneBackground;
-  viewport: Rectangle;
-}
-
-export interface PlayerScene {
-  properties: PlayerSceneProperties;
-  content: SceneContent;
 }
 
 /** The part of the view that Blank removes. */

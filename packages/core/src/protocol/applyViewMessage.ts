@@ -1,26 +1,8 @@
 import { dequal } from 'dequal/lite';
-import type { SceneContent } from '../drawing/index.ts';
-import {
-  EMPTY_SHARED_CONTENT,
-  type PlayerCombat,
-  type PlayerScene,
-  type PlayerSceneProperties,
-  type PlayerView,
-} from '../playerView/index.ts';
-import { applyCanvasOperations } from './canvasOperations.ts';
+import { EMPTY_SHARED_CONTENT, type PlayerCombat, type PlayerView } from '../playerView/index.ts';
 import type { ViewMessage, ViewReplica } from './hostMessages.ts';
+import { applySceneMessage } from './sceneMessages.ts';
 import { getSessionChanges } from './sessionMessages.ts';
-
-export const EMPTY_SCENE_CONTENT: SceneContent = { elements: [], activeStroke: null };
-
-function applySceneProperties(
-  scene: PlayerScene | null,
-  properties: PlayerSceneProperties | null,
-): PlayerScene | null {
-  if (properties === null) return null;
-  const isSameScene = scene?.properties.id === properties.id;
-  return { properties, content: isSameScene ? scene.content : EMPTY_SCENE_CONTENT };
-}
 
 /** Keeps the object of each unchanged row, so that its component does not render again. */
 function reuseEqualRows(
@@ -64,11 +46,11 @@ function getViewChanges(
     case 'roll':
       return { roll: message.roll };
     case 'scene':
-      return { scene: applySceneProperties(scene, message.properties) };
+    case 'canvas.overlay':
+    case 'canvas.pointer':
     case 'canvas.delta':
-      return {
-        scene: scene && { ...scene, content: applyCanvasOperations(scene.content, message.ops) },
-      };
+    case 'canvas.tile':
+      return { scene: applySceneMessage(scene, message) };
     default:
       return getSessionChanges(view, message);
   }

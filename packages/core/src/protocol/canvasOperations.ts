@@ -1,22 +1,20 @@
 import { dequal } from 'dequal/lite';
-import type { CanvasElement, SceneContent, Stroke, StrokePoint } from '../drawing/index.ts';
+import type { DrawnElement, Stroke, StrokePoint } from '../drawing/index.ts';
+import type { PlayerSceneContent } from '../playerView/index.ts';
 
 /** Limits the size of one `canvas.delta`, so that Blank never waits behind a whole scene. */
 const MAX_INSERTED_ELEMENT_COUNT = 40;
 
 export type CanvasOperation =
   | { op: 'remove'; ids: string[] }
-  | { op: 'insert'; index: number; element: CanvasElement }
+  | { op: 'insert'; index: number; element: DrawnElement }
   | { op: 'stroke.set'; stroke: Stroke | null }
   | { op: 'stroke.extend'; points: StrokePoint[] };
 
 /**
  * Returns the ids in `sent` that must be removed so that the rest is a subsequence of `target`.
  */
-function listOutdatedIds(
-  sent: readonly CanvasElement[],
-  target: readonly CanvasElement[],
-): string[] {
+function listOutdatedIds(sent: readonly DrawnElement[], target: readonly DrawnElement[]): string[] {
   const firstChangedIndex = sent.findIndex((element, index) => element !== target[index]);
   if (firstChangedIndex === -1) return [];
 
@@ -34,14 +32,14 @@ function listOutdatedIds(
   return outdatedIds;
 }
 
-function excludeElements(elements: readonly CanvasElement[], ids: string[]): CanvasElement[] {
+function excludeElements(elements: readonly DrawnElement[], ids: string[]): DrawnElement[] {
   const excludedIds = new Set(ids);
   return elements.filter(({ id }) => !excludedIds.has(id));
 }
 
 function diffElements(
-  sent: readonly CanvasElement[],
-  target: readonly CanvasElement[],
+  sent: readonly DrawnElement[],
+  target: readonly DrawnElement[],
 ): CanvasOperation[] {
   if (sent === target) return [];
 
@@ -56,15 +54,25 @@ function diffElements(
   return ids.length > 0 ? [{ op: 'remove', ids }, ...insertions] : insertions;
 }
 
-function diffActiveStroke(sent: Stroke | null, target: Stroke | null): CanvasOperation[] {
-  if (sent?.id !== target?.id) return [{ op: 'stroke.set', stroke: target }];
+function isExtendedBy(sent: Stroke, target: Stroke): boolean {
+  const lastIndex = sent.points.length - 1;
+  return sent.id === target.id && dequal(sent.points[lastIndex], target.points[lastIndex]);
+}
 
-  const points = sent && target ? target.points.slice(sent.points.length) : [];
+function diffActiveStroke(sent: Stroke | null, target: Stroke | null): CanvasOperation[] {
+  if (sent === target) return [];
+  if (!sent || !target || !isExtendedBy(sent, target))
+    return [{ op: 'stroke.set', stroke: target }];
+
+  const points = target.points.slice(sent.points.length);
   return points.length > 0 ? [{ op: 'stroke.extend', points }] : [];
 }
 
 /** Returns the next operations that move `sent` towards `target`, or none if they are equal. */
-export function diffSceneContent(sent: SceneContent, target: SceneContent): CanvasOperation[] {
+export function diffSceneContent(
+  sent: PlayerSceneContent,
+  target: PlayerSceneContent,
+): CanvasOperation[] {
   return [
     ...diffElements(sent.elements, target.elements),
     ...diffActiveStroke(sent.activeStroke, target.activeStroke),
@@ -72,9 +80,9 @@ export function diffSceneContent(sent: SceneContent, target: SceneContent): Canv
 }
 
 function applyToElements(
-  elements: readonly CanvasElement[],
+  elements: readonly DrawnElement[],
   operations: readonly CanvasOperation[],
-): readonly CanvasElement[] {
+): readonly DrawnElement[] {
   // An unchanged reference tells renderers that their cached bitmap is current.
   if (!operations.some(({ op }) => op === 'insert' || op === 'remove')) return elements;
 
@@ -93,9 +101,9 @@ function applyToActiveStroke(stroke: Stroke | null, operation: CanvasOperation):
 }
 
 export function applyCanvasOperations(
-  content: SceneContent,
+  content: PlayerSceneContent,
   operations: readonly CanvasOperation[],
-): SceneContent {
+): PlayerSceneContent {
   return {
     elements: applyToElements(content.elements, operations),
     activeStroke: operations.reduce(applyToActiveStroke, content.activeStroke),

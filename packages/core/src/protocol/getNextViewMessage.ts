@@ -1,15 +1,9 @@
 import { dequal } from 'dequal/lite';
 import type { FigurePaths } from '../art/index.ts';
-import {
-  EMPTY_SESSION_CONTENT,
-  listViewArt,
-  type PlayerScene,
-  type PlayerView,
-} from '../playerView/index.ts';
-import { EMPTY_SCENE_CONTENT } from './applyViewMessage.ts';
-import { diffSceneContent } from './canvasOperations.ts';
+import { EMPTY_SESSION_CONTENT, listViewArt, type PlayerView } from '../playerView/index.ts';
 import { getNextHandoutMessage } from './getNextHandoutMessage.ts';
 import type { ViewMessage, ViewReplica } from './hostMessages.ts';
+import { createEmptyScene, getNextSceneMessage } from './sceneMessages.ts';
 import { getNextReceivedHandoutsMessage, getNextSessionMessage } from './sessionMessages.ts';
 
 function pickMissingFigures(
@@ -31,21 +25,10 @@ export function createSnapshot(view: PlayerView, bundledPaths: FigurePaths): Vie
     view: {
       ...view,
       ...EMPTY_SESSION_CONTENT,
-      scene: view.scene && { ...view.scene, content: EMPTY_SCENE_CONTENT },
+      scene: view.scene && createEmptyScene(view.scene.properties),
     },
     figurePaths: pickMissingFigures(view, {}, bundledPaths),
   };
-}
-
-function getNextSceneMessage(
-  sent: PlayerScene | null,
-  target: PlayerScene | null,
-): ViewMessage | null {
-  if (!dequal(sent?.properties, target?.properties)) {
-    return { t: 'scene', properties: target?.properties ?? null };
-  }
-  const ops = sent && target ? diffSceneContent(sent.content, target.content) : [];
-  return ops.length > 0 ? { t: 'canvas.delta', ops } : null;
 }
 
 /**

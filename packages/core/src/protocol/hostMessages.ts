@@ -3,13 +3,8 @@ import type { PlayerRoll } from '../dice/index.ts';
 import type { GameSystemId } from '../gameSystems/index.ts';
 import type { PlayerHandout } from '../handouts/index.ts';
 import type { DeviceProfile } from '../pairing/index.ts';
-import type {
-  PlayerCampaign,
-  PlayerCombat,
-  PlayerSceneProperties,
-  PlayerView,
-} from '../playerView/index.ts';
-import type { CanvasOperation } from './canvasOperations.ts';
+import type { PlayerCampaign, PlayerCombat, PlayerView } from '../playerView/index.ts';
+import type { SceneMessage } from './sceneMessages.ts';
 import type { SessionMessage } from './sessionMessages.ts';
 
 /** What a client has received. The host keeps an identical copy for each connection. */
@@ -30,8 +25,7 @@ export type ViewMessage =
   | { t: 'handout.page'; pageIndex: number }
   | { t: 'handout.close' }
   | { t: 'roll'; roll: PlayerRoll | null }
-  | { t: 'scene'; properties: PlayerSceneProperties | null }
-  | { t: 'canvas.delta'; ops: CanvasOperation[] };
+  | SceneMessage;
 
 export type RefusalReason =
   'wrongCode' | 'tooManyAttempts' | 'tableFull' | 'versionMismatch' | 'notPaired';

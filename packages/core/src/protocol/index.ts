@@ -5,3 +5,4 @@ export * from './constants.ts';
 export * from './deadlines.ts';
 export * from './getNextViewMessage.ts';
 export type * from './hostMessages.ts';
+export * from './sceneMessages.ts';

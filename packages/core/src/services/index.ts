@@ -1,3 +1,4 @@
+export type * from './desktopInput.ts';
 export type * from './media.ts';
 export * from './network.ts';
 export type * from './storage.ts';

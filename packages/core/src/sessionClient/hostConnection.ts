@@ -41,7 +41,7 @@ export function openHostConnection(options: HostConnectionOptions): HostConnecti
     onOpen: () => socket.send(JSON.stringify(handshake)),
     onClose: handleLoss,
     onMessage(data) {
-      const message = parseHostMessage(data as string, clock.now());
+      const message = parseHostMessage(data, clock.now());
       if (message.seq !== expectedSeq) return handleLoss();
       expectedSeq += 1;
       timeoutTimer.start(HEARTBEAT_TIMEOUT_MS);

@@ -17,7 +17,7 @@ function createSharedContent(state: TableState): SharedContent {
   const { campaign, liveScene } = state;
   return {
     campaign: campaign && { name: campaign.name, cover: campaign.cover },
-    scene: liveScene && createPlayerScene(liveScene, state.liveSceneContent),
+    scene: liveScene && createPlayerScene(liveScene.id, state),
     combat: createPlayerCombat(state.combat),
     handout: state.handout,
     roll: state.sharedRoll && createPlayerRoll(state.sharedRoll),

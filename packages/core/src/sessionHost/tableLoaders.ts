@@ -1,10 +1,9 @@
-import { findLiveScene } from '../canvas/index.ts';
+import { EMPTY_SCENE_CONTENT, findLiveScene } from '../canvas/index.ts';
 import { EMPTY_COMBAT, getCombatRevision } from '../combat/index.ts';
 import type { ChangeTopic } from '../commands/index.ts';
 import type { Reader } from '../database/index.ts';
 import { DEFAULT_GAME_SYSTEM_ID } from '../gameSystems/index.ts';
 import { findShownHandout } from '../handouts/index.ts';
-import { EMPTY_SCENE_CONTENT } from '../protocol/index.ts';
 import { getWorkspace } from '../settings/index.ts';
 import { getTableSession, listDevices } from '../tableSession/index.ts';
 import { EMPTY_SESSION_RECORDS, SESSION_LOADERS } from './sessionLoaders.ts';
@@ -22,6 +21,7 @@ export const INITIAL_TABLE_STATE: TableState = {
   sharedRoll: null,
   liveScene: null,
   liveSceneContent: EMPTY_SCENE_CONTENT,
+  cutTiles: new Map(),
 };
 
 export interface TableLoader {

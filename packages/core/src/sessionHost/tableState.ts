@@ -1,5 +1,5 @@
 import type { Campaign } from '../campaign/index.ts';
-import type { Scene } from '../canvas/index.ts';
+import type { CutTiles, Scene } from '../canvas/index.ts';
 import type { Combat } from '../combat/index.ts';
 import type { RollResult } from '../dice/index.ts';
 import type { SceneContent } from '../drawing/index.ts';
@@ -20,4 +20,5 @@ export interface TableState extends SessionRecords {
   sharedRoll: RollResult | null;
   liveScene: Scene | null;
   liveSceneContent: SceneContent;
+  cutTiles: CutTiles;
 }

@@ -1,9 +1,8 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { OpenSceneEditor } from '../canvas/index.ts';
+import { EMPTY_SCENE_CONTENT, type OpenSceneEditor } from '../canvas/index.ts';
 import type { ChangeBus, ChangeTopic } from '../commands/index.ts';
 import type { Reader } from '../database/index.ts';
-import { EMPTY_SCENE_CONTENT } from '../protocol/index.ts';
 import type { Unsubscribe } from '../services/index.ts';
 import { getTableSession } from '../tableSession/index.ts';
 import { INITIAL_TABLE_STATE, loadTableChanges } from './tableLoaders.ts';

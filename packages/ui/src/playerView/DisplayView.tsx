@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { DisplayRoll } from '../dice/index.ts';
 import { DisplayHandout } from '../handout/index.ts';
 import { commonStyles, createTitleStyle, MaxFontScaleContext, Text } from '../primitives/index.ts';
-import { SceneView } from '../scene/index.ts';
+import { DisplayWidthContext, SceneView } from '../scene/index.ts';
 import { useTheme } from '../theme/index.ts';
 import { DisplayArtwork } from './DisplayArtwork.tsx';
 import { DisplayInitiative } from './DisplayInitiative.tsx';
@@ -59,7 +59,9 @@ export function DisplayView({ view, size }: { view: PlayerView; size: Size }): R
       {!view.isBlanked && (
         <DisplayScaleContext value={scale}>
           <MaxFontScaleContext value={1}>
-            <DisplayLayers view={view} />
+            <DisplayWidthContext value={size.width}>
+              <DisplayLayers view={view} />
+            </DisplayWidthContext>
           </MaxFontScaleContext>
         </DisplayScaleContext>
       )}

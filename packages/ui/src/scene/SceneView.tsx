@@ -1,40 +1,75 @@
 import {
-  fitViewport,
+  centerView,
+  getCenter,
+  getFitScale,
+  intersectRectangles,
   toScreenRectangle,
-  type SceneBackground,
-  type SceneContent,
   type Size,
   type ViewTransform,
 } from '@tableside/core/drawing';
-import type { PlayerScene } from '@tableside/core/playerView';
-import { createContext, use, type ComponentType, type ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
-import { commonStyles, useMeasuredSize } from '../primitives/index.ts';
+import type { PlayerScene, PlayerSceneProperties } from '@tableside/core/playerView';
+import { createContext, use, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { useMeasuredSize } from '../primitives/index.ts';
+import { ScenePicture } from './ScenePicture.tsx';
+import { usePinchZoom } from './usePinchZoom.ts';
 
-export interface SceneRendererProps {
-  content: SceneContent;
-  background: SceneBackground;
-  size: Size;
-  transform: ViewTransform;
+/** The width of the whole table display, or null on a screen that true scale does not apply to. */
+export const DisplayWidthContext = createContext<number | null>(null);
+
+// Stops a browser from zooming the page instead of the scene. Native views ignore it.
+const BROWSER_TOUCH_STYLE: object = { touchAction: 'none' };
+
+const styles = StyleSheet.create({
+  container: { overflow: 'hidden', ...BROWSER_TOUCH_STYLE },
+  origin: { position: 'absolute', left: 0, top: 0, pointerEvents: 'none' },
+  picture: { position: 'absolute', overflow: 'hidden' },
+});
+
+function getSceneTransform(
+  { viewport, grid, displayWidthInches }: PlayerSceneProperties,
+  bounds: Size,
+  displayWidth: number | null,
+): ViewTransform {
+  const isTrueScale = displayWidth !== null && displayWidthInches !== null;
+  const scale = isTrueScale
+    ? displayWidth / displayWidthInches / grid.cellSize
+    : getFitScale(viewport, bounds);
+  return centerView(getCenter(viewport), scale, bounds);
 }
 
-/** Supplies Skia in the app and Canvas 2D on the display page. */
-export const SceneRendererContext = createContext<ComponentType<SceneRendererProps> | null>(null);
+interface ZoomedSceneProps {
+  scene: PlayerScene;
+  bounds: Size;
+  zoom: ViewTransform;
+}
 
-function FittedScene({ scene, bounds }: { scene: PlayerScene; bounds: Size }): ReactNode {
-  const SceneRenderer = use(SceneRendererContext);
-  if (SceneRenderer === null) throw new Error('SceneView requires a SceneRendererContext ancestor');
+/** Draws the part of the scene's viewport that falls inside `bounds`. */
+function ZoomedScene({ scene, bounds, zoom }: ZoomedSceneProps): ReactNode {
+  const base = getSceneTransform(scene.properties, bounds, use(DisplayWidthContext));
+  const scale = base.scale * zoom.scale;
+  const offsetX = base.offsetX * zoom.scale + zoom.offsetX;
+  const offsetY = base.offsetY * zoom.scale + zoom.offsetY;
+  const viewportBox = toScreenRectangle(scene.properties.viewport, { scale, offsetX, offsetY });
+  const box = intersectRectangles(viewportBox, { x: 0, y: 0, ...bounds });
+  if (box === null) return null;
 
-  const { viewport, background } = scene.properties;
-  const { width, height } = toScreenRectangle(viewport, fitViewport(viewport, bounds));
-  const size = { width: Math.ceil(width), height: Math.ceil(height) };
+  const left = Math.round(box.x);
+  const top = Math.round(box.y);
+  const size = {
+    width: Math.max(1, Math.round(box.width)),
+    height: Math.max(1, Math.round(box.height)),
+  };
   return (
-    <SceneRenderer
-      content={scene.content}
-      background={background}
-      size={size}
-      transform={fitViewport(viewport, size)}
-    />
+    <View style={[styles.picture, { left, top }, size]}>
+      <ScenePicture
+        scene={scene}
+        {...size}
+        scale={scale}
+        offsetX={offsetX - left}
+        offsetY={offsetY - top}
+      />
+    </View>
   );
 }
 
@@ -43,18 +78,25 @@ interface SceneViewProps {
   style: ViewProps['style'];
 }
 
-/** Shows the scene's viewport as large as fits in the box that `style` gives it. */
+/** Shows the scene's viewport in the box that `style` gives it. Two fingers zoom it. */
 export function SceneView({ scene, style }: SceneViewProps): ReactNode {
   const [bounds, handleLayout] = useMeasuredSize();
+  const { settledZoom, gestureTransform, responderProps } = usePinchZoom(bounds);
+
   return (
     <View
       accessible
       role="img"
       aria-label="Scene"
-      style={[commonStyles.center, style]}
+      style={[styles.container, style]}
       onLayout={handleLayout}
+      {...responderProps}
     >
-      {bounds && <FittedScene scene={scene} bounds={bounds} />}
+      <View style={[styles.origin, { transform: gestureTransform }]}>
+        {bounds && (
+          <ZoomedScene key={scene.properties.id} scene={scene} bounds={bounds} zoom={settledZoom} />
+        )}
+      </View>
     </View>
   );
 }

@@ -1,8 +1,24 @@
-import { createScene, listScenes } from '@tableside/core/canvas';
-import { Button, EmptyState, LoadingState } from '@tableside/ui/primitives';
+import {
+  createScene,
+  createSceneName,
+  findSelectedScene,
+  listScenes,
+} from '@tableside/core/canvas';
+import {
+  Button,
+  commonStyles,
+  EmptyState,
+  LoadingState,
+  useMeasuredSize,
+} from '@tableside/ui/primitives';
+import ImageIcon from 'lucide-react-native/icons/image';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
-import { useActiveCampaign, useCommand, useTopicQuery } from '../../hooks/index.ts';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useActiveCampaign, useCommand, useTopicQuery, useUnlockGuard } from '../../hooks/index.ts';
+import { AddImageSheet } from './images/AddImageSheet.tsx';
+import { ImportProgress } from './images/ImportProgress.tsx';
+import { SceneListSheet } from './scenes/SceneListSheet.tsx';
 import { SceneWorkspace } from './SceneWorkspace.tsx';
 
 export function CanvasPane(): ReactNode {
@@ -11,23 +27,44 @@ export function CanvasPane(): ReactNode {
     listScenes(reader, campaignId),
   );
   const runCreateScene = useCommand(createScene);
+  const guardUnlock = useUnlockGuard();
+  const [size, handleLayout] = useMeasuredSize();
+  const [openSheet, setOpenSheet] = useState<'scenes' | 'image' | null>(null);
   if (scenes === undefined) return <LoadingState />;
 
-  const [scene] = scenes;
-  if (scene) return <SceneWorkspace scene={scene} />;
+  const scene = findSelectedScene(scenes);
+  const openImageSheet = (): void => guardUnlock(() => setOpenSheet('image'));
+  const closeSheet = (): void => setOpenSheet(null);
 
   return (
-    <EmptyState
-      figure="quill-ink"
-      title="What does the party see?"
-      message="Draw a map or a sketch. It stays private until you go Live."
-    >
-      <Button
-        label="New scene"
-        variant="primary"
-        icon={Plus}
-        onPress={() => runCreateScene({ campaignId, name: 'Scene 1' })}
-      />
-    </EmptyState>
+    <View style={commonStyles.fill} onLayout={handleLayout}>
+      {scene && size && (
+        <SceneWorkspace
+          key={scene.id}
+          scene={scene}
+          size={size}
+          onOpenScenes={() => setOpenSheet('scenes')}
+          onAddImage={openImageSheet}
+        />
+      )}
+      {!scene && (
+        <EmptyState
+          figure="treasure-map"
+          title="What does the party see?"
+          message="Draw a map or bring your own. It stays private until you go Live."
+        >
+          <Button
+            label="New scene"
+            variant="primary"
+            icon={Plus}
+            onPress={() => runCreateScene({ campaignId, name: createSceneName(scenes) })}
+          />
+          <Button label="Add a map" icon={ImageIcon} onPress={openImageSheet} />
+        </EmptyState>
+      )}
+      <ImportProgress />
+      {openSheet === 'scenes' && <SceneListSheet scenes={scenes} onClose={closeSheet} />}
+      {openSheet === 'image' && <AddImageSheet onClose={closeSheet} />}
+    </View>
   );
 }

@@ -1,85 +1,69 @@
-import { setLiveScene, type Scene, type SceneEditor } from '@tableside/core/canvas';
 import {
-  Button,
-  commonStyles,
-  IconButton,
-  LoadingState,
-  Row,
-  useMeasuredSize,
-} from '@tableside/ui/primitives';
-import { SCREEN_PADDING } from '@tableside/ui/theme';
-import Radio from 'lucide-react-native/icons/radio';
-import Redo2 from 'lucide-react-native/icons/redo-2';
-import Undo2 from 'lucide-react-native/icons/undo-2';
+  createToolStore,
+  type Scene,
+  type SceneEditor,
+  type ToolContext,
+} from '@tableside/core/canvas';
+import type { Size } from '@tableside/core/drawing';
+import { LoadingState, MaxFontScaleContext } from '@tableside/ui/primitives';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
-import { useCommand, useErrorHandler, useTopicQuery } from '../../hooks/index.ts';
-import { CanvasToolbar } from './CanvasToolbar.tsx';
-import { DrawingSurface } from './DrawingSurface.tsx';
-import { DEFAULT_TOOL_SETTINGS } from './toolSettings.ts';
+import { useServices } from '../../hooks/index.ts';
+import { useToolSettings } from './canvasStore.ts';
+import { SideControls } from './controls/SideControls.tsx';
+import { TopControls } from './controls/TopControls.tsx';
+import { useAddedImageFocus } from './images/useAddedImageFocus.ts';
+import { useCreatures, useSceneEditor } from './sceneHooks.ts';
+import { DrawingSurface } from './surface/DrawingSurface.tsx';
+import { useCamera } from './surface/useCamera.ts';
+import { CanvasToolbar } from './toolbar/CanvasToolbar.tsx';
+import { useToolReset } from './toolbar/useToolReset.ts';
 
-const styles = StyleSheet.create({
-  topControls: { position: 'absolute', top: SCREEN_PADDING, right: SCREEN_PADDING },
-});
+interface SceneWorkspaceProps {
+  scene: Scene;
+  size: Size;
+  onOpenScenes: () => void;
+  onAddImage: () => void;
+}
 
-function HistoryButtons({ editor }: { editor: SceneEditor }): ReactNode {
-  const handleError = useErrorHandler();
-  const canUndo = useStore(editor.store, ({ historyIndex }) => historyIndex > 0);
-  const canRedo = useStore(
-    editor.store,
-    ({ history, historyIndex }) => historyIndex < history.length - 1,
-  );
+function LoadedWorkspace({
+  scene,
+  editor,
+  size,
+  onOpenScenes,
+  onAddImage,
+}: SceneWorkspaceProps & { editor: SceneEditor }): ReactNode {
+  const { random, clock } = useServices();
+  const [settings] = useToolSettings();
+  const [toolStore] = useState(createToolStore);
+  const camera = useCamera(editor, size);
+  const combatantIds = useCreatures().map(({ id }) => id);
+  useToolReset({ editor, toolStore });
+  useAddedImageFocus({ editor, toolStore }, camera);
+
+  const { scale } = camera.transform;
+  const toolContext: ToolContext = {
+    editor,
+    toolStore,
+    settings,
+    scale,
+    combatantIds,
+    random,
+    clock,
+  };
 
   return (
     <>
-      {canRedo && (
-        <IconButton
-          label="Redo drawing"
-          icon={Redo2}
-          onPress={() => void editor.redo().catch(handleError)}
-        />
-      )}
-      <IconButton
-        label="Undo drawing"
-        icon={Undo2}
-        disabled={!canUndo}
-        onPress={() => void editor.undo().catch(handleError)}
-      />
+      <DrawingSurface toolContext={toolContext} camera={camera} />
+      <MaxFontScaleContext value={1.3}>
+        <TopControls scene={scene} editor={editor} onOpenScenes={onOpenScenes} />
+        <CanvasToolbar toolContext={toolContext} onAddImage={onAddImage} />
+      </MaxFontScaleContext>
+      <SideControls editor={editor} camera={camera} />
     </>
   );
 }
 
-export function SceneWorkspace({ scene }: { scene: Scene }): ReactNode {
-  const editor = useTopicQuery(['scenes', 'editor', scene.id], (core) =>
-    core.openSceneEditor(scene.id),
-  );
-  const saveLiveScene = useCommand(setLiveScene);
-  const [toolSettings, setToolSettings] = useState(DEFAULT_TOOL_SETTINGS);
-  const [size, handleLayout] = useMeasuredSize();
-  if (editor === undefined) return <LoadingState />;
-
-  return (
-    <View style={commonStyles.fill} onLayout={handleLayout}>
-      {size && (
-        <DrawingSurface scene={scene} editor={editor} size={size} toolSettings={toolSettings} />
-      )}
-      <Row style={styles.topControls}>
-        <HistoryButtons editor={editor} />
-        <Button
-          isCompact
-          role="switch"
-          aria-label="Live"
-          aria-checked={scene.live}
-          label={scene.live ? 'Live' : 'Go Live'}
-          icon={Radio}
-          variant={scene.live ? 'success' : 'quiet'}
-          onPress={() =>
-            saveLiveScene({ campaignId: scene.campaignId, sceneId: scene.live ? null : scene.id })
-          }
-        />
-      </Row>
-      <CanvasToolbar settings={toolSettings} onChange={setToolSettings} />
-    </View>
-  );
+export function SceneWorkspace(props: SceneWorkspaceProps): ReactNode {
+  const editor = useSceneEditor(props.scene.id);
+  return editor ? <LoadedWorkspace {...props} editor={editor} /> : <LoadingState />;
 }

@@ -1,35 +1,37 @@
-import { Canvas, createPicture, Image, Picture } from '@shopify/react-native-skia';
-import { SCENE_BACKGROUND_COLORS } from '@tableside/core/drawing';
+import { Canvas, Group, Rect } from '@shopify/react-native-skia';
+import { getVisibleRectangle } from '@tableside/core/drawing';
 import type { SceneRendererProps } from '@tableside/ui/scene';
-import { useMemo, type ReactNode } from 'react';
-import { drawElements } from './drawElements.ts';
-import { createElementBitmap } from './elementBitmap.ts';
+import { memo, useMemo, type ReactNode } from 'react';
+import { CommandBitmap, CommandPicture, FogBitmap, getBitmapPixelRatio } from './CommandLayers.tsx';
+import { TileBitmap } from './TileBitmap.tsx';
 
-/** Draws the finished elements from a cached bitmap, and the active stroke over it. */
-export function SkiaRenderer({
-  content,
-  background,
+/** Draws the players' scene in Player Mode and in the GM's previews. */
+export const SkiaRenderer = memo(function SkiaRenderer({
   size,
   transform,
+  backgroundColor,
+  backdrop,
+  tileLayer,
+  drawings,
+  activeStroke,
+  fog,
 }: SceneRendererProps): ReactNode {
-  const { elements, activeStroke } = content;
-  const { width, height } = size;
   const { scale, offsetX, offsetY } = transform;
-
-  const bitmap = useMemo(
-    () => createElementBitmap({ width, height }, { scale, offsetX, offsetY }),
-    [width, height, scale, offsetX, offsetY],
-  );
-  const image = useMemo(() => bitmap.render(elements), [bitmap, elements]);
+  const view = useMemo(() => getVisibleRectangle(transform, size), [transform, size]);
+  const pixelScale = scale * getBitmapPixelRatio();
 
   return (
-    <Canvas style={{ width, height, backgroundColor: SCENE_BACKGROUND_COLORS[background] }}>
-      <Image image={image} fit="fill" x={0} y={0} width={width} height={height} />
-      {activeStroke && (
-        <Picture
-          picture={createPicture((canvas) => drawElements(canvas, [activeStroke], transform))}
-        />
-      )}
+    <Canvas style={size}>
+      <Group transform={[{ translateX: offsetX }, { translateY: offsetY }, { scale }]}>
+        <Rect rect={view} color={backgroundColor} />
+        <CommandPicture commands={backdrop} />
+        {tileLayer.tileKeys.length > 0 && (
+          <TileBitmap layer={tileLayer} view={view} pixelScale={pixelScale} />
+        )}
+        <CommandBitmap commands={drawings} view={view} pixelScale={pixelScale} />
+        <CommandPicture commands={activeStroke} />
+        <FogBitmap commands={fog} view={view} />
+      </Group>
     </Canvas>
   );
-}
+});

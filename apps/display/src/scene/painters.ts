@@ -1,0 +1,55 @@
+import {
+  createTileChangeTracker,
+  getAppendedCommands,
+  getTilePixelBounds,
+  type DrawCommand,
+  type TileContent,
+  type TileLayer,
+} from '@tableside/core/drawing';
+import { memoizeByReference } from '@tableside/core/memoize';
+import { executeCommands } from './executeCommands.ts';
+import type { CreatePainter } from './LayerCanvas.tsx';
+
+export const createCommandPainter: CreatePainter<readonly DrawCommand[]> = (context, transform) => {
+  let drawnCommands: readonly DrawCommand[] = [];
+
+  return (commands) => {
+    if (commands === drawnCommands) return;
+    const appendedCommands = getAppendedCommands(drawnCommands, commands);
+    if (!appendedCommands) {
+      context.resetTransform();
+      context.clearRect(0, 0, context.canvas.width, context.canvas.height);
+    }
+    executeCommands(context, appendedCommands ?? commands, transform);
+    drawnCommands = commands;
+  };
+};
+
+const decodeTile = memoizeByReference((bytes: Uint8Array) =>
+  createImageBitmap(new Blob([bytes.slice()])),
+);
+
+export const createTilePainter: CreatePainter<TileLayer> = (context, transform, signal) => {
+  const listChanges = createTileChangeTracker();
+  const latestContents = new Map<string, TileContent>();
+  context.imageSmoothingQuality = 'medium';
+
+  async function paintTile(tileKey: string, content: TileContent): Promise<void> {
+    latestContents.set(tileKey, content);
+    const source = typeof content === 'string' ? content : await decodeTile(content);
+    if (signal.aborted || latestContents.get(tileKey) !== content) return;
+
+    const { x, y, width, height } = getTilePixelBounds(tileKey, transform);
+    context.clearRect(x, y, width, height);
+    if (typeof source === 'string') {
+      context.fillStyle = source;
+      context.fillRect(x, y, width, height);
+    } else {
+      context.drawImage(source, x, y, width, height);
+    }
+  }
+
+  return (layer) => {
+    for (const [tileKey, content] of listChanges(layer)) void paintTile(tileKey, content);
+  };
+};

@@ -1,0 +1,53 @@
+import { MAX_IMAGE_EDGE_PX, type ImportedImage } from '@tableside/core/images';
+import { SwitchRow } from '@tableside/ui/forms';
+import { Sheet } from '@tableside/ui/layout';
+import { Button, Column, IconBadge, Text } from '@tableside/ui/primitives';
+import CloudFog from 'lucide-react-native/icons/cloud-fog';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import { useState, type ReactNode } from 'react';
+import { ImageImportButtons } from '../../../components/ImageImportButtons.tsx';
+import { useErrorHandler, useServices } from '../../../hooks/index.ts';
+import { useMapImport } from './useMapImport.ts';
+
+export function AddImageSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const { documentPicker } = useServices();
+  const { addMap, addFiles } = useMapImport();
+  const handleError = useErrorHandler();
+  const [isCovered, setIsCovered] = useState(false);
+
+  function addPhoto(image: ImportedImage): void {
+    onClose();
+    void addMap(image, isCovered);
+  }
+
+  async function chooseFiles(): Promise<void> {
+    const files = await documentPicker.pickDocuments({ allowsMultiple: true });
+    if (files.length === 0) return;
+    onClose();
+    await addFiles(files, isCovered);
+  }
+
+  return (
+    <Sheet title="Add a map or picture" onClose={onClose}>
+      <SwitchRow
+        title="Start covered"
+        subtitle="Add it under fog, then reveal it room by room"
+        leading={<IconBadge icon={CloudFog} />}
+        isOn={isCovered}
+        onChange={setIsCovered}
+      />
+      <Column>
+        <ImageImportButtons usage="map" onImport={addPhoto} />
+        <Button
+          label="Choose file"
+          icon={FolderOpen}
+          onPress={() => void chooseFiles().catch(handleError)}
+        />
+      </Column>
+      <Text variant="caption" color="textMuted">
+        Universal VTT maps (.dd2vtt, .uvtt) arrive with their grid aligned. Pictures larger than{' '}
+        {MAX_IMAGE_EDGE_PX.map} px are scaled down.
+      </Text>
+    </Sheet>
+  );
+}

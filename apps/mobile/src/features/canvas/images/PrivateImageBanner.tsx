@@ -1,0 +1,43 @@
+import { coverImage, setImagesShown, type SceneEditor } from '@tableside/core/canvas';
+import { Button, Column, Row } from '@tableside/ui/primitives';
+import type { ReactNode } from 'react';
+import { useServices } from '../../../hooks/index.ts';
+import { useToolSettings } from '../canvasStore.ts';
+import { useSceneEdit, useSceneLayer } from '../sceneHooks.ts';
+import { BarHint, FloatingBar } from '../toolbar/FloatingBar.tsx';
+
+/** Says that players cannot see an image yet, and offers to show it. */
+export function PrivateImageBanner({ editor }: { editor: SceneEditor }): ReactNode {
+  const { random } = useServices();
+  const editScene = useSceneEdit(editor);
+  const [, updateSettings] = useToolSettings();
+  const privateImages = useSceneLayer(editor, 'images').filter(({ isShown }) => !isShown);
+  const image = privateImages.at(-1);
+  if (!image) return null;
+
+  if (privateImages.length > 1) {
+    return (
+      <FloatingBar>
+        <BarHint>{`Only you can see ${privateImages.length} pictures. Select one to show it.`}</BarHint>
+      </FloatingBar>
+    );
+  }
+
+  const showImage = (): void => editScene((elements) => setImagesShown(elements, [image.id], true));
+  const showImageCovered = (): void => {
+    editScene((elements) => setImagesShown(coverImage(elements, image, random), [image.id], true));
+    updateSettings({ tool: 'fogRectangle', fogMode: 'reveal' });
+  };
+
+  return (
+    <FloatingBar>
+      <Column gap={2}>
+        <BarHint>Only you can see this picture.</BarHint>
+        <Row gap={5}>
+          <Button isCompact label="Show" variant="primary" onPress={showImage} />
+          <Button isCompact label="Show under fog" onPress={showImageCovered} />
+        </Row>
+      </Column>
+    </FloatingBar>
+  );
+}

@@ -1,0 +1,141 @@
+import { ImageFormat, Skia } from '@shopify/react-native-skia';
+import { updateSettings } from '@tableside/core/settings';
+import { createActiveCampaign, createTestScene, openTestCore } from '@tableside/test';
+import { screen, waitFor } from '@testing-library/react-native';
+import {
+  createTestServices,
+  fillField,
+  launchApp,
+  pressControl,
+  renderApp,
+} from '../../../testing/index.ts';
+import { renderImage } from '../rendering/skiaDrawing.ts';
+
+const PHOTO = {
+  uri: 'file:///cave.heic',
+  name: 'cave.heic',
+  mimeType: 'image/heic',
+  byteLength: 1000,
+};
+const PHOTO_SIZE = { width: 20, height: 120 };
+
+/** Returns services whose `shareFiles` delivers a share. `launchFiles` is the share that starts the app. */
+function createSharingServices(launchFiles = []) {
+  const listeners = new Set();
+  const bytes = renderImage(PHOTO_SIZE, (canvas) => canvas.clear(Skia.Color('red'))).encodeToBytes(
+    ImageFormat.JPEG,
+  );
+  return {
+    ...createTestServices(),
+    imageCodec: {
+      decode: async () => ({
+        ...PHOTO_SIZE,
+        hasTransparency: false,
+        encode: async () => bytes,
+        release() {},
+      }),
+    },
+    incomingShares: {
+      subscribe(listener) {
+        listeners.add(listener);
+        listener(launchFiles);
+        return () => listeners.delete(listener);
+      },
+    },
+    shareFiles: (files) => listeners.forEach((listener) => listener(files)),
+  };
+}
+
+async function renderLiveScene(services, options = {}) {
+  const seedData = (core, campaign) => createTestScene(core, campaign, { live: true });
+  const app = await renderApp({ services, seedData, ...options });
+  return app.joinTable();
+}
+
+function findSelectedImageControl() {
+  return screen.findByRole('button', { name: 'Hide from players' });
+}
+
+test('an image shared to the running app opens on the Canvas tab', async () => {
+  const services = createSharingServices();
+  await renderApp({ services, initialTab: 'Session' });
+
+  services.shareFiles([PHOTO]);
+
+  expect(await findSelectedImageControl()).toBeOnTheScreen();
+});
+
+test('an image whose share starts the app opens on the Canvas tab', async () => {
+  const services = createSharingServices([PHOTO]);
+  const core = await openTestCore(services);
+  await createActiveCampaign(core);
+  await core.close();
+
+  await launchApp(services);
+
+  expect(await findSelectedImageControl()).toBeOnTheScreen();
+});
+
+test('a shared image waits until there is a campaign', async () => {
+  const services = createSharingServices([PHOTO]);
+  const core = await openTestCore(services);
+  await core.runCommand(updateSettings, { role: 'gm' });
+  await core.close();
+  await launchApp(services);
+
+  await pressControl('New campaign');
+  await fillField('Name', 'The Sunken Crown');
+  await pressControl('Create campaign');
+
+  expect(await findSelectedImageControl()).toBeOnTheScreen();
+});
+
+test('an image on a live scene reaches the display only after Show', async () => {
+  const services = createSharingServices();
+  const display = await renderLiveScene(services);
+  services.shareFiles([PHOTO]);
+  await screen.findByText('Only you can see this picture.');
+  expect(display.getView().scene.properties.tileKeys).toEqual([]);
+
+  await pressControl('Show');
+
+  await waitFor(() => expect(Object.keys(display.getView().scene.tiles)).toHaveLength(10));
+});
+
+test('a photo that is added covered puts the display under fog', async () => {
+  const display = await renderLiveScene(createSharingServices(), { initialTab: 'Canvas' });
+  await pressControl('Image');
+  await pressControl('Start covered', 'switch');
+
+  await pressControl('Choose photo');
+  await pressControl('Show');
+
+  const coveredAreas = [{ x: 0, y: 0, width: 1920, height: 1080 }];
+  await waitFor(() =>
+    expect(display.getView().scene.properties).toMatchObject({ coveredAreas, tileKeys: [] }),
+  );
+});
+
+test('a slow import shows its progress', async () => {
+  const services = {
+    ...createSharingServices(),
+    imageCodec: { decode: () => new Promise(() => {}) },
+  };
+  await renderApp({ services });
+
+  services.shareFiles([PHOTO, PHOTO]);
+
+  expect(await screen.findByText('Preparing cave.heic (1 of 2)')).toBeOnTheScreen();
+});
+
+test('an unreadable image gets a clear message', async () => {
+  const services = {
+    ...createSharingServices(),
+    imageCodec: { decode: () => Promise.reject(new Error('bad header')) },
+  };
+  await renderApp({ services });
+
+  services.shareFiles([PHOTO]);
+
+  expect(await screen.findByText(/This picture could not be opened/)).toBeOnTheScreen();
+});

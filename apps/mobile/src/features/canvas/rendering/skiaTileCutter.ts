@@ -1,0 +1,82 @@
+import {
+  AlphaType,
+  ClipOp,
+  ColorType,
+  FilterMode,
+  ImageFormat,
+  Skia,
+  type SkCanvas,
+  type SkImage,
+} from '@shopify/react-native-skia';
+import type { TileCutter, TileImage, TilePlan } from '@tableside/core/canvas';
+import { FOG_COLOR, listCorners, TILE_EDGE_PX } from '@tableside/core/drawing';
+import { systemClock, type FileStore } from '@tableside/core/services';
+import { withMapBitmaps, type MapBitmap } from './mapBitmaps.ts';
+import { applyView, createPath, drawFramedImage, renderImage } from './skiaDrawing.ts';
+
+const TILE_SIZE = { width: TILE_EDGE_PX, height: TILE_EDGE_PX };
+const JPEG_QUALITY = 85;
+/** Cutting yields after this long, so that Blank and touches wait for one more tile at most. */
+const TIME_SLICE_MS = 8;
+const BYTES_PER_PIXEL = 4;
+const ALPHA_OFFSET = 3;
+/** Allows for rounding errors when an opaque image is resampled. */
+const MIN_OPAQUE_ALPHA = 250;
+
+function drawTile(
+  canvas: SkCanvas,
+  plan: TilePlan,
+  images: (TileImage & { bitmap: MapBitmap })[],
+): void {
+  const pixelScale = TILE_EDGE_PX / plan.bounds.width;
+  canvas.clear(Skia.Color(FOG_COLOR));
+  applyView(canvas, plan.bounds, pixelScale);
+
+  // Without antialiasing, each pixel is either drawn or left out entirely.
+  const clipPath = createPath({ contours: plan.revealedAreas.map(listCorners) });
+  canvas.clipPath(clipPath, ClipOp.Intersect, false);
+  clipPath.dispose();
+  canvas.clear(Skia.Color('transparent'));
+
+  for (const { bitmap, frame, canInterpolate } of images) {
+    const filterMode = canInterpolate ? FilterMode.Linear : FilterMode.Nearest;
+    drawFramedImage(canvas, bitmap.getLevel(frame.width * pixelScale), frame, filterMode);
+  }
+}
+
+/** Reads the tile rather than its source, whose transparent pixels could all be covered. */
+function isOpaque(tile: SkImage): boolean {
+  const pixelFormat = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
+  const pixels = tile.readPixels(0, 0, { ...TILE_SIZE, ...pixelFormat }) ?? [];
+  for (let index = ALPHA_OFFSET; index < pixels.length; index += BYTES_PER_PIXEL) {
+    if ((pixels[index] ?? 0) < MIN_OPAQUE_ALPHA) return false;
+  }
+  return true;
+}
+
+export function createSkiaTileCutter(fileStore: FileStore): TileCutter {
+  let sliceStartTime = 0;
+
+  async function yieldAfterTimeSlice(): Promise<void> {
+    if (Math.abs(systemClock.now() - sliceStartTime) < TIME_SLICE_MS) return;
+    await new Promise<void>((resolve) => systemClock.setTimer(resolve, 0));
+    sliceStartTime = systemClock.now();
+  }
+
+  return {
+    async cutTile(plan) {
+      await yieldAfterTimeSlice();
+      const tile = await withMapBitmaps(fileStore, plan.images, (images) =>
+        renderImage(TILE_SIZE, (canvas) => drawTile(canvas, plan, images)),
+      );
+      try {
+        return tile.encodeToBytes(
+          isOpaque(tile) ? ImageFormat.JPEG : ImageFormat.PNG,
+          JPEG_QUALITY,
+        );
+      } finally {
+        tile.dispose();
+      }
+    },
+  };
+}

@@ -1,0 +1,98 @@
+import * as fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { createSeededRandom } from '../../random/index.ts';
+import {
+  fitDisplayToRevealed,
+  fitDisplayToScene,
+  getSceneLayers,
+  placeMapTokens,
+  setTrueScale,
+  showViewOnDisplay,
+  updateGrid,
+} from '../index.ts';
+import { COVER_ALL, createFog, createImage, createRectangle } from '../testing/sceneFixtures.ts';
+
+const random = createSeededRandom(1);
+const center = { x: 40, y: 40 };
+
+function getViewport(elements) {
+  return getSceneLayers(elements).settings.viewport;
+}
+
+test('Show this view takes the largest 16:9 view inside the GM’s', () => {
+  const elements = showViewOnDisplay([], createRectangle(0, 0, 800, 1650));
+
+  expect(getViewport(elements)).toEqual(createRectangle(0, 600, 800, 450));
+});
+
+test('Show this view keeps the size of a true-scale view', () => {
+  const elements = showViewOnDisplay(setTrueScale([], 48), createRectangle(-50, -50, 100));
+
+  expect(getViewport(elements)).toEqual(createRectangle(-1920, -1080, 3840, 2160));
+});
+
+test('a true-scale view follows the cell size', () => {
+  const elements = updateGrid(setTrueScale([], 48), { cellSize: 50 });
+
+  expect(getViewport(elements).width).toBe(2400);
+});
+
+test('Fit scene ignores an image that players cannot see', () => {
+  const privateImage = createImage(createRectangle(5000, 0, 900), {
+    id: 'private',
+    isShown: false,
+  });
+
+  const elements = fitDisplayToScene([createImage(createRectangle(0, 0, 900)), privateImage]);
+
+  expect(getViewport(elements)).toEqual(createRectangle(-350, 0, 1600, 900));
+});
+
+test('Fit what is revealed frames the revealed room', () => {
+  const fog = [COVER_ALL, createFog('reveal', createRectangle(100, 100, 268))];
+
+  const elements = fitDisplayToRevealed([createImage(createRectangle(0, 0, 900)), ...fog]);
+
+  expect(getViewport(elements)).toEqual(createRectangle(-86, 54, 640, 360));
+});
+
+test('placed map tokens never share a cell', () => {
+  fc.assert(
+    fc.property(
+      fc.constantFrom('square', 'hexRows', 'hexColumns'),
+      fc.integer({ min: 1, max: 40 }),
+      (shape, count) => {
+        const combatants = Array.from({ length: count }, (_, index) => ({
+          id: `${index}`,
+          revealed: true,
+        }));
+        const { mapTokens } = getSceneLayers(
+          placeMapTokens(updateGrid([], { shape }), { combatants, center, random }),
+        );
+        expect(new Set(mapTokens.map(({ frame }) => JSON.stringify(frame.center))).size).toBe(
+          count,
+        );
+      },
+    ),
+  );
+});
+
+test('a hidden combatant does not displace a revealed one’s token', () => {
+  const combatants = [
+    { id: 'assassin', revealed: false },
+    { id: 'rogue', revealed: true },
+  ];
+
+  const { mapTokens } = getSceneLayers(placeMapTokens([], { combatants, center, random }));
+
+  expect(mapTokens[0]).toMatchObject({ combatantId: 'rogue', frame: { center: { x: 40, y: 40 } } });
+});
+
+test('placing tokens again leaves the existing ones where they are', () => {
+  const combatants = [{ id: 'rogue', revealed: true }];
+  const elements = placeMapTokens([], { combatants, center, random });
+
+  expect(
+    placeMapTokens(elements, { combatants, center: { x: 900, y: 900 }, random }),
+  ).toMatchObject([{ frame: { center: { x: 40, y: 40 } } }]);
+});

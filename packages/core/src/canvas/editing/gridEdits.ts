@@ -1,0 +1,32 @@
+import { clamp, type Grid, type Rectangle } from '../../drawing/index.ts';
+import { getSceneLayers, type Elements } from '../sceneLayers.ts';
+import { setTrueScale } from './displayView.ts';
+import { updateSceneSettings } from './elementEdits.ts';
+
+const CELL_SIZE = { min: 8, max: 1000 };
+
+/** Map tokens keep their size in cells, and true scale follows the new cell size. */
+export function updateGrid(elements: Elements, changes: Partial<Grid>): Elements {
+  const { grid, displayWidthInches } = getSceneLayers(elements).settings;
+  const cellSize = clamp(changes.cellSize ?? grid.cellSize, CELL_SIZE.min, CELL_SIZE.max);
+
+  const resizedElements = elements.map((element) => {
+    if (element.type !== 'mapToken' || cellSize === grid.cellSize) return element;
+    const size = (element.frame.width * cellSize) / grid.cellSize;
+    return { ...element, frame: { ...element.frame, width: size, height: size } };
+  });
+  const nextGrid = { ...grid, ...changes, cellSize };
+  return setTrueScale(updateSceneSettings(resizedElements, { grid: nextGrid }), displayWidthInches);
+}
+
+/** Starts the grid at the top left corner of `area`, with `columnCount` cells across it. */
+export function alignGridToArea(
+  elements: Elements,
+  area: Rectangle,
+  columnCount: number,
+): Elements {
+  return updateGrid(elements, {
+    cellSize: area.width / columnCount,
+    origin: { x: area.x, y: area.y },
+  });
+}

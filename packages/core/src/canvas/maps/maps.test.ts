@@ -1,0 +1,104 @@
+import { createTestCoreServices } from '@tableside/test';
+import * as fc from 'fast-check';
+import { strToU8 } from 'fflate';
+import { expect, test } from 'vitest';
+import { getFrameBounds } from '../../drawing/index.ts';
+import { getSceneLayers, importMapFile, placeImage } from '../index.ts';
+import { createRectangle } from '../testing/sceneFixtures.ts';
+import { parseUniversalVtt } from './universalVtt.ts';
+
+const UNIVERSAL_VTT = {
+  format: 0.3,
+  resolution: { map_origin: { x: 2, y: 1 }, map_size: { x: 10, y: 5 }, pixels_per_grid: 256 },
+  line_of_sight: [],
+  image: 'AQID',
+};
+
+function createServices(width, height) {
+  const image = {
+    width,
+    height,
+    hasTransparency: false,
+    encode: async () => Uint8Array.of(1),
+    release() {},
+  };
+  return { ...createTestCoreServices(), imageCodec: { decode: async () => image } };
+}
+
+function createFile(name, text = '', byteLength = text.length) {
+  return {
+    uri: `file:///${name}`,
+    name,
+    mimeType: null,
+    byteLength,
+    readBytes: async () => strToU8(text),
+  };
+}
+
+async function importOntoEmptyScene(file, placement = {}) {
+  const services = createServices(2560, 1280);
+  const map = await importMapFile(services, file);
+  const defaults = { isSceneLive: false, isCovered: false, random: services.random };
+  return getSceneLayers(placeImage([], map, { ...defaults, ...placement }));
+}
+
+test('a 12,000 × 16,000 px map is downscaled to 4,096 px', async () => {
+  const map = await importMapFile(createServices(12_000, 16_000), createFile('dungeon.png'));
+
+  expect(map).toMatchObject({ width: 3072, height: 4096 });
+});
+
+test('a file over 150 MB is refused with its size', async () => {
+  const file = createFile('dungeon.png', '', 200 * 1024 * 1024);
+
+  await expect(importMapFile(createServices(1, 1), file)).rejects.toThrow('This file is 200 MB');
+});
+
+test('a Universal VTT map lands on the scene’s grid', async () => {
+  const { images, settings } = await importOntoEmptyScene(
+    createFile('Crypt.DD2VTT', JSON.stringify(UNIVERSAL_VTT)),
+  );
+
+  expect(settings.grid).toMatchObject({ cellSize: 80, origin: { x: 0, y: 0 }, isVisible: true });
+  expect(getFrameBounds(images[0].frame)).toEqual(createRectangle(560, 320, 800, 400));
+});
+
+test('a Universal VTT import stores one file', async () => {
+  const services = createServices(2560, 1280);
+
+  await importMapFile(services, createFile('crypt.uvtt', JSON.stringify(UNIVERSAL_VTT)));
+
+  expect(await services.fileStore.listFiles('images')).toHaveLength(1);
+});
+
+test('a Universal VTT file with a byte order mark and CRLF is read', () => {
+  const text = `\uFEFF${JSON.stringify(UNIVERSAL_VTT, null, '\t').replaceAll('\n', '\r\n')}`;
+
+  expect(parseUniversalVtt(strToU8(text))).toEqual({
+    imageBytes: Uint8Array.of(1, 2, 3),
+    columnCount: 10,
+  });
+});
+
+test('any truncated Universal VTT file gets a clear message', () => {
+  const bytes = strToU8(JSON.stringify(UNIVERSAL_VTT));
+  fc.assert(
+    fc.property(fc.nat(bytes.length - 1), (length) => {
+      expect(() => parseUniversalVtt(bytes.slice(0, length))).toThrow(
+        'not a complete Universal VTT map',
+      );
+    }),
+  );
+});
+
+test('an image that lands on a live scene is not shown', async () => {
+  const { images } = await importOntoEmptyScene(createFile('map.png'), { isSceneLive: true });
+
+  expect(images).toMatchObject([{ isShown: false }]);
+});
+
+test('a map that is added covered puts the whole scene under fog', async () => {
+  const { fog } = await importOntoEmptyScene(createFile('map.png'), { isCovered: true });
+
+  expect(fog).toMatchObject([{ mode: 'cover', region: { kind: 'all' } }]);
+});

@@ -1,0 +1,114 @@
+import {
+  createActiveCampaign,
+  createTestScene,
+  openTestCore,
+  recordPlayerMessages,
+} from '@tableside/test';
+import {
+  createFrame,
+  listCorners,
+  type FogElement,
+  type ImageElement,
+  type Rectangle,
+  type Shape,
+  type TextElement,
+  type Vertex,
+} from '../../drawing/index.ts';
+import { createPlayerView, PREVIEW_RECIPIENT } from '../../sessionHost/index.ts';
+import {
+  createToolStore,
+  DEFAULT_TOOL_SETTINGS,
+  getSceneLayers,
+  startToolGesture,
+  type Elements,
+  type ToolSettings,
+} from '../index.ts';
+
+export function createRectangle(x: number, y: number, width: number, height = width): Rectangle {
+  return { x, y, width, height };
+}
+
+export const COVER_ALL: FogElement = {
+  type: 'fog',
+  id: 'all',
+  mode: 'cover',
+  region: { kind: 'all' },
+};
+
+export function createFog(mode: FogElement['mode'], area: Rectangle): FogElement {
+  const id = `${mode} ${Object.values(area).join(' ')}`;
+  return { type: 'fog', id, mode, region: { kind: 'polygon', vertices: listCorners(area) } };
+}
+
+export function createImage(
+  bounds: Rectangle,
+  overrides: Partial<ImageElement> = {},
+): ImageElement {
+  return {
+    type: 'image',
+    id: 'map',
+    frame: createFrame(bounds),
+    imagePath: 'images/map.jpeg',
+    pixelSize: { width: bounds.width, height: bounds.height },
+    isShown: true,
+    ...overrides,
+  };
+}
+
+export function createText(text: string, bounds: Rectangle): TextElement {
+  return { type: 'text', id: `text ${text}`, frame: createFrame(bounds), text, color: '#000000' };
+}
+
+export function createBox(id: string, bounds: Rectangle, fillColor: string | null = null): Shape {
+  const frame = createFrame(bounds);
+  return {
+    type: 'shape',
+    id,
+    geometry: { kind: 'rectangle' },
+    frame,
+    color: '#000000',
+    width: 4,
+    fillColor,
+  };
+}
+
+function toSample([x, y, pressure = 0.5]: Vertex) {
+  return { x, y, pressure };
+}
+
+/** Opens a live scene with `elements`, and records what a player who then joins receives. */
+export async function openLiveScene(elements: Elements = []) {
+  const core = await openTestCore();
+  const campaign = await createActiveCampaign(core);
+  const editor = await createTestScene(core, campaign, { live: true });
+  await editor.beginEdit().commit(elements);
+  const toolStore = createToolStore();
+  const { tableStore } = core.host;
+
+  /** Starts a gesture at a zoom of one point per scene unit. */
+  function startTool(changes: Partial<ToolSettings>, start: Vertex) {
+    const { random, clock } = core.services;
+    const settings = { ...DEFAULT_TOOL_SETTINGS, ...changes };
+    const combatantIds = tableStore.getState().combat.combatants.map(({ id }) => id);
+    const context = { editor, toolStore, settings, scale: 1, combatantIds, random, clock };
+    return startToolGesture(context, toSample(start));
+  }
+
+  async function applyTool(changes: Partial<ToolSettings>, start: Vertex, ...vertices: Vertex[]) {
+    const gesture = startTool(changes, start);
+    for (const vertex of vertices) gesture?.move(toSample(vertex));
+    await gesture?.finish();
+  }
+
+  return {
+    core,
+    campaign,
+    editor,
+    toolStore,
+    startTool,
+    applyTool,
+    messages: recordPlayerMessages(core),
+    getLayers: () => getSceneLayers(editor.getElements()),
+    getPlayerScene: () => createPlayerView(tableStore.getState(), PREVIEW_RECIPIENT).scene,
+  };
+}
