@@ -68,9 +68,8 @@ CREATE TABLE `scenes` (
 	`id` text PRIMARY KEY NOT NULL,
 	`campaign_id` text NOT NULL,
 	`name` text NOT NULL,
-	`background` text NOT NULL,
-	`viewport` text NOT NULL,
 	`live` integer NOT NULL,
+	`is_selected` integer NOT NULL,
 	`created_at` integer NOT NULL,
 	FOREIGN KEY (`campaign_id`) REFERENCES `campaigns`(`id`) ON UPDATE no action ON DELETE cascade
 );
