@@ -2,6 +2,7 @@ import type { AppCore } from '@tableside/core/appCore';
 import { createCampaign, type Campaign } from '@tableside/core/campaign';
 import { getGameSystem, type GameSystemId } from '@tableside/core/gameSystems';
 import { updateSettings } from '@tableside/core/settings';
+import { addSampleAlerts } from './sampleAlerts.ts';
 import { addSampleCombat } from './sampleCombat.ts';
 import { addSampleMonster } from './sampleMonster.ts';
 import { addSampleParty } from './sampleParty.ts';
@@ -25,6 +26,7 @@ export async function createSampleCampaign(core: AppCore, system: GameSystemId):
   await addSampleMonster(core, system);
   await addSampleScene(core, campaign);
   await addSampleTable(core, campaign);
+  await addSampleAlerts(core, system);
   await core.runCommand(updateSettings, { role: 'gm', activeCampaignId: campaign.id });
   return campaign;
 }

@@ -1,5 +1,5 @@
 import { HEARTBEAT_TIMEOUT_MS } from '@tableside/core/protocol';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   createTestServices,
   emitAppState,
@@ -87,4 +87,49 @@ test('returning to the foreground listens again on the same port', async () => {
   await emitAppState('active');
 
   await waitFor(() => expect(listen).toHaveBeenCalledWith(port, expect.any(Function)));
+});
+
+test('the GM is told when the address of a paired table changes', async () => {
+  const addresses = [ETHERNET];
+  const { services, joinTable } = await renderPairing(addresses);
+  await joinTable(PLAYER);
+  await pressControl(/Player one/);
+  await pressControl('Save');
+
+  addresses[0] = { ...ETHERNET, address: '192.0.2.11' };
+  await act(() => services.clock.advance(ADDRESS_POLL_INTERVAL_MS));
+
+  expect(await screen.findByText('Your address has changed')).toBeOnTheScreen();
+});
+
+test('one tap reattaches a device that has scanned again', async () => {
+  const { joinTable } = await renderApp({ initialTab: 'Session' });
+  (await joinTable(PLAYER)).stop();
+  await joinTable(PLAYER);
+
+  await pressControl('Reattach');
+
+  await waitFor(() => expect(screen.getAllByText(/Player one/)).toHaveLength(1));
+});
+
+test('scanning a receiver sends it the invitation with its code', async () => {
+  const send = jest.fn();
+  const connect = jest.fn(() => ({ send, close() {} }));
+  await renderApp({
+    initialTab: 'Session',
+    services: { ...createTestServices(), socketClient: { connect } },
+  });
+  await pressControl('Pair a receiver');
+
+  await fireEvent(
+    await screen.findByLabelText('Camera'),
+    'scan',
+    'http://127.0.0.1:4740/#receiverCode=K7M2QX',
+  );
+  connect.mock.lastCall[1].onOpen();
+
+  expect(JSON.parse(send.mock.lastCall[0])).toEqual({
+    receiverCode: 'K7M2QX',
+    invitationUrl: expect.stringContaining('#v=1&sessionCode='),
+  });
 });

@@ -1,0 +1,30 @@
+import type { Page } from '@playwright/test';
+import sharp from 'sharp';
+import { fillField, pressControl } from './actions.ts';
+
+const MAP_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="2400" height="1600" viewBox="0 0 120 80">
+  <rect width="120" height="80" fill="#2f5d6b"/>
+  <path d="M18 44Q16 18 46 14T92 20Q112 34 96 58T44 68Q20 66 18 44Z" fill="#e9d9ae"/>
+  <path d="M32 52Q44 26 58 44T82 34" fill="none" stroke="#5a4630" stroke-dasharray="2 2"/>
+  <path d="M81 27l8 8m0-8l-8 8" stroke="#a3201a" stroke-width="2"/>
+</svg>`;
+
+/** Presses the button named `buttonName`, and gives its file chooser a drawn map. */
+export async function choosePicture(page: Page, buttonName: string): Promise<void> {
+  const buffer = await sharp(Buffer.from(MAP_SVG)).png().toBuffer();
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressControl(page, buttonName),
+  ]);
+  await fileChooser.setFiles({ name: 'map.png', mimeType: 'image/png', buffer });
+}
+
+export async function attachPicture(page: Page): Promise<void> {
+  await choosePicture(page, 'Attach a picture');
+  await page.getByRole('button', { name: 'Remove picture' }).waitFor();
+}
+
+export async function sendMessage(page: Page, text: string): Promise<void> {
+  await fillField(page, 'Message', text);
+  await pressControl(page, 'Send');
+}
