@@ -90,7 +90,12 @@ defineScenario('session', async (context) => {
   await selectCharacter(gm, 'Player one', 2);
   await capturePage(gm, 'device');
   await pressControl(gm, 'Save');
-  await capturePage(player, 'playerLinked');
+  await pressControl(gm, 'Combat', 'tab');
+  await pressControl(gm, /^Next: /);
+  await capturePage(player, 'playerNext');
+  for (let turn = 0; turn < 2; turn++) await pressControl(gm, /^Next: /);
+  await capturePage(player, 'playerWaiting');
+  await pressControl(gm, 'Session', 'tab');
   await pressControl(gm, /^Ask for initiative/);
   await capturePage(gm, 'devices');
   await capturePage(player, 'playerInitiative');

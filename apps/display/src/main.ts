@@ -17,5 +17,7 @@ const client = createSessionClient({
 });
 client.start();
 document.addEventListener('visibilitychange', () => client.setVisible(!document.hidden));
+// Scanning a new code into an open tab changes only the fragment.
+window.addEventListener('hashchange', () => location.reload());
 
 void pendingPageModule.then(({ renderPage }) => renderPage(client));

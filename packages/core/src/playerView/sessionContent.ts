@@ -3,8 +3,8 @@ import type { ReadyStatus } from '../breaks/index.ts';
 import type { ChatMessage } from '../chat/index.ts';
 import type { PlayerHandout } from '../handouts/index.ts';
 
-/** The initiative totals that a player can send. */
-export const PLAYER_INITIATIVE_RANGE = { min: -20, max: 99 };
+/** Declared here, because the display page checks it and cannot load a schema. */
+export const INITIATIVE_RANGE = { min: -20, max: 99 };
 
 export interface PlayerAlert extends AlertContent {
   id: string;

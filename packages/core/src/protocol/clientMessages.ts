@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { MAX_MESSAGE_LENGTH } from '../chat/index.ts';
 import { DEVICE_KINDS } from '../pairing/index.ts';
-import { PLAYER_INITIATIVE_RANGE } from '../playerView/index.ts';
+import { INITIATIVE_RANGE } from '../playerView/index.ts';
 import { createIntegerSchema, createTextSchema, nameSchema } from '../validation/index.ts';
 import { PROTOCOL_VERSION } from './constants.ts';
 
@@ -30,7 +30,7 @@ const playerRequestSchema = z.discriminatedUnion('t', [
     t: z.literal('initiative'),
     id: idSchema,
     requestId: idSchema,
-    initiative: createIntegerSchema(PLAYER_INITIATIVE_RANGE.min, PLAYER_INITIATIVE_RANGE.max),
+    initiative: createIntegerSchema(INITIATIVE_RANGE.min, INITIATIVE_RANGE.max),
   }),
 ]);
 

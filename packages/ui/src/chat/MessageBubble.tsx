@@ -6,6 +6,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactNode } from 'react';
 import { Image, View } from 'react-native';
+import { HandoutThumbnail } from '../handout/index.ts';
 import {
   Button,
   Chip,
@@ -42,6 +43,7 @@ const useStyles = createStyleHook(({ colors, borderRadius }) => ({
   ownBubble: { borderBottomRightRadius: 4, backgroundColor: colors.accent },
   attachmentBubble: { width: 240 },
   text: { paddingHorizontal: 13, paddingVertical: 9, fontSize: 16, lineHeight: 22 },
+  handoutPicture: { aspectRatio: 3 / 2, backgroundColor: colors.displayBackground },
   handoutLabel: { paddingHorizontal: 13, paddingTop: 10 },
   handoutButton: { margin: 8, marginTop: 0 },
   status: { fontSize: 12 },
@@ -58,7 +60,7 @@ export function MessageBubble({
   item,
   ...actions
 }: MessageActions & { item: ThreadItem }): ReactNode {
-  const { id, isOwn, text, image, handoutId } = item;
+  const { id, isOwn, text, image, attachedHandout } = item;
   const { onOpenImage, onOpenHandout, onDiscard } = actions;
   const styles = useStyles();
   const status = STATUS_APPEARANCES[item.status];
@@ -70,7 +72,7 @@ export function MessageBubble({
         style={[
           styles.bubble,
           isOwn ? styles.ownBubble : styles.receivedBubble,
-          (image ?? handoutId) !== null && styles.attachmentBubble,
+          (image ?? attachedHandout) && styles.attachmentBubble,
         ]}
       >
         {image && (
@@ -81,7 +83,12 @@ export function MessageBubble({
             />
           </Touchable>
         )}
-        {handoutId !== null && (
+        {attachedHandout && attachedHandout.handout.kind !== 'document' && (
+          <View aria-hidden style={styles.handoutPicture}>
+            <HandoutThumbnail handout={attachedHandout.handout} />
+          </View>
+        )}
+        {attachedHandout && (
           <Row gap={6} style={styles.handoutLabel}>
             <Icon icon={ScrollText} size={14} color={isOwn ? 'onAccent' : 'accent'} />
             <Text variant="overline" color={isOwn ? 'onAccent' : 'accent'}>
@@ -94,14 +101,14 @@ export function MessageBubble({
             {text}
           </Text>
         )}
-        {handoutId !== null && onOpenHandout && (
+        {attachedHandout && onOpenHandout && (
           <Button
             isCompact
             label="Open"
             aria-label={`Open ${text}`}
             variant="primary"
             style={styles.handoutButton}
-            onPress={() => onOpenHandout(handoutId)}
+            onPress={() => onOpenHandout(attachedHandout.id)}
           />
         )}
       </View>

@@ -1,4 +1,5 @@
 import type { ChatMessage, MessageSender, MessageStatus } from '@tableside/core/chat';
+import type { ReceivedHandout } from '@tableside/core/playerView';
 import type { ImageSize } from '@tableside/core/services';
 
 export interface ThreadImage extends ImageSize {
@@ -11,20 +12,27 @@ export interface ThreadItem {
   isOwn: boolean;
   text: string;
   image: ThreadImage | null;
-  handoutId: string | null;
+  /** Null unless the message is a handout that can still be opened. */
+  attachedHandout: ReceivedHandout | null;
   /** Null until the host has received the message. */
   sentAt: number | null;
   status: MessageStatus | 'rejected';
 }
 
+export interface ThreadContext {
+  viewer: MessageSender;
+  handouts: readonly ReceivedHandout[];
+  getImageUri: (imagePath: string) => string;
+}
+
 export function createThreadItem(
-  { sender, image, ...fields }: ChatMessage,
-  viewer: MessageSender,
-  getImageUri: (imagePath: string) => string,
+  { sender, image, handoutId, ...fields }: ChatMessage,
+  { viewer, handouts, getImageUri }: ThreadContext,
 ): ThreadItem {
   return {
     ...fields,
     isOwn: sender === viewer,
+    attachedHandout: handouts.find(({ id }) => id === handoutId) ?? null,
     image: image && { uri: getImageUri(image.imagePath), width: image.width, height: image.height },
   };
 }

@@ -1,4 +1,4 @@
-import { PLAYER_INITIATIVE_RANGE } from '@tableside/core/playerView';
+import { INITIATIVE_RANGE } from '@tableside/core/playerView';
 import type { SessionClient } from '@tableside/core/sessionClient';
 import Clock from 'lucide-react-native/icons/clock';
 import Diff from 'lucide-react-native/icons/diff';
@@ -7,18 +7,17 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import {
   Button,
-  Card,
   commonStyles,
   FormField,
   IconButton,
-  ItemColorContext,
   Notice,
   Row,
   Text,
   TextBox,
 } from '../primitives/index.ts';
+import { PromptCard } from './PromptCard.tsx';
 
-const { min, max } = PLAYER_INITIATIVE_RANGE;
+const { min, max } = INITIATIVE_RANGE;
 
 function parseInitiative(text: string): number | null {
   const initiative = /^[+-]?\d+$/.test(text.trim()) ? Number(text) : NaN;
@@ -45,7 +44,7 @@ export function InitiativePrompt({ client, requestId }: InitiativePromptProps): 
 
   if (isSending) return <Notice icon={Clock} message="Sending your initiative…" />;
   return (
-    <Card>
+    <PromptCard>
       <Text role="heading" variant="heading" color="accent">
         Roll initiative
       </Text>
@@ -60,16 +59,14 @@ export function InitiativePrompt({ client, requestId }: InitiativePromptProps): 
             onPress={() => setText(text.startsWith('-') ? text.slice(1) : `-${text}`)}
           />
           <View style={commonStyles.fill}>
-            <ItemColorContext value="surfaceRaised">
-              <TextBox
-                aria-label="Your initiative"
-                keyboardType="number-pad"
-                isInvalid={error !== undefined}
-                value={text}
-                onChangeText={setText}
-                onSubmitEditing={submitInitiative}
-              />
-            </ItemColorContext>
+            <TextBox
+              aria-label="Your initiative"
+              keyboardType="number-pad"
+              isInvalid={error !== undefined}
+              value={text}
+              onChangeText={setText}
+              onSubmitEditing={submitInitiative}
+            />
           </View>
           <Button
             label="Send"
@@ -79,6 +76,6 @@ export function InitiativePrompt({ client, requestId }: InitiativePromptProps): 
           />
         </Row>
       </FormField>
-    </Card>
+    </PromptCard>
   );
 }

@@ -82,6 +82,7 @@ export function PersonalDevice(props: PersonalDeviceProps & PlatformProps): Reac
           <PlayerChat
             client={client}
             messages={view.messages}
+            handouts={view.receivedHandouts}
             draftStore={draftStore}
             pickImage={pickImage}
             onOpenImage={(uri) => openPage({ kind: 'image', uri })}

@@ -1,4 +1,5 @@
 import { getUploadUri, type ChatMessage, type UploadImage } from '@tableside/core/chat';
+import type { ReceivedHandout } from '@tableside/core/playerView';
 import {
   canQueueMessage,
   type OutboxEntry,
@@ -32,7 +33,7 @@ function listUnsentItems(
       isOwn: true,
       text: request.text,
       image: image && { uri: getUploadUri(image), width: image.width, height: image.height },
-      handoutId: null,
+      attachedHandout: null,
       sentAt: null,
       status: isRejected ? 'rejected' : 'sending',
     };
@@ -42,6 +43,7 @@ function listUnsentItems(
 interface PlayerChatProps {
   client: SessionClient;
   messages: readonly ChatMessage[];
+  handouts: readonly ReceivedHandout[];
   draftStore: StoreApi<ChatDraft<UploadImage>>;
   pickImage: () => Promise<UploadImage | null>;
   onOpenImage: (uri: string) => void;
@@ -51,6 +53,7 @@ interface PlayerChatProps {
 export function PlayerChat({
   client,
   messages,
+  handouts,
   draftStore,
   pickImage,
   ...actions
@@ -75,10 +78,12 @@ export function PlayerChat({
     <>
       <MessageList
         items={[
-          ...messages.map((message) => createThreadItem(message, 'player', getImageUri)),
+          ...messages.map((message) =>
+            createThreadItem(message, { viewer: 'player', handouts, getImageUri }),
+          ),
           ...listUnsentItems(entries, messages),
         ]}
-        emptyMessage="Only the GM can read what you write here."
+        emptyMessage="Only the GM can read this."
         onDiscard={client.discardMessage}
         {...actions}
       />

@@ -8,7 +8,8 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { CountdownText } from '../countdown/index.ts';
 import { formatReadyTally } from '../playerView/index.ts';
-import { Button, Card, commonStyles, IconBadge, Row, Text } from '../primitives/index.ts';
+import { Button, commonStyles, IconBadge, Row, Text } from '../primitives/index.ts';
+import { PromptCard } from './PromptCard.tsx';
 
 const ANSWERS = [
   { status: 'notYet', label: 'Not yet', selectedVariant: 'primary' },
@@ -34,7 +35,7 @@ interface ReadyCheckProps {
 export function ReadyCheck({ client, tableBreak }: ReadyCheckProps): ReactNode {
   const ownStatus = getOwnStatus(tableBreak, useStore(client.outboxStore));
   return (
-    <Card>
+    <PromptCard>
       <Row gap={10}>
         <IconBadge icon={Coffee} color="accent" />
         <View style={commonStyles.fill}>
@@ -61,6 +62,6 @@ export function ReadyCheck({ client, tableBreak }: ReadyCheckProps): ReactNode {
           />
         ))}
       </Row>
-    </Card>
+    </PromptCard>
   );
 }

@@ -15,14 +15,21 @@ const useStyles = createStyleHook(({ colors, borderRadius }) => ({
   },
 }));
 
+interface PersonalInitiativeProps {
+  combat: PlayerCombat;
+  /** The revealed turns until that of the player's own character. */
+  turnsUntilActive: number | null;
+}
+
 export const PersonalInitiative = memo(function PersonalInitiative({
   combat,
-}: {
-  combat: PlayerCombat;
-}): ReactNode {
+  turnsUntilActive,
+}: PersonalInitiativeProps): ReactNode {
   const styles = useStyles();
+  // The next turn and the player's own turn have a banner instead.
+  const isWaiting = turnsUntilActive !== null && turnsUntilActive > 1;
   return (
-    <Section title="Turn order">
+    <Section title={isWaiting ? `You are up in ${turnsUntilActive} turns` : 'Turn order'}>
       <Column role="list" aria-label="Initiative" gap={6}>
         {combat.rows.map((row) => (
           <Row

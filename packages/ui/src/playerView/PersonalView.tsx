@@ -70,7 +70,10 @@ export function PersonalView({ view, actions }: PersonalViewProps): ReactNode {
         {view.combat.rows.length > 0 && (
           <View style={isLandscape ? styles.rowsBeside : styles.rowsBelow}>
             <ScrollView contentContainerStyle={styles.rowsContent}>
-              <PersonalInitiative combat={view.combat} />
+              <PersonalInitiative
+                combat={view.combat}
+                turnsUntilActive={view.character?.turnsUntilActive ?? null}
+              />
             </ScrollView>
           </View>
         )}

@@ -11,6 +11,7 @@ import type { ReactNode } from 'react';
 import { useAppCore } from '../../hooks/index.ts';
 import { DeleteButton } from '../campaigns/records/DeleteButton.tsx';
 import { useShowHandout } from '../handouts/useShowHandout.ts';
+import { ShareHandoutButton } from '../session/sharing/ShareHandoutButton.tsx';
 
 interface EntryActionsProps {
   draft: JournalDraft;
@@ -35,6 +36,7 @@ export function EntryActions({ draft, onDeleted }: EntryActionsProps): ReactNode
           onDeleted();
         }}
       />
+      <ShareHandoutButton createHandout={() => createJournalHandout(draft)} />
       <Button
         label="Send as handout"
         variant="primary"

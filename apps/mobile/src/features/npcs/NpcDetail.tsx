@@ -1,4 +1,4 @@
-import { deleteNpc, restoreNpc, type Npc } from '@tableside/core/npcs';
+import { createNpcHandout, deleteNpc, restoreNpc, type Npc } from '@tableside/core/npcs';
 import { Illustration } from '@tableside/ui/art';
 import { useWindowLayout } from '@tableside/ui/layout';
 import { Button, commonStyles, Icon, IconButton, Row, Text } from '@tableside/ui/primitives';
@@ -10,6 +10,7 @@ import type { ReactNode } from 'react';
 import { useUnlockGuard } from '../../hooks/index.ts';
 import { DeleteButton } from '../campaigns/records/DeleteButton.tsx';
 import { RecordDetail } from '../campaigns/records/RecordDetail.tsx';
+import { ShareHandoutButton } from '../session/sharing/ShareHandoutButton.tsx';
 
 interface NpcDetailProps {
   npc: Npc;
@@ -44,6 +45,7 @@ export function NpcDetail({ npc, onShow, onEdit, onClose }: NpcDetailProps): Rea
             size={48}
             onPress={() => guardEditor(onEdit)}
           />
+          <ShareHandoutButton createHandout={() => createNpcHandout(npc)} />
           <Button
             label="Show to players"
             variant="primary"

@@ -1,4 +1,5 @@
 import { getGameSystem } from '../../gameSystems/index.ts';
+import { INITIATIVE_RANGE } from '../../playerView/index.ts';
 import type { RollDie } from '../../random/index.ts';
 import { createIntegerSchema } from '../../validation/index.ts';
 import {
@@ -9,7 +10,7 @@ import {
   type SideInitiative,
 } from '../combat.ts';
 
-export const initiativeSchema = createIntegerSchema(-20, 99);
+export const initiativeSchema = createIntegerSchema(INITIATIVE_RANGE.min, INITIATIVE_RANGE.max);
 
 function getInitiativeModifier({ stats }: Combatant): number {
   return getGameSystem(stats.system).getInitiativeModifier(stats);

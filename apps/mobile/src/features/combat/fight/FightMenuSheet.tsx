@@ -7,6 +7,7 @@ import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactNode } from 'react';
 import { useGameSystem } from '../../../hooks/index.ts';
+import { InitiativeRequestRow } from '../../session/InitiativeRequestRow.tsx';
 import { useCombatCommand } from '../useCombatCommand.ts';
 import { VisibilityChips } from './VisibilityChips.tsx';
 
@@ -40,6 +41,7 @@ export function FightMenuSheet({
           leading={<IconBadge icon={ListOrdered} />}
           onPress={() => onOpenSheet('initiative')}
         />
+        <InitiativeRequestRow />
         <ListRow
           title="Log"
           subtitle="Every turn, roll and hit so far"

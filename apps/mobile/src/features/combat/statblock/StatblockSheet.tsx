@@ -7,6 +7,7 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import type { ReactNode } from 'react';
 import { MonsterStatblock } from '../../bestiary/MonsterStatblock.tsx';
 import { useShowHandout } from '../../handouts/useShowHandout.ts';
+import { ShareHandoutButton } from '../../session/sharing/ShareHandoutButton.tsx';
 
 const useStyles = createStyleHook(({ borderRadius }) => ({ statblock: { borderRadius } }));
 
@@ -23,6 +24,9 @@ export function StatblockSheet({
   return (
     <Sheet
       title="Statblock"
+      actions={
+        <ShareHandoutButton size={44} createHandout={() => createStatblockHandout(monster)} />
+      }
       footer={
         <>
           <Button

@@ -90,7 +90,7 @@ export function AlertsSegment(): ReactNode {
         <EmptyState
           figure="ringing-bell"
           title="Give the table a jolt"
-          message="An alert slides over whatever the players see. Save the ones you reuse, and push them in one tap."
+          message="An alert slides over whatever the players see. Save the ones you reuse as presets."
         />
       ) : (
         <ScrollArea>

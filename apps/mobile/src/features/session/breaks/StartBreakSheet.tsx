@@ -22,7 +22,7 @@ export function StartBreakSheet({ onStart, onClose }: StartBreakSheetProps): Rea
   return (
     <FormSheet
       title="Take a break"
-      subtitle="The TV counts down, and phones ask who is ready"
+      subtitle="A countdown with a ready check"
       form={form}
       submitLabel="Start break"
       onSubmit={({ minuteCount }) => runCommand(startBreak, minuteCount).then(onStart)}

@@ -13,6 +13,7 @@ import { Sheet, useForegroundChange } from '@tableside/ui/layout';
 import { Button, LoadingState } from '@tableside/ui/primitives';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useAppCore, useCommand, useErrorHandler, useServices } from '../../../hooks/index.ts';
+import { useTableState } from '../../displayBar/tableHooks.ts';
 import { DeleteThreadButton } from './DeleteThreadButton.tsx';
 import type { DraftStore } from './useDraftStores.ts';
 import { usePhotoPicker } from './usePhotoPicker.ts';
@@ -62,7 +63,8 @@ interface ThreadViewProps {
 
 /** One player's thread. Its messages count as read while it is mounted in the foreground. */
 export function ThreadView({ device, draftStore }: ThreadViewProps): ReactNode {
-  const { fileStore } = useServices();
+  const getImageUri = useServices().fileStore.getUri;
+  const handouts = useTableState((state) => state.sharedHandouts);
   const { messages, hasEarlierMessages, loadEarlierMessages } = useThreadMessages(device.id);
   const runMark = useCommand(markMessages);
   const [openedImageUri, setOpenedImageUri] = useState<string | null>(null);
@@ -82,8 +84,10 @@ export function ThreadView({ device, draftStore }: ThreadViewProps): ReactNode {
   return (
     <>
       <MessageList
-        items={messages.map((message) => createThreadItem(message, 'gm', fileStore.getUri))}
-        emptyMessage={`Only ${device.displayName} can read what you write here.`}
+        items={messages.map((message) =>
+          createThreadItem(message, { viewer: 'gm', handouts, getImageUri }),
+        )}
+        emptyMessage={`Only ${device.displayName} can read this.`}
         header={
           hasEarlierMessages && (
             <Button label="Show earlier messages" onPress={loadEarlierMessages} />

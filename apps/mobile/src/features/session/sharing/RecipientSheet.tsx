@@ -14,6 +14,12 @@ import { useShowHandout } from '../../handouts/useShowHandout.ts';
 import { DeviceAvatar } from '../DeviceAvatar.tsx';
 import { usePlayerDevices } from '../sessionHooks.ts';
 
+/** Returns the illustration of a document as a handout of its own. */
+function extractArtHandout(handout: Handout): Handout | null {
+  if (handout.kind !== 'document' || !handout.art) return null;
+  return { kind: 'art', name: handout.title, art: handout.art };
+}
+
 interface RecipientSheetProps {
   handout: Handout;
   /** A preview of the handout. */
@@ -22,13 +28,20 @@ interface RecipientSheetProps {
 }
 
 /** Sends a handout to the whole table, or to the chosen players alone. */
-export function RecipientSheet({ handout, children, onClose }: RecipientSheetProps): ReactNode {
+export function RecipientSheet({
+  handout: fullHandout,
+  children,
+  onClose,
+}: RecipientSheetProps): ReactNode {
   const { runCommand } = useAppCore();
   const campaignId = useActiveCampaign().id;
   const players = usePlayerDevices();
   const showHandout = useShowHandout();
   const showToast = useToast();
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  const [isArtOnly, setIsArtOnly] = useState(false);
+  const artHandout = extractArtHandout(fullHandout);
+  const handout = isArtOnly && artHandout ? artHandout : fullHandout;
   const deviceIds = selectedIds.filter((id) => players.some((player) => player.id === id));
 
   function setSelected({ id }: PairedDevice, isSelected: boolean): void {
@@ -79,6 +92,14 @@ export function RecipientSheet({ handout, children, onClose }: RecipientSheetPro
       }
     >
       {children}
+      {artHandout && (
+        <SwitchRow
+          title="Picture only"
+          subtitle="Sends the art and the name, without the text"
+          isOn={isArtOnly}
+          onChange={setIsArtOnly}
+        />
+      )}
       {players.length === 0 ? (
         <Text color="textMuted">
           To send this to one player alone, have them join with their phone.

@@ -19,6 +19,7 @@ import { useTableState } from '../../displayBar/tableHooks.ts';
 import { HandoutControls } from '../../handouts/HandoutControls.tsx';
 import { HandoutStatus } from '../../handouts/HandoutStatus.tsx';
 import { useShowHandout } from '../../handouts/useShowHandout.ts';
+import { ShareHandoutButton } from '../../session/sharing/ShareHandoutButton.tsx';
 import { usePinnedIds } from '../entryHooks.ts';
 
 const MAX_FONT_SCALE = 1.3;
@@ -64,6 +65,7 @@ export function EntryFooter({ entryId, handout, rollAction }: EntryFooterProps):
         )}
         <Row gap={6}>
           <PinButton entryId={entryId} />
+          {handout && <ShareHandoutButton createHandout={() => handout} />}
           <Button
             label="Send to display"
             icon={Cast}
