@@ -1,7 +1,7 @@
 import { showHandout } from '@tableside/core/handouts';
 import { formatHostAddress } from '@tableside/core/pairing';
 import { createSampleCampaign } from '@tableside/dev/sampleCampaign';
-import { createActiveCampaign, startFaultProxy } from '@tableside/test';
+import { createActiveCampaign, LOOPBACK_HOST, startFaultProxy } from '@tableside/test';
 import { startTestReceiver } from '../../apps/receiver/src/testing/testReceiver.ts';
 import {
   dragThroughCanvasCenter,
@@ -18,7 +18,9 @@ import { attachPicture, choosePicture, sendMessage } from '../support/session.ts
 const MARKUP = '<img src=x onerror=alert(1)><b>hi</b>';
 
 async function openSessionTab(startTable, seedData = createActiveCampaign) {
-  const table = await startTable({ seedData });
+  // A receiver connects to this address from Node, where table.test is not mapped to loopback.
+  const addresses = [{ interfaceName: 'en0', address: LOOPBACK_HOST }];
+  const table = await startTable({ seedData, addresses });
   await pressControl(table.gm, 'Session', 'tab');
   return table;
 }
@@ -157,8 +159,11 @@ test('a whole evening makes no request to another host', async ({ startTable }) 
   const recordRequest = (request) => hostnames.add(new URL(request.url()).hostname);
   for (const page of [gm, display, player])
     page.on('request', recordRequest).on('websocket', recordRequest);
+  // The restart puts the app's start-up on record.
   await table.getAddress();
   await table.restart();
+  await pressControl(gm, 'Session', 'tab');
+  await gm.getByText('Scan to join').waitFor();
 
   await pressControl(gm, 'Canvas', 'tab');
   await joinAsDisplay(display, await table.getInvitationUrl());
