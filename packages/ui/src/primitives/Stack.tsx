@@ -28,7 +28,12 @@ interface RowProps extends ColumnProps {
 }
 
 export function Row({ gap = 8, wraps, style, ...props }: RowProps): ReactNode {
-  return <View style={[styles.row, wraps && styles.wrap, { gap }, style]} {...props} />;
+  return (
+    <View
+      style={[styles.row, wraps && styles.wrap, { rowGap: gap, columnGap: gap }, style]}
+      {...props}
+    />
+  );
 }
 
 /** A group of rows under a small heading. */
