@@ -177,6 +177,7 @@ test('a pirate rolled with only top faces has the maximum statistics', () => {
 test.each([
   ['spell', 'Confusion', 'cannot take reactions'],
   ['spell', 'Weird', 'At the end of each of the frightened'],
+  ['spell', 'Symbol', '10d10 necrotic'],
   ['spell', 'Burning Hands', 'Self (15-foot cone)'],
   ['spell', 'Revivify', '3rd-level necromancy'],
   ['spell', 'Reincarnate', '<tr><td>77–96</td><td>Human</td></tr>'],

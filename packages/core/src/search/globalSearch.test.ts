@@ -23,6 +23,7 @@ test.each([
   ['text without spaces matches anywhere', '都', ['Session 3']],
   ['words match across a name and its notes', 'guild hob', ['Hob']],
   ['loot matches with a typo', 'sliver key', ['Silver key']],
+  ['two letters match only a word start', 're', ['Adult Red Dragon']],
   ['punctuation alone matches nothing', '?!', []],
 ])('%s', (_description, query, expected) => {
   expect(searchAll(query).hits.map(({ name }) => name)).toEqual(expected);

@@ -1,6 +1,8 @@
 import uFuzzy from '@leeoniya/ufuzzy';
 
 const MAX_QUERY_LENGTH = 80;
+/** One or two letters match only at the start of a word. */
+const SHORT_QUERY_PATTERN = /^\w{1,2}$/;
 const WORD_SEPARATOR_PATTERN = /[\s.,;:!?()[\]“”/·–—]+/g;
 
 /** Exceeds any item count or text length, so that two such numbers fit in one sort key. */
@@ -48,8 +50,8 @@ export function createSearchIndex<Item>(
     ` ${texts[index]} ${normalizeText(getDetails(item))}`.replace(WORD_SEPARATOR_PATTERN, ' '),
   );
 
-  function findExactIndexes(query: string): number[] {
-    const indexes = allIndexes.filter((index) => texts[index]?.includes(query));
+  function findExactIndexes(query: string, candidates: readonly number[]): number[] {
+    const indexes = candidates.filter((index) => texts[index]?.includes(query));
     return sortByRank(indexes, (index) => {
       const text = texts[index] ?? '';
       return rankMatchPosition(text, query) * KEY_BASE + text.length;
@@ -71,8 +73,7 @@ export function createSearchIndex<Item>(
 
   function findFuzzyIndexes(query: string): number[] {
     const terms = matcher.split(query);
-    // uFuzzy allows no typo in a term of one or two characters.
-    if (terms.every((term) => term.length < 3)) return [];
+    if (terms.length === 0) return [];
     const indexes = terms.reduce(
       (candidates, term) => matcher.filter(texts, term, candidates) ?? [],
       allIndexes,
@@ -84,7 +85,10 @@ export function createSearchIndex<Item>(
     const query = normalizeText(rawQuery.slice(0, MAX_QUERY_LENGTH));
     if (query === '') return items;
 
-    const indexes = findExactIndexes(query).concat(findWordIndexes(query), findFuzzyIndexes(query));
+    const wordIndexes = findWordIndexes(query);
+    const indexes = SHORT_QUERY_PATTERN.test(query)
+      ? findExactIndexes(query, wordIndexes).concat(wordIndexes)
+      : findExactIndexes(query, allIndexes).concat(wordIndexes, findFuzzyIndexes(query));
     return [...new Set(indexes)].map((index) => items[index] as Item);
   };
 }

@@ -43,6 +43,11 @@ function formatStats(result: GeneratorResult, parts: readonly RolledPart[]): str
   return `<table class="stats"><tr>${labels.join('')}</tr><tr>${values.join('')}</tr></table>`;
 }
 
+/** Returns "Weather" for the weather generator. */
+export function getGeneratorSubject({ name }: GeneratorEntry): string {
+  return name.replace(/ generator$/, '');
+}
+
 /** Omits the secret parts of `result`. */
 export function createGeneratorHandout(
   entry: GeneratorEntry,
@@ -57,6 +62,6 @@ export function createGeneratorHandout(
     formatStats(result, numericParts),
     ...textParts.map(({ label }) => formatField(label, getPartText(result, label))),
   ];
-  const title = namePart?.text ?? entry.name.replace(/ generator$/, '');
+  const title = namePart?.text ?? getGeneratorSubject(entry);
   return { kind: 'document', title, html: blocks.join('') };
 }

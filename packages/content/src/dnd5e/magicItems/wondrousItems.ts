@@ -109,7 +109,7 @@ export const WONDROUS_ITEMS = defineMagicItems(
   Robe of the Archmagi | legendary | by a sorcerer, warlock or wizard | For a wearer of its alignment: unarmored AC 15 + Dexterity, advantage on saves against magic, and +2 to spell attacks and spell save DC.
   Robe of Useful Items | uncommon | no | Its patches peel off as real things: two each of dagger, lantern, mirror, pole, rope and sack, and 4d4 surprises such as a door, a rowboat or two mastiffs.
   Rope of Climbing | uncommon | no | 60 feet of rope that moves 10 feet a turn, and ties or knots itself on command. It bears 3,000 pounds.
-  Rope of Entanglement | rare | no | A creature within 20 feet makes a DC 15 Dexterity save or is restrained. Escape is a DC 15 Strength or Dexterity check. The rope has AC 20 and 20 hit points.
+  Rope of Entanglement | rare | no | A creature within 20 feet makes a DC 15 Dexterity save or is restrained. Escape is a DC 15 Strength or Dexterity check. Cutting it takes 20 damage against AC 20.
   Scarab of Protection | legendary | yes | Gives advantage on saves against spells. Twelve times, a reaction turns a failed save against necromancy or undead into a success; then it crumbles.
   Slippers of Spider Climbing | uncommon | yes | You walk on walls and ceilings hands-free, unless they are slick.
   Sovereign Glue | legendary | no | 1d6 + 1 ounces, each bonding a square foot after 1 minute. Only universal solvent, oil of etherealness or _wish_ undoes it.

@@ -86,10 +86,13 @@ export const COMBAT_PANELS = definePanels('Combat', [
     summary: '+2, +5, total',
     icon: 'shield',
     markup: `
-      | Cover | AC and Dex saves | Such as |
-      | Half | +2 | Low wall, furniture, another creature |
-      | Three-quarters | +5 | Arrow slit, portcullis, thick trunk |
-      | Total | Cannot be targeted | Fully behind a wall |
+      | Cover | AC and Dex saves |
+      | Half | +2 |
+      | Three-quarters | +5 |
+      | Total | Cannot be targeted |
+      - **Half:** a low wall, furniture, another creature.
+      - **Three-quarters:** an arrow slit, a portcullis, a thick trunk.
+      - **Total:** fully behind an obstacle.
       Cover counts only against effects from its far side. Use the best degree; they do not add up. Some areas of effect still reach behind total cover.`,
   },
   {

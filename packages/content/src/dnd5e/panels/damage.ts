@@ -8,7 +8,7 @@ export const DAMAGE_PANELS = definePanels('Damage and healing', [
     keywords: 'crit natural',
     markup: `
       - A natural 20 on an attack roll hits any AC.
-      - Roll **all** of the attack’s damage dice twice, including extras such as Sneak Attack. Add modifiers once.
+      - Double the number of **every** damage die, including extras such as Sneak Attack. Add modifiers once.
       - Any hit from within 5 feet on a paralyzed or unconscious creature is critical.
       - A critical hit on a creature at 0 hit points counts as two failed death saves.`,
   },

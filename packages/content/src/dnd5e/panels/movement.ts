@@ -53,7 +53,7 @@ export const MOVEMENT_PANELS = definePanels('Movement', [
     icon: 'mountain',
     markup: `
       **Climbing and swimming** cost 1 extra foot per foot, unless you have that speed. A slick or sheer surface, or rough water, may need an Athletics check.
-      **Flying.** A flier falls if it is knocked prone, has its speed reduced to 0 or otherwise cannot move. It stays up if it can hover or if magic such as _fly_ holds it.`,
+      **Flying.** A flier falls if it is prone, at speed 0 or otherwise unable to move. It stays up if it can hover or if magic such as _fly_ holds it.`,
   },
   {
     name: 'Travel pace',

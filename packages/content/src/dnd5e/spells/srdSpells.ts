@@ -43,12 +43,16 @@ const LOWERCASE_ABILITY_PATTERN =
 /** The package stores a run-in heading as a paragraph, and starts the text after it with a space. */
 const RUN_IN_HEADING_PATTERN = /^(.{1,40}?)\.?\n /gm;
 
+/** Matches the count of "4 d10", which would otherwise roll as one die. */
+const SPLIT_DICE_PATTERN = /(\d) (?=d\d)/g;
+
 function convertParagraphs(paragraphs: readonly string[]): string {
   return paragraphs
     .map((paragraph) => paragraph.trimEnd())
     .join('\n')
     .replace(RUN_IN_HEADING_PATTERN, '**$1.** ')
     .replace(LOWERCASE_ABILITY_PATTERN, (letter) => letter.toUpperCase())
+    .replace(SPLIT_DICE_PATTERN, '$1')
     .replace(/\bDM\b/g, 'GM');
 }
 

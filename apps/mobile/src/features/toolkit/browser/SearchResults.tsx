@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   createGlobalSearch,
   getExcerpt,
@@ -36,15 +37,16 @@ function useSearchResults(entries: readonly EntrySummary[], query: string): Resu
   const journal = useJournal();
   const npcs = useNpcs();
   const loot = useLoot();
-  const searchAll = useMemo(
-    () =>
-      monsters &&
-      journal &&
-      npcs &&
-      loot &&
-      createGlobalSearch({ entries, monsters, journal, npcs, loot }),
+  const latestSources = useMemo(
+    () => monsters && journal && npcs && loot && { entries, monsters, journal, npcs, loot },
     [entries, monsters, journal, npcs, loot],
   );
+  // A journal entry that was opened from here saves as the GM types. Indexing waits for the return.
+  const isFocused = useIsFocused();
+  const [sources, setSources] = useState(latestSources);
+  if (isFocused && sources !== latestSources) setSources(latestSources);
+
+  const searchAll = useMemo(() => sources && createGlobalSearch(sources), [sources]);
   return useMemo(() => searchAll?.(query), [searchAll, query]);
 }
 

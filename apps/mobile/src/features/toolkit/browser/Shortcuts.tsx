@@ -9,11 +9,13 @@ import { View } from 'react-native';
 import { useWorkspace } from '../../../hooks/index.ts';
 import { useAppNavigation } from '../../../navigation/routes.ts';
 import { useMonsters } from '../../bestiary/useMonster.ts';
+import { useEncounters } from '../../encounters/useEncounters.ts';
 
 const BESTIARY_EMBLEMS: Record<GameSystemId, Emblem> = {
   dnd5e: { figure: 'dragon-head', palette: 'crimson' },
   pirateborg: { figure: 'giant-squid', palette: 'teal' },
 };
+const ENCOUNTER_EMBLEM: Emblem = { figure: 'crossed-swords', palette: 'gold' };
 
 const useStyles = createStyleHook(({ colors, borderRadius }) => ({
   card: {
@@ -34,7 +36,7 @@ interface Emblem {
 }
 
 interface ShortcutCardProps {
-  route: 'Bestiary';
+  route: 'Bestiary' | 'Encounters';
   caption: string | undefined;
   emblem: Emblem;
 }
@@ -63,6 +65,7 @@ function ShortcutCard({ route, caption = ' ', emblem }: ShortcutCardProps): Reac
 export function Shortcuts(): ReactNode {
   const { system } = useWorkspace();
   const monsters = useMonsters(system);
+  const encounters = useEncounters();
 
   return (
     <Row wraps gap={6}>
@@ -70,6 +73,11 @@ export function Shortcuts(): ReactNode {
         route="Bestiary"
         caption={monsters && formatCount(monsters.length, 'monster')}
         emblem={BESTIARY_EMBLEMS[system]}
+      />
+      <ShortcutCard
+        route="Encounters"
+        caption={encounters && `${encounters.length || 'None'} prepared`}
+        emblem={ENCOUNTER_EMBLEM}
       />
     </Row>
   );

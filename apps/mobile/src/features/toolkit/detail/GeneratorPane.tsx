@@ -2,6 +2,7 @@ import { createDieRoller } from '@tableside/core/random';
 import {
   changeVariant,
   createGeneratorHandout,
+  getGeneratorSubject,
   rerollAll,
   rerollPart,
   runGenerator,
@@ -40,7 +41,7 @@ export function GeneratorPane({ entry, onBack }: GeneratorPaneProps): ReactNode 
 
   return (
     <Pane
-      title={entry.name}
+      title={getGeneratorSubject(entry)}
       subtitle="Tap any part to reroll it"
       footer={
         <EntryFooter
