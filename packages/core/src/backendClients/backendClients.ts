@@ -1,42 +1,45 @@
-import { UserFacingError } from '../errors/index.ts';
-import type { GameSystemId } from '../gameSystems/index.ts';
+import type {
+  AiMode,
+  AiRequest,
+  AiResult,
+  AuthSession,
+  ProductId,
+  ProductPrice,
+  PurchaseProof,
+  PurchaseStatus,
+  StoreId,
+} from '../backendApi/index.ts';
 import type { Unsubscribe } from '../services/index.ts';
-
-export interface AuthSession {
-  accountId: string;
-  email: string;
-  sessionToken: string;
-}
 
 export interface AuthClient {
   requestCode(email: string): Promise<void>;
   verifyCode(email: string, code: string): Promise<AuthSession>;
+  /** Reads the cached session, without a request. */
   getSession(): Promise<AuthSession | null>;
+  /** Calls `listener` on sign-in, on sign-out and when `tokenBalance` changes. */
   onSessionChange(listener: (authSession: AuthSession | null) => void): Unsubscribe;
   signOut(): Promise<void>;
-}
-
-export interface AiRequest {
-  mode: 'rules';
-  system: GameSystemId;
-  prompt: string;
-}
-
-export interface AiResponse {
-  answer: string;
-  tokenBalance: number;
+  deleteAccount(): Promise<void>;
 }
 
 export interface AiClient {
+  listAvailableModes(): Promise<AiMode[]>;
   getTokenBalance(): Promise<number>;
-  sendRequest(request: AiRequest): Promise<AiResponse>;
+  /** Requests with the same `requestId` are charged once. */
+  sendRequest(request: AiRequest): Promise<AiResult>;
 }
 
 export interface EntitlementClient {
-  /** Resolves to false if the user cancels. */
-  purchaseUnlock(): Promise<boolean>;
-  /** Resolves to false if the user has no earlier purchase. */
-  restoreUnlock(): Promise<boolean>;
+  /** Verifies the signature of the cached unlock, without a request. */
+  hasUnlock(): Promise<boolean>;
+  onUnlockChange(listener: (isUnlocked: boolean) => void): Unsubscribe;
+  /** Returns an empty array if the backend cannot verify purchases from this device's store. */
+  listPrices(): Promise<ProductPrice[]>;
+  purchaseProduct(productId: ProductId): Promise<PurchaseStatus>;
+  /** Redeems unfinished purchases, exchanges the unlock with the account, and applies refunds. */
+  syncPurchases(): Promise<void>;
+  /** Like `syncPurchases`, but the store may ask for a password. Resolves to `hasUnlock()`. */
+  restorePurchases(): Promise<boolean>;
 }
 
 export interface BackendClients {
@@ -45,21 +48,19 @@ export interface BackendClients {
   entitlementClient: EntitlementClient;
 }
 
-const BACKEND_ERROR_MESSAGES = {
-  unreachable: 'Tableside can’t reach its server. Check your connection and try again.',
-  signedOut: 'Sign in to use the assistant.',
-  wrongCode: 'That code is wrong or has expired.',
-  outOfTokens: 'You are out of tokens.',
-};
+export type OrderResult =
+  { status: 'ordered'; proof: PurchaseProof } | { status: 'pending' } | { status: 'cancelled' };
 
-export type BackendErrorCode = keyof typeof BACKEND_ERROR_MESSAGES;
-
-export class BackendError extends UserFacingError {
-  override readonly name = 'BackendError';
-  readonly code: BackendErrorCode;
-
-  constructor(code: BackendErrorCode) {
-    super(BACKEND_ERROR_MESSAGES[code]);
-    this.code = code;
-  }
+/** The App Store, Google Play or a hosted checkout. */
+export interface PurchaseStore {
+  readonly storeId: StoreId;
+  listPrices(): Promise<ProductPrice[]>;
+  orderProduct(productId: ProductId, authSession: AuthSession | null): Promise<OrderResult>;
+  /** Lists the unfinished purchases and, if the store records it, the owned unlock. */
+  listPurchases(): Promise<PurchaseProof[]>;
+  /** Refreshes the device's purchases from the store account. */
+  restorePurchases(): Promise<void>;
+  finishPurchase(proof: PurchaseProof): Promise<void>;
+  /** Calls `listener` for a purchase that completes outside `orderProduct`. */
+  onDeferredPurchase(listener: (proof: PurchaseProof) => void): void;
 }

@@ -1,0 +1,58 @@
+import { hash, randomBytes } from 'node:crypto';
+import { BackendError } from '@tableside/core/backendApi';
+import { and, eq, gt } from 'drizzle-orm';
+import type { FastifyRequest } from 'fastify';
+import type { BackendContext } from '../context.ts';
+import { authSessionTable } from '../database/tables.ts';
+import { DAY_MS } from '../durations.ts';
+
+const SESSION_LIFETIME_MS = 365 * DAY_MS;
+
+function getTokenHash({ headers }: FastifyRequest): string {
+  return hash('sha256', headers.authorization?.replace(/^Bearer /i, '') ?? '');
+}
+
+/** Returns the new session's token. Only its hash is stored. */
+export async function createAuthSession(
+  { database, clock }: BackendContext,
+  profileId: string,
+): Promise<string> {
+  const sessionToken = randomBytes(32).toString('base64url');
+  await database.insert(authSessionTable).values({
+    tokenHash: hash('sha256', sessionToken),
+    profileId,
+    expiresAt: new Date(clock.now() + SESSION_LIFETIME_MS),
+  });
+  return sessionToken;
+}
+
+export async function deleteAuthSession(
+  { database }: BackendContext,
+  request: FastifyRequest,
+): Promise<void> {
+  await database
+    .delete(authSessionTable)
+    .where(eq(authSessionTable.tokenHash, getTokenHash(request)));
+}
+
+/** Returns null unless `request` has a valid session token. */
+export async function findProfileId(
+  { database, clock }: BackendContext,
+  request: FastifyRequest,
+): Promise<string | null> {
+  const { profileId, tokenHash, expiresAt } = authSessionTable;
+  const [authSession] = await database
+    .select({ profileId })
+    .from(authSessionTable)
+    .where(and(eq(tokenHash, getTokenHash(request)), gt(expiresAt, new Date(clock.now()))));
+  return authSession?.profileId ?? null;
+}
+
+export async function requireProfileId(
+  context: BackendContext,
+  request: FastifyRequest,
+): Promise<string> {
+  const profileId = await findProfileId(context, request);
+  if (profileId === null) throw new BackendError('signedOut');
+  return profileId;
+}

@@ -1,0 +1,32 @@
+import { systemClock } from '@tableside/core/services';
+import closeWithGrace from 'close-with-grace';
+import { parseConfig, type Config } from './config.ts';
+import { startErrorReporter } from './monitoring/errorReporter.ts';
+import { createStores } from './purchases/stores/createStores.ts';
+import { startBackend } from './startBackend.ts';
+import { CHARGE_TIMEOUT_MS } from './tokens/charges.ts';
+
+function loadConfig(): Config {
+  try {
+    return parseConfig(process.env);
+  } catch (error) {
+    console.error((error as Error).message);
+    process.exit(1);
+  }
+}
+
+const config = loadConfig();
+const errorReporter = await startErrorReporter(config.SENTRY_DSN);
+const backend = await startBackend(config, {
+  clock: systemClock,
+  stores: await createStores(config),
+  errorReporter,
+  logStream: process.stdout,
+});
+
+// This also handles uncaught exceptions. Its own logger would print their messages.
+closeWithGrace({ delay: CHARGE_TIMEOUT_MS, logger: false }, async ({ err: error }) => {
+  if (error) backend.reportError(error);
+  await backend.close();
+  await errorReporter.flush();
+});

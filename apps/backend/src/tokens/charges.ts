@@ -1,0 +1,116 @@
+import { AI_TIMEOUT_MS, BackendError, type AiResult } from '@tableside/core/backendApi';
+import { and, eq, isNotNull, isNull, lte, sql } from 'drizzle-orm';
+import pg from 'pg';
+import type { BackendContext } from '../context.ts';
+import { aiChargeTable, NON_NEGATIVE_BALANCE_CONSTRAINT } from '../database/tables.ts';
+import { DAY_MS } from '../durations.ts';
+import { addLedgerEntry } from './ledger.ts';
+
+/** A charge that is still running after this time belongs to an instance that has crashed. */
+export const CHARGE_TIMEOUT_MS = AI_TIMEOUT_MS + 10_000;
+/** How long a retry receives the stored result. */
+const RESULT_RETENTION_MS = DAY_MS;
+
+export interface ChargeRequest {
+  profileId: string;
+  idempotencyKey: string;
+  cost: number;
+}
+
+function isBalanceViolation(error: unknown): boolean {
+  return (
+    error instanceof Error &&
+    error.cause instanceof pg.DatabaseError &&
+    error.cause.constraint === NON_NEGATIVE_BALANCE_CONSTRAINT
+  );
+}
+
+/**
+ * Debits `cost` in one atomic statement and returns the charge's id. Returns null, without a debit,
+ * if `idempotencyKey` already has a charge.
+ */
+export async function createCharge(
+  { database, clock }: BackendContext,
+  { profileId, idempotencyKey, cost }: ChargeRequest,
+): Promise<string | null> {
+  const expiresAt = new Date(clock.now() + CHARGE_TIMEOUT_MS);
+  try {
+    const { rows } = await database.execute<{ id: string }>(sql`
+      with charge as (
+        insert into ai_charges (profile_id, idempotency_key, cost, expires_at)
+        values (${profileId}, ${idempotencyKey}, ${cost}, ${expiresAt})
+        on conflict do nothing
+        returning id, profile_id, cost
+      ), entry as (
+        insert into ledger_entries (profile_id, amount, reason, reference_id)
+        select profile_id, -cost, 'aiCharge', id from charge
+      )
+      update profiles set token_balance = token_balance - charge.cost
+      from charge where profiles.id = charge.profile_id
+      returning charge.id`);
+    return rows[0]?.id ?? null;
+  } catch (error) {
+    throw isBalanceViolation(error) ? new BackendError('outOfTokens') : error;
+  }
+}
+
+/** Stores `result` and returns the token balance, or null if the charge was already refunded. */
+export async function completeCharge(
+  { database, clock }: BackendContext,
+  chargeId: string,
+  result: AiResult,
+): Promise<number | null> {
+  const expiresAt = new Date(clock.now() + RESULT_RETENTION_MS);
+  const { rows } = await database.execute<{ token_balance: number }>(sql`
+    update ai_charges set result = ${JSON.stringify(result)}, expires_at = ${expiresAt}
+    from profiles where ai_charges.id = ${chargeId} and profiles.id = ai_charges.profile_id
+    returning profiles.token_balance`);
+  return rows[0]?.token_balance ?? null;
+}
+
+/** Returns null unless the request has a completed charge. */
+export async function findChargeResult(
+  { database }: BackendContext,
+  request: ChargeRequest,
+): Promise<AiResult | null> {
+  const { result, profileId, idempotencyKey } = aiChargeTable;
+  const [charge] = await database
+    .select({ result })
+    .from(aiChargeTable)
+    .where(and(eq(profileId, request.profileId), eq(idempotencyKey, request.idempotencyKey)));
+  return charge?.result ?? null;
+}
+
+/** Refunds a running charge. Only one caller can delete its row, so it is refunded exactly once. */
+export function refundCharge({ database }: BackendContext, chargeId: string): Promise<void> {
+  return database.transaction(async (transaction) => {
+    const [charge] = await transaction
+      .delete(aiChargeTable)
+      .where(and(eq(aiChargeTable.id, chargeId), isNull(aiChargeTable.result)))
+      .returning();
+    if (charge === undefined) return;
+
+    await addLedgerEntry(transaction, {
+      profileId: charge.profileId,
+      amount: charge.cost,
+      reason: 'aiRefund',
+      referenceId: chargeId,
+    });
+  });
+}
+
+export async function refundExpiredCharges(context: BackendContext): Promise<void> {
+  const { id, result, expiresAt } = aiChargeTable;
+  const charges = await context.database
+    .select({ id })
+    .from(aiChargeTable)
+    .where(and(isNull(result), lte(expiresAt, new Date(context.clock.now()))));
+  for (const charge of charges) await refundCharge(context, charge.id);
+}
+
+export async function deleteExpiredResults({ database, clock }: BackendContext): Promise<void> {
+  const { result, expiresAt } = aiChargeTable;
+  await database
+    .delete(aiChargeTable)
+    .where(and(isNotNull(result), lte(expiresAt, new Date(clock.now()))));
+}
