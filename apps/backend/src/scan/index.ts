@@ -1,0 +1,2 @@
+export * from './decodePhoto.ts';
+export * from './readPrintedPage.ts';

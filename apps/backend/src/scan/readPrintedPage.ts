@@ -1,0 +1,62 @@
+import type { AiResult, ScanRequest } from '@tableside/core/backendApi';
+import { toBitmap, toSharp, type Bitmap } from './bitmap.ts';
+import { cleanPage } from './cleanPage.ts';
+import type { Phrase } from './formReader.ts';
+import { CHARACTER_READERS } from './gameSystems/index.ts';
+import { runWithOcr, type RecognizeText } from './ocr.ts';
+import { createCharacterResult, createStatblockResult } from './scanResults.ts';
+import { splitColumns } from './splitColumns.ts';
+import { findTextRegions, getHeight, type Box } from './textRegions.ts';
+
+const MAX_PHRASE_COUNT = 400;
+const PHRASE_HEIGHT_PX = 36;
+const PHRASE_MARGIN_PX = 16;
+
+function cropPhrase(page: Bitmap, box: Box): Promise<Bitmap> {
+  const { left, top, right } = box;
+  return toBitmap(
+    toSharp(page)
+      .extract({ left, top, width: right - left, height: getHeight(box) })
+      .resize({ height: PHRASE_HEIGHT_PX })
+      .extend({
+        top: PHRASE_MARGIN_PX,
+        right: PHRASE_MARGIN_PX,
+        bottom: PHRASE_MARGIN_PX,
+        left: PHRASE_MARGIN_PX,
+        background: 'white',
+      }),
+  );
+}
+
+async function readPhrases(page: Bitmap, recognizeText: RecognizeText): Promise<Phrase[]> {
+  const phrases: Phrase[] = [];
+  for (const box of findTextRegions(page).slice(0, MAX_PHRASE_COUNT)) {
+    phrases.push({ ...box, ...(await recognizeText(await cropPhrase(page, box), 'line')) });
+  }
+  if (process.env.SCAN_DEBUG) console.log(phrases.map((p) => `${p.text}~${p.confidence}`).join(' ¦ '));
+  return phrases;
+}
+
+async function readColumns(page: Bitmap, recognizeText: RecognizeText): Promise<string> {
+  const texts: string[] = [];
+  for (const column of await splitColumns(page)) {
+    texts.push((await recognizeText(column, 'block')).text);
+  }
+  if (process.env.SCAN_DEBUG) console.log(texts.join('\n').slice(0, 700));
+  return texts.join('\n');
+}
+
+/** Reads a printed character sheet or statblock by OCR, without a model server. */
+export async function readPrintedPage(
+  photo: Bitmap,
+  { system, subject }: Pick<ScanRequest, 'system' | 'subject'>,
+): Promise<AiResult> {
+  const page = await cleanPage(photo);
+  return runWithOcr(async (recognizeText) => {
+    if (subject === 'statblock') {
+      return createStatblockResult(system, await readColumns(page, recognizeText));
+    }
+    const phrases = await readPhrases(page, recognizeText);
+    return createCharacterResult(system, CHARACTER_READERS[system].readPhrases(phrases));
+  });
+}
