@@ -1,3 +1,3 @@
 import { startDesktopApp } from './src/window/startDesktopApp.tsx';
 
-void startDesktopApp(async () => (await import('./src/DesktopApp.tsx')).DesktopApp);
+void startDesktopApp(async () => (await import('./src/DesktopApp.tsx')).loadDesktopApp());

@@ -64,6 +64,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
         },
       ],
       ['expo-camera', { ...cameraPermissions, recordAudioAndroid: false }],
+      'expo-iap',
       [
         'expo-image-picker',
         {

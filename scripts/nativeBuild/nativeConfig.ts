@@ -18,6 +18,7 @@ function checkAndroidPermissions({ manifest }: AndroidManifest): void {
     attributes['tools:node'] === 'remove' ? 'blocked' : 'requested',
   ]);
   assert.deepEqual(Object.fromEntries(permissions), {
+    'com.android.vending.BILLING': 'requested',
     CAMERA: 'requested',
     INTERNET: 'requested',
     VIBRATE: 'requested',

@@ -1,12 +1,35 @@
-import { createUnavailableBackendClients } from '@tableside/core/backendClients';
-import { App } from '@tableside/mobile/app';
-import { useMemo, type ReactElement } from 'react';
+import {
+  createCheckoutStore,
+  createHttpBackendClients,
+  type BuildSettings,
+} from '@tableside/core/backendClients';
+import { App, type DeviceServices, type Services } from '@tableside/mobile/app';
+import { useMemo, type ComponentType } from 'react';
+import { BUILD_SETTINGS_PATH } from './control/protocol.ts';
+import { openPaymentPage } from './platform/paymentPage.ts';
 import type { RootProps } from './window/startDesktopApp.tsx';
 
-export function DesktopApp({ deviceServices }: RootProps): ReactElement {
-  const services = useMemo(
-    () => ({ ...deviceServices, ...createUnavailableBackendClients() }),
-    [deviceServices],
-  );
-  return <App services={services} />;
+function addBackendClients(services: DeviceServices, buildSettings: BuildSettings): Services {
+  return {
+    ...services,
+    ...createHttpBackendClients(services, buildSettings, (callApi) =>
+      createCheckoutStore(callApi, services.secureStore, openPaymentPage),
+    ),
+  };
+}
+
+export async function loadDesktopApp(): Promise<ComponentType<RootProps>> {
+  const buildSettings = (await (await fetch(BUILD_SETTINGS_PATH)).json()) as BuildSettings;
+  const { sentryDsn } = buildSettings;
+  const sentryReporter = sentryDsn
+    ? (await import('./platform/sentryReporter.ts')).startSentryReporter(sentryDsn)
+    : null;
+
+  return function DesktopApp({ deviceServices }) {
+    const services = useMemo(() => {
+      const errorReporter = sentryReporter ?? deviceServices.errorReporter;
+      return addBackendClients({ ...deviceServices, errorReporter }, buildSettings);
+    }, [deviceServices]);
+    return <App services={services} />;
+  };
 }

@@ -2,7 +2,7 @@ import sharp, { type Channels, type Sharp } from 'sharp';
 
 export const WHITE = 255;
 /** After lighting correction, a pixel below this value is ink. */
-export const INK_THRESHOLD = 190;
+export const INK_THRESHOLD = 170;
 
 export interface Bitmap {
   pixels: Uint8Array;

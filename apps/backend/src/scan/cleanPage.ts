@@ -20,7 +20,9 @@ async function correctLighting(page: Bitmap): Promise<Bitmap> {
 
   const pixels = page.pixels.map((value, index) => {
     const ratio = (value + 1) / ((background.pixels[index] ?? WHITE) + 1);
-    return WHITE * (ratio > LIGHT_TEXT_RATIO ? LIGHT_TEXT_RATIO / ratio : Math.min(1, ratio));
+    const brightness = ratio > LIGHT_TEXT_RATIO ? LIGHT_TEXT_RATIO / ratio : Math.min(1, ratio);
+    // Squaring darkens the thin strokes that blur has faded, such as a minus sign.
+    return WHITE * brightness ** 2;
   });
   return { ...page, pixels };
 }

@@ -1,6 +1,6 @@
+import { MIN_CONFIDENCE, type TextLine } from './ocr.ts';
 import { getGaps, getHeight, type Box } from './textRegions.ts';
 
-const MIN_CONFIDENCE = 40;
 /** How far a value can be from its label, in label heights. */
 const MAX_VERTICAL_GAP = 4;
 const MAX_HORIZONTAL_GAP = 25;
@@ -11,11 +11,7 @@ const NUMBER_PATTERN = /^([+-]?) ?([\dOlI]{1,3})(?![\w/])/;
 const FRACTION_PATTERN = /^\d{1,3} ?\/ ?(?=\d)/;
 const PAGE_TITLE_PATTERN = /sheet|record|dungeons|dragons|D&D|pirate borg/i;
 
-export interface Phrase extends Box {
-  text: string;
-  /** From 0 to 100. */
-  confidence: number;
-}
+export type Phrase = Box & TextLine;
 
 type Direction = 'right' | 'left' | 'above' | 'below';
 const DIRECTIONS: readonly Direction[] = ['right', 'above', 'below', 'left'];

@@ -10,14 +10,32 @@ const LANGUAGE_DIRECTORY = path.join(
 
 const SEGMENTATION_MODES = { block: tesseract.PSM.SINGLE_BLOCK, line: tesseract.PSM.SINGLE_LINE };
 
-export type RecognizeText = (
+/** Text with a lower confidence counts as unread. */
+export const MIN_CONFIDENCE = 50;
+
+export interface TextLine {
+  text: string;
+  /** From 0 to 100. */
+  confidence: number;
+}
+
+export type RecognizeLines = (
   bitmap: Bitmap,
   layout: keyof typeof SEGMENTATION_MODES,
-) => Promise<{ text: string; confidence: number }>;
+) => Promise<TextLine[]>;
+
+/** Removes the symbols that OCR makes of a page's edges, and restores minus signs and dice. */
+function repairText(text: string): string {
+  return text
+    .replace(/(?<=^|[\s(])[—–=~«-]+(?=d?\d)/g, '-')
+    .replace(/\bd[éb](?!\p{L})/gu, 'd6')
+    .replace(/^[^\p{L}\d]+\s|\s[\s|~_:;!\\[\]]+$/gu, '')
+    .trim();
+}
 
 /** Runs `read` with an OCR engine on a worker thread of its own. */
 export async function runWithOcr<Result>(
-  read: (recognizeText: RecognizeText) => Promise<Result>,
+  read: (recognizeLines: RecognizeLines) => Promise<Result>,
 ): Promise<Result> {
   const worker = await tesseract.createWorker('eng', tesseract.OEM.LSTM_ONLY, {
     // By default, the language data is downloaded and cached in the working directory.
@@ -34,8 +52,10 @@ export async function runWithOcr<Result>(
         user_defined_dpi: '200',
       });
       const png = await toSharp(bitmap).png({ compressionLevel: 1 }).toBuffer();
-      const { text, confidence } = (await worker.recognize(png)).data;
-      return { text: text.trim(), confidence };
+      const { blocks } = (await worker.recognize(png, {}, { blocks: true })).data;
+      return (blocks ?? [])
+        .flatMap((block) => block.paragraphs.flatMap((paragraph) => paragraph.lines))
+        .map(({ text, confidence }) => ({ text: repairText(text), confidence }));
     });
   } finally {
     await worker.terminate();

@@ -3,7 +3,7 @@ import { toBitmap, toSharp, type Bitmap } from './bitmap.ts';
 import { cleanPage } from './cleanPage.ts';
 import type { Phrase } from './formReader.ts';
 import { CHARACTER_READERS } from './gameSystems/index.ts';
-import { runWithOcr, type RecognizeText } from './ocr.ts';
+import { MIN_CONFIDENCE, runWithOcr, type RecognizeLines } from './ocr.ts';
 import { createCharacterResult, createStatblockResult } from './scanResults.ts';
 import { splitColumns } from './splitColumns.ts';
 import { findTextRegions, getHeight, type Box } from './textRegions.ts';
@@ -28,19 +28,22 @@ function cropPhrase(page: Bitmap, box: Box): Promise<Bitmap> {
   );
 }
 
-async function readPhrases(page: Bitmap, recognizeText: RecognizeText): Promise<Phrase[]> {
+async function readPhrases(page: Bitmap, recognizeLines: RecognizeLines): Promise<Phrase[]> {
   const phrases: Phrase[] = [];
   for (const box of findTextRegions(page).slice(0, MAX_PHRASE_COUNT)) {
-    phrases.push({ ...box, ...(await recognizeText(await cropPhrase(page, box), 'line')) });
+    const [line] = await recognizeLines(await cropPhrase(page, box), 'line');
+    if (line) phrases.push({ ...box, ...line });
   }
   if (process.env.SCAN_DEBUG) console.log(phrases.map((p) => `${p.text}~${p.confidence}`).join(' ¦ '));
   return phrases;
 }
 
-async function readColumns(page: Bitmap, recognizeText: RecognizeText): Promise<string> {
+async function readColumns(page: Bitmap, recognizeLines: RecognizeLines): Promise<string> {
   const texts: string[] = [];
   for (const column of await splitColumns(page)) {
-    texts.push((await recognizeText(column, 'block')).text);
+    for (const { text, confidence } of await recognizeLines(column, 'block')) {
+      if (confidence >= MIN_CONFIDENCE && /\w{2}/.test(text)) texts.push(text);
+    }
   }
   if (process.env.SCAN_DEBUG) console.log(texts.join('\n').slice(0, 700));
   return texts.join('\n');
@@ -52,11 +55,11 @@ export async function readPrintedPage(
   { system, subject }: Pick<ScanRequest, 'system' | 'subject'>,
 ): Promise<AiResult> {
   const page = await cleanPage(photo);
-  return runWithOcr(async (recognizeText) => {
+  return runWithOcr(async (recognizeLines) => {
     if (subject === 'statblock') {
-      return createStatblockResult(system, await readColumns(page, recognizeText));
+      return createStatblockResult(system, await readColumns(page, recognizeLines));
     }
-    const phrases = await readPhrases(page, recognizeText);
+    const phrases = await readPhrases(page, recognizeLines);
     return createCharacterResult(system, CHARACTER_READERS[system].readPhrases(phrases));
   });
 }

@@ -10,6 +10,9 @@ const MAX_WORD_GAP = 1.3;
 /** A large shape with less ink in its box than this is what remains of a frame. */
 const MIN_GLYPH_DENSITY = 0.16;
 
+/** A region that is narrower than the digit 1 is part of a frame or of the page's edge. */
+const MAX_ASPECT_RATIO = 4;
+
 export interface Box {
   left: number;
   top: number;
@@ -83,5 +86,6 @@ export function findTextRegions(page: Bitmap): Box[] {
   }
   return regions
     .filter((region) => getHeight(region) >= MIN_TEXT_HEIGHT_PX)
+    .filter((region) => getHeight(region) <= (region.right - region.left) * MAX_ASPECT_RATIO)
     .sort((first, second) => first.top - second.top);
 }

@@ -8,6 +8,7 @@ import type {
   SqlValue,
 } from '@tableside/core/services';
 
+export const BUILD_SETTINGS_PATH = '/build-settings.json';
 export const CONTROL_SOCKET_PATH = '/control';
 export const FILES_PATH_PREFIX = '/files/';
 /** The name of the per-launch secret in the launch URL's fragment and in query strings. */

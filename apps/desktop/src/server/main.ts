@@ -1,3 +1,4 @@
+import { parseBuildSettings } from '@tableside/core/backendClients';
 import envPaths from 'env-paths';
 import { runDesktopCommand } from './desktopCommand.ts';
 import { startDesktopServer } from './desktopServer.ts';
@@ -6,5 +7,5 @@ import { WEB_DIRECTORY } from './staticFiles.ts';
 await runDesktopCommand({
   defaultDataDirectory: envPaths('Tableside', { suffix: '' }).data,
   defaultPort: 4746,
-  startServer: (options) => startDesktopServer({ ...options, webDirectory: WEB_DIRECTORY }),
+  startServer: (options) => startDesktopServer({ ...options, webDirectory: WEB_DIRECTORY, buildSettings: parseBuildSettings(process.env) }),
 });

@@ -6,7 +6,7 @@ import displayAssets from '@tableside/display/assets';
 import TcpSockets from 'react-native-tcp-socket';
 import type { DeviceServices } from '../services/services.ts';
 import { documentPicker } from './documentPicker.ts';
-import { errorReporter } from './errorReporter.ts';
+import { startErrorReporter } from './errorReporter.ts';
 import { fileStore } from './fileStore.ts';
 import { createHaptics } from './haptics.ts';
 import { imageCodec } from './imageCodec.ts';
@@ -21,7 +21,8 @@ import { shareSheet } from './shareSheet.ts';
 import { createSqliteDriver } from './sqlite.ts';
 import { createTcpServer } from './tcpServer.ts';
 
-export function createDeviceServices(): DeviceServices {
+export function createDeviceServices(sentryDsn: string | null = null): DeviceServices {
+  const errorReporter = startErrorReporter(sentryDsn);
   return {
     clock: systemClock,
     displayAssets,
