@@ -1,7 +1,7 @@
 import { App, type DeviceServices } from '@tableside/mobile/app';
 import { Notice } from '@tableside/ui/primitives';
 import { useState, type ReactNode } from 'react';
-import { createFakeBackendClients, FAKE_SIGN_IN_CODE } from './fakes/index.ts';
+import { createFakeBackend, FAKE_SIGN_IN_CODE } from './fakes/index.ts';
 import { SampleCampaignButton } from './sampleCampaign/SampleCampaignButton.tsx';
 
 const SLOTS = {
@@ -15,6 +15,6 @@ const SLOTS = {
 };
 
 export function DevApp({ deviceServices }: { deviceServices: DeviceServices }): ReactNode {
-  const [services] = useState(() => ({ ...deviceServices, ...createFakeBackendClients() }));
+  const [services] = useState(() => ({ ...deviceServices, ...createFakeBackend().createClients(deviceServices) }));
   return <App services={services} slots={SLOTS} />;
 }

@@ -1,1 +1,2 @@
-export * from './backendClients.ts';
+export { FAKE_SIGN_IN_CODE } from './fakeAccounts.ts';
+export * from './fakeBackend.ts';

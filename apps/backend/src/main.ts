@@ -1,5 +1,6 @@
 import { systemClock } from '@tableside/core/services';
 import closeWithGrace from 'close-with-grace';
+import { loadGameContent } from './ai/gameContent.ts';
 import { parseConfig, type Config } from './config.ts';
 import { startErrorReporter } from './monitoring/errorReporter.ts';
 import { createStores } from './purchases/stores/createStores.ts';
@@ -19,6 +20,7 @@ const config = loadConfig();
 const errorReporter = await startErrorReporter(config.SENTRY_DSN);
 const backend = await startBackend(config, {
   clock: systemClock,
+  gameContent: await loadGameContent(),
   stores: await createStores(config),
   errorReporter,
   logStream: process.stdout,

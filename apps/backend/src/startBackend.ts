@@ -1,5 +1,6 @@
 import type { Clock, ErrorReporter } from '@tableside/core/services';
 import { createAssistant } from './ai/assistant.ts';
+import type { GameContentBySystem } from './ai/gameContent.ts';
 import { registerAiRoutes } from './ai/routes.ts';
 import { createMailer } from './auth/mailer.ts';
 import { registerAuthRoutes } from './auth/routes.ts';
@@ -15,6 +16,7 @@ import { registerWebhookRoutes } from './purchases/webhookRoutes.ts';
 
 export interface BackendServices {
   clock: Clock;
+  gameContent: GameContentBySystem;
   stores: Stores;
   errorReporter: ErrorReporter;
   logStream: LogStream;
@@ -40,7 +42,7 @@ export async function startBackend(config: Config, services: BackendServices): P
     clock: services.clock,
     stores: services.stores,
     mailer: createMailer(config),
-    assistant: await createAssistant(config),
+    assistant: createAssistant(config, services.gameContent),
     database: await openDatabase(config.DATABASE_URL, reportError),
     reportError,
   };

@@ -13,7 +13,7 @@ import type { Config } from '../config.ts';
 import { toSharp } from '../scan/bitmap.ts';
 import { decodePhoto, readPrintedPage } from '../scan/index.ts';
 import { createConcurrencyLimit } from './concurrencyLimit.ts';
-import { loadGameContent } from './gameContent.ts';
+import type { GameContentBySystem } from './gameContent.ts';
 import { MONSTER_GENERATORS } from './gameSystems/index.ts';
 import { createModelClient } from './modelClient.ts';
 import type { AskModel } from './modes/common.ts';
@@ -35,8 +35,7 @@ function rejectOnAbort(signal: AbortSignal): Promise<never> {
   });
 }
 
-export async function createAssistant(config: Config): Promise<Assistant> {
-  const contentBySystem = await loadGameContent();
+export function createAssistant(config: Config, contentBySystem: GameContentBySystem): Assistant {
   const queryModel = config.MODEL_URL ? createModelClient(config.MODEL_URL, config) : null;
   const runImageTask = createConcurrencyLimit(config.OCR_CONCURRENCY);
   const rollDie = createDieRoller(nodeRandom);

@@ -31,10 +31,10 @@ export function createFullTextIndex<Item>(
   );
 
   return (query, limit) => {
-    const words = new Set(query.toLowerCase().match(/[\p{L}\p{N}]+/gu)).difference(STOP_WORDS);
-    if (words.size === 0) return [];
+    const words = [...new Set(query.toLowerCase().match(/[\p{L}\p{N}]+/gu))].filter((word) => !STOP_WORDS.has(word));
+    if (words.length === 0) return [];
     // Quoting keeps a word such as "near" from being read as an FTS5 operator.
-    const expression = [...words].map((word) => `"${word}"`).join(' OR ');
+    const expression = words.map((word) => `"${word}"`).join(' OR ');
     return select.all(expression, limit).flatMap(({ rowid }) => items[Number(rowid)] ?? []);
   };
 }

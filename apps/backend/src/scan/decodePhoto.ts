@@ -1,7 +1,8 @@
-import { BackendError, MAX_SCAN_EDGE_PX } from '@tableside/core/backendApi';
+import { BackendError } from '@tableside/core/backendApi';
 import sharp from 'sharp';
 import { toBitmap, type Bitmap } from './bitmap.ts';
 
+const MAX_SCAN_EDGE_PX = 2000;
 const MAX_INPUT_PIXEL_COUNT = 50_000_000;
 
 /** Returns the upright photo with `MAX_SCAN_EDGE_PX` on its longer edge. */

@@ -1,5 +1,6 @@
-import { createFakeBackendClients } from '@tableside/dev/fakes';
+import { createFakeBackend, type FakeBackend } from '@tableside/dev/fakes';
 import {
+  createMemorySecureStore,
   createRecordingSocketClient,
   createTestCoreServices,
   LOOPBACK_HOST,
@@ -9,7 +10,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { QrScannerViewProps, Services } from '../services/services.ts';
 
-export type TestServices = Services & TestCoreServices & { isKeptAwake(): boolean };
+export type TestServices = Services & TestCoreServices & { fakeBackend: FakeBackend; isKeptAwake(): boolean };
 
 /** A test scans a code with `fireEvent(screen.getByLabelText('Camera'), 'scan', text)`. */
 function FakeCameraView(props: QrScannerViewProps): ReactNode {
@@ -18,21 +19,19 @@ function FakeCameraView(props: QrScannerViewProps): ReactNode {
 
 /** A test replaces any of these by spreading the result. */
 export function createTestServices(coreServices = createTestCoreServices()): TestServices {
-  const secureItems = new Map<string, string>();
+  const secureStore = createMemorySecureStore();
+  const fakeBackend = createFakeBackend();
   let wakeLockCount = 0;
 
   return {
     ...coreServices,
-    ...createFakeBackendClients(),
+    ...fakeBackend.createClients({ ...coreServices, secureStore }),
+    fakeBackend,
     socketClient: createRecordingSocketClient(),
     networkInterfaces: {
       listAddresses: async () => [{ interfaceName: 'en0', address: LOOPBACK_HOST }],
     },
-    secureStore: {
-      getItem: async (key) => secureItems.get(key) ?? null,
-      setItem: async (key, value) => void secureItems.set(key, value),
-      deleteItem: async (key) => void secureItems.delete(key),
-    },
+    secureStore,
     qrScanner: {
       requestCameraAccess: async () => true,
       CameraView: FakeCameraView,

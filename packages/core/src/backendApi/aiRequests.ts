@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { DEFAULT_GAME_SYSTEM_ID, GAME_SYSTEM_IDS } from '../gameSystems/index.ts';
+import { characterSheetSchema, DIFFICULTIES, DEFAULT_GAME_SYSTEM_ID, GAME_SYSTEM_IDS } from '../gameSystems/index.ts';
 
 export const AI_MODES = ['rules', 'encounter', 'monster', 'loot', 'scan'] as const;
 export type AiMode = (typeof AI_MODES)[number];
@@ -14,13 +14,13 @@ export const AI_TOKEN_COSTS: Record<AiMode, number> = {
 
 export const AI_TIMEOUT_MS = 30_000;
 export const MAX_PROMPT_LENGTH = 500;
-export const MAX_SCAN_EDGE_PX = 2000;
 export const MAX_SCAN_BASE64_LENGTH = 8 * 1024 * 1024;
 
 const MAX_PARTY_SIZE = 100;
 /** The base64 encodings of the first bytes of a JPEG, PNG and WebP file. */
 const IMAGE_PREFIX_PATTERN = /^(?:\/9j\/|iVBORw0KGg|UklGR)/;
 
+export const requestedDifficultySchema = z.enum(DIFFICULTIES).exclude(['trivial']);
 const promptSchema = z.string().trim().max(MAX_PROMPT_LENGTH);
 
 const baseRequestSchema = z.object({
@@ -38,9 +38,9 @@ export const aiRequestSchema = z.discriminatedUnion('mode', [
   baseRequestSchema.extend({
     mode: z.literal('encounter'),
     prompt: promptSchema,
-    difficulty: z.enum(['easy', 'medium', 'hard', 'deadly']),
-    party: z.array(z.object({})).min(1).max(MAX_PARTY_SIZE),
-  }),
+    difficulty: requestedDifficultySchema,
+    party: z.array(characterSheetSchema).min(1).max(MAX_PARTY_SIZE),
+  }).refine(({ system, party }) => party.every((sheet) => sheet.system === system), 'Expected a party of the same system'),
   baseRequestSchema.extend({ mode: z.literal('monster'), prompt: promptSchema.min(1) }),
   baseRequestSchema.extend({
     mode: z.literal('loot'),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  DIFFICULTIES,
   DND5E_ABILITIES,
   dnd5eCharacterSchema,
   dnd5eStatblockSchema,
@@ -66,7 +67,7 @@ export const aiResultSchema = z.discriminatedUnion('kind', [
     name: nameSchema,
     description: z.string(),
     entries: z.array(z.object({ monsterId: z.string(), count: z.int().min(1) })).min(1),
-    difficulty: z.enum(['trivial', 'easy', 'medium', 'hard', 'deadly']),
+    difficulty: z.enum(DIFFICULTIES),
   }),
   z.object({ kind: z.literal('monster'), statblock: statblockSchema }),
   z.object({

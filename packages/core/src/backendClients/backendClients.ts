@@ -43,6 +43,8 @@ export interface EntitlementClient {
 }
 
 export interface BackendClients {
+  /** False in a build without a backend address. Its clients reject with "notConfigured". */
+  hasBackend: boolean;
   authClient: AuthClient;
   aiClient: AiClient;
   entitlementClient: EntitlementClient;

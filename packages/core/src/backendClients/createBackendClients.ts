@@ -36,7 +36,7 @@ export function createBackendClients(
     purchaseStore,
     errorReporter,
   });
-  return { authClient, aiClient, entitlementClient };
+  return { hasBackend: true, authClient, aiClient, entitlementClient };
 }
 
 function rejectAsNotConfigured(): Promise<never> {
@@ -44,6 +44,7 @@ function rejectAsNotConfigured(): Promise<never> {
 }
 
 const UNCONFIGURED_CLIENTS: BackendClients = {
+  hasBackend: false,
   authClient: {
     requestCode: rejectAsNotConfigured,
     verifyCode: rejectAsNotConfigured,

@@ -46,7 +46,7 @@ export async function generateLoot(
     prompt: prompt || 'Any treasure.',
   });
 
-  const { currency } = gameSystem.partyRules;
+  const { currency } = gameSystem.party;
   const rolledItems = generateTreasure(treasureGenerator, tierIndex, rollDie);
   const totalAmount = sumLootAmounts(
     currency,

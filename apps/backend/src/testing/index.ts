@@ -1,0 +1,3 @@
+export * from './httpServer.ts';
+export * from './modelServer.ts';
+export * from './testBackend.ts';
