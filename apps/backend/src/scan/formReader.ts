@@ -32,6 +32,11 @@ export function parseNumber(text: string | null): number | null {
   return Number(`${sign}${digits.replace(/O/g, '0').replace(/[lI]/g, '1')}`);
 }
 
+/** Dice are not in Tesseract's dictionary, so their confidence is low even when they are sharp. */
+function isReliable({ text, confidence }: Phrase): boolean {
+  return confidence >= MIN_CONFIDENCE || /^-?d\d$|^\d ?\(d\d\)$/.test(text);
+}
+
 /** Returns the gap from `label` to `phrase`, or Infinity unless it is within reach in `direction`. */
 function measureGap(label: Box, phrase: Box, direction: Direction): number {
   const gaps = getGaps(label, phrase);
@@ -90,7 +95,7 @@ export function createFormReader<Field extends string>(
     const pattern = new RegExp(`^\\W*(?:${labels[field]})\\W*$`, 'i');
     const label = legiblePhrases.find(({ text }) => pattern.test(text));
     const value = label && valuesByLabel.get(label);
-    return value && value.confidence >= MIN_CONFIDENCE ? value.text : null;
+    return value && isReliable(value) ? value.text : null;
   }
 
   function readInlineText(field: Field): string | null {

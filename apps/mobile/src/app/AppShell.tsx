@@ -4,6 +4,7 @@ import { getWorkspace } from '@tableside/core/settings';
 import { ThemeProvider } from '@tableside/ui/theme';
 import type { ReactNode } from 'react';
 import { CanvasLifecycle } from '../features/canvas/CanvasLifecycle.tsx';
+import { BackendSync } from '../features/account/BackendSync.tsx';
 import { DiceSheetHost } from '../features/dice/DiceSheet.tsx';
 import { QuickActions } from '../features/displayBar/QuickActions.tsx';
 import { ImportProvider } from '../features/imports/importRequest.tsx';
@@ -39,6 +40,7 @@ export function AppShell(): ReactNode {
           <UnlockPromptProvider>
             {isGm && <HostLifecycle />}
             <CanvasLifecycle />
+            {isGm && <BackendSync />}
             <QuickActionsContext value={isGm && workspace.campaign ? QUICK_ACTIONS : null}>
               {/* A new key discards the screens and sheets of the previous role or campaign. */}
               <NavigationProvider key={`${workspace.settings.role} ${workspace.campaign?.id}`}>

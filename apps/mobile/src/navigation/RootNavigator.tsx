@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { ScreenErrorBoundary } from '../components/ScreenErrorBoundary.tsx';
+import { AssistantScreen } from '../features/assistant/AssistantScreen.tsx';
 import { BestiaryScreen } from '../features/bestiary/BestiaryScreen.tsx';
 import { MonsterScreen } from '../features/bestiary/MonsterScreen.tsx';
 import { CampaignListScreen } from '../features/campaigns/CampaignListScreen.tsx';
@@ -35,6 +36,7 @@ export function RootNavigator(): ReactNode {
         <Stack.Group>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="ToolkitEntry" component={EntryScreen} />
+          <Stack.Screen name="Assistant" component={AssistantScreen} />
           <Stack.Screen name="Bestiary" component={BestiaryScreen} />
           <Stack.Screen name="Monster" component={MonsterScreen} />
           <Stack.Screen name="JournalEntry" component={JournalEntryScreen} />

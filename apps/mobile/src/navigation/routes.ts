@@ -17,6 +17,7 @@ export type TabRoutes = {
 export type RootRoutes = {
   FirstRun: undefined;
   PlayerMode: undefined;
+  Assistant: undefined;
   Bestiary: undefined;
   Monster: { monsterId: string };
   Encounters: undefined;

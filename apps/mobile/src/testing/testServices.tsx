@@ -12,6 +12,8 @@ import type { QrScannerViewProps, Services } from '../services/services.ts';
 
 export type TestServices = Services & TestCoreServices & { fakeBackend: FakeBackend; isKeptAwake(): boolean };
 
+const JPEG_SIGNATURE = new Uint8Array([0xff, 0xd8, 0xff]);
+
 /** A test scans a code with `fireEvent(screen.getByLabelText('Camera'), 'scan', text)`. */
 function FakeCameraView(props: QrScannerViewProps): ReactNode {
   return <View aria-label="Camera" {...props} />;
@@ -46,7 +48,7 @@ export function createTestServices(coreServices = createTestCoreServices()): Tes
         width: 4000,
         height: 3000,
         hasTransparency: false,
-        encode: async () => new Uint8Array([1, 2, 3]),
+        encode: async () => JPEG_SIGNATURE,
         release() {},
       }),
     },

@@ -3,6 +3,7 @@ import type { ErrorReporter, Unsubscribe } from '../services/index.ts';
 /** Names a group of tables. A query key starts with the topic that invalidates it. */
 export type ChangeTopic =
   | 'alerts'
+  | 'assistant'
   | 'breaks'
   | 'campaigns'
   | 'characterLinks'

@@ -1,6 +1,7 @@
 import type { LootRoll } from '@tableside/core/loot';
 import { Sheet } from '@tableside/ui/layout';
 import { useState, type ReactNode } from 'react';
+import { AiLootSource } from '../assistant/AiLootSource.tsx';
 import { LootReviewSheet } from './LootReviewSheet.tsx';
 import { TableLootSource } from './TableLootSource.tsx';
 
@@ -16,6 +17,7 @@ export function RollLootSheet({ onClose }: { onClose: () => void }): ReactNode {
         onClose={onClose}
       >
         <TableLootSource onRoll={setRoll} />
+        <AiLootSource onRoll={setRoll} />
       </Sheet>
       {roll && <LootReviewSheet roll={roll} onBack={() => setRoll(null)} onClose={onClose} />}
     </>

@@ -5,6 +5,7 @@ import { SystemPicker } from '../../components/SystemPicker.tsx';
 import { useCommand, useWorkspace } from '../../hooks/index.ts';
 import type { RootScreenProps } from '../../navigation/routes.ts';
 import { ImportSection } from '../imports/ImportSection.tsx';
+import { AccountSection } from '../account/AccountSection.tsx';
 import { AboutSection } from '../licences/AboutSection.tsx';
 import { UnlockSection } from '../unlock/UnlockSection.tsx';
 import { RoleSection } from './RoleSection.tsx';
@@ -23,6 +24,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
         />
         {settings.role === 'gm' && <UnlockSection />}
         {settings.role === 'gm' && <ImportSection />}
+        {settings.role === 'gm' && <AccountSection />}
         <RoleSection />
         <AboutSection />
       </ScrollArea>

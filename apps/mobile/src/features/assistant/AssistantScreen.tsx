@@ -1,0 +1,92 @@
+import { Pane, SafeArea, Screen, ScrollArea, useWindowLayout } from '@tableside/ui/layout';
+import { Button, commonStyles, EmptyState, Header, IconBadge, IconButton, ListRow } from '@tableside/ui/primitives';
+import { createStyleHook, SCREEN_PADDING } from '@tableside/ui/theme';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useActiveCampaign, useServices } from '../../hooks/index.ts';
+import type { RootScreenProps } from '../../navigation/routes.ts';
+import { QuickActions } from '../displayBar/QuickActions.tsx';
+import { BalanceRow } from './BalanceRow.tsx';
+import { Chat } from './Chat.tsx';
+import { CHAT_MODE_DETAILS, CHAT_MODES, type ChatMode } from './chatModes.ts';
+
+const useStyles = createStyleHook(({ colors }) => ({
+  panes: { flex: 1, flexDirection: 'row' },
+  sidePane: { width: '46%', maxWidth: 410, borderRightWidth: 1, borderColor: colors.border },
+  chatPane: { flex: 1, width: '100%', maxWidth: 760, alignSelf: 'center', paddingTop: 12 },
+  balance: { paddingHorizontal: SCREEN_PADDING, paddingBottom: 8 },
+}));
+
+export function AssistantScreen({ navigation }: RootScreenProps<'Assistant'>): ReactNode {
+  const styles = useStyles();
+  const { hasBackend } = useServices();
+  const { hasRail } = useWindowLayout();
+  const [mode, setMode] = useState<ChatMode>('rules');
+  const paneProps = { title: 'Assistant', subtitle: useActiveCampaign().name, onBack: navigation.goBack };
+
+  if (!hasBackend) {
+    return (
+      <Screen {...paneProps}>
+        <EmptyState
+          figure="unplugged"
+          title="The assistant is unavailable"
+          message="This copy of Tableside has no server. Everything else works without it."
+        >
+          <Button label="Back to the Toolkit" variant="primary" onPress={navigation.goBack} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  const modeRows = CHAT_MODES.map((rowMode) => {
+    const { label, description, icon } = CHAT_MODE_DETAILS[rowMode];
+    return (
+      <ListRow
+        key={rowMode}
+        title={label}
+        subtitle={description}
+        leading={<IconBadge icon={icon} color={rowMode === mode ? 'accent' : 'text'} />}
+        isSelected={rowMode === mode}
+        onPress={() => setMode(rowMode)}
+      />
+    );
+  });
+
+  // The chat keeps its position in the tree, so rotating the device keeps the typed text.
+  return (
+    <SafeArea>
+      <KeyboardAvoidingView behavior="padding" style={hasRail ? styles.panes : commonStyles.fill}>
+        {hasRail ? (
+          <View style={styles.sidePane}>
+            <Pane {...paneProps}>
+              <ScrollArea gap={6}>
+                <BalanceRow />
+                {modeRows}
+              </ScrollArea>
+            </Pane>
+          </View>
+        ) : (
+          <View>
+            <Header
+              title={paneProps.title}
+              subtitle={paneProps.subtitle}
+              leading={<IconButton label="Back" icon={ChevronLeft} onPress={navigation.goBack} />}
+            >
+              <QuickActions />
+            </Header>
+            <View style={styles.balance}>
+              <BalanceRow />
+            </View>
+          </View>
+        )}
+        <View style={commonStyles.fill}>
+          <View style={hasRail ? styles.chatPane : commonStyles.fill}>
+            <Chat mode={mode} onChangeMode={setMode} />
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+    </SafeArea>
+  );
+}

@@ -1,0 +1,113 @@
+import { describeRequest, listExchanges } from '@tableside/core/assistant';
+import { Card, Chip, Column, EmptyState, LoadingState, Row, Text } from '@tableside/ui/primitives';
+import { createStyleHook, SCREEN_PADDING, useTheme } from '@tableside/ui/theme';
+import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { ActivityIndicator, ScrollView, View } from 'react-native';
+import { useActiveCampaign, useTopicQuery } from '../../hooks/index.ts';
+import { CHAT_MODE_DETAILS, type ChatMode } from './chatModes.ts';
+import { Composer } from './Composer.tsx';
+import { FailureNotice } from './FailureNotice.tsx';
+import { ResultCard } from './results/ResultCard.tsx';
+import { useAiRequest } from './useAiRequest.ts';
+
+const useStyles = createStyleHook(({ colors, borderRadius }) => ({
+  content: { flexGrow: 1, justifyContent: 'flex-end', gap: 20, padding: SCREEN_PADDING },
+  request: {
+    alignSelf: 'flex-end',
+    maxWidth: '85%',
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    borderRadius,
+    borderBottomRightRadius: 4,
+    backgroundColor: colors.activeSurface,
+  },
+  examples: { alignItems: 'center' },
+}));
+
+function Exchange({ requestText, children }: { requestText: string; children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Column>
+      <View style={styles.request}>
+        <Text selectable>{requestText}</Text>
+      </View>
+      {children}
+    </Column>
+  );
+}
+
+function ProgressCard(): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Card>
+      <Row gap={12}>
+        <ActivityIndicator color={colors.accent} />
+        <Text color="textMuted">Thinking…</Text>
+      </Row>
+    </Card>
+  );
+}
+
+interface ChatProps {
+  mode: ChatMode;
+  onChangeMode: (mode: ChatMode) => void;
+}
+
+export function Chat({ mode, onChangeMode }: ChatProps): ReactNode {
+  const styles = useStyles();
+  const campaign = useActiveCampaign();
+  const exchanges = useTopicQuery(['assistant', campaign.id], ({ reader }) => listExchanges(reader, campaign.id));
+  const { pendingRequest, failure, sendRequest } = useAiRequest();
+  const [text, setText] = useState('');
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  if (exchanges === undefined) return <LoadingState />;
+
+  const { figure, title, description, examples } = CHAT_MODE_DETAILS[mode];
+  const isEmpty = exchanges.length === 0 && !pendingRequest && !failure;
+
+  return (
+    <>
+      {isEmpty ? (
+        <EmptyState figure={figure} title={title} message={description}>
+          <Column gap={0} style={styles.examples}>
+            {examples[campaign.system].map((example) => (
+              <Chip key={example} label={example} onPress={() => setText(example)} />
+            ))}
+          </Column>
+        </EmptyState>
+      ) : (
+        <ScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+          onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
+        >
+          {exchanges.map((exchange) => (
+            <Exchange key={exchange.id} requestText={exchange.requestText}>
+              <ResultCard exchange={exchange} />
+            </Exchange>
+          ))}
+          {failure && (
+            <Exchange requestText={describeRequest(failure.request)}>
+              <FailureNotice failure={failure} />
+            </Exchange>
+          )}
+          {pendingRequest && (
+            <Exchange requestText={describeRequest(pendingRequest)}>
+              <ProgressCard />
+            </Exchange>
+          )}
+        </ScrollView>
+      )}
+      <Composer
+        mode={mode}
+        text={text}
+        isBusy={pendingRequest !== undefined}
+        previousExchange={exchanges.at(-1)}
+        onChangeMode={onChangeMode}
+        onChangeText={setText}
+        onSend={sendRequest}
+      />
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import { BackendError, hasErrorCode } from '@tableside/core/backendApi';
+import { Button, Column, Notice, Row, Text, commonStyles } from '@tableside/ui/primitives';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import type { ReactNode } from 'react';
+import { getFailureMessage } from '../account/backendQueries.ts';
+import type { AiFailure } from './useAiRequest.ts';
+
+export function FailureNotice({ failure: { error, retryRequest } }: { failure: AiFailure }): ReactNode {
+  // Without the backend's response, the request may have been answered and charged.
+  const isRefunded = error instanceof BackendError && error.code !== 'unreachable';
+  const needsOtherInput = hasErrorCode(error, 'unreadableImage', 'wrongSystem', 'noMatchingRules', 'noFittingEncounter');
+
+  return (
+    <Column>
+      <Notice level="danger" message={getFailureMessage(error)} />
+      <Row>
+        <Text variant="caption" color="textMuted" style={commonStyles.fill}>
+          {isRefunded ? 'No tokens were spent.' : 'Trying again never charges twice.'}
+        </Text>
+        {!needsOtherInput && <Button isCompact label="Try again" icon={RotateCw} onPress={retryRequest} />}
+      </Row>
+    </Column>
+  );
+}

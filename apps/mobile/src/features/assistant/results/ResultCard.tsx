@@ -1,0 +1,104 @@
+import type { AssistantExchange } from '@tableside/core/assistant';
+import type { ResultOfKind } from '@tableside/core/backendApi';
+import { Card, Chip, commonStyles, IconBadge, Row, Text } from '@tableside/ui/primitives';
+import { createStyleHook } from '@tableside/ui/theme';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import ScanText from 'lucide-react-native/icons/scan-text';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { MonsterStatblock } from '../../bestiary/MonsterStatblock.tsx';
+import { useOpenReference } from '../../toolkit/referenceSheet.tsx';
+import { EncounterCard } from './EncounterCard.tsx';
+import { CharacterActions, MonsterActions, ReviewButton } from './ResultActions.tsx';
+
+const useStyles = createStyleHook(({ borderRadius }) => ({
+  statblock: { flexGrow: 0, borderRadius: borderRadius / 2, overflow: 'hidden' },
+  citations: { rowGap: 0 },
+}));
+
+function RulesCard({ answer, citations }: ResultOfKind<'rules'>): ReactNode {
+  const styles = useStyles();
+  const openReference = useOpenReference();
+  return (
+    <Card>
+      <Text selectable>{answer}</Text>
+      <View>
+        <Text variant="overline" color="textMuted">
+          AI can be wrong. Check the source
+        </Text>
+        <Row wraps gap={6} style={styles.citations}>
+          {citations.map(({ entryId, name }) => (
+            <Chip key={entryId} label={name} aria-label={`Open ${name}`} icon={BookOpen} onPress={() => openReference(entryId)} />
+          ))}
+        </Row>
+      </View>
+    </Card>
+  );
+}
+
+function ScanSummary({ name, caption }: { name: string | undefined; caption: string }): ReactNode {
+  return (
+    <Row gap={10}>
+      <IconBadge icon={ScanText} color="accent" />
+      <View style={commonStyles.fill}>
+        <Text variant="heading">{name ?? 'Name not read'}</Text>
+        <Text variant="caption" color="textMuted">
+          {caption}
+        </Text>
+      </View>
+    </Row>
+  );
+}
+
+function LootRows({ items }: ResultOfKind<'loot'>): ReactNode {
+  return items.map(({ name, qty, value }, index) => (
+    <Row key={index}>
+      <Text variant="label" style={commonStyles.fill}>
+        {qty > 1 ? `${qty} × ${name}` : name}
+      </Text>
+      <Text variant="controlSmall" color="accent">
+        {value}
+      </Text>
+    </Row>
+  ));
+}
+
+export const ResultCard = memo(function ResultCard({ exchange }: { exchange: AssistantExchange }): ReactNode {
+  const styles = useStyles();
+  const { result } = exchange;
+
+  switch (result.kind) {
+    case 'rules':
+      return <RulesCard {...result} />;
+    case 'encounter':
+      return <EncounterCard encounterId={exchange.id} result={result} />;
+    case 'monster':
+      return (
+        <Card>
+          <MonsterStatblock statblock={result.statblock} style={styles.statblock} />
+          <MonsterActions exchange={exchange} systemId={result.statblock.system} />
+        </Card>
+      );
+    case 'monsterDraft':
+      return (
+        <Card>
+          <ScanSummary name={result.draft.name} caption="Scanned statblock" />
+          <MonsterActions exchange={exchange} systemId={result.draft.system} />
+        </Card>
+      );
+    case 'character':
+      return (
+        <Card>
+          <ScanSummary name={result.name} caption="Scanned character sheet" />
+          <CharacterActions exchange={exchange} />
+        </Card>
+      );
+    case 'loot':
+      return (
+        <Card>
+          <LootRows {...result} />
+          <ReviewButton exchange={exchange} />
+        </Card>
+      );
+  }
+});

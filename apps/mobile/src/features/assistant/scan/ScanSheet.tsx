@@ -1,0 +1,66 @@
+import { consumeScanImage, type AssistantExchange } from '@tableside/core/assistant';
+import type { ScanRequest } from '@tableside/core/backendApi';
+import type { ImportedImage } from '@tableside/core/images';
+import { Sheet } from '@tableside/ui/layout';
+import { commonStyles, IconBadge, LoadingState, Row, Text } from '@tableside/ui/primitives';
+import Crop from 'lucide-react-native/icons/crop';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useState, type ReactNode } from 'react';
+import { useSlots } from '../../../app/slots.ts';
+import { ImageImportButtons } from '../../../components/ImageImportButtons.tsx';
+import { useErrorHandler, useServices } from '../../../hooks/index.ts';
+import { FailureNotice } from '../FailureNotice.tsx';
+import { ReviewSheet } from '../results/ReviewSheet.tsx';
+import { useAiAccess } from '../useAiAccess.tsx';
+import { useAiRequest } from '../useAiRequest.ts';
+
+export const SCAN_LABELS = { character: 'Scan sheet', statblock: 'Scan statblock' };
+
+const TIPS = [
+  { icon: Crop, text: 'Lay it flat and fill the frame. Print reads best.' },
+  { icon: ListChecks, text: 'You check every field before it is saved.' },
+  { icon: ShieldCheck, text: 'The photo is read on our server and not kept.' },
+];
+
+interface ScanSheetProps extends Pick<ScanRequest, 'system' | 'subject'> {
+  onClose: () => void;
+}
+
+/** Takes a photo, has it read, and opens the review form. */
+export function ScanSheet({ system, subject, onClose }: ScanSheetProps): ReactNode {
+  const { fileStore } = useServices();
+  const { backendNotice } = useSlots();
+  const handleError = useErrorHandler();
+  const access = useAiAccess('scan');
+  const [exchange, setExchange] = useState<AssistantExchange | null>(null);
+  const { pendingRequest, failure, sendRequest } = useAiRequest(setExchange);
+  if (exchange !== null) return <ReviewSheet exchange={exchange} onClose={onClose} />;
+
+  function scanImage({ imagePath }: ImportedImage): void {
+    consumeScanImage(fileStore, imagePath).then(
+      (image) => sendRequest({ mode: 'scan', system, subject, image }),
+      handleError,
+    );
+  }
+
+  return (
+    <Sheet title={SCAN_LABELS[subject]} subtitle={`Costs ${access.costLabel}`} onClose={onClose}>
+      {pendingRequest?.mode === 'scan' ? (
+        <LoadingState message="Reading the page…" />
+      ) : (
+        <>
+          {TIPS.map(({ icon, text }) => (
+            <Row key={text} gap={12}>
+              <IconBadge icon={icon} size={36} color="accent" />
+              <Text style={commonStyles.fill}>{text}</Text>
+            </Row>
+          ))}
+          {failure && <FailureNotice failure={failure} />}
+          {access.isDisabled ? access.notice : <ImageImportButtons usage="handout" onImport={scanImage} />}
+          {backendNotice}
+        </>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,74 @@
+import { AI_TOKEN_COSTS, type AiMode } from '@tableside/core/backendApi';
+import { formatCount } from '@tableside/core/text';
+import { Notice } from '@tableside/ui/primitives';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useState, type ReactNode } from 'react';
+import { useServices, useUnlockGuard } from '../../hooks/index.ts';
+import { useAuthSession, useBackendQuery } from '../account/backendQueries.ts';
+import { SignInSheet } from '../account/SignInSheet.tsx';
+import { TokenStoreSheet } from '../unlock/TokenStoreSheet.tsx';
+
+const AVAILABILITY_POLL_INTERVAL_MS = 15_000;
+
+export interface AiAccess {
+  /** Such as "2 tokens". */
+  costLabel: string;
+  isDisabled: boolean;
+  /** Says why the mode is disabled. */
+  notice: ReactNode;
+  /** Runs `action`, or asks for the unlock, the sign-in or the tokens that it needs. */
+  guardAction(action: () => void): void;
+  /** The sheet that `guardAction` has opened. */
+  prompt: ReactNode;
+}
+
+/** Returns null if `mode` can be used. The backend is contacted only for a signed-in user. */
+function useUnavailableReason(mode: AiMode, isSignedIn: boolean): string | null {
+  const { hasBackend, aiClient } = useServices();
+
+  async function refreshAvailability(): Promise<AiMode[]> {
+    const [modes] = await Promise.all([aiClient.listAvailableModes(), aiClient.getTokenBalance()]);
+    return modes;
+  }
+
+  const query = useBackendQuery('aiModes', refreshAvailability, {
+    isEnabled: isSignedIn,
+    pollIntervalMs: AVAILABILITY_POLL_INTERVAL_MS,
+  });
+
+  if (!hasBackend) return 'The assistant is unavailable in this copy of Tableside.';
+  if (!isSignedIn) return null;
+  // Unlike isError, this stays true while the query is being repeated.
+  if (query.errorUpdatedAt > query.dataUpdatedAt) return 'You’re offline. AI needs an internet connection.';
+  return query.data?.includes(mode) === false ? 'The server doesn’t offer this at the moment.' : null;
+}
+
+export function useAiAccess(mode: AiMode): AiAccess {
+  const authSession = useAuthSession();
+  const guardEditor = useUnlockGuard();
+  const reason = useUnavailableReason(mode, Boolean(authSession));
+  const [openPrompt, setOpenPrompt] = useState<'signIn' | 'store' | null>(null);
+  const cost = AI_TOKEN_COSTS[mode];
+  const closePrompt = (): void => setOpenPrompt(null);
+
+  function guardTokens(action: () => void): void {
+    if (!authSession) setOpenPrompt('signIn');
+    else if (authSession.tokenBalance < cost) setOpenPrompt('store');
+    else action();
+  }
+
+  return {
+    costLabel: formatCount(cost, 'token'),
+    isDisabled: reason !== null,
+    notice: reason !== null && <Notice level="warning" icon={CloudOff} message={reason} />,
+    // After the trial, tokens are not spent on a result that could not be saved.
+    guardAction: (action) =>
+      mode === 'rules' ? guardTokens(action) : guardEditor(() => guardTokens(action)),
+    prompt: (
+      <>
+        {openPrompt === 'signIn' && <SignInSheet onClose={closePrompt} />}
+        {openPrompt === 'store' && <TokenStoreSheet requiredTokenCount={cost} onClose={closePrompt} />}
+      </>
+    ),
+  };
+}

@@ -1,0 +1,3 @@
+export * from './exchanges.ts';
+export * from './requests.ts';
+export * from './tables.ts';
