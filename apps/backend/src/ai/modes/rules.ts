@@ -1,10 +1,11 @@
 import { BackendError, type AiResult, type ModeRequest } from '@tableside/core/backendApi';
 import { getGameSystem } from '@tableside/core/gameSystems';
 import { z } from 'zod';
-import type { GameContent } from '../gameContent.ts';
+import type { GameContent, Passage } from '../gameContent.ts';
 import { createAnswerFormat } from '../modelClient.ts';
 import type { AskModel } from './common.ts';
 
+const SEARCH_HIT_COUNT = 30;
 const PASSAGE_COUNT = 5;
 const PREVIOUS_PROMPT_PASSAGE_COUNT = 2;
 
@@ -18,15 +19,25 @@ const ANSWER_FORMAT = createAnswerFormat(
   }),
 );
 
+/** BM25 prefers short texts, so an entry that `question` names is moved ahead of the others. */
+function findPassages({ searchPassages }: GameContent, question: string, limit: number): Passage[] {
+  const lowerCaseQuestion = question.toLowerCase();
+  const getNamedLength = ({ name }: Passage): number =>
+    ` ${lowerCaseQuestion}`.includes(` ${name.toLowerCase()}`) ? name.length : 0;
+  return searchPassages(question, SEARCH_HIT_COUNT)
+    .sort((first, second) => getNamedLength(second) - getNamedLength(first))
+    .slice(0, limit);
+}
+
 export async function answerRulesQuestion(
   { system, prompt, previousPrompt }: ModeRequest<'rules'>,
-  { searchPassages }: GameContent,
+  content: GameContent,
   askModel: AskModel,
 ): Promise<AiResult> {
   const passages = [
     ...new Set([
-      ...searchPassages(prompt, PASSAGE_COUNT),
-      ...searchPassages(previousPrompt ?? '', PREVIOUS_PROMPT_PASSAGE_COUNT),
+      ...findPassages(content, prompt, PASSAGE_COUNT),
+      ...findPassages(content, previousPrompt ?? '', PREVIOUS_PROMPT_PASSAGE_COUNT),
     ]),
   ];
   if (passages.length === 0) throw new BackendError('noMatchingRules');
