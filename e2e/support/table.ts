@@ -1,5 +1,6 @@
 import path from 'node:path';
 import type { Browser, Page, ViewportSize } from '@playwright/test';
+import type { BuildSettings } from '@tableside/core/backendClients';
 import { DAY_MS } from '@tableside/core/entitlement';
 import { formatInvitationUrl } from '@tableside/core/pairing';
 import { PROTOCOL_VERSION } from '@tableside/core/protocol';
@@ -34,6 +35,7 @@ export interface TableOptions {
   seedData?: (core: TestCore) => Promise<unknown>;
   seed?: number;
   trialDay?: number;
+  buildSettings?: BuildSettings;
   addresses?: NetworkAddress[];
 }
 
@@ -81,6 +83,7 @@ export async function startTable(browser: Browser, options: TableOptions = {}): 
 
   const serverOptions = {
     webDirectory: WEB_DIRECTORY,
+    buildSettings: options.buildSettings,
     dataDirectory,
     port: 0,
     tcpServer: services.tcpServer,

@@ -29,6 +29,8 @@ export interface AiClient {
   sendRequest(request: AiRequest): Promise<AiResult>;
 }
 
+export type PurchaseStatuses = Partial<Record<ProductId, PurchaseStatus>>;
+
 export interface EntitlementClient {
   /** Verifies the signature of the cached unlock, without a request. */
   hasUnlock(): Promise<boolean>;
@@ -36,8 +38,11 @@ export interface EntitlementClient {
   /** Returns an empty array if the backend cannot verify purchases from this device's store. */
   listPrices(): Promise<ProductPrice[]>;
   purchaseProduct(productId: ProductId): Promise<PurchaseStatus>;
-  /** Redeems unfinished purchases, exchanges the unlock with the account, and applies refunds. */
-  syncPurchases(): Promise<void>;
+  /**
+   * Redeems unfinished purchases, exchanges the unlock with the account, and applies refunds. Resolves
+   * to the status of the most recent purchase of each product that this client has redeemed.
+   */
+  syncPurchases(): Promise<PurchaseStatuses>;
   /** Like `syncPurchases`, but the store may ask for a password. Resolves to `hasUnlock()`. */
   restorePurchases(): Promise<boolean>;
 }

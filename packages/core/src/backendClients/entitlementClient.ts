@@ -7,7 +7,7 @@ import {
   type PurchaseStatus,
 } from '../backendApi/index.ts';
 import type { ErrorReporter } from '../services/index.ts';
-import type { AiClient, AuthClient, EntitlementClient, PurchaseStore } from './backendClients.ts';
+import type { AiClient, AuthClient, EntitlementClient, PurchaseStatuses, PurchaseStore } from './backendClients.ts';
 import type { UnlockCache } from './unlockCache.ts';
 
 interface EntitlementClientOptions {
@@ -21,6 +21,7 @@ interface EntitlementClientOptions {
 
 export function createEntitlementClient(options: EntitlementClientOptions): EntitlementClient {
   const { callApi, authClient, aiClient, unlockCache, purchaseStore, errorReporter } = options;
+  const statuses: PurchaseStatuses = {};
 
   async function hasUnlock(): Promise<boolean> {
     return (await unlockCache.getSignedUnlock()) !== null;
@@ -35,6 +36,7 @@ export function createEntitlementClient(options: EntitlementClientOptions): Enti
   async function redeemPurchase(proof: PurchaseProof): Promise<PurchaseStatus> {
     const sessionToken = (await authClient.getSession())?.sessionToken;
     const { status, signedUnlock } = await callApi('redeemPurchase', proof, sessionToken);
+    statuses[proof.productId] = status;
     if (status === 'pending') return status;
 
     if (signedUnlock !== null) await unlockCache.setSignedUnlock(signedUnlock);
@@ -55,7 +57,7 @@ export function createEntitlementClient(options: EntitlementClientOptions): Enti
     }
   }
 
-  async function syncPurchases(): Promise<void> {
+  async function syncPurchases(): Promise<PurchaseStatuses> {
     await checkUnlock();
     for (const proof of await purchaseStore.listPurchases()) {
       try {
@@ -65,6 +67,7 @@ export function createEntitlementClient(options: EntitlementClientOptions): Enti
         if (!hasErrorCode(error, 'signedOut', 'invalidPurchase')) throw error;
       }
     }
+    return { ...statuses };
   }
 
   purchaseStore.onDeferredPurchase((proof) => {
@@ -85,6 +88,7 @@ export function createEntitlementClient(options: EntitlementClientOptions): Enti
       // Nobody is asked to pay while the backend cannot grant the purchase.
       if (!(await isStoreSupported())) throw new BackendError('storeUnavailable');
 
+      statuses[productId] = undefined;
       const order = await purchaseStore.orderProduct(productId, authSession);
       if (order.status !== 'ordered') return order.status;
       try {

@@ -6,6 +6,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useActiveCampaign } from '../../hooks/index.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
+import { AssistantButton } from '../assistant/AssistantButton.tsx';
 import { EntryBrowser } from './browser/EntryBrowser.tsx';
 import { SearchResults } from './browser/SearchResults.tsx';
 import { EntryPane } from './detail/EntryPane.tsx';
@@ -84,7 +85,7 @@ export function ToolkitScreen(): ReactNode {
     <SafeArea>
       <View style={styles.panes}>
         <View style={isWide ? { width: listWidth } : commonStyles.fill}>
-          <Pane title="Toolkit" subtitle={campaign.name}>
+          <Pane title="Toolkit" subtitle={campaign.name} actions={<AssistantButton />}>
             <View style={styles.search}>
               <SearchField
                 label={`Search rules, monsters, ${hasSpells ? 'spells' : 'gear'}, notes`}

@@ -2,7 +2,6 @@ import {
   AI_TOKEN_COSTS,
   PRODUCT_TOKEN_COUNTS,
   TOKEN_PACK_IDS,
-  type ProductId,
 } from '@tableside/core/backendApi';
 import { formatCount } from '@tableside/core/text';
 import { Sheet } from '@tableside/ui/layout';
@@ -10,7 +9,7 @@ import { Button, Column, IconBadge, ListRow, Notice, Text } from '@tableside/ui/
 import Coins from 'lucide-react-native/icons/coins';
 import Crown from 'lucide-react-native/icons/crown';
 import Gem from 'lucide-react-native/icons/gem';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSlots } from '../../app/slots.ts';
 import { useAuthSession } from '../account/backendQueries.ts';
@@ -35,12 +34,6 @@ export function TokenStoreSheet({ requiredTokenCount = 0, onClose }: TokenStoreS
   const tokenBalance = useAuthSession()?.tokenBalance ?? 0;
   const { backendNotice } = useSlots();
   const purchase = usePurchase();
-  const [balanceAtOrder, setBalanceAtOrder] = useState(Infinity);
-
-  function buyPack(productId: ProductId): void {
-    setBalanceAtOrder(tokenBalance);
-    purchase.buyProduct(productId);
-  }
 
   return (
     <Sheet title="Buy tokens" subtitle={`You have ${formatCount(tokenBalance, 'token')}`} onClose={onClose}>
@@ -70,7 +63,7 @@ export function TokenStoreSheet({ requiredTokenCount = 0, onClose }: TokenStoreS
                   disabled={price === undefined || purchase.activeProductId !== null}
                   isBusy={purchase.isLoadingPrices || purchase.activeProductId === productId}
                   style={styles.price}
-                  onPress={() => buyPack(productId)}
+                  onPress={() => purchase.buyProduct(productId)}
                 />
               }
             />
@@ -78,7 +71,7 @@ export function TokenStoreSheet({ requiredTokenCount = 0, onClose }: TokenStoreS
         })}
       </Column>
       <PurchaseNotice
-        status={tokenBalance > balanceAtOrder ? 'granted' : purchase.status}
+        status={purchase.status}
         error={purchase.error}
       />
       <Text variant="caption" color="textMuted">

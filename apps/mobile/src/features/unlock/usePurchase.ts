@@ -27,7 +27,7 @@ export function usePurchase(): Purchase {
     mutationFn: entitlementClient.purchaseProduct,
     onError: useUnexpectedErrorReporter(),
   });
-  useBackendQuery('pendingPurchases', entitlementClient.syncPurchases, {
+  const sync = useBackendQuery(`order ${order.submittedAt}`, entitlementClient.syncPurchases, {
     isEnabled: order.data === 'pending',
     pollIntervalMs: PENDING_POLL_INTERVAL_MS,
   });
@@ -37,7 +37,7 @@ export function usePurchase(): Purchase {
     getPrice: (id) => prices.data?.find(({ productId }) => productId === id)?.displayPrice,
     isLoadingPrices: prices.isPending,
     activeProductId: order.isPending ? order.variables : null,
-    status: order.data,
+    status: (order.variables && sync.data?.[order.variables]) ?? order.data,
     error: order.error ?? priceError,
     buyProduct: order.mutate,
   };

@@ -1,0 +1,238 @@
+import { createHttpBackendClients } from '@tableside/core/backendClients';
+import { FAKE_SIGN_IN_CODE } from '@tableside/dev/fakes';
+import { addTestCharacter } from '@tableside/test';
+import { screen } from '@testing-library/react-native';
+import { createTestServices, fillField, pressControl, renderApp, restartApp } from '../../testing/index.ts';
+
+const EMAIL = 'gm@example.test';
+
+async function createSignedInServices(behavior = {}) {
+  const services = createTestServices();
+  await services.authClient.requestCode(EMAIL);
+  await services.authClient.verifyCode(EMAIL, FAKE_SIGN_IN_CODE);
+  Object.assign(services.fakeBackend.behavior, behavior);
+  return services;
+}
+
+async function openAssistant(services, options = {}) {
+  await renderApp({ initialTab: 'Toolkit', services, ...options });
+  await pressControl('AI assistant');
+  return services;
+}
+
+async function sendMessage(modeLabel, text) {
+  await pressControl(modeLabel, 'tab');
+  await fillField('Message', text);
+  await pressControl('Send for 1 token');
+}
+
+async function scanSheet(services, options = {}) {
+  await renderApp({ services, ...options });
+  await pressControl('Party', 'tab');
+  await pressControl('Scan sheet');
+  await pressControl('Take photo');
+}
+
+test('acceptance 10: an AI action while signed out prompts for sign-in at no cost', async () => {
+  const { fakeBackend } = await openAssistant(createTestServices());
+
+  await sendMessage('Rules', 'How does grappling work?');
+
+  expect(await screen.findByRole('heading', { name: 'Sign in' })).toBeOnTheScreen();
+  expect(fakeBackend.aiRequests).toEqual([]);
+});
+
+test('signing in with the emailed code shows the starter tokens', async () => {
+  await openAssistant(createTestServices());
+  await pressControl('Sign in');
+
+  await fillField('Email', ' GM@example.test ');
+  await pressControl('Email me a code');
+  await fillField('Six-digit code', '123 456');
+  await pressControl('Confirm code');
+
+  expect(await screen.findByText('25 tokens')).toBeOnTheScreen();
+});
+
+test('a wrong code is explained beside its field', async () => {
+  await openAssistant(createTestServices());
+  await pressControl('Sign in');
+  await fillField('Email', EMAIL);
+  await pressControl('Email me a code');
+
+  await fillField('Six-digit code', '000000');
+  await pressControl('Confirm code');
+
+  expect(await screen.findByText('That code is wrong or has expired.')).toBeOnTheScreen();
+});
+
+test('a citation opens its panel', async () => {
+  await openAssistant(await createSignedInServices());
+  await sendMessage('Rules', 'How does grappling work?');
+
+  await pressControl('Open Grappled');
+
+  expect(await screen.findByRole('button', { name: 'Send to display' })).toBeOnTheScreen();
+});
+
+test('the chat outlasts a restart', async () => {
+  const services = await openAssistant(await createSignedInServices());
+  await sendMessage('Rules', 'How does grappling work?');
+  await screen.findByText(/has a speed of 0/);
+
+  await restartApp(services);
+  await pressControl('Toolkit', 'tab');
+  await pressControl('AI assistant');
+
+  expect(await screen.findByText(/has a speed of 0/)).toBeOnTheScreen();
+});
+
+test('Try again after "AI busy" repeats the same requestId', async () => {
+  const { fakeBackend } = await openAssistant(await createSignedInServices({ aiErrorCode: 'busy' }));
+  await sendMessage('Rules', 'How does grappling work?');
+  await screen.findByText('AI busy, try again');
+  fakeBackend.behavior.aiErrorCode = null;
+
+  await pressControl('Try again');
+
+  expect(await screen.findByText('24 tokens')).toBeOnTheScreen();
+  expect(new Set(fakeBackend.aiRequests.map(({ requestId }) => requestId)).size).toBe(1);
+});
+
+test('an action without enough tokens opens the store', async () => {
+  const services = await createSignedInServices();
+  for (let count = 0; count < 24; count++) {
+    await services.aiClient.sendRequest({ mode: 'rules', system: 'dnd5e', prompt: 'Prone' });
+  }
+  await openAssistant(services);
+
+  await pressControl('Scan', 'tab');
+  await pressControl('Scan statblock');
+
+  expect(await screen.findByText('Not enough tokens. That costs 2 tokens.')).toBeOnTheScreen();
+});
+
+test('a token pack raises the balance', async () => {
+  await openAssistant(await createSignedInServices());
+
+  await pressControl('Buy tokens');
+  await pressControl('Buy 50 tokens for $1.99');
+
+  expect(await screen.findByText('You have 75 tokens')).toBeOnTheScreen();
+});
+
+describe('an encounter', () => {
+  async function generateEncounter() {
+    const seedData = (core, campaign) => addTestCharacter(core, campaign, { name: 'Mara Vell' });
+    const services = await openAssistant(await createSignedInServices(), { seedData });
+    await sendMessage('Encounter', 'Goblins');
+    await screen.findByText('4 × Goblin');
+    return services;
+  }
+
+  test('is requested without the names of the party', async () => {
+    const { fakeBackend } = await generateEncounter();
+
+    expect(fakeBackend.aiRequests).toMatchObject([{ party: [{ name: 'Character' }] }]);
+  });
+
+  test('is saved from its card', async () => {
+    await generateEncounter();
+
+    await pressControl('Save encounter');
+
+    expect(await screen.findByText('In your Encounters')).toBeOnTheScreen();
+  });
+
+  test('runs from its card', async () => {
+    await generateEncounter();
+
+    await pressControl(/^Run/);
+
+    expect(await screen.findByText('Goblin 4')).toBeOnTheScreen();
+  });
+});
+
+test('a generated monster is saved through the review form', async () => {
+  await openAssistant(await createSignedInServices(), { system: 'pirateborg' });
+  await sendMessage('Monster', 'A drowned chaplain');
+
+  await pressControl('Review and save');
+  await pressControl(/^Save/);
+
+  expect(await screen.findByText('In your Bestiary')).toBeOnTheScreen();
+});
+
+test('a field that a sheet scan did not read is empty in the review form', async () => {
+  await scanSheet(await createSignedInServices());
+
+  expect(await screen.findByText('Not read')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Initiative')).toHaveDisplayValue('');
+});
+
+test('a field that a statblock scan did not read is empty in the review form', async () => {
+  await openAssistant(await createSignedInServices());
+
+  await pressControl('Scan', 'tab');
+  await pressControl('Scan statblock');
+  await pressControl('Choose photo');
+
+  expect(await screen.findByLabelText('Armor Class')).toHaveDisplayValue('');
+});
+
+test('a scanned character joins the party after its review', async () => {
+  await scanSheet(await createSignedInServices(), { system: 'pirateborg' });
+
+  await fillField('Devil’s Luck', '2');
+  await pressControl('Add to party');
+
+  expect(await screen.findByRole('button', { name: /Salt Annie/ })).toBeOnTheScreen();
+});
+
+test('AI loot is added through the review form', async () => {
+  await renderApp({ services: await createSignedInServices() });
+  await pressControl('Loot', 'tab');
+  await pressControl('Roll loot');
+
+  await pressControl(/Describe the treasure/);
+  await pressControl('Generate for 1 token');
+  await pressControl('Add 2 items');
+
+  expect(await screen.findByText('Silver reliquary')).toBeOnTheScreen();
+});
+
+test('Scan sheet is disabled with a note while offline', async () => {
+  await renderApp({ services: await createSignedInServices({ isOnline: false }) });
+
+  await pressControl('Party', 'tab');
+
+  expect(await screen.findByText(/You’re offline/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Scan sheet' })).toBeDisabled();
+});
+
+test('a mode that the backend cannot serve sends no request', async () => {
+  const { fakeBackend } = await openAssistant(await createSignedInServices({ aiModes: ['scan'] }));
+  await screen.findByText('The server doesn’t offer this at the moment.');
+
+  await sendMessage('Rules', 'How does grappling work?');
+
+  expect(fakeBackend.aiRequests).toEqual([]);
+});
+
+test('a build without a backend says that the assistant is unavailable', async () => {
+  const services = createTestServices();
+
+  await openAssistant({ ...services, ...createHttpBackendClients(services, { backend: null }) });
+
+  expect(await screen.findByText('The assistant is unavailable')).toBeOnTheScreen();
+});
+
+test('deleting the account in Settings signs out', async () => {
+  await renderApp({ services: await createSignedInServices() });
+  await pressControl('Settings');
+
+  await pressControl('Delete account');
+  await pressControl('Delete');
+
+  expect(await screen.findByRole('button', { name: /^Sign in/ })).toBeOnTheScreen();
+});

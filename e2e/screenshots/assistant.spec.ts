@@ -1,0 +1,111 @@
+import { startTestBackend } from '@tableside/backend/testing';
+import { createSampleCampaign } from '@tableside/dev/sampleCampaign';
+import { choosePrintedPage, confirmCode, getBuildSettings, requestCode } from '../support/backend.ts';
+import { fillField, pressControl } from '../support/index.ts';
+import { defineScenario } from './capture.ts';
+
+async function startWithBackend({ system, startTable, capturePage }, options = {}) {
+  const backend = await startTestBackend();
+  const { gm } = await startTable({
+    seedData: (core) => createSampleCampaign(core, system),
+    buildSettings: getBuildSettings(backend),
+    ...options,
+  });
+
+  async function captureWithText(text, name) {
+    await gm.getByText(text).last().waitFor();
+    await capturePage(gm, name);
+  }
+
+  return { backend, gm, captureWithText };
+}
+
+async function openAssistant(gm) {
+  await pressControl(gm, 'Toolkit', 'tab');
+  await pressControl(gm, 'AI assistant');
+}
+
+async function sendMessage(gm, modeLabel, text) {
+  await pressControl(gm, modeLabel, 'tab');
+  await fillField(gm, 'Message', text);
+  await pressControl(gm, 'Send for 1 token');
+}
+
+defineScenario('assistant', async (context) => {
+  const { backend, gm, captureWithText } = await startWithBackend(context);
+  await openAssistant(gm);
+  await captureWithText('25 free tokens', 'signedOut');
+  await pressControl(gm, 'Sign in');
+  await captureWithText('Email me a code', 'signInEmail');
+  await requestCode(gm);
+  await captureWithText('Confirm code', 'signInCode');
+  await confirmCode(gm, backend);
+
+  await sendMessage(gm, 'Rules', 'What happens at 0 HP?');
+  await captureWithText('Check the source', 'rules');
+  const releaseResponses = backend.model.holdResponses();
+  await sendMessage(gm, 'Encounter', 'Undead in a flooded crypt');
+  await captureWithText('Thinking…', 'thinking');
+  releaseResponses();
+  await captureWithText('Save encounter', 'encounter');
+  await sendMessage(gm, 'Monster', 'Something drowned that lures travellers');
+  await captureWithText('Review and save', 'monster');
+
+  await pressControl(gm, 'Scan', 'tab');
+  await pressControl(gm, 'Scan sheet');
+  await captureWithText('Choose photo', 'scan');
+  await choosePrintedPage(gm, ['Name: Juno Pike', 'Class: Sorcerer', 'Level: 3', 'Max HP: 17']);
+  await captureWithText('Review character', 'scanReview');
+  await pressControl(gm, 'Close');
+
+  backend.model.setResponse({ status: 503, body: {} });
+  await sendMessage(gm, 'Rules', 'How does resting work?');
+  await captureWithText('AI busy, try again', 'busy');
+  await backend.database.queryRows('update profiles set token_balance = 0');
+  await pressControl(gm, 'Try again');
+  await gm.getByText('You’re out of tokens').waitFor();
+  await sendMessage(gm, 'Rules', 'How does resting work?');
+  await captureWithText('$1.99', 'outOfTokens');
+  await pressControl(gm, 'Buy 50 tokens for $1.99');
+  await captureWithText('Waiting for the payment', 'purchasePending');
+  backend.stripe.payOpenSessions();
+  await captureWithText('Purchase complete', 'purchaseComplete');
+  await pressControl(gm, 'Close');
+
+  await backend.close();
+  await pressControl(gm, 'Send for 1 token');
+  await captureWithText('You’re offline', 'offline');
+});
+
+defineScenario('account', async (context) => {
+  const { backend, gm, captureWithText } = await startWithBackend(context, { trialDay: 5 });
+  await pressControl(gm, 'Loot', 'tab');
+  await pressControl(gm, 'Roll loot');
+  await captureWithText('Describe the treasure', 'lootSources');
+  await pressControl(gm, /Describe the treasure/);
+  await requestCode(gm);
+  await confirmCode(gm, backend);
+  await pressControl(gm, /Describe the treasure/);
+  await captureWithText('Whose treasure is it?', 'aiLoot');
+  await pressControl(gm, 'Generate for 1 token');
+  await captureWithText('Review loot', 'aiLootReview');
+  await pressControl(gm, /^Add \d items/);
+
+  await pressControl(gm, 'Settings');
+  await captureWithText('Delete account', 'settings');
+  await pressControl(gm, 'Delete account');
+  await captureWithText('Delete your account?', 'deletion');
+  await pressControl(gm, 'Cancel');
+  await pressControl(gm, /^Trial/);
+  await captureWithText('Unlock for $19.99', 'unlock');
+  await pressControl(gm, 'Unlock for $19.99');
+  await gm.getByText('Waiting for the payment').waitFor();
+  backend.stripe.sessions[0].status = 'expired';
+  await captureWithText('Purchase cancelled', 'unlockCancelled');
+});
+
+defineScenario('noBackend', async ({ system, startTable, capturePage }) => {
+  const { gm } = await startTable({ seedData: (core) => createSampleCampaign(core, system) });
+  await openAssistant(gm);
+  await capturePage(gm, 'assistant');
+});
