@@ -15,6 +15,9 @@ const SLOTS = {
 };
 
 export function DevApp({ deviceServices }: { deviceServices: DeviceServices }): ReactNode {
-  const [services] = useState(() => ({ ...deviceServices, ...createFakeBackend().createClients(deviceServices) }));
+  const [services] = useState(() => ({
+    ...deviceServices,
+    ...createFakeBackend().createClients(deviceServices),
+  }));
   return <App services={services} slots={SLOTS} />;
 }

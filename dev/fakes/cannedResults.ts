@@ -51,7 +51,8 @@ const CANNED_RESULTS: Record<GameSystemId, CannedResults> = {
   dnd5e: {
     rules: {
       kind: 'rules',
-      answer: 'A grappled creature has a speed of 0 until the grappler lets go or is incapacitated.',
+      answer:
+        'A grappled creature has a speed of 0 until the grappler lets go or is incapacitated.',
       citations: [{ entryId: 'dnd5e:condition-grappled', name: 'Grappled' }],
     },
     encounter: {
@@ -76,8 +77,17 @@ const CANNED_RESULTS: Record<GameSystemId, CannedResults> = {
       kind: 'monsterDraft',
       draft: { ...BOG_LANTERN, ac: undefined, unreadFields: ['ac'], unreadText: [] },
     },
-    character: { kind: 'character', system: 'dnd5e', name: 'Mara Vell', class: 'Rogue', level: 3, maxHp: 21, ac: 14, passivePerception: 13,
-      saves: { str: 0, dex: 5, con: 1, int: 3, wis: 1, cha: 2 } },
+    character: {
+      kind: 'character',
+      system: 'dnd5e',
+      name: 'Mara Vell',
+      class: 'Rogue',
+      level: 3,
+      maxHp: 21,
+      ac: 14,
+      passivePerception: 13,
+      saves: { str: 0, dex: 5, con: 1, int: 3, wis: 1, cha: 2 },
+    },
   },
   pirateborg: {
     rules: {
@@ -107,8 +117,16 @@ const CANNED_RESULTS: Record<GameSystemId, CannedResults> = {
       kind: 'monsterDraft',
       draft: { ...BILGE_SAINT, hp: undefined, unreadFields: ['hp'], unreadText: [] },
     },
-    character: { kind: 'character', system: 'pirateborg', name: 'Salt Annie', class: 'Swashbuckler', maxHp: 9, armorTier: 1, luckDie: 2,
-      abilities: { strength: 1, agility: 2, presence: 0, toughness: 1, spirit: -1 } },
+    character: {
+      kind: 'character',
+      system: 'pirateborg',
+      name: 'Salt Annie',
+      class: 'Swashbuckler',
+      maxHp: 9,
+      armorTier: 1,
+      luckDie: 2,
+      abilities: { strength: 1, agility: 2, presence: 0, toughness: 1, spirit: -1 },
+    },
   },
 };
 

@@ -23,7 +23,10 @@ import { createFakeAccounts, type FakeAccount } from './fakeAccounts.ts';
 import { createFakePurchases, FAKE_PUBLIC_KEY } from './fakePurchases.ts';
 
 type Handlers = {
-  [Name in EndpointName]: (request: ApiRequest<Name>, account: FakeAccount | null) => ApiResponse<Name>;
+  [Name in EndpointName]: (
+    request: ApiRequest<Name>,
+    account: FakeAccount | null,
+  ) => ApiResponse<Name>;
 };
 
 export interface FakeBehavior {
@@ -96,7 +99,8 @@ export function createFakeBackend(): FakeBackend {
     },
     runAi: (request, account) => runAi(request, requireAccount(account)),
     redeemPurchase: purchases.redeemPurchase,
-    checkUnlock: ({ signedUnlock }, account) => purchases.checkUnlock(signedUnlock !== null, account),
+    checkUnlock: ({ signedUnlock }, account) =>
+      purchases.checkUnlock(signedUnlock !== null, account),
     listCheckoutPrices: refuseCheckout,
     createCheckout: refuseCheckout,
   };

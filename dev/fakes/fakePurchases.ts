@@ -12,7 +12,8 @@ import type { FakeAccount } from './fakeAccounts.ts';
 
 // One unlock, signed with a key that was then discarded. No production build has this public key.
 export const FAKE_PUBLIC_KEY = '81972339d4392fb57ffb614e74746630d880de8d35ad7f9e090d5267f8b3aed7';
-const SIGNED_UNLOCK = 'eyJhbGciOiJFZERTQSJ9.eyJzdWIiOiJmYWtlIn0.KLFpsXtm3PsILLW74q2MpWnc4i25ik8gD_UU4N1M_4wPCPVUV7O0BMrbaD5TLS5a-ADlqwwFaQafcEJcXtLRBA';
+const SIGNED_UNLOCK =
+  'eyJhbGciOiJFZERTQSJ9.eyJzdWIiOiJmYWtlIn0.KLFpsXtm3PsILLW74q2MpWnc4i25ik8gD_UU4N1M_4wPCPVUV7O0BMrbaD5TLS5a-ADlqwwFaQafcEJcXtLRBA';
 
 const PRICES: Record<ProductId, string> = {
   unlock: '$19.99',

@@ -1,6 +1,11 @@
 import { startTestBackend } from '@tableside/backend/testing';
 import { createSampleCampaign } from '@tableside/dev/sampleCampaign';
-import { choosePrintedPage, confirmCode, getBuildSettings, requestCode } from '../support/backend.ts';
+import {
+  choosePrintedPage,
+  confirmCode,
+  getBuildSettings,
+  requestCode,
+} from '../support/backend.ts';
 import { fillField, pressControl } from '../support/index.ts';
 import { defineScenario } from './capture.ts';
 

@@ -1,6 +1,11 @@
 import { startJsonServer, startTestBackend } from '@tableside/backend/testing';
 import { createActiveCampaign } from '@tableside/test';
-import { choosePrintedPage, confirmCode, getBuildSettings, requestCode } from '../support/backend.ts';
+import {
+  choosePrintedPage,
+  confirmCode,
+  getBuildSettings,
+  requestCode,
+} from '../support/backend.ts';
 import { expect, pressControl, test } from '../support/index.ts';
 
 const seedData = (core) => createActiveCampaign(core);
@@ -21,7 +26,11 @@ test('the desktop app scans a sheet through the real backend', async ({ startTab
 
 test('a paid checkout unlocks the desktop app', async ({ startTable }) => {
   const backend = await startTestBackend();
-  const { gm } = await startTable({ seedData, trialDay: 8, buildSettings: getBuildSettings(backend) });
+  const { gm } = await startTable({
+    seedData,
+    trialDay: 8,
+    buildSettings: getBuildSettings(backend),
+  });
   await pressControl(gm, 'NPCs', 'tab');
   await pressControl(gm, 'Add NPC');
   const paymentPage = gm.waitForEvent('popup');

@@ -21,7 +21,11 @@ async function startRealBackend() {
     completePayments: stripe.payOpenSessions,
     async refundPurchases() {
       for (const { payment_intent } of stripe.sessions) {
-        await stripe.sendWebhook(url, 'charge.refunded', { payment_intent, amount: 1, amount_refunded: 1 });
+        await stripe.sendWebhook(url, 'charge.refunded', {
+          payment_intent,
+          amount: 1,
+          amount_refunded: 1,
+        });
       }
     },
   };
@@ -67,7 +71,9 @@ describe.each([
   test('a code works once', async () => {
     const { verifyCode } = await signInDevice();
 
-    expect(await getErrorCode(verifyCode(TEST_EMAIL, backend.readCode(TEST_EMAIL)))).toBe('wrongCode');
+    expect(await getErrorCode(verifyCode(TEST_EMAIL, backend.readCode(TEST_EMAIL)))).toBe(
+      'wrongCode',
+    );
   });
 
   test('onSessionChange reports each change of the session', async () => {
@@ -131,7 +137,10 @@ describe.each([
   });
 
   test('listPrices has a formatted price for the unlock', async () => {
-    expect(await startDevice().listPrices()).toContainEqual({ productId: 'unlock', displayPrice: '$19.99' });
+    expect(await startDevice().listPrices()).toContainEqual({
+      productId: 'unlock',
+      displayPrice: '$19.99',
+    });
   });
 
   test('an unlock that was bought without an account outlasts a restart during an outage', async () => {
@@ -181,7 +190,10 @@ describe.each([
     const device = startDevice();
     backend.deferPayments();
 
-    expect([await device.purchaseProduct('unlock'), await device.hasUnlock()]).toEqual(['pending', false]);
+    expect([await device.purchaseProduct('unlock'), await device.hasUnlock()]).toEqual([
+      'pending',
+      false,
+    ]);
   });
 
   test('a pending token pack reaches the cached balance at the sync after its payment', async () => {

@@ -3,7 +3,10 @@ import { z } from 'zod';
 import { parsePrivateKey } from './purchases/signedUnlock.ts';
 
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
-const filePathSchema = z.string().trim().refine(existsSync, 'Expected the path of an existing file');
+const filePathSchema = z
+  .string()
+  .trim()
+  .refine(existsSync, 'Expected the path of an existing file');
 
 const privateKeySchema = z.string().transform((text, context) => {
   try {

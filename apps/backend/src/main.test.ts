@@ -61,7 +61,9 @@ test('the log holds no user content', async () => {
   await causeQueryError(backend);
 
   expect(backend.readLog()).toContain('"code":"23514"');
-  expect(backend.readLog()).not.toMatch(new RegExp(`secret|example\\.test|${backend.sessionToken}`));
+  expect(backend.readLog()).not.toMatch(
+    new RegExp(`secret|example\\.test|${backend.sessionToken}`),
+  );
 });
 
 test('the event that Sentry receives holds no user content', async () => {

@@ -13,7 +13,9 @@ import { createAssistant } from './assistant.ts';
 import { loadGameContent } from './gameContent.ts';
 
 const gameContent = await loadGameContent();
-const BLANK_PNG = await sharp({ create: { width: 40, height: 4, channels: 3, background: 'white' } })
+const BLANK_PNG = await sharp({
+  create: { width: 40, height: 4, channels: 3, background: 'white' },
+})
   .png()
   .toBuffer();
 const SCAN_REQUEST = { mode: 'scan', subject: 'character', image: BLANK_PNG.toString('base64') };
@@ -21,7 +23,12 @@ const SCAN_REQUEST = { mode: 'scan', subject: 'character', image: BLANK_PNG.toSt
 async function startAssistant(modelAnswer) {
   const model = await startModelServer();
   if (modelAnswer) model.setResponse(createCompletion(modelAnswer));
-  const config = { MODEL_URL: model.url, MODEL_HAS_VISION: true, MODEL_CONCURRENCY: 1, OCR_CONCURRENCY: 1 };
+  const config = {
+    MODEL_URL: model.url,
+    MODEL_HAS_VISION: true,
+    MODEL_CONCURRENCY: 1,
+    OCR_CONCURRENCY: 1,
+  };
   const { answerRequest } = createAssistant(config, gameContent);
   const sendRequest = (request) =>
     answerRequest({ system: 'dnd5e', prompt: '', ...request }, new AbortController().signal);
@@ -52,11 +59,16 @@ test('a follow-up question also retrieves the passages of the previous one', asy
 test('a rules answer that cites no passage is refused', async () => {
   const { sendRequest } = await startAssistant({ passageNumbers: [], answer: 'Probably.' });
 
-  expect(await getErrorCode(sendRequest({ mode: 'rules', prompt: 'Prone' }))).toBe('noMatchingRules');
+  expect(await getErrorCode(sendRequest({ mode: 'rules', prompt: 'Prone' }))).toBe(
+    'noMatchingRules',
+  );
 });
 
 test('no question is read as search syntax', () => {
-  const fragment = fc.oneof(fc.constantFrom('"', '*', ' NEAR(', ' AND ', 'title:', '-'), fc.string({ unit: 'binary' }));
+  const fragment = fc.oneof(
+    fc.constantFrom('"', '*', ' NEAR(', ' AND ', 'title:', '-'),
+    fc.string({ unit: 'binary' }),
+  );
   fc.assert(
     fc.property(fc.array(fragment), (fragments) => {
       expect(gameContent.dnd5e.searchPassages(`prone ${fragments.join('')}`, 1)).toHaveLength(1);
@@ -65,29 +77,52 @@ test('no question is read as search syntax', () => {
 });
 
 test('an encounter uses the bestiary creatures that match the prompt', async () => {
-  const answer = { groups: [{ creature: 'Goblin', count: 10 }], name: 'Raid', description: 'Dusk.' };
+  const answer = {
+    groups: [{ creature: 'Goblin', count: 10 }],
+    name: 'Raid',
+    description: 'Dusk.',
+  };
   const { sendRequest } = await startAssistant(answer);
   const party = Array(4).fill({ ...EMPTY_DND5E_CHARACTER, level: 3 });
 
-  const result = await sendRequest({ mode: 'encounter', prompt: 'goblins', difficulty: 'easy', party });
+  const result = await sendRequest({
+    mode: 'encounter',
+    prompt: 'goblins',
+    difficulty: 'easy',
+    party,
+  });
 
   expect(result.entries).toEqual([{ monsterId: 'dnd5e:goblin', count: 5 }]);
 });
 
 test('an encounter with an invented creature is refused', async () => {
-  const answer = { groups: [{ creature: 'Gloomfang', count: 1 }], name: 'Raid', description: 'Dusk.' };
+  const answer = {
+    groups: [{ creature: 'Gloomfang', count: 1 }],
+    name: 'Raid',
+    description: 'Dusk.',
+  };
   const { sendRequest } = await startAssistant(answer);
 
-  const response = sendRequest({ mode: 'encounter', difficulty: 'easy', party: [EMPTY_DND5E_CHARACTER] });
+  const response = sendRequest({
+    mode: 'encounter',
+    difficulty: 'easy',
+    party: [EMPTY_DND5E_CHARACTER],
+  });
 
   expect(await getErrorCode(response)).toBe('invalidAnswer');
 });
 
 test('every encounter has the requested difficulty', async () => {
   const { sendRequest } = await startAssistant();
-  const hero = fc.integer({ min: 1, max: 20 }).map((level) => ({ ...EMPTY_DND5E_CHARACTER, level }));
-  const pirate = fc.integer({ min: 4, max: 25 }).map((maxHp) => ({ ...EMPTY_PIRATE_BORG_CHARACTER, maxHp }));
-  const anyParty = fc.oneof(...[hero, pirate].map((sheet) => fc.array(sheet, { minLength: 1, maxLength: 7 })));
+  const hero = fc
+    .integer({ min: 1, max: 20 })
+    .map((level) => ({ ...EMPTY_DND5E_CHARACTER, level }));
+  const pirate = fc
+    .integer({ min: 4, max: 25 })
+    .map((maxHp) => ({ ...EMPTY_PIRATE_BORG_CHARACTER, maxHp }));
+  const anyParty = fc.oneof(
+    ...[hero, pirate].map((sheet) => fc.array(sheet, { minLength: 1, maxLength: 7 })),
+  );
   const anyDifficulty = fc.constantFrom('easy', 'medium', 'hard', 'deadly');
 
   await fc.assert(
@@ -132,14 +167,17 @@ test('the numbers of a Pirate Borg creature follow its threat band', async () =>
   expect(statblock).toMatchObject({ hp: 19, actions: [{ damage: 'd8' }, { damage: 'd6' }] });
 });
 
-test.each(['dnd5e', 'pirateborg'])('every %s loot item has a price in its currency', async (system) => {
-  const { sendRequest } = await startAssistant();
-  const { currency } = getGameSystem(system).party;
+test.each(['dnd5e', 'pirateborg'])(
+  'every %s loot item has a price in its currency',
+  async (system) => {
+    const { sendRequest } = await startAssistant();
+    const { currency } = getGameSystem(system).party;
 
-  const { items } = await sendRequest({ mode: 'loot', system, tierIndex: 0 });
+    const { items } = await sendRequest({ mode: 'loot', system, tierIndex: 0 });
 
-  expect(Math.min(...items.map((item) => sumLootAmounts(currency, [item])))).toBeGreaterThan(0);
-});
+    expect(Math.min(...items.map((item) => sumLootAmounts(currency, [item])))).toBeGreaterThan(0);
+  },
+);
 
 test('a vision scan omits values that are null or out of range', async () => {
   const saves = { str: null, dex: 5, con: null, int: null, wis: null, cha: null };
@@ -160,11 +198,15 @@ test('a vision model receives a JPEG data URL that the backend encoded', async (
 
   await sendRequest({ ...SCAN_REQUEST, subject: 'statblock' });
 
-  expect(model.requests[0].messages[1].content[1].image_url.url).toMatch(/^data:image\/jpeg;base64,\/9j\//);
+  expect(model.requests[0].messages[1].content[1].image_url.url).toMatch(
+    /^data:image\/jpeg;base64,\/9j\//,
+  );
 });
 
 test('a statblock of the other system is refused', async () => {
   const { sendRequest } = await startAssistant({ paragraphs: ['Crab', 'HP 4 Morale 7 Armor -d2'] });
 
-  expect(await getErrorCode(sendRequest({ ...SCAN_REQUEST, subject: 'statblock' }))).toBe('wrongSystem');
+  expect(await getErrorCode(sendRequest({ ...SCAN_REQUEST, subject: 'statblock' }))).toBe(
+    'wrongSystem',
+  );
 });

@@ -46,7 +46,11 @@ export function createAssistant(config: Config, contentBySystem: GameContentBySy
       return runImageTask(async () => readPrintedPage(await decodePhoto(bytes), request));
     }
     // Encoding it again keeps the client's bytes and metadata from the model server.
-    const jpeg = await runImageTask(async () => toSharp(await decodePhoto(bytes)).jpeg().toBuffer());
+    const jpeg = await runImageTask(async () =>
+      toSharp(await decodePhoto(bytes))
+        .jpeg()
+        .toBuffer(),
+    );
     return scanWithVision(request, jpeg, askModel);
   }
 

@@ -31,7 +31,9 @@ export function createFullTextIndex<Item>(
   );
 
   return (query, limit) => {
-    const words = [...new Set(query.toLowerCase().match(/[\p{L}\p{N}]+/gu))].filter((word) => !STOP_WORDS.has(word));
+    const words = [...new Set(query.toLowerCase().match(/[\p{L}\p{N}]+/gu))].filter(
+      (word) => !STOP_WORDS.has(word),
+    );
     if (words.length === 0) return [];
     // Quoting keeps a word such as "near" from being read as an FTS5 operator.
     const expression = words.map((word) => `"${word}"`).join(' OR ');

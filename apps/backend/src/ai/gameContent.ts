@@ -39,10 +39,12 @@ async function loadPack(system: GameSystemId): Promise<GameContent> {
   const monsters = await reader.select().from(packMonsterTable);
   const treasureGenerator = await findPackGenerator(reader, system, 'treasure');
   await close();
-  if (treasureGenerator === null) throw new Error(`packPath "${packPath}" has no treasure generator`);
+  if (treasureGenerator === null)
+    throw new Error(`packPath "${packPath}" has no treasure generator`);
 
   const passages = entries.flatMap(({ id, name, keywords, content }) => {
-    const texts = typeof content === 'string' ? convertHtmlToText(content).match(PASSAGE_PATTERN) : [];
+    const texts =
+      typeof content === 'string' ? convertHtmlToText(content).match(PASSAGE_PATTERN) : [];
     return (texts ?? []).map((text) => ({ entryId: id, name, keywords, text: text.trim() }));
   });
   const creatures = monsters.filter(({ statblock }) => !('ship' in statblock && statblock.ship));

@@ -16,7 +16,10 @@ export interface ModelQuery<Answer> {
   imageJpeg?: Buffer;
 }
 
-export type QueryModel = <Answer>(query: ModelQuery<Answer>, signal: AbortSignal) => Promise<Answer>;
+export type QueryModel = <Answer>(
+  query: ModelQuery<Answer>,
+  signal: AbortSignal,
+) => Promise<Answer>;
 
 /**
  * Every string and array in `schema` needs a maximum length, so that the output ends. llama.cpp
@@ -41,7 +44,12 @@ class ModelStatusError extends Error {
   }
 }
 
-function createMessages({ format, instructions, prompt, imageJpeg }: ModelQuery<unknown>): object[] {
+function createMessages({
+  format,
+  instructions,
+  prompt,
+  imageJpeg,
+}: ModelQuery<unknown>): object[] {
   // A server applies the schema while sampling, but does not show it to the model.
   const systemText = `${instructions}\n\nAnswer in JSON with this schema: ${JSON.stringify(format.jsonSchema)}`;
   const imageContent = imageJpeg && [

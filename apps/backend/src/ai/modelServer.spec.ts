@@ -16,7 +16,11 @@ const { MODEL_URL, MODEL_NAME, MODEL_API_KEY, MODEL_HAS_VISION = 'false' } = pro
 if (!MODEL_URL) throw new Error('MODEL_URL is not set. It is the address of the server to check.');
 
 const hasVision = z.stringbool().parse(MODEL_HAS_VISION);
-const queryModel = createModelClient(MODEL_URL, { MODEL_NAME, MODEL_API_KEY, MODEL_CONCURRENCY: 1 });
+const queryModel = createModelClient(MODEL_URL, {
+  MODEL_NAME,
+  MODEL_API_KEY,
+  MODEL_CONCURRENCY: 1,
+});
 const gameContent = await loadGameContent();
 const PAGE_JPEG = await sharp({ text: { text: 'Mara Vell\nAC 14\nHP 21', dpi: 300 } })
   .negate()
@@ -33,13 +37,21 @@ describe.each(GAME_SYSTEM_IDS)('%s', (system) => {
     ['encounter', (askModel) => generateEncounter(request, content, askModel)],
     ['monster', (askModel) => MONSTER_GENERATORS[system](request.prompt, askModel)],
     ['loot', (askModel) => generateLoot(request, content, askModel, () => 1)],
-    ['character scan', (askModel) => scanWithVision({ system, subject: 'character' }, PAGE_JPEG, askModel)],
-    ['statblock scan', (askModel) => scanWithVision({ system, subject: 'statblock' }, PAGE_JPEG, askModel)],
+    [
+      'character scan',
+      (askModel) => scanWithVision({ system, subject: 'character' }, PAGE_JPEG, askModel),
+    ],
+    [
+      'statblock scan',
+      (askModel) => scanWithVision({ system, subject: 'statblock' }, PAGE_JPEG, askModel),
+    ],
   ])('the %s answer satisfies its schema within 30 s', async (_mode, runMode) => {
     const validAnswers = [];
     async function askModel(query) {
       const imageJpeg = hasVision ? query.imageJpeg : undefined;
-      validAnswers.push(await queryModel({ ...query, imageJpeg }, AbortSignal.timeout(AI_TIMEOUT_MS)));
+      validAnswers.push(
+        await queryModel({ ...query, imageJpeg }, AbortSignal.timeout(AI_TIMEOUT_MS)),
+      );
       return validAnswers.at(-1);
     }
 

@@ -1,5 +1,11 @@
 import { expect, test } from 'vitest';
-import { getErrorCode, signIn, startSignedIn, startTestBackend, TEST_EMAIL } from '../testing/index.ts';
+import {
+  getErrorCode,
+  signIn,
+  startSignedIn,
+  startTestBackend,
+  TEST_EMAIL,
+} from '../testing/index.ts';
 import { REJECTED_EMAIL } from '../testing/mailServer.ts';
 
 async function startWithCode() {

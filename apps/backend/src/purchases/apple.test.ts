@@ -25,7 +25,9 @@ async function startWithApple() {
   async function sendNotification(notificationType, fields = {}) {
     const signedTransactionInfo = await signer.signPayload({ ...TRANSACTION, ...fields });
     const data = { ...APP, signedTransactionInfo };
-    const body = JSON.stringify({ signedPayload: await signer.signPayload({ notificationType, data }) });
+    const body = JSON.stringify({
+      signedPayload: await signer.signPayload({ notificationType, data }),
+    });
     const headers = { 'Content-Type': 'application/json' };
     await fetch(`${backend.url}/webhooks/apple`, { method: 'POST', headers, body });
   }

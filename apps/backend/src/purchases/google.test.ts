@@ -8,9 +8,12 @@ const HOUR_MS = 3_600_000;
 async function startWithGoogle(purchaseResponse = { body: { purchaseState: 0 } }) {
   const play = { postedPaths: [], postStatus: 200, voidedPurchases: [] };
   const url = await startJsonServer(({ method, url: path }) => {
-    if (path.includes('voidedpurchases')) return { body: { voidedPurchases: play.voidedPurchases } };
+    if (path.includes('voidedpurchases'))
+      return { body: { voidedPurchases: play.voidedPurchases } };
     if (method === 'GET') return purchaseResponse;
-    play.postedPaths.push(path.replace('/androidpublisher/v3/applications/app.tableside/purchases', ''));
+    play.postedPaths.push(
+      path.replace('/androidpublisher/v3/applications/app.tableside/purchases', ''),
+    );
     return { status: play.postStatus, body: {} };
   });
 
@@ -23,12 +26,18 @@ async function startWithGoogle(purchaseResponse = { body: { purchaseState: 0 } }
   });
   const backend = await startSignedIn({ stores: { google } });
   const redeemPurchase = (productId) =>
-    backend.callApi('redeemPurchase', { store: 'google', productId, purchaseToken: 'abc' }, backend.sessionToken);
+    backend.callApi(
+      'redeemPurchase',
+      { store: 'google', productId, purchaseToken: 'abc' },
+      backend.sessionToken,
+    );
   return { ...backend, play, redeemPurchase };
 }
 
 test('a token pack is multiplied by its quantity', async () => {
-  const { redeemPurchase, getBalance } = await startWithGoogle({ body: { purchaseState: 0, quantity: 2 } });
+  const { redeemPurchase, getBalance } = await startWithGoogle({
+    body: { purchaseState: 0, quantity: 2 },
+  });
 
   await redeemPurchase('tokens_50');
 

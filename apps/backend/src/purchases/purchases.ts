@@ -42,7 +42,10 @@ async function reconcileTokens(
       .select({ creditedCount: sum(ledgerEntryTable.amount) })
       .from(ledgerEntryTable)
       .where(
-        and(eq(ledgerEntryTable.profileId, profileId), eq(ledgerEntryTable.referenceId, purchase.id)),
+        and(
+          eq(ledgerEntryTable.profileId, profileId),
+          eq(ledgerEntryTable.referenceId, purchase.id),
+        ),
       ),
   );
 
@@ -76,7 +79,10 @@ async function updatePurchase(
 async function findBuyerId(transaction: Transaction, payment: Payment): Promise<string | null> {
   const accountId = z.guid().safeParse(payment.accountId).data;
   if (accountId === undefined) return null;
-  const [buyer] = await transaction.select().from(profileTable).where(eq(profileTable.id, accountId));
+  const [buyer] = await transaction
+    .select()
+    .from(profileTable)
+    .where(eq(profileTable.id, accountId));
   return buyer?.id ?? null;
 }
 

@@ -21,7 +21,11 @@ export function generateEntitlementKeys(): { privateKey: string; publicKey: stri
 }
 
 export function parsePrivateKey(base64: string): KeyObject {
-  const key = createPrivateKey({ key: Buffer.from(base64, 'base64'), type: 'pkcs8', format: 'der' });
+  const key = createPrivateKey({
+    key: Buffer.from(base64, 'base64'),
+    type: 'pkcs8',
+    format: 'der',
+  });
   if (key.asymmetricKeyType !== 'ed25519') {
     throw new TypeError(`asymmetricKeyType is "${key.asymmetricKeyType}", expected "ed25519"`);
   }

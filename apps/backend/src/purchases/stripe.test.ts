@@ -6,7 +6,8 @@ async function startWithPaidCheckout(productId = 'tokens_50') {
   await backend.callApi('createCheckout', { productId }, backend.sessionToken);
   backend.stripe.payOpenSessions();
   const [session] = backend.stripe.sessions;
-  const sendEvent = (type, object, created) => backend.stripe.sendWebhook(backend.url, type, object, created);
+  const sendEvent = (type, object, created) =>
+    backend.stripe.sendWebhook(backend.url, type, object, created);
   await sendEvent('checkout.session.completed', session);
   const charge = { payment_intent: session.payment_intent, amount: 199, amount_refunded: 199 };
   return { ...backend, session, charge, sendEvent };
@@ -21,7 +22,11 @@ test('the webhook grants a paid checkout without the app', async () => {
 test('redeeming a checkout after its webhook grants nothing more', async () => {
   const { callApi, session, getBalance } = await startWithPaidCheckout();
 
-  await callApi('redeemPurchase', { store: 'stripe', productId: 'tokens_50', purchaseToken: session.id });
+  await callApi('redeemPurchase', {
+    store: 'stripe',
+    productId: 'tokens_50',
+    purchaseToken: session.id,
+  });
 
   expect(await getBalance()).toBe(75);
 });
@@ -29,7 +34,11 @@ test('redeeming a checkout after its webhook grants nothing more', async () => {
 test('a completed checkout that is unpaid grants nothing', async () => {
   const { session, sendEvent, getBalance } = await startWithPaidCheckout();
 
-  await sendEvent('checkout.session.completed', { ...session, payment_intent: 'pi_2', payment_status: 'unpaid' });
+  await sendEvent('checkout.session.completed', {
+    ...session,
+    payment_intent: 'pi_2',
+    payment_status: 'unpaid',
+  });
 
   expect(await getBalance()).toBe(75);
 });
@@ -46,7 +55,9 @@ test('a webhook with a wrong signature is refused', async () => {
 test('a token checkout requires a session', async () => {
   const { callApi } = await startTestBackend();
 
-  expect(await getErrorCode(callApi('createCheckout', { productId: 'tokens_50' }))).toBe('signedOut');
+  expect(await getErrorCode(callApi('createCheckout', { productId: 'tokens_50' }))).toBe(
+    'signedOut',
+  );
 });
 
 test('a refund of spent tokens stops at a balance of 0', async () => {

@@ -18,7 +18,10 @@ export async function updateUnlockedFlag(
   transaction: Transaction,
   profileId: string,
 ): Promise<void> {
-  const activeUnlocks = transaction.select().from(purchaseTable).where(matchActiveUnlock(profileId));
+  const activeUnlocks = transaction
+    .select()
+    .from(purchaseTable)
+    .where(matchActiveUnlock(profileId));
   await transaction
     .update(profileTable)
     .set({ unlocked: exists(activeUnlocks) })

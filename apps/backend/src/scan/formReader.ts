@@ -99,7 +99,10 @@ export function createFormReader<Field extends string>(
   }
 
   function readInlineText(field: Field): string | null {
-    const pattern = new RegExp(`(?:^|\\W)(?:${labels[field]})(?:\\s?:\\s*| ?(?=[+−–-]?d?\\d))(.+)`, 'i');
+    const pattern = new RegExp(
+      `(?:^|\\W)(?:${labels[field]})(?:\\s?:\\s*| ?(?=[+−–-]?d?\\d))(.+)`,
+      'i',
+    );
     for (const { text, confidence } of legiblePhrases) {
       const value = pattern.exec(text)?.[1]?.split(nextLabelPattern)[0];
       if (value && confidence >= MIN_CONFIDENCE) return value;
@@ -112,7 +115,8 @@ export function createFormReader<Field extends string>(
     return legiblePhrases.find(({ text }) => pattern.test(text))?.text ?? null;
   }
 
-  const readText = (field: Field): string | null => readInlineText(field) ?? readAdjacentText(field);
+  const readText = (field: Field): string | null =>
+    readInlineText(field) ?? readAdjacentText(field);
 
   return {
     readText,
@@ -124,7 +128,8 @@ export function createFormReader<Field extends string>(
         ({ text, confidence }) => /\w{3}/.test(text) && confidence >= MIN_CONFIDENCE,
       );
       if (heading === undefined || getHeight(heading) < minHeight) return null;
-      const isName = !PAGE_TITLE_PATTERN.test(heading.text) && !leadingLabelPattern.test(heading.text);
+      const isName =
+        !PAGE_TITLE_PATTERN.test(heading.text) && !leadingLabelPattern.test(heading.text);
       return isName ? heading.text : null;
     },
   };

@@ -34,7 +34,6 @@ async function readPhrases(page: Bitmap, recognizeLines: RecognizeLines): Promis
     const [line] = await recognizeLines(await cropPhrase(page, box), 'line');
     if (line) phrases.push({ ...box, ...line });
   }
-  if (process.env.SCAN_DEBUG) console.log(phrases.map((p) => `${p.text}~${p.confidence}`).join(' ¦ '));
   return phrases;
 }
 
@@ -45,7 +44,6 @@ async function readColumns(page: Bitmap, recognizeLines: RecognizeLines): Promis
       if (confidence >= MIN_CONFIDENCE && /\w{2}/.test(text)) texts.push(text);
     }
   }
-  if (process.env.SCAN_DEBUG) console.log(texts.join('\n').slice(0, 700));
   return texts.join('\n');
 }
 

@@ -29,7 +29,13 @@ function readSheet(system, rows) {
 
 test('a printed character sheet is scanned for 2 tokens without a model server', async () => {
   const { runAi } = await startWithoutModel();
-  const image = await createPhoto(['Name: Mara Vell', 'Class: Rogue', 'Level: 3', 'Max HP: 21', 'AC: 14']);
+  const image = await createPhoto([
+    'Name: Mara Vell',
+    'Class: Rogue',
+    'Level: 3',
+    'Max HP: 21',
+    'AC: 14',
+  ]);
 
   expect(await runAi({ mode: 'scan', image })).toEqual({
     kind: 'character',
@@ -48,9 +54,18 @@ test('a scanned statblock lists the fields that the page lacks as unread', async
   const { runAi } = await startWithoutModel();
   const image = await createPhoto(['Reef Hag', 'HP 12 Morale 9', 'Claws d6']);
 
-  const { draft } = await runAi({ mode: 'scan', system: 'pirateborg', subject: 'statblock', image });
+  const { draft } = await runAi({
+    mode: 'scan',
+    system: 'pirateborg',
+    subject: 'statblock',
+    image,
+  });
 
-  expect(draft).toMatchObject({ name: 'Reef Hag', hp: 12, unreadFields: ['type', 'challenge', 'armorTier'] });
+  expect(draft).toMatchObject({
+    name: 'Reef Hag',
+    hp: 12,
+    unreadFields: ['type', 'challenge', 'armorTier'],
+  });
 });
 
 test.each([

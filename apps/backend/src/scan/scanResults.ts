@@ -9,7 +9,8 @@ const MIN_CHARACTER_FIELD_COUNT = 2;
 function countValues(fields: object): number {
   return Object.values(fields).reduce<number>(
     (count, value) =>
-      count + (value instanceof Object ? countValues(value as object) : Number(value !== undefined)),
+      count +
+      (value instanceof Object ? countValues(value as object) : Number(value !== undefined)),
     0,
   );
 }

@@ -61,7 +61,8 @@ function findGlyphs(page: Bitmap): Box[] {
     }
 
     const density = pixelCount / (getHeight(box) * (box.right - box.left));
-    const hasGlyphSize = pixelCount >= MIN_GLYPH_PIXEL_COUNT && getHeight(box) <= MAX_GLYPH_HEIGHT_PX;
+    const hasGlyphSize =
+      pixelCount >= MIN_GLYPH_PIXEL_COUNT && getHeight(box) <= MAX_GLYPH_HEIGHT_PX;
     if (hasGlyphSize && density >= MIN_GLYPH_DENSITY) glyphs.push(box);
   }
   return glyphs.slice(0, MAX_GLYPH_COUNT);

@@ -53,6 +53,7 @@ export function createDefaultAnswer({ properties }: AnswerSchema): unknown {
   }
   return {
     passageNumbers: [1, 2],
-    answer: 'It takes an action and a successful test. On a failure, nothing changes until next turn.',
+    answer:
+      'It takes an action and a successful test. On a failure, nothing changes until next turn.',
   };
 }

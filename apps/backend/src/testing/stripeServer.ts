@@ -4,9 +4,17 @@ import { createStripeStore } from '../purchases/stores/stripeStore.ts';
 import { startJsonServer } from './httpServer.ts';
 
 const WEBHOOK_SECRET = 'whsec_test';
-const PRICES = Object.entries({ unlock: 1999, tokens_50: 199, tokens_200: 599, tokens_600: 1499 }).map(
-  ([key, amount]) => ({ id: `price_${key}`, lookup_key: key, unit_amount: amount, currency: 'usd' }),
-);
+const PRICES = Object.entries({
+  unlock: 1999,
+  tokens_50: 199,
+  tokens_200: 599,
+  tokens_600: 1499,
+}).map(([key, amount]) => ({
+  id: `price_${key}`,
+  lookup_key: key,
+  unit_amount: amount,
+  currency: 'usd',
+}));
 
 type CheckoutSession = Pick<
   Stripe.Checkout.Session,
@@ -18,7 +26,12 @@ export interface StripeServer {
   store: StripeStore;
   sessions: CheckoutSession[];
   payOpenSessions(): void;
-  sendWebhook(backendUrl: string, type: string, object: object, created?: number): Promise<Response>;
+  sendWebhook(
+    backendUrl: string,
+    type: string,
+    object: object,
+    created?: number,
+  ): Promise<Response>;
 }
 
 export async function startStripeServer(): Promise<StripeServer> {

@@ -15,7 +15,11 @@ import { startStripeServer, type StripeServer } from './stripeServer.ts';
 import { createTestDatabase, type TestDatabase } from './testDatabase.ts';
 
 export const TEST_EMAIL = 'gm@example.test';
-export const RULES_REQUEST: AiRequest = { mode: 'rules', system: 'dnd5e', prompt: 'What does grappled do?' };
+export const RULES_REQUEST: AiRequest = {
+  mode: 'rules',
+  system: 'dnd5e',
+  prompt: 'What does grappled do?',
+};
 
 const MAIN_PATH = path.join(import.meta.dirname, '..', 'main.ts');
 const gameContent = await loadGameContent();
@@ -125,9 +129,15 @@ export interface TestAccount {
   getBalance(): Promise<number>;
 }
 
-export async function signIn({ callApi, mail }: Instance, email = TEST_EMAIL): Promise<TestAccount> {
+export async function signIn(
+  { callApi, mail }: Instance,
+  email = TEST_EMAIL,
+): Promise<TestAccount> {
   await callApi('requestCode', { email });
-  const { accountId, sessionToken } = await callApi('verifyCode', { email, code: mail.readCode(email) });
+  const { accountId, sessionToken } = await callApi('verifyCode', {
+    email,
+    code: mail.readCode(email),
+  });
   return {
     accountId,
     sessionToken,
@@ -136,7 +146,9 @@ export async function signIn({ callApi, mail }: Instance, email = TEST_EMAIL): P
   };
 }
 
-export async function startSignedIn(options?: TestBackendOptions): Promise<TestBackend & TestAccount> {
+export async function startSignedIn(
+  options?: TestBackendOptions,
+): Promise<TestBackend & TestAccount> {
   const backend = await startTestBackend(options);
   return { ...backend, ...(await signIn(backend)) };
 }

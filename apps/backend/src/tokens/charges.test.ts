@@ -90,7 +90,11 @@ test.each([
   ['an overloaded server', { status: 503, body: {} }, 'busy'],
   ['a crashed runner', { status: 500, body: {} }, 'busy'],
   ['an answer that ignores the schema', createCompletion({ text: 'Hello' }), 'invalidAnswer'],
-  ['a truncated answer', createCompletion({ passageNumbers: [1], answer: 'It' }, 'length'), 'invalidAnswer'],
+  [
+    'a truncated answer',
+    createCompletion({ passageNumbers: [1], answer: 'It' }, 'length'),
+    'invalidAnswer',
+  ],
 ])('%s costs no token', async (_title, response, expectedCode) => {
   const { model, runAi, getBalance } = await startSignedIn();
   model.setResponse(response);
@@ -147,7 +151,9 @@ test('a request beyond MODEL_CONCURRENCY is refused as busy', async () => {
 });
 
 test('without MODEL_URL, a rules question is unavailable at no cost', async () => {
-  const { runAi, getBalance } = await startSignedIn({ variables: { MODEL_URL: '', MODEL_NAME: '' } });
+  const { runAi, getBalance } = await startSignedIn({
+    variables: { MODEL_URL: '', MODEL_NAME: '' },
+  });
 
   expect([await getErrorCode(runAi()), await getBalance()]).toEqual(['modeUnavailable', 25]);
 });

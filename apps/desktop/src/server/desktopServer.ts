@@ -19,13 +19,13 @@ export interface DesktopServerOptions extends ControlServerOptions {
 function createContentSecurityPolicy({ backend, sentryDsn }: BuildSettings): string {
   const origins = [backend?.url, sentryDsn].flatMap((url) => (url ? new URL(url).origin : []));
   return [
-  "default-src 'self' blob: data:",
-  ["connect-src 'self' blob: data:", ...origins].join(' '),
-  // CanvasKit compiles WebAssembly, and Zod compiles its validators with `new Function`.
-  "script-src 'self' 'unsafe-eval'",
-  "style-src 'self' 'unsafe-inline'",
-  "frame-ancestors 'none'",
-].join('; ');
+    "default-src 'self' blob: data:",
+    ["connect-src 'self' blob: data:", ...origins].join(' '),
+    // CanvasKit compiles WebAssembly, and Zod compiles its validators with `new Function`.
+    "script-src 'self' 'unsafe-eval'",
+    "style-src 'self' 'unsafe-inline'",
+    "frame-ancestors 'none'",
+  ].join('; ');
 }
 
 export async function startDesktopServer(options: DesktopServerOptions): Promise<DesktopServer> {

@@ -7,5 +7,10 @@ import { WEB_DIRECTORY } from './staticFiles.ts';
 await runDesktopCommand({
   defaultDataDirectory: envPaths('Tableside', { suffix: '' }).data,
   defaultPort: 4746,
-  startServer: (options) => startDesktopServer({ ...options, webDirectory: WEB_DIRECTORY, buildSettings: parseBuildSettings(process.env) }),
+  startServer: (options) =>
+    startDesktopServer({
+      ...options,
+      webDirectory: WEB_DIRECTORY,
+      buildSettings: parseBuildSettings(process.env),
+    }),
 });

@@ -32,7 +32,9 @@ function orderTokens(store, emitOutcome) {
 beforeEach(() => jest.clearAllMocks());
 
 test('listPrices returns the localised prices', async () => {
-  expect(await createPurchaseStore().listPrices()).toEqual([{ productId: 'unlock', displayPrice: '19,99 €' }]);
+  expect(await createPurchaseStore().listPrices()).toEqual([
+    { productId: 'unlock', displayPrice: '19,99 €' },
+  ]);
 });
 
 test('an order resolves to the purchase that the listener receives', async () => {

@@ -114,7 +114,8 @@ export function createPurchaseStore(): PurchaseStore {
     },
     async finishPurchase({ productId, purchaseToken }) {
       const purchase = purchasesByToken.get(purchaseToken);
-      if (purchase === undefined) throw new Error(`No purchase of productId "${productId}" is known`);
+      if (purchase === undefined)
+        throw new Error(`No purchase of productId "${productId}" is known`);
       try {
         await iap.finishTransaction({ purchase, isConsumable: productId !== UNLOCK_PRODUCT_ID });
       } catch (error) {

@@ -10,7 +10,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { QrScannerViewProps, Services } from '../services/services.ts';
 
-export type TestServices = Services & TestCoreServices & { fakeBackend: FakeBackend; isKeptAwake(): boolean };
+export type TestServices = Services &
+  TestCoreServices & { fakeBackend: FakeBackend; isKeptAwake(): boolean };
 
 const JPEG_SIGNATURE = new Uint8Array([0xff, 0xd8, 0xff]);
 

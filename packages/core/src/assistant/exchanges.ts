@@ -9,7 +9,10 @@ const MAX_LISTED_EXCHANGE_COUNT = 30;
 export type AssistantExchange = typeof assistantExchangeTable.$inferSelect;
 
 /** Returns the campaign's most recent exchanges, the oldest first. */
-export async function listExchanges(reader: Reader, campaignId: string): Promise<AssistantExchange[]> {
+export async function listExchanges(
+  reader: Reader,
+  campaignId: string,
+): Promise<AssistantExchange[]> {
   const exchanges = await reader
     .select()
     .from(assistantExchangeTable)

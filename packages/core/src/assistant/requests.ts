@@ -31,7 +31,9 @@ export async function consumeScanImage(fileStore: FileStore, imagePath: string):
   const base64 = fromByteArray(await fileStore.readFile(imagePath));
   await fileStore.deleteFile(imagePath);
   if (base64.length > MAX_SCAN_BASE64_LENGTH) {
-    throw new UserFacingError('This picture is too large to scan. Save it as a JPEG and try again.');
+    throw new UserFacingError(
+      'This picture is too large to scan. Save it as a JPEG and try again.',
+    );
   }
   return base64;
 }

@@ -1,5 +1,10 @@
 import { z } from 'zod';
-import { characterSheetSchema, DIFFICULTIES, DEFAULT_GAME_SYSTEM_ID, GAME_SYSTEM_IDS } from '../gameSystems/index.ts';
+import {
+  characterSheetSchema,
+  DIFFICULTIES,
+  DEFAULT_GAME_SYSTEM_ID,
+  GAME_SYSTEM_IDS,
+} from '../gameSystems/index.ts';
 
 export const AI_MODES = ['rules', 'encounter', 'monster', 'loot', 'scan'] as const;
 export type AiMode = (typeof AI_MODES)[number];
@@ -35,12 +40,17 @@ export const aiRequestSchema = z.discriminatedUnion('mode', [
     /** Gives a follow-up such as "And underwater?" its subject. */
     previousPrompt: promptSchema.optional(),
   }),
-  baseRequestSchema.extend({
-    mode: z.literal('encounter'),
-    prompt: promptSchema,
-    difficulty: requestedDifficultySchema,
-    party: z.array(characterSheetSchema).min(1).max(MAX_PARTY_SIZE),
-  }).refine(({ system, party }) => party.every((sheet) => sheet.system === system), 'Expected a party of the same system'),
+  baseRequestSchema
+    .extend({
+      mode: z.literal('encounter'),
+      prompt: promptSchema,
+      difficulty: requestedDifficultySchema,
+      party: z.array(characterSheetSchema).min(1).max(MAX_PARTY_SIZE),
+    })
+    .refine(
+      ({ system, party }) => party.every((sheet) => sheet.system === system),
+      'Expected a party of the same system',
+    ),
   baseRequestSchema.extend({ mode: z.literal('monster'), prompt: promptSchema.min(1) }),
   baseRequestSchema.extend({
     mode: z.literal('loot'),

@@ -19,7 +19,10 @@ const BACKEND_ERRORS = {
     statusCode: 422,
     message: 'Nothing in this game’s rules matches that. Try other words.',
   },
-  noFittingEncounter: { statusCode: 422, message: 'No monsters make that difficulty for this party. Try another.' },
+  noFittingEncounter: {
+    statusCode: 422,
+    message: 'No monsters make that difficulty for this party. Try another.',
+  },
   tooManyRequests: { statusCode: 429, message: 'Too many tries. Wait a while, then try again.' },
   serverError: { statusCode: 500, message: 'Something went wrong on our server. Try again.' },
   modeUnavailable: { statusCode: 501, message: 'The server doesn’t offer this at the moment.' },

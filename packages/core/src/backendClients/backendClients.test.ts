@@ -4,7 +4,10 @@ import { expect, test } from 'vitest';
 import { parseBuildSettings } from './buildSettings.ts';
 
 test('build settings without variables name no host', () => {
-  expect(parseBuildSettings({ EXPO_PUBLIC_SENTRY_DSN: '' })).toEqual({ backend: null, sentryDsn: null });
+  expect(parseBuildSettings({ EXPO_PUBLIC_SENTRY_DSN: '' })).toEqual({
+    backend: null,
+    sentryDsn: null,
+  });
 });
 
 test('a backend address requires the public key', () => {
@@ -14,9 +17,9 @@ test('a backend address requires the public key', () => {
 });
 
 test('an unencrypted backend address outside loopback is refused', () => {
-  expect(() => parseBuildSettings({ EXPO_PUBLIC_BACKEND_URL: 'http://localhost.example.test' })).toThrow(
-    'Expected https',
-  );
+  expect(() =>
+    parseBuildSettings({ EXPO_PUBLIC_BACKEND_URL: 'http://localhost.example.test' }),
+  ).toThrow('Expected https');
 });
 
 test('syncPurchases makes no request without an account or a purchase', async () => {
@@ -24,5 +27,5 @@ test('syncPurchases makes no request without an account or a purchase', async ()
   backend.behavior.isOnline = false;
   const { entitlementClient } = backend.createClients({ secureStore: createMemorySecureStore() });
 
-  await expect(entitlementClient.syncPurchases()).resolves.toBeUndefined();
+  expect(await entitlementClient.syncPurchases()).toEqual({});
 });

@@ -7,7 +7,13 @@ import {
   type PurchaseStatus,
 } from '../backendApi/index.ts';
 import type { ErrorReporter } from '../services/index.ts';
-import type { AiClient, AuthClient, EntitlementClient, PurchaseStatuses, PurchaseStore } from './backendClients.ts';
+import type {
+  AiClient,
+  AuthClient,
+  EntitlementClient,
+  PurchaseStatuses,
+  PurchaseStore,
+} from './backendClients.ts';
 import type { UnlockCache } from './unlockCache.ts';
 
 interface EntitlementClientOptions {

@@ -9,7 +9,9 @@ function scrubFrames(value, frames) {
 test('a frame loses its local variables', () => {
   const frame = { filename: 'npcs.ts', function: 'addNpc', lineno: 7, vars: { name: 'Traitor' } };
 
-  expect(scrubFrames('', [frame])).toEqual([{ filename: 'npcs.ts', function: 'addNpc', lineno: 7 }]);
+  expect(scrubFrames('', [frame])).toEqual([
+    { filename: 'npcs.ts', function: 'addNpc', lineno: 7 },
+  ]);
 });
 
 test.each([

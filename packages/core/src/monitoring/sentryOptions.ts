@@ -42,7 +42,12 @@ function isCodeFrame({ filename, lineno }: StackFrame, message: string): boolean
 }
 
 /** Omits the message, because error messages quote values such as SQL parameters. */
-function scrubException({ type, value = '', mechanism, stacktrace }: ExceptionValue): ExceptionValue {
+function scrubException({
+  type,
+  value = '',
+  mechanism,
+  stacktrace,
+}: ExceptionValue): ExceptionValue {
   const frames = (stacktrace?.frames ?? [])
     .filter((frame) => isCodeFrame(frame, value))
     .map((frame) => pickFields(frame, ALLOWED_FRAME_FIELDS));

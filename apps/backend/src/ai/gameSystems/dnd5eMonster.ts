@@ -46,7 +46,11 @@ function fitDiceCount(targetTotal: number, averagePerDie: number): number {
   return Math.max(1, Math.round(targetTotal / averagePerDie));
 }
 
-function createRoll(count: number, sideCount: number, modifier: number): { average: number; dice: string } {
+function createRoll(
+  count: number,
+  sideCount: number,
+  modifier: number,
+): { average: number; dice: string } {
   const expression = { terms: [{ count, sideCount, keep: null, multiplier: 1 }], modifier };
   return {
     average: Math.max(1, Math.floor(getDiceAverage(expression))),
@@ -68,7 +72,8 @@ function createActions(concept: Dnd5eConcept): Dnd5eFeature[] {
   const damagePerAttack = hasMultiattack ? damagePerRound / 2 : damagePerRound;
   const actions: Dnd5eFeature[] = [];
 
-  if (hasMultiattack) actions.push({ name: 'Multiattack', text: 'The creature makes two attacks.' });
+  if (hasMultiattack)
+    actions.push({ name: 'Multiattack', text: 'The creature makes two attacks.' });
   for (const { name, range, damageType } of concept.attacks) {
     const score = range === 'Melee' ? Math.max(abilities.str, abilities.dex) : abilities.dex;
     const modifier = getAbilityModifier(score);

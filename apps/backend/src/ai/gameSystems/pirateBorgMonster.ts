@@ -55,5 +55,7 @@ export async function generatePirateBorgMonster(
     'You design a grim, strange creature for Pirate Borg from the description. Only players roll:' +
     ' a special rule can ask for a Strength, Agility, Presence, Toughness or Spirit test at DR 10' +
     ' to 16. The game has no armor class, levels or saving throws.';
-  return createPirateBorgStatblock(await askModel({ format: CONCEPT_FORMAT, instructions, prompt }));
+  return createPirateBorgStatblock(
+    await askModel({ format: CONCEPT_FORMAT, instructions, prompt }),
+  );
 }

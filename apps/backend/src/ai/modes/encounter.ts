@@ -26,7 +26,10 @@ function listCandidates(
     .map(({ creature }) => creature);
 
   const candidates: Monster[] = [];
-  for (const creature of new Set([...searchCreatures(prompt, creatures.length), ...shuffledCreatures])) {
+  for (const creature of new Set([
+    ...searchCreatures(prompt, creatures.length),
+    ...shuffledCreatures,
+  ])) {
     const canFit = GROUP_SIZES.some((count) => hasTargetDifficulty([{ ...creature, count }]));
     if (canFit) candidates.push(creature);
     if (candidates.length === CANDIDATE_COUNT) break;
@@ -89,7 +92,8 @@ export async function generateEncounter(
       `You plan a ${difficulty} ${gameSystem.name} fight for ${party.length} characters.` +
         ' Choose the creatures that suit the request from this list:',
       ...candidates.map(
-        ({ name, type, challenge }) => `${name} (${type}, ${gameSystem.formatChallenge(challenge)})`,
+        ({ name, type, challenge }) =>
+          `${name} (${type}, ${gameSystem.formatChallenge(challenge)})`,
       ),
     ].join('\n'),
     prompt: prompt || 'Any encounter.',
@@ -103,5 +107,11 @@ export async function generateEncounter(
   if (groups === null) throw new BackendError('noFittingEncounter');
 
   const entries = groups.map(({ id, count }) => ({ monsterId: id, count }));
-  return { kind: 'encounter', name: answer.name, description: answer.description, entries, difficulty };
+  return {
+    kind: 'encounter',
+    name: answer.name,
+    description: answer.description,
+    entries,
+    difficulty,
+  };
 }

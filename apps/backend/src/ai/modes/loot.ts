@@ -62,7 +62,12 @@ export async function generateLoot(
   }));
   const remainingAmount = totalAmount - sumLootAmounts(currency, items);
   if (remainingAmount > 0) {
-    items.push({ name: PURSE_NAME, notes: '', qty: 1, value: formatMoney(currency, remainingAmount) });
+    items.push({
+      name: PURSE_NAME,
+      notes: '',
+      qty: 1,
+      value: formatMoney(currency, remainingAmount),
+    });
   }
   return { kind: 'loot', items };
 }

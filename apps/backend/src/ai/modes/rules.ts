@@ -12,7 +12,12 @@ const PREVIOUS_PROMPT_PASSAGE_COUNT = 2;
 const ANSWER_FORMAT = createAnswerFormat(
   z.object({
     passageNumbers: z
-      .array(z.int().min(1).max(PASSAGE_COUNT + PREVIOUS_PROMPT_PASSAGE_COUNT))
+      .array(
+        z
+          .int()
+          .min(1)
+          .max(PASSAGE_COUNT + PREVIOUS_PROMPT_PASSAGE_COUNT),
+      )
       .max(3)
       .describe('The passages that answer the question. Empty if none does.'),
     answer: z.string().min(1).max(900),

@@ -52,7 +52,13 @@ export function createAppleStore(options: AppleStoreOptions): AppleStore {
   // App Review buys in Sandbox. The library checks no signature in the remaining environments.
   const verifiers = [Environment.PRODUCTION, Environment.SANDBOX].map(
     (environment) =>
-      new SignedDataVerifier(rootCertificates, enableOnlineChecks, environment, bundleId, appAppleId),
+      new SignedDataVerifier(
+        rootCertificates,
+        enableOnlineChecks,
+        environment,
+        bundleId,
+        appAppleId,
+      ),
   );
 
   async function verifyInAnyEnvironment<Payload>(

@@ -36,7 +36,9 @@ const MAX_SAVE_GAP = 4;
 /** Reads "Rogue 3", or "Paladin 10 / Fighter 3" with the sum of its levels. */
 function splitClassAndLevel(text: string | null): { class: string | null; level: number | null } {
   const levels = text?.match(/\d+/g)?.map(Number);
-  const className = text?.replace(/(?:\blevel)? ?\d+(?:st|nd|rd|th)?/gi, '').replace(/^\W+|\W+$/g, '');
+  const className = text
+    ?.replace(/(?:\blevel)? ?\d+(?:st|nd|rd|th)?/gi, '')
+    .replace(/^\W+|\W+$/g, '');
   return { class: className || null, level: levels?.reduce((sum, level) => sum + level) ?? null };
 }
 
@@ -45,7 +47,10 @@ function splitClassAndLevel(text: string | null): { class: string | null; level:
  * number beside an ability could be its score or modifier, so it is not read.
  */
 function readSave(phrases: readonly Phrase[], ability: string): number | null {
-  const linePattern = new RegExp(`^(?:saving throws|saves).*\\b${ability}[a-z]* ?([+−–-]\\d+)`, 'i');
+  const linePattern = new RegExp(
+    `^(?:saving throws|saves).*\\b${ability}[a-z]* ?([+−–-]\\d+)`,
+    'i',
+  );
   const rowPattern = new RegExp(`([+−–-]\\d{1,2}) (?=${ability})(?:${ABILITY_NAMES})$`, 'i');
 
   for (const phrase of phrases) {
@@ -64,7 +69,9 @@ function readSave(phrases: readonly Phrase[], ability: string): number | null {
 export const dnd5eCharacterReader: CharacterReader = {
   readPhrases(phrases) {
     const form = createFormReader(phrases, LABELS, OTHER_LABELS);
-    const classAndLevel = splitClassAndLevel(form.readText('classAndLevel') ?? form.readText('class'));
+    const classAndLevel = splitClassAndLevel(
+      form.readText('classAndLevel') ?? form.readText('class'),
+    );
     const subtitleClass = phrases.map(({ text }) => SUBTITLE_PATTERN.exec(text)?.[1]).find(Boolean);
     return {
       name: form.readText('name') ?? form.readHeading(),

@@ -45,7 +45,9 @@ export const pirateBorgCharacterReader: CharacterReader = {
       armorTier: parseArmorTier(form.readText('armor')),
       luck: form.readNumber('luck'),
       luckDie: parseNumber(/d([24])\b/i.exec(luckDieText)?.[1] ?? null),
-      abilities: Object.fromEntries(ABILITIES.map((ability) => [ability, form.readNumber(ability)])),
+      abilities: Object.fromEntries(
+        ABILITIES.map((ability) => [ability, form.readNumber(ability)]),
+      ),
     };
   },
   visionSchema: z.object({

@@ -1,6 +1,14 @@
 import { formatCount } from '@tableside/core/text';
 import { Confirmation, useToast } from '@tableside/ui/layout';
-import { Button, commonStyles, Icon, IconBadge, ListRow, Row, Section } from '@tableside/ui/primitives';
+import {
+  Button,
+  commonStyles,
+  Icon,
+  IconBadge,
+  ListRow,
+  Row,
+  Section,
+} from '@tableside/ui/primitives';
 import { useMutation } from '@tanstack/react-query';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -32,7 +40,11 @@ function SignedInRows({ email, tokenBalance }: { email: string; tokenBalance: nu
 
   return (
     <>
-      <ListRow title={email} subtitle="Signed in" leading={<IconBadge icon={UserRound} color="success" />} />
+      <ListRow
+        title={email}
+        subtitle="Signed in"
+        leading={<IconBadge icon={UserRound} color="success" />}
+      />
       <ListRow
         title={formatCount(tokenBalance, 'token')}
         subtitle="Buy tokens"
@@ -41,7 +53,12 @@ function SignedInRows({ email, tokenBalance }: { email: string; tokenBalance: nu
         onPress={() => setOpenSheet('store')}
       />
       <Row wraps gap={6}>
-        <Button label="Sign out" icon={LogOut} style={commonStyles.grow} onPress={() => signOut.mutate()} />
+        <Button
+          label="Sign out"
+          icon={LogOut}
+          style={commonStyles.grow}
+          onPress={() => signOut.mutate()}
+        />
         <Button
           label="Delete account"
           variant="secondaryDanger"

@@ -28,8 +28,10 @@ interface EmailStepProps {
 function EmailStep({ initialEmail, onCodeSent, onClose }: EmailStepProps): ReactNode {
   const { authClient } = useServices();
   const { backendNotice } = useSlots();
-  const { fieldProps, isSubmitting, submitForm } = useFieldForm(emailSchema, initialEmail, (email) =>
-    authClient.requestCode(email).then(() => onCodeSent(email)),
+  const { fieldProps, isSubmitting, submitForm } = useFieldForm(
+    emailSchema,
+    initialEmail,
+    (email) => authClient.requestCode(email).then(() => onCodeSent(email)),
   );
 
   return (
@@ -81,7 +83,10 @@ function CodeStep({ email, onChangeEmail, onSignedIn, onClose }: CodeStepProps):
     '',
     (code) => authClient.verifyCode(email, code).then(onSignedIn),
   );
-  const resend = useMutation({ mutationFn: () => authClient.requestCode(email), onError: showFailure });
+  const resend = useMutation({
+    mutationFn: () => authClient.requestCode(email),
+    onError: showFailure,
+  });
 
   return (
     <Sheet
@@ -107,7 +112,9 @@ function CodeStep({ email, onChangeEmail, onSignedIn, onClose }: CodeStepProps):
         style={styles.code}
         {...fieldProps}
       />
-      {resend.isSuccess && <Notice level="success" icon={MailCheck} message="A new code is on its way." />}
+      {resend.isSuccess && (
+        <Notice level="success" icon={MailCheck} message="A new code is on its way." />
+      )}
       <Row wraps>
         <Button isCompact label="Change email" style={commonStyles.grow} onPress={onChangeEmail} />
         <Button
@@ -139,7 +146,12 @@ export function SignInSheet({ onClose, onSignedIn = onClose }: SignInSheetProps)
   }
 
   return isCodeSent ? (
-    <CodeStep email={email} onChangeEmail={() => setIsCodeSent(false)} onSignedIn={onSignedIn} onClose={onClose} />
+    <CodeStep
+      email={email}
+      onChangeEmail={() => setIsCodeSent(false)}
+      onSignedIn={onSignedIn}
+      onClose={onClose}
+    />
   ) : (
     <EmailStep initialEmail={email} onCodeSent={showCodeStep} onClose={onClose} />
   );

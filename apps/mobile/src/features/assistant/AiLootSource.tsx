@@ -2,7 +2,15 @@ import { MAX_PROMPT_LENGTH } from '@tableside/core/backendApi';
 import type { LootRoll } from '@tableside/core/loot';
 import { ChoiceField } from '@tableside/ui/forms';
 import { Sheet } from '@tableside/ui/layout';
-import { Button, commonStyles, Icon, IconBadge, ListRow, Section, TextField } from '@tableside/ui/primitives';
+import {
+  Button,
+  commonStyles,
+  Icon,
+  IconBadge,
+  ListRow,
+  Section,
+  TextField,
+} from '@tableside/ui/primitives';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState, type ReactNode } from 'react';

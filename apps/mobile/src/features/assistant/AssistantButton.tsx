@@ -5,5 +5,11 @@ import { useAppNavigation } from '../../navigation/routes.ts';
 
 export function AssistantButton(): ReactNode {
   const navigation = useAppNavigation();
-  return <IconButton label="AI assistant" icon={Sparkles} onPress={() => navigation.navigate('Assistant')} />;
+  return (
+    <IconButton
+      label="AI assistant"
+      icon={Sparkles}
+      onPress={() => navigation.navigate('Assistant')}
+    />
+  );
 }

@@ -1,5 +1,13 @@
 import { Pane, SafeArea, Screen, ScrollArea, useWindowLayout } from '@tableside/ui/layout';
-import { Button, commonStyles, EmptyState, Header, IconBadge, IconButton, ListRow } from '@tableside/ui/primitives';
+import {
+  Button,
+  commonStyles,
+  EmptyState,
+  Header,
+  IconBadge,
+  IconButton,
+  ListRow,
+} from '@tableside/ui/primitives';
 import { createStyleHook, SCREEN_PADDING } from '@tableside/ui/theme';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useState, type ReactNode } from 'react';
@@ -24,7 +32,11 @@ export function AssistantScreen({ navigation }: RootScreenProps<'Assistant'>): R
   const { hasBackend } = useServices();
   const { hasRail } = useWindowLayout();
   const [mode, setMode] = useState<ChatMode>('rules');
-  const paneProps = { title: 'Assistant', subtitle: useActiveCampaign().name, onBack: navigation.goBack };
+  const paneProps = {
+    title: 'Assistant',
+    subtitle: useActiveCampaign().name,
+    onBack: navigation.goBack,
+  };
 
   if (!hasBackend) {
     return (

@@ -37,7 +37,14 @@ export function BalanceRow(): ReactNode {
           title={`${STARTER_TOKEN_COUNT} free tokens`}
           subtitle="With a new account"
           leading={<IconBadge icon={Gift} color="accent" />}
-          actions={<Button isCompact label="Sign in" variant="primary" onPress={() => setOpenSheet('signIn')} />}
+          actions={
+            <Button
+              isCompact
+              label="Sign in"
+              variant="primary"
+              onPress={() => setOpenSheet('signIn')}
+            />
+          }
         />
       )}
       {backendNotice}

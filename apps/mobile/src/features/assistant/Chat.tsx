@@ -24,7 +24,13 @@ const useStyles = createStyleHook(({ colors, borderRadius }) => ({
   examples: { alignItems: 'center' },
 }));
 
-function Exchange({ requestText, children }: { requestText: string; children: ReactNode }): ReactNode {
+function Exchange({
+  requestText,
+  children,
+}: {
+  requestText: string;
+  children: ReactNode;
+}): ReactNode {
   const styles = useStyles();
   return (
     <Column>
@@ -56,7 +62,9 @@ interface ChatProps {
 export function Chat({ mode, onChangeMode }: ChatProps): ReactNode {
   const styles = useStyles();
   const campaign = useActiveCampaign();
-  const exchanges = useTopicQuery(['assistant', campaign.id], ({ reader }) => listExchanges(reader, campaign.id));
+  const exchanges = useTopicQuery(['assistant', campaign.id], ({ reader }) =>
+    listExchanges(reader, campaign.id),
+  );
   const { pendingRequest, failure, sendRequest } = useAiRequest();
   const [text, setText] = useState('');
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);

@@ -7,7 +7,15 @@ import {
 } from '@tableside/core/backendApi';
 import { capitalizeText } from '@tableside/core/text';
 import { ChoiceField } from '@tableside/ui/forms';
-import { Button, Column, commonStyles, Notice, Row, SegmentBar, TextBox } from '@tableside/ui/primitives';
+import {
+  Button,
+  Column,
+  commonStyles,
+  Notice,
+  Row,
+  SegmentBar,
+  TextBox,
+} from '@tableside/ui/primitives';
 import { createStyleHook, SCREEN_PADDING } from '@tableside/ui/theme';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useState, type ReactNode } from 'react';
@@ -19,7 +27,10 @@ import { ScanButtons } from './scan/ScanButtons.tsx';
 import { useAiAccess } from './useAiAccess.tsx';
 
 const MODE_SEGMENTS = CHAT_MODES.map((value) => ({ value, label: CHAT_MODE_DETAILS[value].label }));
-const DIFFICULTY_OPTIONS = requestedDifficultySchema.options.map((value) => ({ value, label: capitalizeText(value) }));
+const DIFFICULTY_OPTIONS = requestedDifficultySchema.options.map((value) => ({
+  value,
+  label: capitalizeText(value),
+}));
 
 const useStyles = createStyleHook(({ colors }) => ({
   composer: { paddingTop: 6, paddingBottom: 10, borderTopWidth: 1, borderColor: colors.border },
@@ -35,7 +46,14 @@ interface PromptFormProps {
   onSend: (request: AiRequest) => void;
 }
 
-function PromptForm({ mode, text, isBusy, previousExchange, onChangeText, onSend }: PromptFormProps): ReactNode {
+function PromptForm({
+  mode,
+  text,
+  isBusy,
+  previousExchange,
+  onChangeText,
+  onSend,
+}: PromptFormProps): ReactNode {
   const { system } = useActiveCampaign();
   const party = useParty();
   const access = useAiAccess(mode);
@@ -46,7 +64,8 @@ function PromptForm({ mode, text, isBusy, previousExchange, onChangeText, onSend
   const canSend = isComplete && !isTooLong && !isBusy && !access.isDisabled;
 
   function createRequest(): AiRequest {
-    if (mode === 'encounter') return { mode, system, prompt, difficulty, party: anonymizeParty(party ?? []) };
+    if (mode === 'encounter')
+      return { mode, system, prompt, difficulty, party: anonymizeParty(party ?? []) };
     if (mode === 'rules' && previousExchange?.result.kind === 'rules') {
       return { mode, system, prompt, previousPrompt: previousExchange.requestText };
     }
@@ -69,9 +88,16 @@ function PromptForm({ mode, text, isBusy, previousExchange, onChangeText, onSend
         <Notice message="Add your party on the Campaign tab first, so the fight can be balanced." />
       )}
       {mode === 'encounter' && isComplete && (
-        <ChoiceField label="Difficulty" options={DIFFICULTY_OPTIONS} value={difficulty} onChange={setDifficulty} />
+        <ChoiceField
+          label="Difficulty"
+          options={DIFFICULTY_OPTIONS}
+          value={difficulty}
+          onChange={setDifficulty}
+        />
       )}
-      {isTooLong && <Notice level="danger" message={`Use ${MAX_PROMPT_LENGTH} characters or fewer.`} />}
+      {isTooLong && (
+        <Notice level="danger" message={`Use ${MAX_PROMPT_LENGTH} characters or fewer.`} />
+      )}
       <Row>
         <View style={commonStyles.fill}>
           <TextBox

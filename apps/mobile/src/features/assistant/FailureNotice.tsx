@@ -5,10 +5,20 @@ import type { ReactNode } from 'react';
 import { getFailureMessage } from '../account/backendQueries.ts';
 import type { AiFailure } from './useAiRequest.ts';
 
-export function FailureNotice({ failure: { error, retryRequest } }: { failure: AiFailure }): ReactNode {
+export function FailureNotice({
+  failure: { error, retryRequest },
+}: {
+  failure: AiFailure;
+}): ReactNode {
   // Without the backend's response, the request may have been answered and charged.
   const isRefunded = error instanceof BackendError && error.code !== 'unreachable';
-  const needsOtherInput = hasErrorCode(error, 'unreadableImage', 'wrongSystem', 'noMatchingRules', 'noFittingEncounter');
+  const needsOtherInput = hasErrorCode(
+    error,
+    'unreadableImage',
+    'wrongSystem',
+    'noMatchingRules',
+    'noFittingEncounter',
+  );
 
   return (
     <Column>
@@ -17,7 +27,9 @@ export function FailureNotice({ failure: { error, retryRequest } }: { failure: A
         <Text variant="caption" color="textMuted" style={commonStyles.fill}>
           {isRefunded ? 'No tokens were spent.' : 'Trying again never charges twice.'}
         </Text>
-        {!needsOtherInput && <Button isCompact label="Try again" icon={RotateCw} onPress={retryRequest} />}
+        {!needsOtherInput && (
+          <Button isCompact label="Try again" icon={RotateCw} onPress={retryRequest} />
+        )}
       </Row>
     </Column>
   );

@@ -2,7 +2,13 @@ import { createHttpBackendClients } from '@tableside/core/backendClients';
 import { FAKE_SIGN_IN_CODE } from '@tableside/dev/fakes';
 import { addTestCharacter } from '@tableside/test';
 import { screen } from '@testing-library/react-native';
-import { createTestServices, fillField, pressControl, renderApp, restartApp } from '../../testing/index.ts';
+import {
+  createTestServices,
+  fillField,
+  pressControl,
+  renderApp,
+  restartApp,
+} from '../../testing/index.ts';
 
 const EMAIL = 'gm@example.test';
 
@@ -88,7 +94,9 @@ test('the chat outlasts a restart', async () => {
 });
 
 test('Try again after "AI busy" repeats the same requestId', async () => {
-  const { fakeBackend } = await openAssistant(await createSignedInServices({ aiErrorCode: 'busy' }));
+  const { fakeBackend } = await openAssistant(
+    await createSignedInServices({ aiErrorCode: 'busy' }),
+  );
   await sendMessage('Rules', 'How does grappling work?');
   await screen.findByText('AI busy, try again');
   fakeBackend.behavior.aiErrorCode = null;
@@ -123,7 +131,7 @@ test('a token pack raises the balance', async () => {
 
 describe('an encounter', () => {
   async function generateEncounter() {
-    const seedData = (core, campaign) => addTestCharacter(core, campaign, { name: 'Mara Vell' });
+    const seedData = (core, campaign) => addTestCharacter(core, campaign, 'Mara Vell');
     const services = await openAssistant(await createSignedInServices(), { seedData });
     await sendMessage('Encounter', 'Goblins');
     await screen.findByText('4 × Goblin');
@@ -147,7 +155,7 @@ describe('an encounter', () => {
   test('runs from its card', async () => {
     await generateEncounter();
 
-    await pressControl(/^Run/);
+    await pressControl('Run');
 
     expect(await screen.findByText('Goblin 4')).toBeOnTheScreen();
   });
@@ -158,7 +166,7 @@ test('a generated monster is saved through the review form', async () => {
   await sendMessage('Monster', 'A drowned chaplain');
 
   await pressControl('Review and save');
-  await pressControl(/^Save/);
+  await pressControl('Save monster');
 
   expect(await screen.findByText('In your Bestiary')).toBeOnTheScreen();
 });
@@ -177,7 +185,7 @@ test('a field that a statblock scan did not read is empty in the review form', a
   await pressControl('Scan statblock');
   await pressControl('Choose photo');
 
-  expect(await screen.findByLabelText('Armor Class')).toHaveDisplayValue('');
+  expect(await screen.findByLabelText('AC')).toHaveDisplayValue('');
 });
 
 test('a scanned character joins the party after its review', async () => {

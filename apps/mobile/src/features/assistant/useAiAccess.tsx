@@ -39,8 +39,11 @@ function useUnavailableReason(mode: AiMode, isSignedIn: boolean): string | null 
   if (!hasBackend) return 'The assistant is unavailable in this copy of Tableside.';
   if (!isSignedIn) return null;
   // Unlike isError, this stays true while the query is being repeated.
-  if (query.errorUpdatedAt > query.dataUpdatedAt) return 'You’re offline. AI needs an internet connection.';
-  return query.data?.includes(mode) === false ? 'The server doesn’t offer this at the moment.' : null;
+  if (query.errorUpdatedAt > query.dataUpdatedAt)
+    return 'You’re offline. AI needs an internet connection.';
+  return query.data?.includes(mode) === false
+    ? 'The server doesn’t offer this at the moment.'
+    : null;
 }
 
 export function useAiAccess(mode: AiMode): AiAccess {
@@ -67,7 +70,9 @@ export function useAiAccess(mode: AiMode): AiAccess {
     prompt: (
       <>
         {openPrompt === 'signIn' && <SignInSheet onClose={closePrompt} />}
-        {openPrompt === 'store' && <TokenStoreSheet requiredTokenCount={cost} onClose={closePrompt} />}
+        {openPrompt === 'store' && (
+          <TokenStoreSheet requiredTokenCount={cost} onClose={closePrompt} />
+        )}
       </>
     ),
   };

@@ -49,7 +49,9 @@ export function useAiRequest(onAnswer?: (exchange: AssistantExchange) => void): 
 
   return {
     pendingRequest,
-    failure: isError ? { request: variables, error, retryRequest: () => submitRequest(variables) } : null,
+    failure: isError
+      ? { request: variables, error, retryRequest: () => submitRequest(variables) }
+      : null,
     sendRequest: (request) => submitRequest({ ...request, requestId: createId(random) }),
   };
 }

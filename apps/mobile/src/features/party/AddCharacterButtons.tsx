@@ -1,5 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
+import { ScanButtons } from '../assistant/scan/ScanButtons.tsx';
 import { GuardedButton } from '../campaigns/records/GuardedButton.tsx';
 import { ImportFileButton } from '../imports/ImportFileButton.tsx';
 import { AddCharacterSheet } from './AddCharacterSheet.tsx';
@@ -19,6 +20,7 @@ export function AddCharacterButtons(): ReactNode {
       />
       <GenerateCharacterButton />
       <ImportFileButton />
+      <ScanButtons subjects={['character']} />
       {isAdding && <AddCharacterSheet onClose={() => setIsAdding(false)} />}
     </>
   );

@@ -1,8 +1,4 @@
-import {
-  AI_TOKEN_COSTS,
-  PRODUCT_TOKEN_COUNTS,
-  TOKEN_PACK_IDS,
-} from '@tableside/core/backendApi';
+import { AI_TOKEN_COSTS, PRODUCT_TOKEN_COUNTS, TOKEN_PACK_IDS } from '@tableside/core/backendApi';
 import { formatCount } from '@tableside/core/text';
 import { Sheet } from '@tableside/ui/layout';
 import { Button, Column, IconBadge, ListRow, Notice, Text } from '@tableside/ui/primitives';
@@ -30,13 +26,20 @@ interface TokenStoreSheetProps {
   onClose: () => void;
 }
 
-export function TokenStoreSheet({ requiredTokenCount = 0, onClose }: TokenStoreSheetProps): ReactNode {
+export function TokenStoreSheet({
+  requiredTokenCount = 0,
+  onClose,
+}: TokenStoreSheetProps): ReactNode {
   const tokenBalance = useAuthSession()?.tokenBalance ?? 0;
   const { backendNotice } = useSlots();
   const purchase = usePurchase();
 
   return (
-    <Sheet title="Buy tokens" subtitle={`You have ${formatCount(tokenBalance, 'token')}`} onClose={onClose}>
+    <Sheet
+      title="Buy tokens"
+      subtitle={`You have ${formatCount(tokenBalance, 'token')}`}
+      onClose={onClose}
+    >
       {tokenBalance < requiredTokenCount && (
         <Notice
           level="warning"
@@ -70,10 +73,7 @@ export function TokenStoreSheet({ requiredTokenCount = 0, onClose }: TokenStoreS
           );
         })}
       </Column>
-      <PurchaseNotice
-        status={purchase.status}
-        error={purchase.error}
-      />
+      <PurchaseNotice status={purchase.status} error={purchase.error} />
       <Text variant="caption" color="textMuted">
         {`A request costs ${formatCount(AI_TOKEN_COSTS.rules, 'token')} and a scan costs ${AI_TOKEN_COSTS.scan}. A failed one costs nothing. Tokens never expire.`}
       </Text>

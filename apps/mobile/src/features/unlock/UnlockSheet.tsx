@@ -66,7 +66,12 @@ export function UnlockSheet({ onClose }: { onClose: () => void }): ReactNode {
         onClose={onClose}
         footer={
           <>
-            <Button label="Restore" disabled={!hasBackend} isBusy={restore.isPending} onPress={() => restore.mutate()} />
+            <Button
+              label="Restore"
+              disabled={!hasBackend}
+              isBusy={restore.isPending}
+              onPress={() => restore.mutate()}
+            />
             <Button
               label={price ? `Unlock for ${price}` : 'Unlock'}
               variant="primary"
@@ -95,7 +100,11 @@ export function UnlockSheet({ onClose }: { onClose: () => void }): ReactNode {
           finish a fight. To share it between platforms, sign in on both.
         </Text>
         {hasBackend && authSession === null && (
-          <Button isCompact label="Bought it elsewhere? Sign in" onPress={() => setIsSigningIn(true)} />
+          <Button
+            isCompact
+            label="Bought it elsewhere? Sign in"
+            onPress={() => setIsSigningIn(true)}
+          />
         )}
         {backendNotice}
       </Sheet>

@@ -32,7 +32,8 @@ export function usePurchase(): Purchase {
     pollIntervalMs: PENDING_POLL_INTERVAL_MS,
   });
 
-  const priceError = prices.data?.length === 0 ? new BackendError('storeUnavailable') : prices.error;
+  const priceError =
+    prices.data?.length === 0 ? new BackendError('storeUnavailable') : prices.error;
   return {
     getPrice: (id) => prices.data?.find(({ productId }) => productId === id)?.displayPrice,
     isLoadingPrices: prices.isPending,

@@ -1,30 +1,16 @@
 import type { ResultOfKind } from '@tableside/core/backendApi';
-import { saveEncounter, type EncounterEntry } from '@tableside/core/encounters';
+import { encounterDraftSchema, rateEncounter, saveEncounter } from '@tableside/core/encounters';
 import { Portrait } from '@tableside/ui/art';
-import { Card, commonStyles, Row, Text } from '@tableside/ui/primitives';
+import { Card, commonStyles, LoadingState, Row, Text } from '@tableside/ui/primitives';
 import Save from 'lucide-react-native/icons/save';
 import type { ReactNode } from 'react';
 import { useActiveCampaign, useCommand, useGameSystem } from '../../../hooks/index.ts';
-import { useMonster } from '../../bestiary/useMonster.ts';
 import { GuardedButton } from '../../campaigns/records/GuardedButton.tsx';
+import { DifficultyBadge } from '../../encounters/difficulty/DifficultyBadge.tsx';
+import { RunEncounterButton } from '../../encounters/RunEncounterButton.tsx';
 import { useEncounters } from '../../encounters/useEncounters.ts';
+import { useRoster } from '../../encounters/useRoster.ts';
 import { SavedLabel } from './ResultActions.tsx';
-
-function EntryRow({ monsterId, count }: EncounterEntry): ReactNode {
-  const monster = useMonster(monsterId);
-  const { formatChallenge } = useGameSystem();
-  if (!monster) return null;
-
-  return (
-    <Row gap={10}>
-      <Portrait art={monster.art} size={40} />
-      <Text variant="label" style={commonStyles.fill}>{`${count} × ${monster.name}`}</Text>
-      <Text variant="controlSmall" color="accent">
-        {formatChallenge(monster.challenge)}
-      </Text>
-    </Row>
-  );
-}
 
 interface EncounterCardProps {
   /** The id that the encounter has once it is saved. */
@@ -33,23 +19,33 @@ interface EncounterCardProps {
 }
 
 export function EncounterCard({ encounterId, result }: EncounterCardProps): ReactNode {
-  const { name, description, entries } = result;
   const campaignId = useActiveCampaign().id;
+  const { formatChallenge } = useGameSystem();
+  const draft = encounterDraftSchema.parse(result);
+  const roster = useRoster(draft);
   const isSaved = useEncounters()?.some(({ id }) => id === encounterId);
   const runSave = useCommand(saveEncounter);
+  if (roster === undefined) return <LoadingState />;
 
   return (
     <Card>
       <Row>
         <Text variant="heading" style={commonStyles.fill}>
-          {name}
+          {result.name}
         </Text>
+        <DifficultyBadge difficulty={rateEncounter(roster)?.difficulty} />
       </Row>
       <Text selectable color="textMuted">
-        {description}
+        {result.description}
       </Text>
-      {entries.map((entry) => (
-        <EntryRow key={entry.monsterId} {...entry} />
+      {roster.groups.map(({ id, art, count, statblock }) => (
+        <Row key={id} gap={10}>
+          <Portrait art={art} size={40} />
+          <Text variant="label" style={commonStyles.fill}>{`${count} × ${statblock.name}`}</Text>
+          <Text variant="controlSmall" color="accent">
+            {formatChallenge(statblock.challenge)}
+          </Text>
+        </Row>
       ))}
       <Row wraps>
         {isSaved ? (
@@ -58,9 +54,10 @@ export function EncounterCard({ encounterId, result }: EncounterCardProps): Reac
           <GuardedButton
             label="Save encounter"
             icon={Save}
-            onPress={() => runSave({ campaignId, encounterId, draft: { name, entries } })}
+            onPress={() => runSave({ campaignId, encounterId, draft })}
           />
         )}
+        <RunEncounterButton draft={draft} roster={roster} style={commonStyles.grow} />
       </Row>
     </Card>
   );

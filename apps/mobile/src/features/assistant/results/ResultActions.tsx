@@ -1,5 +1,4 @@
 import type { AssistantExchange } from '@tableside/core/assistant';
-import type { GameSystemId } from '@tableside/core/gameSystems';
 import { Button, commonStyles, Icon, Row, Text } from '@tableside/ui/primitives';
 import Check from 'lucide-react-native/icons/check';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -36,7 +35,12 @@ export function ReviewButton({ exchange }: ExchangeProps): ReactNode {
   const [isReviewing, setIsReviewing] = useState(false);
   return (
     <>
-      <GuardedButton label="Review and save" variant="primary" icon={ListChecks} onPress={() => setIsReviewing(true)} />
+      <GuardedButton
+        label="Review and save"
+        variant="primary"
+        icon={ListChecks}
+        onPress={() => setIsReviewing(true)}
+      />
       {isReviewing && <ReviewSheet exchange={exchange} onClose={() => setIsReviewing(false)} />}
     </>
   );
@@ -47,9 +51,10 @@ export function CharacterActions({ exchange }: ExchangeProps): ReactNode {
   return isSaved ? <SavedLabel text="In your party" /> : <ReviewButton exchange={exchange} />;
 }
 
-export function MonsterActions({ exchange, systemId }: ExchangeProps & { systemId: GameSystemId }): ReactNode {
-  const monster = useMonsters(systemId)?.find(({ id }) => id === exchange.savedRecordId);
-  const isActiveSystem = useWorkspace().system === systemId;
+export function MonsterActions({ exchange }: ExchangeProps): ReactNode {
+  const monster = useMonsters(useWorkspace().system)?.find(
+    ({ id }) => id === exchange.savedRecordId,
+  );
   const openTab = useOpenTab();
   const [isAdding, setIsAdding] = useState(false);
   if (monster === undefined) return <ReviewButton exchange={exchange} />;
@@ -61,12 +66,15 @@ export function MonsterActions({ exchange, systemId }: ExchangeProps & { systemI
         label="Add to combat"
         variant="primary"
         icon={Swords}
-        disabled={!isActiveSystem}
         style={commonStyles.grow}
         onPress={() => setIsAdding(true)}
       />
       {isAdding && (
-        <AddMonsterSheet monsterId={monster.id} onAdd={() => openTab('Combat')} onClose={() => setIsAdding(false)} />
+        <AddMonsterSheet
+          monsterId={monster.id}
+          onAdd={() => openTab('Combat')}
+          onClose={() => setIsAdding(false)}
+        />
       )}
     </Row>
   );

@@ -28,7 +28,13 @@ function RulesCard({ answer, citations }: ResultOfKind<'rules'>): ReactNode {
         </Text>
         <Row wraps gap={6} style={styles.citations}>
           {citations.map(({ entryId, name }) => (
-            <Chip key={entryId} label={name} aria-label={`Open ${name}`} icon={BookOpen} onPress={() => openReference(entryId)} />
+            <Chip
+              key={entryId}
+              label={name}
+              aria-label={`Open ${name}`}
+              icon={BookOpen}
+              onPress={() => openReference(entryId)}
+            />
           ))}
         </Row>
       </View>
@@ -63,7 +69,11 @@ function LootRows({ items }: ResultOfKind<'loot'>): ReactNode {
   ));
 }
 
-export const ResultCard = memo(function ResultCard({ exchange }: { exchange: AssistantExchange }): ReactNode {
+export const ResultCard = memo(function ResultCard({
+  exchange,
+}: {
+  exchange: AssistantExchange;
+}): ReactNode {
   const styles = useStyles();
   const { result } = exchange;
 
@@ -76,14 +86,14 @@ export const ResultCard = memo(function ResultCard({ exchange }: { exchange: Ass
       return (
         <Card>
           <MonsterStatblock statblock={result.statblock} style={styles.statblock} />
-          <MonsterActions exchange={exchange} systemId={result.statblock.system} />
+          <MonsterActions exchange={exchange} />
         </Card>
       );
     case 'monsterDraft':
       return (
         <Card>
           <ScanSummary name={result.draft.name} caption="Scanned statblock" />
-          <MonsterActions exchange={exchange} systemId={result.draft.system} />
+          <MonsterActions exchange={exchange} />
         </Card>
       );
     case 'character':

@@ -11,19 +11,35 @@ interface ReviewSheetProps {
 }
 
 /** The editable form that a monster, a character or loot passes through before it is saved. */
-export function ReviewSheet({ exchange: { id: exchangeId, result }, onClose }: ReviewSheetProps): ReactNode {
+export function ReviewSheet({
+  exchange: { id: exchangeId, result },
+  onClose,
+}: ReviewSheetProps): ReactNode {
   const runLink = useCommand(linkSavedRecord);
   const linkRecord = ({ id }: { id: string }): void => runLink({ exchangeId, savedRecordId: id });
 
   switch (result.kind) {
     case 'character':
-      return <AddCharacterSheet source="scan" partialSheet={result} onAdded={linkRecord} onClose={onClose} />;
+      return (
+        <AddCharacterSheet
+          source="scan"
+          partialSheet={result}
+          onAdded={linkRecord}
+          onClose={onClose}
+        />
+      );
     case 'monster':
       return <NewMonsterSheet draft={result.statblock} onSaved={linkRecord} onClose={onClose} />;
     case 'monsterDraft':
       return <NewMonsterSheet draft={result.draft} onSaved={linkRecord} onClose={onClose} />;
     case 'loot':
-      return <LootReviewSheet roll={{ source: 'ai', items: result.items }} onBack={onClose} onClose={onClose} />;
+      return (
+        <LootReviewSheet
+          roll={{ source: 'ai', items: result.items }}
+          onBack={onClose}
+          onClose={onClose}
+        />
+      );
     default:
       throw new TypeError(`A result of kind "${result.kind}" has no review form`);
   }

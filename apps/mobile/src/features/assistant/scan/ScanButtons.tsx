@@ -1,10 +1,9 @@
 import type { ScanRequest } from '@tableside/core/backendApi';
-import type { GameSystemId } from '@tableside/core/gameSystems';
 import { Button, commonStyles } from '@tableside/ui/primitives';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useServices, useWorkspace } from '../../../hooks/index.ts';
+import { useServices } from '../../../hooks/index.ts';
 import { useAiAccess } from '../useAiAccess.tsx';
 import { SCAN_LABELS, ScanSheet } from './ScanSheet.tsx';
 
@@ -12,14 +11,11 @@ const styles = StyleSheet.create({ notice: { width: '100%' } });
 
 interface ScanButtonsProps {
   subjects: readonly ScanRequest['subject'][];
-  /** By default, the active campaign's. */
-  systemId?: GameSystemId;
 }
 
 /** One button for each of `subjects`. The parent lays them out in a wrapping row. */
-export function ScanButtons({ subjects, systemId }: ScanButtonsProps): ReactNode {
+export function ScanButtons({ subjects }: ScanButtonsProps): ReactNode {
   const { hasBackend } = useServices();
-  const activeSystemId = useWorkspace().system;
   const access = useAiAccess('scan');
   const [openSubject, setOpenSubject] = useState<ScanRequest['subject'] | null>(null);
   // A build without a backend would show the note for good, so there the sheet shows it instead.
@@ -45,7 +41,7 @@ export function ScanButtons({ subjects, systemId }: ScanButtonsProps): ReactNode
       {isDisabled && <View style={styles.notice}>{access.notice}</View>}
       {access.prompt}
       {openSubject !== null && (
-        <ScanSheet system={systemId ?? activeSystemId} subject={openSubject} onClose={() => setOpenSubject(null)} />
+        <ScanSheet subject={openSubject} onClose={() => setOpenSubject(null)} />
       )}
     </>
   );

@@ -9,7 +9,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactNode } from 'react';
 import { useSlots } from '../../../app/slots.ts';
 import { ImageImportButtons } from '../../../components/ImageImportButtons.tsx';
-import { useErrorHandler, useServices } from '../../../hooks/index.ts';
+import { useActiveCampaign, useErrorHandler, useServices } from '../../../hooks/index.ts';
 import { FailureNotice } from '../FailureNotice.tsx';
 import { ReviewSheet } from '../results/ReviewSheet.tsx';
 import { useAiAccess } from '../useAiAccess.tsx';
@@ -23,12 +23,14 @@ const TIPS = [
   { icon: ShieldCheck, text: 'The photo is read on our server and not kept.' },
 ];
 
-interface ScanSheetProps extends Pick<ScanRequest, 'system' | 'subject'> {
+interface ScanSheetProps {
+  subject: ScanRequest['subject'];
   onClose: () => void;
 }
 
 /** Takes a photo, has it read, and opens the review form. */
-export function ScanSheet({ system, subject, onClose }: ScanSheetProps): ReactNode {
+export function ScanSheet({ subject, onClose }: ScanSheetProps): ReactNode {
+  const { system } = useActiveCampaign();
   const { fileStore } = useServices();
   const { backendNotice } = useSlots();
   const handleError = useErrorHandler();
@@ -57,7 +59,11 @@ export function ScanSheet({ system, subject, onClose }: ScanSheetProps): ReactNo
             </Row>
           ))}
           {failure && <FailureNotice failure={failure} />}
-          {access.isDisabled ? access.notice : <ImageImportButtons usage="handout" onImport={scanImage} />}
+          {access.isDisabled ? (
+            access.notice
+          ) : (
+            <ImageImportButtons usage="handout" onImport={scanImage} />
+          )}
           {backendNotice}
         </>
       )}
