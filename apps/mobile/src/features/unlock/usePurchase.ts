@@ -23,7 +23,7 @@ export function usePurchase(): Purchase {
   const prices = useBackendQuery('prices', entitlementClient.listPrices, {
     pollIntervalMs: PRICE_POLL_INTERVAL_MS,
   });
-  const order = useMutation({
+  const order = useMutation<PurchaseStatus, Error, ProductId>({
     mutationFn: entitlementClient.purchaseProduct,
     onError: useUnexpectedErrorReporter(),
   });
