@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { SystemPicker } from '../../components/SystemPicker.tsx';
 import { useCommand, useWorkspace } from '../../hooks/index.ts';
 import type { RootScreenProps } from '../../navigation/routes.ts';
-import { ImportSection } from '../imports/ImportSection.tsx';
 import { AccountSection } from '../account/AccountSection.tsx';
+import { ImportSection } from '../imports/ImportSection.tsx';
 import { AboutSection } from '../licences/AboutSection.tsx';
 import { UnlockSection } from '../unlock/UnlockSection.tsx';
 import { RoleSection } from './RoleSection.tsx';
@@ -23,8 +23,8 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
           onChange={(defaultSystem) => saveSettings({ defaultSystem })}
         />
         {settings.role === 'gm' && <UnlockSection />}
-        {settings.role === 'gm' && <ImportSection />}
         {settings.role === 'gm' && <AccountSection />}
+        {settings.role === 'gm' && <ImportSection />}
         <RoleSection />
         <AboutSection />
       </ScrollArea>
