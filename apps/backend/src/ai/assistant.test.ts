@@ -39,6 +39,7 @@ test.each([
   ['dnd5e', 'What happens when I am restrained?', 'Restrained'],
   ['dnd5e', 'How big is a fireball?', 'Fireball'],
   ['dnd5e', 'What bonus does half cover give?', 'Cover'],
+  ['dnd5e', 'What breaks concentration on a spell?', 'Concentration'],
   ['pirateborg', 'When do enemies check morale?', 'Morale'],
 ])('in %s, "%s" cites %s first', async (system, prompt, expectedName) => {
   const { sendRequest } = await startAssistant();

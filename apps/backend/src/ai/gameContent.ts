@@ -4,7 +4,12 @@ import { packMonsterTable, type Monster } from '@tableside/core/content';
 import { createDatabase } from '@tableside/core/database';
 import type { GameSystemId } from '@tableside/core/gameSystems';
 import { convertHtmlToText } from '@tableside/core/richText';
-import { findPackGenerator, packEntryTable, type Generator } from '@tableside/core/toolkit';
+import {
+  findPackGenerator,
+  packEntryTable,
+  type EntryKind,
+  type Generator,
+} from '@tableside/core/toolkit';
 import { openNodeExecutor } from '@tableside/node';
 import { createFullTextIndex, type SearchFullText } from './fullTextIndex.ts';
 
@@ -18,6 +23,7 @@ const PASSAGE_PATTERN = new RegExp(
 
 export interface Passage {
   entryId: string;
+  kind: EntryKind;
   name: string;
   keywords: string;
   text: string;
@@ -42,17 +48,18 @@ async function loadPack(system: GameSystemId): Promise<GameContent> {
   if (treasureGenerator === null)
     throw new Error(`packPath "${packPath}" has no treasure generator`);
 
-  const passages = entries.flatMap(({ id, name, keywords, content }) => {
+  const passages = entries.flatMap(({ id, kind, name, keywords, content }) => {
     const texts =
       typeof content === 'string' ? convertHtmlToText(content).match(PASSAGE_PATTERN) : [];
-    return (texts ?? []).map((text) => ({ entryId: id, name, keywords, text: text.trim() }));
+    return (texts ?? []).map((text) => ({ entryId: id, kind, name, keywords, text: text.trim() }));
   });
   const creatures = monsters.filter(({ statblock }) => !('ship' in statblock && statblock.ship));
 
   return {
-    searchPassages: createFullTextIndex(passages, ({ name, keywords, text }) => ({
+    searchPassages: createFullTextIndex(passages, ({ kind, name, keywords, text }) => ({
       title: `${name} ${keywords}`,
-      text,
+      // Hundreds of spells mention a term such as "concentration", which would bury its panel.
+      text: kind === 'spell' || kind === 'item' ? '' : text,
     })),
     creatures,
     searchCreatures: createFullTextIndex(creatures, ({ name, type, art, statblock }) => ({

@@ -5,7 +5,7 @@ import type { GameContent, Passage } from '../gameContent.ts';
 import { createAnswerFormat } from '../modelClient.ts';
 import type { AskModel } from './common.ts';
 
-const SEARCH_HIT_COUNT = 30;
+const SEARCH_HIT_COUNT = 20;
 const PASSAGE_COUNT = 5;
 const PREVIOUS_PROMPT_PASSAGE_COUNT = 2;
 
