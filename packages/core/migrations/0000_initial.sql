@@ -16,6 +16,17 @@ CREATE TABLE `alert_presets` (
 	`created_at` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `assistant_exchanges` (
+	`id` text PRIMARY KEY NOT NULL,
+	`campaign_id` text NOT NULL,
+	`request_text` text NOT NULL,
+	`result` text NOT NULL,
+	`saved_record_id` text,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`campaign_id`) REFERENCES `campaigns`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `assistant_exchanges_campaign_id` ON `assistant_exchanges` (`campaign_id`);--> statement-breakpoint
 CREATE TABLE `custom_monsters` (
 	`id` text PRIMARY KEY NOT NULL,
 	`system` text NOT NULL,
