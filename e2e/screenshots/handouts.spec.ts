@@ -1,8 +1,9 @@
 import { createStatblockHandout, findMonster } from '@tableside/core/bestiary';
 import { resolveRollRequest } from '@tableside/core/dice';
 import { showHandout, turnHandoutPage } from '@tableside/core/handouts';
+import { createSampleCampaign } from '@tableside/dev/sampleCampaign';
 import { hostTable } from '../support/hostedTable.ts';
-import { joinAsDisplay, joinAsPlayer, VIEWPORTS } from '../support/index.ts';
+import { joinAsDisplay, joinAsPlayer, pressControl, VIEWPORTS } from '../support/index.ts';
 import { defineScenario, TV_VIEWPORT_NAMES } from './capture.ts';
 
 const MONSTER_IDS = {
@@ -54,3 +55,15 @@ defineScenario(
   },
   [...TV_VIEWPORT_NAMES, 'phone'],
 );
+
+defineScenario('handoutControls', async ({ system, startTable, capturePage }) => {
+  const { gm } = await startTable({ seedData: (core) => createSampleCampaign(core, system) });
+  await pressControl(gm, 'Toolkit', 'tab');
+  await gm
+    .getByRole('button', { name: /^Send .* to display$/ })
+    .first()
+    .click();
+  await capturePage(gm, 'banner');
+  await pressControl(gm, /^What players see/);
+  await capturePage(gm, 'preview');
+});
