@@ -5,7 +5,9 @@ import { updateSettings } from '@tableside/core/settings';
 import { addSampleAlerts } from './sampleAlerts.ts';
 import { addSampleCombat } from './sampleCombat.ts';
 import { addSampleMonster } from './sampleMonster.ts';
+import { addSampleJournal } from './sampleJournal.ts';
 import { addSampleParty } from './sampleParty.ts';
+import { addSampleLoot, addSampleNpcs } from './sampleRecords.ts';
 import { addSampleScene } from './sampleScene.ts';
 import { addSampleTable } from './sampleTable.ts';
 
@@ -22,6 +24,9 @@ export async function createSampleCampaign(core: AppCore, system: GameSystemId):
     cover: getGameSystem(system).emblem,
   });
   const party = await addSampleParty(core, campaign);
+  await core.runCommand(addSampleJournal, campaign);
+  await addSampleNpcs(core, campaign);
+  await addSampleLoot(core, campaign, party);
   await addSampleCombat(core, campaign, party);
   await addSampleMonster(core, system);
   await addSampleScene(core, campaign);

@@ -5,6 +5,7 @@ export * from './importSamples/index.ts';
 export * from './manualClock.ts';
 export * from './memorySecureStore.ts';
 export * from './playerMessages.ts';
+export * from './recordFixtures.ts';
 export * from './testClient.ts';
 export * from './testCore.ts';
 export * from './testTable.ts';

@@ -58,3 +58,19 @@ test.each(['../file', 'images/../../file', '/file', '../data-other/file'])(
     expect(() => resolveInDirectory('/data', relativePath)).toThrow('is outside rootDirectory');
   },
 );
+
+test('appendFile adds to the end of a file', async () => {
+  const store = await createStoreWithImage();
+
+  await store.appendFile('images/map.png', Uint8Array.of(3));
+
+  expect(await store.readFile('images/map.png')).toEqual(Uint8Array.of(1, 2, 3));
+});
+
+test('moveFile creates missing parent directories', async () => {
+  const store = await createStoreWithImage();
+
+  await store.moveFile('images/map.png', 'moved/map.png');
+
+  expect(await store.listFiles('moved')).toEqual(['map.png']);
+});

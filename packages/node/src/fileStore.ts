@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { appendFile, mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import type { FileStore } from '@tableside/core/services';
@@ -18,13 +18,18 @@ export function createNodeFileStore(rootDirectory: string): FileStore {
     return resolveInDirectory(rootDirectory, relativePath);
   }
 
+  async function resolveTargetPath(relativePath: string): Promise<string> {
+    const filePath = resolvePath(relativePath);
+    await mkdir(path.dirname(filePath), { recursive: true });
+    return filePath;
+  }
+
   return {
     readFile: async (relativePath) => new Uint8Array(await readFile(resolvePath(relativePath))),
     async writeFile(relativePath, bytes) {
-      const filePath = resolvePath(relativePath);
+      const filePath = await resolveTargetPath(relativePath);
       // rename() is atomic, so a crash leaves either the previous file or the complete new one.
       const temporaryPath = `${filePath}.${randomUUID()}.tmp`;
-      await mkdir(path.dirname(filePath), { recursive: true });
       try {
         await writeFile(temporaryPath, bytes, { flush: true });
         await rename(temporaryPath, filePath);
@@ -33,6 +38,10 @@ export function createNodeFileStore(rootDirectory: string): FileStore {
         throw error;
       }
     },
+    appendFile: async (relativePath, bytes) =>
+      appendFile(await resolveTargetPath(relativePath), bytes),
+    moveFile: async (sourcePath, targetPath) =>
+      rename(resolvePath(sourcePath), await resolveTargetPath(targetPath)),
     deleteFile: async (relativePath) => rm(resolvePath(relativePath), { force: true }),
     async listFiles(relativeDirectory) {
       const directory = resolvePath(relativeDirectory);

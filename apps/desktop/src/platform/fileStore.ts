@@ -7,6 +7,8 @@ export function createFileStore(rpc: ProcessRpc, origin: string, secret: string)
     // Decoded bytes are a view into the control message. The copy has its own ArrayBuffer.
     readFile: async (relativePath) => (await rpc.readFile(relativePath)).slice(),
     writeFile: (relativePath, bytes) => rpc.writeFile(relativePath, bytes),
+    appendFile: (relativePath, bytes) => rpc.appendFile(relativePath, bytes),
+    moveFile: (sourcePath, targetPath) => rpc.moveFile(sourcePath, targetPath),
     deleteFile: (relativePath) => rpc.deleteFile(relativePath),
     listFiles: (relativeDirectory) => rpc.listFiles(relativeDirectory),
     getUri: (relativePath) =>

@@ -26,6 +26,8 @@ const ARGUMENT_SCHEMAS: { [Name in FunctionName]: z.ZodType<Parameters<ProcessFu
     closeSocket: z.tuple([id]),
     readFile: z.tuple([text]),
     writeFile: z.tuple([text, bytes]),
+    appendFile: z.tuple([text, bytes]),
+    moveFile: z.tuple([text, text]),
     deleteFile: z.tuple([text]),
     listFiles: z.tuple([text]),
     getItem: z.tuple([text]),

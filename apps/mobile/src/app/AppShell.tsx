@@ -3,6 +3,7 @@ import { LoadingState } from '@tableside/ui/primitives';
 import { getWorkspace } from '@tableside/core/settings';
 import { ThemeProvider } from '@tableside/ui/theme';
 import type { ReactNode } from 'react';
+import { ReopenToast } from '../features/backups/ReopenToast.tsx';
 import { CanvasLifecycle } from '../features/canvas/CanvasLifecycle.tsx';
 import { BackendSync } from '../features/account/BackendSync.tsx';
 import { DiceSheetHost } from '../features/dice/DiceSheet.tsx';
@@ -37,6 +38,7 @@ export function AppShell(): ReactNode {
     <WorkspaceContext value={workspace}>
       <ThemeProvider systemId={workspace.system}>
         <ToastProvider>
+          <ReopenToast />
           <UnlockPromptProvider>
             {isGm && <HostLifecycle />}
             <CanvasLifecycle />

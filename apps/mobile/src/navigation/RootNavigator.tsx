@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { ScreenErrorBoundary } from '../components/ScreenErrorBoundary.tsx';
 import { AssistantScreen } from '../features/assistant/AssistantScreen.tsx';
+import { BackupsScreen } from '../features/backups/BackupsScreen.tsx';
 import { BestiaryScreen } from '../features/bestiary/BestiaryScreen.tsx';
 import { MonsterScreen } from '../features/bestiary/MonsterScreen.tsx';
 import { CampaignListScreen } from '../features/campaigns/CampaignListScreen.tsx';
@@ -46,6 +47,7 @@ export function RootNavigator(): ReactNode {
       )}
       {settings.role === 'gm' && <Stack.Screen name="Campaigns" component={CampaignListScreen} />}
       <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Backups" component={BackupsScreen} />
       <Stack.Screen name="Licences" component={LicencesScreen} />
     </Stack.Navigator>
   );

@@ -24,6 +24,7 @@ export type RootRoutes = {
   /** Without `encounterId`, it builds a new one. */
   EncounterBuilder: { encounterId?: string };
   Licences: undefined;
+  Backups: undefined;
   Campaigns: undefined;
   JournalEntry: { entryId: string };
   Settings: undefined;

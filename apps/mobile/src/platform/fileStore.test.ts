@@ -72,3 +72,25 @@ test('getUri escapes reserved characters', () => {
 test('readFile rejects a path outside the directory', async () => {
   await expect(fileStore.readFile('images/../../a.png')).rejects.toThrow(RangeError);
 });
+
+test('appendFile builds a file in a missing directory', async () => {
+  await fileStore.appendFile('exports/A Crown.tableside', Uint8Array.of(1));
+  await fileStore.appendFile('exports/A Crown.tableside', Uint8Array.of(2));
+
+  expect(await fileStore.readFile('exports/A Crown.tableside')).toEqual(Uint8Array.of(1, 2));
+});
+
+test('moveFile replaces an existing file', async () => {
+  await fileStore.writeFile('a.sqlite', Uint8Array.of(1));
+  await fileStore.writeFile('b.sqlite', Uint8Array.of(2));
+
+  await fileStore.moveFile('a.sqlite', 'b.sqlite');
+
+  expect(await fileStore.readFile('b.sqlite')).toEqual(Uint8Array.of(1));
+});
+
+test('listFiles lists the root directory for an empty path', async () => {
+  await fileStore.writeFile('a.sqlite', Uint8Array.of(1));
+
+  expect(await fileStore.listFiles('')).toEqual(['a.sqlite']);
+});

@@ -1,6 +1,6 @@
 import type { FileStore } from '@tableside/core/services';
 import { Directory, File, Paths } from 'expo-file-system';
-import { replaceFile } from './files.ts';
+import { moveFile, replaceFile } from './files.ts';
 
 function getUri(relativePath: string): string {
   if (relativePath.split('/').includes('..')) {
@@ -16,6 +16,13 @@ export const fileStore: FileStore = {
     const file = new File(getUri(relativePath));
     await replaceFile(file, (temporaryFile) => temporaryFile.write(bytes));
   },
+  async appendFile(relativePath, bytes) {
+    const file = new File(getUri(relativePath));
+    if (!file.exists) file.create({ intermediates: true });
+    await file.write(bytes, { append: true });
+  },
+  moveFile: async (sourcePath, targetPath) =>
+    moveFile(new File(getUri(sourcePath)), new File(getUri(targetPath))),
   async deleteFile(relativePath) {
     const file = new File(getUri(relativePath));
     if (file.exists) file.delete();

@@ -7,6 +7,11 @@ export function createTemporaryFile(extension: string): File {
   return new File(Paths.cache, `${randomUUID()}${extension}`);
 }
 
+export async function moveFile(sourceFile: File, targetFile: File): Promise<void> {
+  targetFile.parentDirectory.create({ intermediates: true, idempotent: true });
+  await sourceFile.move(targetFile, { overwrite: true });
+}
+
 /** Writes through a temporary file, so that an interrupted write leaves no partial `targetFile`. */
 export async function replaceFile(
   targetFile: File,
@@ -15,8 +20,7 @@ export async function replaceFile(
   const temporaryFile = createTemporaryFile('.tmp');
   try {
     await writeContent(temporaryFile);
-    targetFile.parentDirectory.create({ intermediates: true, idempotent: true });
-    await temporaryFile.move(targetFile, { overwrite: true });
+    await moveFile(temporaryFile, targetFile);
   } catch (error) {
     if (temporaryFile.exists) temporaryFile.delete();
     throw error;

@@ -1,3 +1,10 @@
+import { deleteExports } from '../archive/index.ts';
+import {
+  deleteUnusedImages,
+  prepareMigration,
+  startBackupScheduler,
+  type BackupScheduler,
+} from '../backups/index.ts';
 import { createSceneEditorCache, type OpenSceneEditor } from '../canvas/index.ts';
 import {
   createChangeBus,
@@ -23,20 +30,25 @@ export interface AppCore {
   readonly changeBus: ChangeBus;
   readonly entitlement: EntitlementMonitor;
   readonly openSceneEditor: OpenSceneEditor;
+  readonly backupScheduler: BackupScheduler;
   readonly journalAutosave: JournalAutosave;
   readonly host: SessionHost;
   readonly rollLog: RollLog;
   close(): Promise<void>;
 }
 
-export async function openAppCore(services: CoreServices): Promise<AppCore> {
+type Cleanup = () => void | Promise<void>;
+
+async function startAppCore(services: CoreServices, failureCleanups: Cleanup[]): Promise<AppCore> {
   const { sqlite, clock, random, errorReporter } = services;
-  const database = await openUserDatabase(sqlite);
+  const database = await openUserDatabase(sqlite, (version) => prepareMigration(services, version));
+  failureCleanups.push(database.close);
   const dnd5ePack = createDatabase(await sqlite.openContentPack('dnd5e'));
   const pirateBorgPack = createDatabase(await sqlite.openContentPack('pirateborg'));
   const { reader } = database;
 
   const entitlement = await startEntitlementMonitor(database, clock, errorReporter);
+  failureCleanups.push(entitlement.stop, dnd5ePack.close, pirateBorgPack.close);
   const { isLocked } = entitlement;
   const changeBus = createChangeBus(errorReporter);
   const runCommand = createCommandRunner({ database, changeBus, clock, random, isLocked });
@@ -48,6 +60,10 @@ export async function openAppCore(services: CoreServices): Promise<AppCore> {
   const safetySignalLog = await openSafetySignalLog(reader, runCommand);
   const host = createSessionHost({ services, reader, runCommand, tableStore, safetySignalLog });
 
+  await deleteUnusedImages(services.fileStore, reader).catch(errorReporter.report);
+  await deleteExports(services.fileStore).catch(errorReporter.report);
+  const backupScheduler = startBackupScheduler({ services, reader, changeBus, entitlement });
+
   return {
     reader,
     contentPacks: { dnd5e: dnd5ePack.reader, pirateborg: pirateBorgPack.reader },
@@ -55,15 +71,28 @@ export async function openAppCore(services: CoreServices): Promise<AppCore> {
     changeBus,
     entitlement,
     openSceneEditor,
+    backupScheduler,
     journalAutosave,
     host,
     rollLog: createRollLog(tableStore, clock),
     async close() {
       await journalAutosave.saveDrafts();
+      await backupScheduler.stop();
       entitlement.stop();
       await host.stop();
       changeBus.unsubscribeAll();
       await Promise.all([database.close(), dnd5ePack.close(), pirateBorgPack.close()]);
     },
   };
+}
+
+/** If it rejects, the database is closed, so that a backup can be restored in its place. */
+export async function openAppCore(services: CoreServices): Promise<AppCore> {
+  const failureCleanups: Cleanup[] = [];
+  try {
+    return await startAppCore(services, failureCleanups);
+  } catch (error) {
+    for (const cleanUp of failureCleanups) await cleanUp();
+    throw error;
+  }
 }

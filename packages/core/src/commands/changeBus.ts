@@ -5,6 +5,7 @@ export type ChangeTopic =
   | 'alerts'
   | 'assistant'
   | 'breaks'
+  | 'backups'
   | 'campaigns'
   | 'characterLinks'
   | 'combat'

@@ -23,6 +23,10 @@ export interface FileStore {
   readFile(relativePath: string): Promise<Uint8Array>;
   /** Creates missing parent directories and replaces an existing file. */
   writeFile(relativePath: string, bytes: Uint8Array): Promise<void>;
+  /** Creates the file and its parent directories if they are missing. */
+  appendFile(relativePath: string, bytes: Uint8Array): Promise<void>;
+  /** Creates missing parent directories and replaces an existing file at `targetPath`. */
+  moveFile(sourcePath: string, targetPath: string): Promise<void>;
   /** Does nothing if `relativePath` does not exist. */
   deleteFile(relativePath: string): Promise<void>;
   /** Returns the file names in `relativeDirectory`, or an empty array if it does not exist. */

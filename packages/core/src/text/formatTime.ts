@@ -1,5 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { startOfDay } from 'date-fns/startOfDay';
 
@@ -27,4 +28,8 @@ export function formatElapsedTime(time: number, now: number): string {
   if (minuteCount < MINUTES_PER_HOUR || minuteCount >= MINUTES_PER_DAY)
     return formatTimeAgo(time, now);
   return `${Math.floor(minuteCount / MINUTES_PER_HOUR)} h ${minuteCount % MINUTES_PER_HOUR} min ago`;
+}
+
+export function formatDateTime(time: number): string {
+  return format(time, 'd MMM yyyy, HH:mm');
 }

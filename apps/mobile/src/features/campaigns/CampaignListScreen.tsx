@@ -8,6 +8,7 @@ import {
   IconButton,
   LoadingState,
 } from '@tableside/ui/primitives';
+import FolderInput from 'lucide-react-native/icons/folder-input';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import { useState, type ReactNode } from 'react';
@@ -16,6 +17,7 @@ import { useSlots } from '../../app/slots.ts';
 import { useCommand, useUnlockGuard, useWorkspace } from '../../hooks/index.ts';
 import type { RootScreenProps } from '../../navigation/routes.ts';
 import { formatAccessStatus, useAccessStatus } from '../unlock/accessStatus.ts';
+import { useCampaignImport } from './archive/useCampaignImport.tsx';
 import { CampaignCard } from './CampaignCard.tsx';
 import { CampaignMenuSheet } from './CampaignMenuSheet.tsx';
 import { CreateCampaignSheet } from './CreateCampaignSheet.tsx';
@@ -36,6 +38,7 @@ export function CampaignListScreen({ navigation }: RootScreenProps<'Campaigns'>)
   const { campaignListFooter } = useSlots();
   const saveSettings = useCommand(updateSettings);
   const guardEditor = useUnlockGuard();
+  const { pickArchive, importSheet } = useCampaignImport();
   const [isCreating, setIsCreating] = useState(false);
   const [menuCampaign, setMenuCampaign] = useState<Campaign | null>(null);
 
@@ -73,6 +76,12 @@ export function CampaignListScreen({ navigation }: RootScreenProps<'Campaigns'>)
         hasCampaigns && (
           <>
             {settingsButton}
+            <IconButton
+              label="Import campaign"
+              icon={FolderInput}
+              size={48}
+              onPress={pickArchive}
+            />
             <View style={!hasRail && commonStyles.fill}>{createButton}</View>
           </>
         )
@@ -82,6 +91,7 @@ export function CampaignListScreen({ navigation }: RootScreenProps<'Campaigns'>)
       {campaigns?.length === 0 && (
         <EmptyState figure="treasure-map" title="Where does the story begin?">
           {createButton}
+          <Button label="Import campaign" icon={FolderInput} onPress={pickArchive} />
           {campaignListFooter}
         </EmptyState>
       )}
@@ -102,6 +112,7 @@ export function CampaignListScreen({ navigation }: RootScreenProps<'Campaigns'>)
           {campaignListFooter}
         </ScrollArea>
       )}
+      {importSheet}
       {isCreating && <CreateCampaignSheet onClose={() => setIsCreating(false)} />}
       {menuCampaign && (
         <CampaignMenuSheet campaign={menuCampaign} onClose={() => setMenuCampaign(null)} />

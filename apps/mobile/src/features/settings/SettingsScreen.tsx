@@ -6,6 +6,7 @@ import { useCommand, useWorkspace } from '../../hooks/index.ts';
 import type { RootScreenProps } from '../../navigation/routes.ts';
 import { AccountSection } from '../account/AccountSection.tsx';
 import { ImportSection } from '../imports/ImportSection.tsx';
+import { BackupSection } from '../backups/BackupSection.tsx';
 import { AboutSection } from '../licences/AboutSection.tsx';
 import { UnlockSection } from '../unlock/UnlockSection.tsx';
 import { RoleSection } from './RoleSection.tsx';
@@ -25,6 +26,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
         {settings.role === 'gm' && <UnlockSection />}
         {settings.role === 'gm' && <AccountSection />}
         {settings.role === 'gm' && <ImportSection />}
+        {settings.role === 'gm' && <BackupSection />}
         <RoleSection />
         <AboutSection />
       </ScrollArea>

@@ -1,0 +1,103 @@
+import type { ProgressListener } from '@tableside/core/archive';
+import { UserFacingError } from '@tableside/core/errors';
+import { Sheet } from '@tableside/ui/layout';
+import { Button, commonStyles, Notice, Row, Text } from '@tableside/ui/primitives';
+import { createStyleHook } from '@tableside/ui/theme';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useKeepAwake, useServices } from '../../../hooks/index.ts';
+
+const DEFAULT_CAUSE = 'That did not work. Check the free space on this device, then try again.';
+
+const useStyles = createStyleHook(({ colors, chipRadius }) => ({
+  track: { overflow: 'hidden', borderRadius: chipRadius, backgroundColor: colors.border },
+  bar: { height: 8, backgroundColor: colors.accent },
+}));
+
+function ProgressBar({ label, percent }: { label: string; percent: number }): ReactNode {
+  const styles = useStyles();
+  return (
+    <>
+      <Row>
+        <Text color="textMuted" style={commonStyles.fill}>
+          {label}
+        </Text>
+        <Text variant="numeral">{`${percent}%`}</Text>
+      </Row>
+      <View
+        accessible
+        role="progressbar"
+        aria-label={label}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+        style={styles.track}
+      >
+        <View style={[styles.bar, { width: `${percent}%` }]} />
+      </View>
+    </>
+  );
+}
+
+interface ProgressSheetProps<Result> {
+  title: string;
+  subtitle: string;
+  progressLabel: string;
+  /** Runs once, when the sheet opens. After Cancel, its `onProgress` throws. */
+  runTask: (onProgress: ProgressListener) => Promise<Result>;
+  onSuccess: (result: Result) => void;
+  onClose: () => void;
+}
+
+/** Shows the progress of a long task, and its cause if it fails. */
+export function ProgressSheet<Result>(props: ProgressSheetProps<Result>): ReactNode {
+  const { title, subtitle, progressLabel, runTask, onSuccess, onClose } = props;
+  const { errorReporter } = useServices();
+  const [percent, setPercent] = useState(0);
+  const isCancelledRef = useRef(false);
+
+  function reportProgress(fraction: number): void {
+    if (isCancelledRef.current) throw new Error('the task was cancelled');
+    setPercent(Math.round(fraction * 100));
+  }
+
+  const { mutate, error } = useMutation({
+    mutationFn: () => runTask(reportProgress),
+    onSuccess: (result) => onSuccess(result),
+    onError(taskError) {
+      if (isCancelledRef.current) onClose();
+      else if (!(taskError instanceof UserFacingError)) errorReporter.report(taskError);
+    },
+  });
+  useEffect(() => mutate(), [mutate]);
+  useKeepAwake(error === null);
+
+  function closeOrCancel(): void {
+    if (error) onClose();
+    else isCancelledRef.current = true;
+  }
+
+  return (
+    <Sheet
+      title={title}
+      subtitle={subtitle}
+      footer={
+        <Button label={error ? 'OK' : 'Cancel'} style={commonStyles.fill} onPress={closeOrCancel} />
+      }
+      onClose={closeOrCancel}
+    >
+      {error ? (
+        <>
+          <Notice
+            level="danger"
+            message={error instanceof UserFacingError ? error.message : DEFAULT_CAUSE}
+          />
+          <Text color="textMuted">Nothing on this device has changed.</Text>
+        </>
+      ) : (
+        <ProgressBar label={progressLabel} percent={percent} />
+      )}
+    </Sheet>
+  );
+}

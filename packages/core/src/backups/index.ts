@@ -1,0 +1,5 @@
+export * from './backup.ts';
+export * from './backupScheduler.ts';
+export * from './deleteUnusedImages.ts';
+export * from './prepareMigration.ts';
+export * from './restore.ts';
