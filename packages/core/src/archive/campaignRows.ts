@@ -10,9 +10,8 @@ import {
   type TableInfo,
   type Transaction,
 } from '../database/index.ts';
-import { shownHandoutTable } from '../handouts/index.ts';
 import type { SqlValue } from '../services/index.ts';
-import { campaignExportTable } from './tables.ts';
+import { isDeviceTable } from './deviceTables.ts';
 
 /** A row as SQLite stores it, by column name. */
 export type Row = Record<string, SqlValue>;
@@ -23,9 +22,6 @@ export interface TableRows {
 }
 
 export const CAMPAIGN_TABLE_NAME: string = getTableName(campaignTable);
-
-/** These belong to a campaign, but describe only this device. */
-const OMITTED_TABLE_NAMES: string[] = [campaignExportTable, shownHandoutTable].map(getTableName);
 
 /** All campaigns share these. An archive has the rows whose primary key its campaign mentions. */
 const SHARED_TABLE_NAMES: string[] = [customMonsterTable, monsterPictureTable].map(getTableName);
@@ -57,7 +53,7 @@ function findOwnerKey({ foreignKeys }: TableInfo): ForeignKeyInfo | undefined {
  */
 export async function listArchivedTables(reader: Reader): Promise<TableInfo[]> {
   const allTables = await listTables(reader);
-  const tables = allTables.filter(({ name }) => !OMITTED_TABLE_NAMES.includes(name));
+  const tables = allTables.filter((table) => !isDeviceTable(table));
 
   function listWithDescendants(parent: TableInfo): TableInfo[] {
     const children = tables.filter((table) => findOwnerKey(table)?.parentTableName === parent.name);
@@ -92,12 +88,13 @@ export async function selectRows(
   );
 }
 
-/** Inserts the rows. A row of a shared table replaces the one with the same primary key. */
+/** `onConflict` is SQLite's resolution for a row whose primary key exists. */
 export async function insertRows(
   transaction: Transaction,
   { table, rows }: TableRows,
+  onConflict: 'ABORT' | 'IGNORE' | 'REPLACE' = 'ABORT',
 ): Promise<void> {
-  const verb = isSharedTable(table) ? sql`REPLACE` : sql`INSERT`;
+  const verb = sql.raw(`INSERT OR ${onConflict}`);
   for (const batch of splitIntoBatches(rows)) {
     const tuples = batch.map((row) => sql`${table.columns.map(({ name }) => row[name])}`);
     await transaction.run(

@@ -1,4 +1,5 @@
 export * from './describeArchive.ts';
+export * from './deviceTables.ts';
 export * from './exportCampaign.ts';
 export * from './exportTimes.ts';
 export { ARCHIVE_EXTENSION, ARCHIVE_MIME_TYPE, type ProgressListener } from './format.ts';

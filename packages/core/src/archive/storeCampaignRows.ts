@@ -1,5 +1,5 @@
 import { dequal } from 'dequal';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { campaignTable, getCampaign, type Campaign } from '../campaign/index.ts';
 import { defineCommand, type CommandContext } from '../commands/index.ts';
 import { createId } from '../random/index.ts';
@@ -13,6 +13,7 @@ import {
   type Row,
   type TableRows,
 } from './campaignRows.ts';
+import { deleteOrphanRows, listDeviceTables } from './deviceTables.ts';
 import type { CampaignArchive } from './readArchive.ts';
 
 const ID_PATTERN = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
@@ -24,13 +25,9 @@ export type ImportMode = 'add' | 'keepBoth' | 'replace';
 /** The id that each renamed record has on this device, by its id in the archive. */
 type IdMap = Map<string, string>;
 
-function replaceIds(row: Row, idMap: IdMap): Row {
-  return Object.fromEntries(
-    Object.entries(row).map(([columnName, value]) => [
-      columnName,
-      typeof value === 'string' ? value.replace(ID_PATTERN, (id) => idMap.get(id) ?? id) : value,
-    ]),
-  );
+function replaceIds({ table, rows }: TableRows, idMap: IdMap): TableRows {
+  const json = JSON.stringify(rows).replace(ID_PATTERN, (id) => idMap.get(id) ?? id);
+  return { table, rows: JSON.parse(json) as Row[] };
 }
 
 /**
@@ -58,43 +55,79 @@ async function selectNewSharedRows(
   return newRows;
 }
 
+/** Returns the id that the campaign has on this device. */
+async function insertArchive(
+  context: CommandContext,
+  archive: CampaignArchive,
+  mode: ImportMode,
+): Promise<string> {
+  const idMap: IdMap = new Map();
+  const ownTables = archive.tables.filter(({ table }) => !isSharedTable(table));
+  const copiedRows = mode === 'keepBoth' ? ownTables.flatMap(({ rows }) => rows) : [];
+  for (const { id } of copiedRows)
+    if (typeof id === 'string') idMap.set(id, createId(context.random));
+
+  for (const { table, rows } of archive.tables.filter(({ table }) => isSharedTable(table))) {
+    const newRows =
+      mode === 'replace' ? rows : await selectNewSharedRows(context, { table, rows }, idMap);
+    await insertRows(context.transaction, replaceIds({ table, rows: newRows }, idMap), 'REPLACE');
+  }
+  for (const tableRows of ownTables)
+    await insertRows(context.transaction, replaceIds(tableRows, idMap));
+  return idMap.get(archive.campaign.id) ?? archive.campaign.id;
+}
+
+async function insertCopy(context: CommandContext, archive: CampaignArchive): Promise<string> {
+  const campaignId = await insertArchive(context, archive, 'keepBoth');
+  const name = archive.campaign.name.slice(0, MAX_NAME_LENGTH - COPY_SUFFIX.length) + COPY_SUFFIX;
+  await context.transaction
+    .update(campaignTable)
+    .set({ name })
+    .where(eq(campaignTable.id, campaignId));
+  return campaignId;
+}
+
+async function replaceCampaign(context: CommandContext, archive: CampaignArchive): Promise<string> {
+  const { transaction } = context;
+  // The deletion cascades to device rows, such as the link between a player and a character.
+  const deviceRows: TableRows[] = [];
+  for (const table of await listDeviceTables(transaction)) {
+    deviceRows.push({ table, rows: await selectRows(transaction, table) });
+  }
+
+  await transaction.delete(campaignTable).where(eq(campaignTable.id, archive.campaign.id));
+  const campaignId = await insertArchive(context, archive, 'replace');
+  for (const tableRows of deviceRows) await insertRows(transaction, tableRows, 'IGNORE');
+  await deleteOrphanRows(transaction);
+  return campaignId;
+}
+
+function storeArchive(
+  context: CommandContext,
+  archive: CampaignArchive,
+  mode: ImportMode,
+): Promise<string> {
+  switch (mode) {
+    case 'add':
+      return insertArchive(context, archive, mode);
+    case 'keepBoth':
+      return insertCopy(context, archive);
+    case 'replace':
+      return replaceCampaign(context, archive);
+  }
+}
+
+/** It publishes no topic, because the caller reopens the `AppCore`. */
 export const storeCampaignRows = defineCommand({
-  topics: ['campaigns', 'monsters'],
+  topics: [],
   async execute(
     context,
     { archive, mode }: { archive: CampaignArchive; mode: ImportMode },
   ): Promise<Campaign> {
-    const { transaction, random } = context;
-    const { id: archivedId, name } = archive.campaign;
-    if (mode === 'replace') {
-      await transaction.delete(campaignTable).where(eq(campaignTable.id, archivedId));
-    }
-
-    const idMap: IdMap = new Map();
-    const tables: TableRows[] = [];
-    for (const { table, rows } of archive.tables) {
-      if (isSharedTable(table) && mode !== 'replace') {
-        tables.push({ table, rows: await selectNewSharedRows(context, { table, rows }, idMap) });
-        continue;
-      }
-      tables.push({ table, rows });
-      if (mode !== 'keepBoth') continue;
-      for (const { id } of rows) if (typeof id === 'string') idMap.set(id, createId(random));
-    }
-
-    for (const { table, rows } of tables) {
-      await insertRows(transaction, { table, rows: rows.map((row) => replaceIds(row, idMap)) });
-    }
-
-    const campaignId = idMap.get(archivedId) ?? archivedId;
-    if (mode === 'keepBoth') {
-      await transaction
-        .update(campaignTable)
-        .set({ name: name.slice(0, MAX_NAME_LENGTH - COPY_SUFFIX.length) + COPY_SUFFIX })
-        .where(eq(campaignTable.id, campaignId));
-    }
-    // Deleting the replaced campaign has cleared the active one, so this is in the same transaction.
+    // Checking at the commit allows the tables to be inserted in any order.
+    await context.transaction.run(sql`PRAGMA defer_foreign_keys = ON`);
+    const campaignId = await storeArchive(context, archive, mode);
     await updateSettings.execute(context, { activeCampaignId: campaignId });
-    return getCampaign(transaction, campaignId);
+    return getCampaign(context.transaction, campaignId);
   },
 });

@@ -1,43 +1,25 @@
-import { getTableName, sql, type Name } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
+import { deleteOrphanRows, listDeviceTables } from '../archive/index.ts';
 import {
   copyDatabase,
   deleteDatabase,
   getSchemaVersion,
   listDatabasePaths,
-  listTables,
   migrateDatabase,
   MIGRATIONS,
   resolveDatabasePath,
   runOnDatabaseFile,
   USER_DATABASE_PATH,
   type Database,
-  type Reader,
 } from '../database/index.ts';
 import { entitlementTable } from '../entitlement/index.ts';
 import { UserFacingError } from '../errors/index.ts';
-import { pairedDeviceTable, tableSessionTable } from '../tableSession/index.ts';
 import { getBackupDatabasePath, type Backup, type BackupServices } from './backup.ts';
 import { createBackup } from './createBackup.ts';
 import { readEntitlementCopy } from './entitlementCopy.ts';
 
 const PENDING_RESTORE_PATH = 'pending-restore.sqlite';
 const DAMAGED_DIRECTORY = 'damaged';
-
-/** These keep their current rows, so a restore neither resets the trial nor readmits a device. */
-const DEVICE_TABLE_NAMES: string[] = [entitlementTable, tableSessionTable, pairedDeviceTable].map(
-  getTableName,
-);
-
-/** Lists those tables, and the tables that refer to one of them. */
-async function listDeviceTables(reader: Reader): Promise<Name[]> {
-  return (await listTables(reader))
-    .filter(({ name, foreignKeys }) =>
-      [name, ...foreignKeys.map((key) => key.parentTableName)].some((tableName) =>
-        DEVICE_TABLE_NAMES.includes(tableName),
-      ),
-    )
-    .map(({ name }) => sql.identifier(name));
-}
 
 async function copyBackup(services: BackupServices, backup: Backup): Promise<void> {
   await copyDatabase(services, getBackupDatabasePath(backup.id), PENDING_RESTORE_PATH);
@@ -57,8 +39,8 @@ async function createPendingDatabase(
   await runOnDatabaseFile(services.sqlite, PENDING_RESTORE_PATH, async (database) => {
     await migrateDatabase(database, MIGRATIONS);
     await database.runTransaction(async (transaction) => {
-      for (const table of await listDeviceTables(transaction)) {
-        await transaction.run(sql`DELETE FROM ${table}`);
+      for (const { name } of await listDeviceTables(transaction)) {
+        await transaction.run(sql`DELETE FROM ${sql.identifier(name)}`);
       }
     });
   });
@@ -71,13 +53,16 @@ function isUserDatabaseIntact({ sqlite }: BackupServices): Promise<boolean> {
   }).catch(() => false);
 }
 
+/** With these rows, a restore neither resets the trial nor readmits a removed device. */
 async function copyDeviceTables({ reader, runTransaction }: Database): Promise<void> {
   const userPath = await resolveDatabasePath(reader, PENDING_RESTORE_PATH, USER_DATABASE_PATH);
   await reader.values(sql`ATTACH ${userPath} AS previous`);
   await runTransaction(async (transaction) => {
-    for (const table of await listDeviceTables(transaction)) {
+    for (const { name } of await listDeviceTables(transaction)) {
+      const table = sql.identifier(name);
       await transaction.run(sql`INSERT INTO main.${table} SELECT * FROM previous.${table}`);
     }
+    await deleteOrphanRows(transaction);
   });
 }
 

@@ -1,5 +1,5 @@
 import { addTestCharacter, addTestLoot, createActiveCampaign, openTestCore } from '@tableside/test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { getGameSystem } from '../gameSystems/index.ts';
 import { deleteCharacter, restoreCharacter } from '../party/index.ts';

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { HitPointMeter } from '../../components/HitPointMeter.tsx';
 import { useGameSystem } from '../../hooks/index.ts';
+import { useFightingCharacters } from './useFightingCharacters.ts';
 
 const useStyles = createStyleHook(({ colors, borderRadius }) => ({
   card: { flexGrow: 1, gap: 10, padding: 12, borderRadius, backgroundColor: colors.surface },
@@ -30,7 +31,10 @@ export function CharacterCard({
 }): ReactNode {
   const styles = useStyles();
   const gameSystem = useGameSystem();
-  const { sheet, art, hp, conditions } = character;
+  const combatant = useFightingCharacters().get(character.id);
+  const { sheet, art } = character;
+  const { hp } = combatant ?? character;
+  const conditions = combatant?.conditions.map(({ name }) => name) ?? character.conditions;
   const { keyStats, modifierTitle, modifiers } = gameSystem.party.getOverview(sheet);
 
   return (
@@ -43,12 +47,13 @@ export function CharacterCard({
             <Text variant="caption" color="textMuted">
               {gameSystem.describeCharacter(sheet)}
             </Text>
+            {combatant && <Tag label="In combat" color="warning" />}
             {conditions.map((condition) => (
               <Tag key={condition} label={condition} />
             ))}
           </Row>
         </View>
-        <HitPointMeter hp={hp} maxHp={sheet.maxHp} />
+        <HitPointMeter hp={hp} maxHp={(combatant ?? sheet).maxHp} />
       </Row>
       <Row wraps gap={4}>
         {keyStats.map(({ label, value }) => (

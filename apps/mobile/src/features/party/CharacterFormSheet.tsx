@@ -13,8 +13,10 @@ import { StatusFields } from './StatusFields.tsx';
 interface CharacterFormSheetProps {
   title: string;
   initialDraft: CharacterDraft;
-  /** The dotted paths in `initialDraft.sheet` that are marked as not read until they are edited. */
+  /** The dotted paths in `initialDraft.sheet` that start empty, marked as not read. */
   unreadPaths?: readonly string[];
+  /** While it is true, the fight holds the character's HP and conditions. */
+  isFighting?: boolean;
   submitLabel: string;
   secondaryAction?: ReactNode;
   onSubmit: (draft: CharacterDraft) => Promise<void>;
@@ -24,6 +26,7 @@ interface CharacterFormSheetProps {
 export function CharacterFormSheet({
   initialDraft,
   unreadPaths = [],
+  isFighting = false,
   ...sheetProps
 }: CharacterFormSheetProps): ReactNode {
   const { characterForm } = useGameSystem();
@@ -35,7 +38,10 @@ export function CharacterFormSheet({
 
   const markUnreadFields = useEffectEvent(() => {
     for (const path of unreadPaths) {
-      form.setError(`sheet.${path}` as FieldPath<CharacterDraft>, { message: 'Not read' });
+      const name = `sheet.${path}` as FieldPath<CharacterDraft>;
+      if (typeof form.getValues(name) === 'number')
+        form.setValue(name, null, { shouldDirty: true });
+      form.setError(name, { message: 'Not read' });
     }
   });
   useEffect(() => markUnreadFields(), []);
@@ -45,12 +51,16 @@ export function CharacterFormSheet({
       {unreadPaths.length > 0 && (
         <Notice
           level="warning"
-          message={`${formatCount(unreadPaths.length, 'field')} could not be read. Check the marked values before you save.`}
+          message={`${formatCount(unreadPaths.length, 'field')} could not be read. Fill in what is marked before you save.`}
         />
       )}
       <PortraitField />
       <GeneratedFields sections={characterForm} basePath="sheet" />
-      <StatusFields />
+      {isFighting ? (
+        <Notice message="This character is in a fight. Change HP and conditions on the Combat tab." />
+      ) : (
+        <StatusFields />
+      )}
     </FormSheet>
   );
 }

@@ -9,6 +9,7 @@ import type { ReactNode } from 'react';
 import { useAppCore } from '../../hooks/index.ts';
 import { DeleteButton } from '../campaigns/records/DeleteButton.tsx';
 import { CharacterFormSheet } from './CharacterFormSheet.tsx';
+import { useFightingCharacters } from './useFightingCharacters.ts';
 
 interface EditCharacterSheetProps {
   character: PlayerCharacter;
@@ -17,6 +18,7 @@ interface EditCharacterSheetProps {
 
 export function EditCharacterSheet({ character, onClose }: EditCharacterSheetProps): ReactNode {
   const { runCommand } = useAppCore();
+  const isFighting = useFightingCharacters().has(character.id);
   const isAtMaxHp = character.hp === character.sheet.maxHp;
 
   async function saveCharacter(draft: CharacterDraft): Promise<void> {
@@ -28,6 +30,7 @@ export function EditCharacterSheet({ character, onClose }: EditCharacterSheetPro
     <CharacterFormSheet
       title="Edit character"
       initialDraft={{ ...character, hp: isAtMaxHp ? null : character.hp }}
+      isFighting={isFighting}
       submitLabel="Save"
       secondaryAction={
         <DeleteButton

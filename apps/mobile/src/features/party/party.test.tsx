@@ -1,3 +1,4 @@
+import { addCombatants, createCharacterTemplate } from '@tableside/core/combat';
 import { addTestCharacter } from '@tableside/test';
 import { screen } from '@testing-library/react-native';
 import { fillField, pressControl, renderApp } from '../../testing/index.ts';
@@ -49,4 +50,55 @@ test('Undo restores a deleted character', async () => {
   await pressControl('Undo');
 
   expect(await screen.findByRole('button', { name: /Borin/ })).toBeOnTheScreen();
+});
+
+async function setCurrentHp(hp) {
+  await pressControl(/Borin/);
+  await fillField('Current HP', hp);
+  await pressControl('Save');
+  await screen.findByRole('button', { name: new RegExp(`${hp} ?/ 10`) });
+}
+
+test('a condition from the form appears on the card', async () => {
+  await renderParty({ seedData });
+  await pressControl(/Borin/);
+
+  await pressControl('Poisoned', 'checkbox');
+  await pressControl('Save');
+
+  expect(await screen.findByRole('button', { name: /Borin.*Poisoned/ })).toBeOnTheScreen();
+});
+
+test('a short rest heals the entered amount', async () => {
+  await renderParty({ seedData });
+  await setCurrentHp('3');
+
+  await pressControl('Short rest');
+  await fillField('Borin heals', '4');
+  await pressControl('Finish rest');
+
+  expect(await screen.findByRole('button', { name: /7 ?\/ 10/ })).toBeOnTheScreen();
+});
+
+test('a rest during a fight starts from the HP in the fight', async () => {
+  await renderParty({
+    async seedData(core, campaign) {
+      const templates = [createCharacterTemplate({ ...(await seedData(core, campaign)), hp: 2 })];
+      await core.runCommand(addCombatants, { campaignId: campaign.id, templates });
+    },
+  });
+  await screen.findByText('In combat');
+
+  await pressControl('Long rest');
+  await pressControl('End and rest');
+
+  expect(await screen.findByText('2 → 10 / 10 HP')).toBeOnTheScreen();
+});
+
+test('a generated pirate joins in one tap', async () => {
+  await renderParty({ system: 'pirateborg' });
+
+  await pressControl('Roll a pirate');
+
+  expect(await screen.findByText('Pirate Borg · 1 character')).toBeOnTheScreen();
 });

@@ -7,7 +7,12 @@ import {
   type TestCore,
 } from '@tableside/test';
 import { strFromU8, strToU8, unzipSync, zipSync, type Unzipped } from 'fflate';
-import { addCustomMonster, findMonster, setMonsterPicture } from '../../bestiary/index.ts';
+import {
+  addCustomMonster,
+  findMonster,
+  listMonsters,
+  setMonsterPicture,
+} from '../../bestiary/index.ts';
 import type { Campaign } from '../../campaign/index.ts';
 import { listTables } from '../../database/index.ts';
 import { saveEncounter } from '../../encounters/index.ts';
@@ -19,19 +24,22 @@ import { computeChecksum } from '../zipReader.ts';
 
 /** The tables that describe a device or its table session, and so are in no archive. */
 export const UNEXPORTED_TABLE_NAMES = [
+  'active_alert',
   'alert_presets',
+  'break_participants',
   'campaign_exports',
+  'character_links',
   'entitlement',
   'messages',
   'paired_devices',
   'safety_signals',
   'settings',
+  'shared_handouts',
   'shown_handouts',
+  'table_break',
   'table_session',
   'toolkit_pins',
 ];
-
-const PACK_MONSTER_IDS = { dnd5e: 'dnd5e:goblin', pirateborg: 'pirateborg:rattler' };
 
 function ignoreProgress() {}
 
@@ -42,8 +50,8 @@ export async function createSourceDevice(system: GameSystemId = 'dnd5e') {
   const createArt = async () => ({ ...campaign.cover, imagePath: await writeTestImage(core) });
   await addTestNpc(core, campaign, { art: await createArt() });
 
-  const packMonster = await findMonster(core, PACK_MONSTER_IDS[system]);
-  if (!packMonster) throw new RangeError(`monster ${PACK_MONSTER_IDS[system]} is not in the pack`);
+  const [firstMonster] = await listMonsters(core, system);
+  const packMonster = await findMonster(core, firstMonster.id);
   const statblock = { ...packMonster.statblock, name: 'Bog Warden' };
   const monster = await core.runCommand(addCustomMonster, { statblock, art: await createArt() });
   const imagePath = await writeTestImage(core);

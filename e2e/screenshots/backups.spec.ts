@@ -1,0 +1,54 @@
+import { USER_DATABASE_PATH } from '@tableside/core/database';
+import { createSampleCampaign } from '@tableside/dev/sampleCampaign';
+import { pressControl } from '../support/index.ts';
+import { defineScenario } from './capture.ts';
+
+async function chooseArchive(gm, file) {
+  const pendingChooser = gm.waitForEvent('filechooser');
+  await pressControl(gm, /^Import campaign/);
+  await (await pendingChooser).setFiles(file);
+}
+
+defineScenario('backups', async ({ system, startTable, capturePage }) => {
+  const { gm } = await startTable({ seedData: (core) => createSampleCampaign(core, system) });
+  await pressControl(gm, 'Settings');
+  const pendingDownload = gm.waitForEvent('download');
+  await pressControl(gm, /Never exported/);
+  const archivePath = await (await pendingDownload).path();
+  await capturePage(gm, 'settings');
+
+  await chooseArchive(gm, {
+    name: 'Old.tableside',
+    mimeType: 'application/zip',
+    buffer: Buffer.from('PK'),
+  });
+  await capturePage(gm, 'damagedArchive');
+  await pressControl(gm, 'OK');
+  await chooseArchive(gm, archivePath);
+  await gm.getByRole('button', { name: 'Keep both' }).waitFor();
+  await capturePage(gm, 'importConflict');
+  await pressControl(gm, 'Replace');
+  await gm.getByText('was imported').waitFor();
+  await capturePage(gm, 'imported');
+
+  await pressControl(gm, 'Settings');
+  await pressControl(gm, /^Backups/);
+  await pressControl(gm, 'Back up now');
+  await gm.getByText('was imported').waitFor({ state: 'hidden' });
+  await capturePage(gm, 'list');
+  await pressControl(gm, /Daily/);
+  await capturePage(gm, 'restore');
+});
+
+defineScenario('recovery', async ({ system, startTable, capturePage }) => {
+  const { gm } = await startTable({
+    async seedData(core) {
+      await createSampleCampaign(core, system);
+      await core.backupScheduler.backUpNow('manual');
+      await core.close();
+      await core.services.fileStore.writeFile(USER_DATABASE_PATH, new Uint8Array(4096).fill(7));
+    },
+  });
+  await gm.getByText('Made by you').waitFor();
+  await capturePage(gm, 'damagedDatabase');
+});

@@ -1,0 +1,78 @@
+import { createSampleCampaign } from '@tableside/dev/sampleCampaign';
+import { createActiveCampaign } from '@tableside/test';
+import { fillField, pressControl } from '../support/index.ts';
+import { defineScenario } from './capture.ts';
+
+const SEGMENT_NAMES = ['Journal', 'NPCs', 'Loot', 'Party'];
+const ENTRY_NAME = /^(Session 4|Boarding at dusk Just now)/;
+
+defineScenario('journal', async ({ system, startTable, capturePage }) => {
+  const { gm } = await startTable({ seedData: (core) => createSampleCampaign(core, system) });
+  await fillField(gm, 'Search the journal', 'zeppelin');
+  await capturePage(gm, 'noMatch');
+  await pressControl(gm, 'Show all');
+  await capturePage(gm, 'list');
+  await pressControl(gm, ENTRY_NAME);
+  await gm.locator('[contenteditable] li').first().click();
+  await capturePage(gm, 'editor');
+  await gm.keyboard.insertText('Too long. '.repeat(21_000));
+  await gm.getByRole('button', { name: 'Retry' }).waitFor();
+  await capturePage(gm, 'saveFailure');
+});
+
+defineScenario('npcs', async ({ system, startTable, capturePage }) => {
+  const { gm } = await startTable({ seedData: (core) => createSampleCampaign(core, system) });
+  await pressControl(gm, 'NPCs', 'tab');
+  await capturePage(gm, 'list');
+  await fillField(gm, 'Search NPCs', 'zeppelin');
+  await capturePage(gm, 'noMatch');
+  await pressControl(gm, 'Show all');
+  await pressControl(gm, 'Generate');
+  await capturePage(gm, 'generated');
+  await pressControl(gm, 'Save');
+  await pressControl(gm, /^(Abbess Ysolde|Captain Marrow)/);
+  await capturePage(gm, 'detail');
+});
+
+defineScenario('loot', async ({ system, startTable, capturePage }) => {
+  const { gm } = await startTable({ seedData: (core) => createSampleCampaign(core, system) });
+  await pressControl(gm, 'Loot', 'tab');
+  await capturePage(gm, 'list');
+  await fillField(gm, 'Search loot', 'zeppelin');
+  await capturePage(gm, 'noMatch');
+  await pressControl(gm, 'Show all');
+  await pressControl(gm, 'Add loot');
+  await capturePage(gm, 'form');
+  await pressControl(gm, 'Close');
+  await pressControl(gm, 'Split coins');
+  await capturePage(gm, 'split');
+  await pressControl(gm, 'Close');
+  await pressControl(gm, 'Roll loot');
+  await capturePage(gm, 'roll');
+  await gm.getByRole('dialog').getByRole('button').nth(2).click();
+  await capturePage(gm, 'review');
+  await pressControl(gm, 'Close');
+  await pressControl(gm, /^(The king’s signet|Barnacled pistol)/);
+  await capturePage(gm, 'detail');
+});
+
+defineScenario('recordsEmpty', async ({ system, startTable, capturePage }) => {
+  const { gm } = await startTable({ seedData: (core) => createActiveCampaign(core, system) });
+  for (const segmentName of SEGMENT_NAMES) {
+    await pressControl(gm, segmentName, 'tab');
+    await capturePage(gm, segmentName);
+  }
+});
+
+defineScenario('recordsLocked', async ({ system, startTable, capturePage }) => {
+  const { gm } = await startTable({
+    seedData: (core) => createSampleCampaign(core, system),
+    trialDay: 8,
+  });
+  for (const segmentName of SEGMENT_NAMES.toReversed()) {
+    await pressControl(gm, segmentName, 'tab');
+    await capturePage(gm, segmentName);
+  }
+  await pressControl(gm, /The tide is out|drifts with no lights/);
+  await capturePage(gm, 'editor');
+});
