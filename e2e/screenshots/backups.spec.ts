@@ -15,7 +15,9 @@ defineScenario('backups', async ({ system, startTable, capturePage }) => {
   const pendingDownload = gm.waitForEvent('download');
   await pressControl(gm, /Never exported/);
   const archivePath = await (await pendingDownload).path();
+  await gm.getByText('Last exported today').waitFor();
   await capturePage(gm, 'settings');
+  await gm.getByText('was exported').waitFor({ state: 'hidden' });
 
   await chooseArchive(gm, {
     name: 'Old.tableside',

@@ -15,6 +15,9 @@ defineScenario('journal', async ({ system, startTable, capturePage }) => {
   await pressControl(gm, ENTRY_NAME);
   await gm.locator('[contenteditable] li').first().click();
   await capturePage(gm, 'editor');
+  await fillField(gm, 'Title', 'The long and unhappy account of how the crown went to the river');
+  await gm.keyboard.press('Enter');
+  await gm.locator('[contenteditable]:focus').waitFor();
   await gm.keyboard.insertText('Too long. '.repeat(21_000));
   await gm.getByRole('button', { name: 'Retry' }).waitFor();
   await capturePage(gm, 'saveFailure');

@@ -6,9 +6,19 @@ import { imagePathSchema } from '../images/index.ts';
 import { lootDraftSchema } from '../loot/index.ts';
 import { characterDraftSchema, hpSchema } from '../party/index.ts';
 import { nameSchema } from '../validation/index.ts';
+import { canvasElementSchema } from './canvasElementSchema.ts';
 import { combatSchema, logSchema, partyChangesSchema } from './combatSchemas.ts';
-import { canvasElementSchema, SCENE_COLUMN_SCHEMAS } from './sceneSchemas.ts';
-import { createJsonSchema } from './jsonSchema.ts';
+
+/** Returns a schema for the text of a JSON column whose value satisfies `valueSchema`. */
+function createJsonSchema(valueSchema: z.ZodType): z.ZodType {
+  return z.string().refine((text) => {
+    try {
+      return valueSchema.safeParse(JSON.parse(text)).success;
+    } catch {
+      return false;
+    }
+  });
+}
 
 const artColumn = createJsonSchema(artSchema);
 const systemColumn = z.enum(GAME_SYSTEM_IDS);
@@ -48,5 +58,4 @@ export const COLUMN_SCHEMAS: Record<string, Record<string, z.ZodType>> = {
   loot_items: { qty: lootDraftSchema.shape.qty, source: lootDraftSchema.shape.source },
   monster_pictures: { image_path: imagePathSchema },
   npcs: { art: artColumn },
-  scenes: SCENE_COLUMN_SCHEMAS,
 };

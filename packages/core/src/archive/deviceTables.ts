@@ -1,5 +1,6 @@
 import { getTableName, sql } from 'drizzle-orm';
 import { activeAlertTable } from '../alerts/tables.ts';
+import { assistantExchangeTable } from '../assistant/tables.ts';
 import { breakTable } from '../breaks/tables.ts';
 import { listTables, type Reader, type TableInfo, type Transaction } from '../database/index.ts';
 import { entitlementTable } from '../entitlement/tables.ts';
@@ -11,6 +12,7 @@ import { campaignExportTable } from './tables.ts';
 
 const DEVICE_TABLE_NAMES: string[] = [
   activeAlertTable,
+  assistantExchangeTable,
   breakTable,
   campaignExportTable,
   entitlementTable,

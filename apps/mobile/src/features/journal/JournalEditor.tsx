@@ -87,7 +87,7 @@ export function JournalEditor({ initialDraft, onDeleted }: JournalEditorProps): 
             editable: isEditable,
             autoFocus: initialDraft.title === '' && initialDraft.body === '',
             onChangeText: (title) => changeContent({ title }),
-            onSubmitEditing: focusBody,
+            onReturn: focusBody,
           }}
           bodyProps={{
             ref: bodyRef,

@@ -1,6 +1,4 @@
-import { MAX_JOURNAL_TITLE_LENGTH } from '@tableside/core/journal';
 import { memoizeByReference } from '@tableside/core/memoize';
-import { createTitleStyle } from '@tableside/ui/primitives';
 import {
   applyOpacity,
   createStyleHook,
@@ -9,13 +7,14 @@ import {
   type Theme,
 } from '@tableside/ui/theme';
 import type { ReactNode } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { View } from 'react-native';
 import {
   EnrichedTextInput,
   type EnrichedTextInputProps,
   type HtmlStyle,
   type TextShortcut,
 } from 'react-native-enriched-html';
+import { TitleInput, type TitleInputProps } from './TitleInput.tsx';
 
 const PAGE_PADDING = 18;
 const MAX_LINE_WIDTH = 720;
@@ -53,16 +52,9 @@ const useStyles = createStyleHook((theme) => ({
   },
   column: { flex: 1, width: '100%', maxWidth: MAX_LINE_WIDTH },
   title: {
-    ...createTitleStyle(theme, 20),
     marginHorizontal: PAGE_PADDING,
-    paddingHorizontal: 0,
-    paddingTop: 16,
-    paddingBottom: 8,
-    color: theme.colors.documentAccent,
     borderBottomWidth: 1.5,
     borderColor: applyOpacity(theme.colors.documentAccent, 0.6),
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   body: {
     flex: 1,
@@ -76,7 +68,7 @@ const useStyles = createStyleHook((theme) => ({
 }));
 
 interface JournalPageProps {
-  titleProps: TextInputProps;
+  titleProps: TitleInputProps;
   bodyProps: EnrichedTextInputProps;
 }
 
@@ -92,17 +84,9 @@ export function JournalPage({ titleProps, bodyProps }: JournalPageProps): ReactN
   return (
     <View style={styles.page}>
       <View style={styles.column}>
-        <TextInput
-          aria-label="Title"
-          placeholder="Title"
-          enterKeyHint="next"
-          submitBehavior="submit"
-          maxLength={MAX_JOURNAL_TITLE_LENGTH}
-          maxFontSizeMultiplier={1.4}
-          style={styles.title}
-          {...inputColors}
-          {...titleProps}
-        />
+        <View style={styles.title}>
+          <TitleInput {...inputColors} {...titleProps} />
+        </View>
         <EnrichedTextInput
           accessibilityLabel="Entry text"
           placeholder="What happened, and what comes next?"

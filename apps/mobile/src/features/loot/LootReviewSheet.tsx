@@ -1,25 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { addLoot, createLootDrafts, lootDraftSchema, type LootRoll } from '@tableside/core/loot';
 import { formatCount } from '@tableside/core/text';
-import { FormTextField } from '@tableside/ui/forms';
-import { Button, Column, commonStyles, IconButton, Row, Text } from '@tableside/ui/primitives';
-import { createStyleHook } from '@tableside/ui/theme';
-import Trash from 'lucide-react-native/icons/trash';
+import { Button, Column } from '@tableside/ui/primitives';
 import type { ReactNode } from 'react';
 import { useFieldArray, useForm } from 'react-hook-form';
-import { View } from 'react-native';
 import { z } from 'zod';
 import { FormSheet } from '../../components/FormSheet.tsx';
 import { useActiveCampaign, useAppCore } from '../../hooks/index.ts';
-import { AmountFields } from './AmountFields.tsx';
 import { LOOT_SOURCE_LABELS } from './lootLabels.ts';
+import { ReviewedLootRow, type LootReview } from './ReviewedLootRow.tsx';
 
 const reviewSchema = z.object({ drafts: z.array(lootDraftSchema) });
-
-const useStyles = createStyleHook(({ colors }) => ({
-  item: { paddingTop: 12, borderTopWidth: 1, borderColor: colors.border },
-  nameRow: { alignItems: 'flex-end' },
-}));
 
 interface LootReviewSheetProps {
   roll: LootRoll;
@@ -29,7 +20,6 @@ interface LootReviewSheetProps {
 
 /** The review step for every source of rolled loot. Nothing is stored before the GM confirms. */
 export function LootReviewSheet({ roll, onBack, onClose }: LootReviewSheetProps): ReactNode {
-  const styles = useStyles();
   const { runCommand } = useAppCore();
   const campaignId = useActiveCampaign().id;
   const form = useForm({
@@ -38,7 +28,7 @@ export function LootReviewSheet({ roll, onBack, onClose }: LootReviewSheetProps)
   });
   const { fields, remove } = useFieldArray({ control: form.control, name: 'drafts' });
 
-  async function saveItems({ drafts }: z.infer<typeof reviewSchema>): Promise<void> {
+  async function saveItems({ drafts }: LootReview): Promise<void> {
     await runCommand(addLoot, { campaignId, drafts });
     onClose();
   }
@@ -53,28 +43,15 @@ export function LootReviewSheet({ roll, onBack, onClose }: LootReviewSheetProps)
       onSubmit={saveItems}
       onClose={onClose}
     >
-      {fields.map(({ id, name, notes }, index) => (
-        <Column key={id} style={styles.item}>
-          <Row gap={10} style={styles.nameRow}>
-            <View style={commonStyles.fill}>
-              <FormTextField name={`drafts.${index}.name`} label={`Item ${index + 1}`} />
-            </View>
-            <IconButton
-              label={`Remove ${name}`}
-              icon={Trash}
-              variant="secondary"
-              size={48}
-              onPress={fields.length > 1 ? () => remove(index) : onBack}
-            />
-          </Row>
-          {notes !== '' && (
-            <Text variant="caption" color="textMuted">
-              {notes}
-            </Text>
-          )}
-          <AmountFields pathPrefix={`drafts.${index}.`} />
-        </Column>
-      ))}
+      <Column gap={6}>
+        {fields.map(({ id }, index) => (
+          <ReviewedLootRow
+            key={id}
+            index={index}
+            onRemove={fields.length > 1 ? () => remove(index) : onBack}
+          />
+        ))}
+      </Column>
     </FormSheet>
   );
 }

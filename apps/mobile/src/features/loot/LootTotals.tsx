@@ -10,12 +10,12 @@ import Split from 'lucide-react-native/icons/split';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useGameSystem } from '../../hooks/index.ts';
+import { ChipGroup } from '../campaigns/records/ChipGroup.tsx';
 import { GuardedButton } from '../campaigns/records/GuardedButton.tsx';
 import { listClaimOptions } from './lootLabels.ts';
 
 const styles = StyleSheet.create({
   card: { gap: 8, paddingBottom: 10 },
-  owners: { rowGap: 0 },
   splitButton: { flexGrow: 0 },
 });
 
@@ -60,7 +60,7 @@ export function LootTotals(props: LootTotalsProps): ReactNode {
           />
         )}
       </Row>
-      <Row wraps gap={6} style={styles.owners}>
+      <ChipGroup>
         {listClaimOptions(party).map(({ value: claimedBy, label }) => {
           const isSelected = filter?.claimedBy === claimedBy;
           return (
@@ -73,7 +73,7 @@ export function LootTotals(props: LootTotalsProps): ReactNode {
             />
           );
         })}
-      </Row>
+      </ChipGroup>
     </Card>
   );
 }

@@ -1,4 +1,5 @@
-import type { LootSource } from '@tableside/core/loot';
+import type { Currency } from '@tableside/core/gameSystems';
+import { formatMoney, getLootAmount, type LootDraft, type LootSource } from '@tableside/core/loot';
 import type { PlayerCharacter } from '@tableside/core/party';
 import type { ChipOption } from '@tableside/ui/primitives';
 
@@ -14,4 +15,14 @@ export function listClaimOptions(party: readonly PlayerCharacter[]): ChipOption<
     { value: null, label: 'Unclaimed' },
     ...party.map(({ id, sheet }) => ({ value: id, label: sheet.name })),
   ];
+}
+
+export function formatLootName({ name, qty }: LootDraft): string {
+  return qty > 1 ? `${name} ×${qty.toLocaleString('en-US')}` : name;
+}
+
+/** Returns the value of all units, or the GM's own words if they are not a price. */
+export function formatLootValue(currency: Currency, item: LootDraft): string {
+  const amount = getLootAmount(currency, item);
+  return amount === null ? item.value : formatMoney(currency, amount);
 }

@@ -30,7 +30,7 @@ export function NpcCard({ npc, isSelected, onPress, onShow }: NpcCardProps): Rea
         onPress={onPress}
       >
         <Portrait art={npc.art} size={64} />
-        <Text variant="label" numberOfLines={1} style={styles.name}>
+        <Text variant="label" style={styles.name}>
           {npc.name}
         </Text>
         <Text variant="caption" color="textMuted" numberOfLines={1}>

@@ -1,3 +1,4 @@
+import { getCombatRules } from '@tableside/core/combat';
 import type { PlayerCharacter } from '@tableside/core/party';
 import { Portrait } from '@tableside/ui/art';
 import { commonStyles, Row, Tag, Text, Touchable } from '@tableside/ui/primitives';
@@ -35,7 +36,10 @@ export function CharacterCard({
   const { sheet, art } = character;
   const { hp } = combatant ?? character;
   const conditions = combatant?.conditions.map(({ name }) => name) ?? character.conditions;
-  const { keyStats, modifierTitle, modifiers } = gameSystem.party.getOverview(sheet);
+  const currentSheet = combatant
+    ? getCombatRules(combatant).updateSheet(sheet, combatant.stats)
+    : sheet;
+  const { keyStats, modifierTitle, modifiers } = gameSystem.party.getOverview(currentSheet);
 
   return (
     <Touchable style={styles.card} onPress={onPress}>

@@ -1,12 +1,10 @@
 import type { CharacterDraft } from '@tableside/core/party';
 import { FormNumberField } from '@tableside/ui/forms';
-import { Chip, FormField, Row, Text } from '@tableside/ui/primitives';
+import { Chip, FormField, Text } from '@tableside/ui/primitives';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { ChipGroup } from '../campaigns/records/ChipGroup.tsx';
 import { useConditions } from '../toolkit/packHooks.ts';
-
-const styles = StyleSheet.create({ conditions: { rowGap: 0 } });
 
 /** The current HP and the conditions of the `CharacterDraft` in the enclosing `FormProvider`. */
 export function StatusFields(): ReactNode {
@@ -26,7 +24,7 @@ export function StatusFields(): ReactNode {
       </Text>
       <FormNumberField name="hp" label="Current HP" placeholder="Full" />
       <FormField label="Conditions">
-        <Row wraps gap={6} style={styles.conditions}>
+        <ChipGroup>
           {[...new Set([...systemNames, ...activeNames])].map((name) => (
             <Chip
               key={name}
@@ -37,7 +35,7 @@ export function StatusFields(): ReactNode {
               onPress={() => toggleCondition(name)}
             />
           ))}
-        </Row>
+        </ChipGroup>
       </FormField>
     </>
   );

@@ -26,6 +26,7 @@ import { computeChecksum } from '../zipReader.ts';
 export const UNEXPORTED_TABLE_NAMES = [
   'active_alert',
   'alert_presets',
+  'assistant_exchanges',
   'break_participants',
   'campaign_exports',
   'character_links',
@@ -56,7 +57,8 @@ export async function createSourceDevice(system: GameSystemId = 'dnd5e') {
   const monster = await core.runCommand(addCustomMonster, { statblock, art: await createArt() });
   const imagePath = await writeTestImage(core);
   await core.runCommand(setMonsterPicture, { monsterId: packMonster.id, imagePath });
-  const entries = [monster, packMonster].map(({ id }) => ({ monsterId: id, count: 1 }));
+  const customMonsters = (await listMonsters(core, system)).filter(({ isCustom }) => isCustom);
+  const entries = [...customMonsters, packMonster].map(({ id }) => ({ monsterId: id, count: 1 }));
   await core.runCommand(saveEncounter, {
     campaignId: campaign.id,
     draft: { name: 'Bog', entries },

@@ -18,9 +18,9 @@ export const pirateBorgCharacterSchema = z.object({
   name: nameSchema,
   class: createTextSchema(MAX_NAME_LENGTH),
   maxHp: maxHpSchema,
-  armorTier: armorTierSchema,
+  armorTier: z.number('Choose the armor').pipe(armorTierSchema),
   luck: createIntegerSchema(0, MAX_LUCK),
-  luckDie: z.literal([2, 4]),
+  luckDie: z.literal([2, 4], 'Choose a die'),
   abilities: z.object({
     strength: abilitySchema,
     agility: abilitySchema,

@@ -242,12 +242,26 @@ describe('loot', () => {
     await renderSegment('Loot', { seedData: undefined });
     await pressControl('Roll loot');
     await pressControl(/0–4/);
-    await fillField('Item 1', 'Cursed coins');
+    await pressControl(/^\w+ pieces/);
+    await fillField('Name', 'Cursed coins');
 
     await pressControl(/^Add \d items?$/);
 
     expect(
       await screen.findByRole('button', { name: /^Cursed coins.*From a table/ }),
     ).toBeOnTheScreen();
+  });
+
+  test('an item that is removed in the review is not added', async () => {
+    await renderSegment('Loot', { seedData: undefined });
+    await pressControl('Roll loot');
+    await pressControl(/17\+/);
+    await pressControl(/^\w+ pieces/);
+    await pressControl(/^Remove \w+ pieces/);
+
+    await pressControl(/^Add \d items?$/);
+    await screen.findByText('Party total');
+
+    expect(screen.queryByText(/ pieces/)).toBeNull();
   });
 });
