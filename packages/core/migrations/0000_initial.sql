@@ -16,6 +16,12 @@ CREATE TABLE `alert_presets` (
 	`created_at` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `campaign_exports` (
+	`campaign_id` text PRIMARY KEY NOT NULL,
+	`exported_at` integer NOT NULL,
+	FOREIGN KEY (`campaign_id`) REFERENCES `campaigns`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `assistant_exchanges` (
 	`id` text PRIMARY KEY NOT NULL,
 	`campaign_id` text NOT NULL,
