@@ -13,7 +13,7 @@ import {
 } from './combat.ts';
 import { defineCombatCommand } from './history/commands.ts';
 import { addTemplates, replaceCombat, type Addition } from './rules/adding.ts';
-import { createExpiry, type Duration } from './rules/conditions.ts';
+import { applyCondition } from './rules/conditions.ts';
 import { assignTempHp, dealDamage, healCombatants, type Damage } from './rules/damage.ts';
 import {
   assignInitiatives,
@@ -69,19 +69,7 @@ export const performAction = defineCombatCommand(
     ),
 );
 
-/** Replaces a condition that has the same name. */
-export const addCondition = defineCombatCommand(
-  (combat, input: Targets & { name: string; duration?: Duration }) => {
-    const { combatantIds, duration } = input;
-    const name = nameSchema.parse(input.name);
-    return updateCombatants(combat, combatantIds, ({ id, conditions }) => ({
-      conditions: [
-        ...conditions.filter((other) => other.name !== name),
-        { name, expiry: duration ? createExpiry(combat, id, duration) : null },
-      ],
-    }));
-  },
-);
+export const addCondition = defineCombatCommand(applyCondition);
 
 export const removeCondition = defineCombatCommand(
   (combat, { combatantIds, name }: Targets & { name: string }) =>

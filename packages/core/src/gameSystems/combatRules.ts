@@ -35,6 +35,8 @@ export interface RolledDamage {
   amount: number;
   type: string | null;
   isCritical: boolean;
+  /** The saving throw that reduces it. */
+  save?: { ability: string; dc: number; isHalfOnSuccess: boolean };
 }
 
 /** A result that only the GM sees. */
@@ -89,6 +91,8 @@ export interface CombatRules<Sheet, Statblock, Stats, Action, Hit> {
   readonly hasLairActions: boolean;
   /** Conditions that the tracker offers besides those of the content pack. */
   readonly extraConditions: readonly ConditionDefinition[];
+  /** Lists the conditions that end when `conditionName` is added. */
+  listEndedConditions(conditionName: string): string[];
   isImmuneToCondition(stats: Stats, conditionName: string): boolean;
   rollsInitiativeEachRound(stats: Stats): boolean;
   getHitDice(statblock: Statblock): string | null;

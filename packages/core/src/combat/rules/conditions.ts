@@ -1,5 +1,6 @@
-import { createIntegerSchema } from '../../validation/index.ts';
+import { createIntegerSchema, nameSchema } from '../../validation/index.ts';
 import type { AppliedCondition, Combat, ConditionExpiry } from '../combat.ts';
+import { getCombatRules, updateCombatants } from './updateCombatants.ts';
 
 export const MAX_ROUND_COUNT = 99;
 const roundCountSchema = createIntegerSchema(1, MAX_ROUND_COUNT);
@@ -47,7 +48,7 @@ export function transferExpiries(combat: Combat, removedId: string, followingId:
 }
 
 /** Rounds are counted from the current turn, or before the fight by the target's own turns. */
-export function createExpiry(
+function createExpiry(
   { activeCombatantId }: Combat,
   targetId: string,
   duration: Duration,
@@ -60,6 +61,25 @@ export function createExpiry(
   return activeCombatantId === null
     ? { combatantId: targetId, boundary: 'end', turnCount }
     : { combatantId: activeCombatantId, boundary: 'start', turnCount };
+}
+
+interface ConditionInput {
+  combatantIds: readonly string[];
+  name: string;
+  /** By default, it lasts until it is removed. */
+  duration?: Duration;
+}
+
+/** Replaces a condition that has the same name, and any that the new one ends. */
+export function applyCondition(combat: Combat, input: ConditionInput): Combat {
+  const { combatantIds, duration } = input;
+  const name = nameSchema.parse(input.name);
+  return updateCombatants(combat, combatantIds, (target) => {
+    const endedNames = [name, ...getCombatRules(target).listEndedConditions(name)];
+    const conditions = target.conditions.filter((other) => !endedNames.includes(other.name));
+    const expiry = duration ? createExpiry(combat, target.id, duration) : null;
+    return { conditions: [...conditions, { name, expiry }] };
+  });
 }
 
 /** Returns "Poisoned · 2" for a condition with two rounds left. */

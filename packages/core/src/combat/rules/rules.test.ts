@@ -14,7 +14,7 @@ import {
   createTemplate,
 } from '../testing/fixtures.ts';
 import { addTemplates } from './adding.ts';
-import { createExpiry } from './conditions.ts';
+import { applyCondition } from './conditions.ts';
 import { dealDamage } from './damage.ts';
 import { insertCombatant, moveToIndex } from './order.ts';
 import { createLairTemplate } from './templates.ts';
@@ -35,12 +35,10 @@ function createFromTemplates(templates, options = {}) {
 
 /** Blinds the last row, and returns the turns, as "round:active", on which it is still blinded. */
 function listBlindedTurns(initialCombat, duration, changeCombat = (combat) => combat) {
-  const target = initialCombat.combatants.at(-1);
-  const conditions = [
-    { name: 'Blinded', expiry: createExpiry(initialCombat, target.id, duration) },
-  ];
-  const combatants = initialCombat.combatants.with(-1, { ...target, conditions });
-  let combat = changeCombat({ ...initialCombat, combatants });
+  const combatantIds = [initialCombat.combatants.at(-1).id];
+  let combat = changeCombat(
+    applyCondition(initialCombat, { combatantIds, name: 'Blinded', duration }),
+  );
   const turns = [];
   while (combat.combatants.at(-1).conditions.length > 0 && combat.round < 9) {
     turns.push(`${combat.round}:${combat.activeCombatantId}`);
@@ -158,6 +156,14 @@ test.each([
   ['two rounds have passed', { roundCount: 2 }, '1:B 1:C 2:A 2:B 2:C 3:A'],
 ])('a condition lasts until %s', (_title, duration, expected) => {
   expect(listBlindedTurns(createCombat([A, B, C], 'B'), duration).join(' ')).toBe(expected);
+});
+
+test('being stunned ends concentration', () => {
+  const combat = applyCondition(createCombat([A]), { combatantIds: ['A'], name: 'Concentrating' });
+
+  const { combatants } = applyCondition(combat, { combatantIds: ['A'], name: 'Stunned' });
+
+  expect(combatants[0].conditions).toEqual([{ name: 'Stunned', expiry: null }]);
 });
 
 test('a condition ends on the skipped turn of its defeated source', () => {

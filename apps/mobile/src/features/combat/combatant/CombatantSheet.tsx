@@ -80,12 +80,14 @@ export function CombatantSheet({
             trailing={<HitPointMeter hp={hp} maxHp={maxHp} tempHp={tempHp} />}
             onPress={() => onOpenDamage([id])}
           />
-          <Section title="Quick rolls">
-            <ActionChips
-              combatantIds={[id]}
-              chips={getCombatRules(combatant).listChips(combatant, monster?.statblock ?? null)}
-            />
-          </Section>
+          {hp > 0 && (
+            <Section title="Quick rolls">
+              <ActionChips
+                combatantIds={[id]}
+                chips={getCombatRules(combatant).listChips(combatant, monster?.statblock ?? null)}
+              />
+            </Section>
+          )}
           <SystemSections combatant={combatant} />
           <ConditionSection combat={combat} combatant={combatant} />
           <VisibilitySection combatant={combatant} />

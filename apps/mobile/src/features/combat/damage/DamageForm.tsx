@@ -19,7 +19,6 @@ import Sword from 'lucide-react-native/icons/sword';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ChipRow } from '../rolls/ChipRow.tsx';
 import { useCombatCommand } from '../useCombatCommand.ts';
 import { formatTargets } from './formatTargets.ts';
 import { Keypad } from './Keypad.tsx';
@@ -27,10 +26,13 @@ import { TargetActionsSheet } from './TargetActionsSheet.tsx';
 import { TargetRow, type TargetDetails } from './TargetRow.tsx';
 
 /** The height of everything in the sheet but the target list, which scrolls on its own. */
-const RESERVED_HEIGHT = 556;
+const RESERVED_HEIGHT = 548;
 const MIN_LIST_HEIGHT = 150;
 
 const styles = StyleSheet.create({
+  // The bar scrolls to the sheet's edges.
+  optionBar: { marginHorizontal: -16 },
+  options: { gap: 6, paddingHorizontal: 16 },
   amount: { fontSize: 52, lineHeight: 60 },
   damageButton: { flex: 2 },
 });
@@ -137,7 +139,12 @@ export function DamageForm({
       onClose={onClose}
     >
       <Column gap={4}>
-        <ChipRow>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.optionBar}
+          contentContainerStyle={styles.options}
+        >
           {combat.rolls.map(
             ({ title, damage }, index) =>
               damage && (
@@ -150,7 +157,7 @@ export function DamageForm({
               ),
           )}
           {children}
-        </ChipRow>
+        </ScrollView>
         <ScrollView
           nestedScrollEnabled
           style={{ maxHeight: Math.max(MIN_LIST_HEIGHT, freeHeight) }}

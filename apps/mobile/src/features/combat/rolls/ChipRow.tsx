@@ -1,12 +1,12 @@
-import { Chip, Row, type ChipProps } from '@tableside/ui/primitives';
+import { Chip, type ChipProps } from '@tableside/ui/primitives';
 import type { ReactNode } from 'react';
-import { StyleSheet, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 // A chip's touch target already supplies the space between lines.
-const styles = StyleSheet.create({ row: { rowGap: 0 } });
+const styles = StyleSheet.create({ row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 } });
 
 export function ChipRow({ style, ...props }: ViewProps): ReactNode {
-  return <Row wraps gap={6} style={[styles.row, style]} {...props} />;
+  return <View style={[styles.row, style]} {...props} />;
 }
 
 interface ToggleChipProps extends Omit<ChipProps, 'isSelected' | 'onPress'> {

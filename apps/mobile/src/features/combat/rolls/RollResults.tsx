@@ -6,7 +6,7 @@ import {
   type CombatRoll,
 } from '@tableside/core/combat';
 import type { RollPart } from '@tableside/core/gameSystems';
-import { Column, commonStyles, Entrance, IconButton, Row, Text } from '@tableside/ui/primitives';
+import { Column, commonStyles, Entrance, IconButton, Text } from '@tableside/ui/primitives';
 import { createStyleHook, MIN_TOUCH_SIZE } from '@tableside/ui/theme';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
@@ -24,7 +24,7 @@ const useStyles = createStyleHook(({ colors, borderRadius }) => ({
   },
   rolls: { gap: 8, paddingHorizontal: 14, paddingVertical: 10 },
   title: { paddingRight: MIN_TOUCH_SIZE - 14 },
-  parts: { columnGap: 22, rowGap: 2, alignItems: 'flex-start' },
+  parts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 22 },
   total: { fontSize: 30, lineHeight: 36 },
   dismissButton: { position: 'absolute', top: 0, right: 0, backgroundColor: 'transparent' },
 }));
@@ -60,11 +60,11 @@ function RollView({ roll, combat }: { roll: CombatRoll; combat: Combat }): React
           {title}
           <Text variant="caption" color="textMuted">{` · ${name}`}</Text>
         </Text>
-        <Row wraps style={styles.parts}>
+        <View style={styles.parts}>
           {parts.map((part, index) => (
             <RollPartView key={index} part={part} />
           ))}
-        </Row>
+        </View>
         {outcome ? (
           <Text variant="caption" color="accent">
             {outcome}

@@ -8,9 +8,11 @@ import { getGameSystem, type CombatantTag, type StatSummary } from '@tableside/c
 import { Icon, Row, Tag, Text } from '@tableside/ui/primitives';
 import Shield from 'lucide-react-native/icons/shield';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-const styles = StyleSheet.create({ details: { rowGap: 2 } });
+const styles = StyleSheet.create({
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 5, rowGap: 2 },
+});
 
 function listDetails(combatant: Combatant): { summaries: StatSummary[]; tags: CombatantTag[] } {
   const { stats, revealed, isRevealedOnTurn, alias, conditions } = combatant;
@@ -46,7 +48,7 @@ export function listDetailLabels(combatant: Combatant): string[] {
 export function CombatantDetails({ combatant }: { combatant: Combatant }): ReactNode {
   const { summaries, tags } = listDetails(combatant);
   return (
-    <Row wraps gap={5} style={styles.details}>
+    <View style={styles.details}>
       {summaries.map(({ icon, text }, index) => (
         <Row key={text} gap={4}>
           {icon === 'shield' && <Icon icon={Shield} size={13} color="textMuted" />}
@@ -58,6 +60,6 @@ export function CombatantDetails({ combatant }: { combatant: Combatant }): React
       {tags.map((tag, index) => (
         <Tag key={index} {...tag} />
       ))}
-    </Row>
+    </View>
   );
 }

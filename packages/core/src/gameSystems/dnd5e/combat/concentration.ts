@@ -4,6 +4,13 @@ import { rollD20 } from './rolls.ts';
 import type { Dnd5eChanges, Dnd5eCombatant } from './types.ts';
 
 const MIN_CONCENTRATION_DC = 10;
+const INCAPACITATING_CONDITIONS = [
+  'Incapacitated',
+  'Paralyzed',
+  'Petrified',
+  'Stunned',
+  'Unconscious',
+];
 
 export const CONCENTRATING = {
   name: 'Concentrating',
@@ -17,6 +24,10 @@ type ConcentrationFields = Pick<Dnd5eCombatant, 'conditions' | 'stats'>;
 
 export function isConcentrating({ conditions }: Dnd5eCombatant): boolean {
   return conditions.some(({ name }) => name === CONCENTRATING.name);
+}
+
+export function listEndedConditions(conditionName: string): string[] {
+  return INCAPACITATING_CONDITIONS.includes(conditionName) ? [CONCENTRATING.name] : [];
 }
 
 function endConcentration({ conditions, stats }: Dnd5eCombatant): ConcentrationFields {

@@ -95,6 +95,8 @@ export function rollFeature(action: Dnd5eFeatureAction, rollDie: RollDie): Roll<
     const amount = sumValues(hitDamage.map(({ part }) => part.total));
     const isOneType = new Set(hitDamage.map(({ type }) => type)).size === 1;
     result.damage = { amount, type: isOneType ? hitDamage[0].type : null, isCritical };
+    const [save] = rolls.attackBonus === null ? rolls.savingThrows : [];
+    if (save) result.damage.save = { ...save, isHalfOnSuccess: rolls.isHalfDamageOnSave };
   }
   if (rolls.attackBonus !== null) {
     const freeAction = { ...action, cost: null };

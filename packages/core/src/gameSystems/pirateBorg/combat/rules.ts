@@ -43,6 +43,7 @@ export const PIRATE_BORG_COMBAT_RULES: CombatRules<
   },
   hasLairActions: false,
   extraConditions: [],
+  listEndedConditions: () => [],
   isImmuneToCondition: () => false,
   rollsInitiativeEachRound: ({ isShip }) => isShip,
   getHitDice: () => null,

@@ -2,15 +2,18 @@ import { formatCombatantName, type Combatant } from '@tableside/core/combat';
 import {
   DEFAULT_DND5E_HIT,
   describeDefense,
+  DND5E_ABILITIES,
   DND5E_DAMAGE_TYPES,
   rollAreaSave,
   type Dnd5eAreaSave,
   type Dnd5eHit,
+  type RolledDamage,
 } from '@tableside/core/gameSystems';
 import { createDieRoller } from '@tableside/core/random';
 import { Text } from '@tableside/ui/primitives';
 import Shield from 'lucide-react-native/icons/shield';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useServices } from '../../../../hooks/index.ts';
 import { DamageForm, type DamageSheetProps } from '../../damage/DamageForm.tsx';
 import type { TargetDetails } from '../../damage/TargetRow.tsx';
@@ -20,6 +23,8 @@ import { DamageTypeChip } from './DamageTypeChip.tsx';
 import { DefenseChips } from './DefenseChips.tsx';
 import { SaveResultChip } from './SaveResultChip.tsx';
 import { SavingThrowChip } from './SavingThrowChip.tsx';
+
+const styles = StyleSheet.create({ defenses: { textAlign: 'right' } });
 
 function hasNonmagicalDefense({ stats }: Combatant, { type }: Dnd5eHit): boolean {
   if (stats.system !== 'dnd5e' || type === null) return false;
@@ -41,6 +46,13 @@ export function Dnd5eDamageSheet(props: DamageSheetProps): ReactNode {
       if (stats.system === 'dnd5e')
         changeHit(combatant, rollAreaSave({ ...combatant, stats }, save, rollDie));
     }
+  }
+
+  function applyRoll({ type, isCritical, save }: RolledDamage): void {
+    changeSharedHit({ type: DND5E_DAMAGE_TYPES.find((name) => name === type) ?? null, isCritical });
+    const ability = DND5E_ABILITIES.find((name) => name === save?.ability);
+    if (!save || !ability) return;
+    rollSaves({ ability, dc: save.dc, success: save.isHalfOnSuccess ? 'saved' : 'evaded' });
   }
 
   function getSave(hasSaved: boolean): Dnd5eHit['save'] {
@@ -66,7 +78,7 @@ export function Dnd5eDamageSheet(props: DamageSheetProps): ReactNode {
       extraControls: (
         <>
           {hit.type === null && stats.defenses.length > 0 && (
-            <Text variant="caption" color="info">
+            <Text variant="caption" color="info" style={styles.defenses}>
               {stats.defenses.map(describeDefense).join('. ')}
             </Text>
           )}
@@ -89,12 +101,7 @@ export function Dnd5eDamageSheet(props: DamageSheetProps): ReactNode {
       {...props}
       getHit={getHit}
       getTargetDetails={getTargetDetails}
-      onUseRoll={({ type, isCritical }) =>
-        changeSharedHit({
-          type: DND5E_DAMAGE_TYPES.find((name) => name === type) ?? null,
-          isCritical,
-        })
-      }
+      onUseRoll={applyRoll}
     >
       <DamageTypeChip type={sharedHit.type} onChange={(type) => changeSharedHit({ type })} />
       {combatants.some((row) => hasNonmagicalDefense(row, sharedHit)) && (
