@@ -1,3 +1,4 @@
+import type { Combat } from '../combat/index.ts';
 import type { ErrorReporter, Unsubscribe } from '../services/index.ts';
 
 /** Names a group of tables. A query key starts with the topic that invalidates it. */
@@ -24,13 +25,21 @@ export type ChangeTopic =
   | 'tableSession'
   | 'toolkit';
 
-export type ChangeListener = (topics: readonly ChangeTopic[]) => Promise<void>;
+/** Records that a command has committed, which a listener can use in place of reading them. */
+export interface WrittenRecords {
+  fight?: { campaignId: string; combat: Combat };
+}
+
+export type ChangeListener = (
+  topics: readonly ChangeTopic[],
+  written: WrittenRecords,
+) => Promise<void>;
 
 export interface ChangeBus {
   subscribe(listener: ChangeListener): Unsubscribe;
   unsubscribeAll(): void;
   /** Awaits the listeners in subscription order, so the host sends before screens render. */
-  publish(topics: readonly ChangeTopic[]): Promise<void>;
+  publish(topics: readonly ChangeTopic[], written?: WrittenRecords): Promise<void>;
 }
 
 export function createChangeBus(errorReporter: ErrorReporter): ChangeBus {
@@ -42,9 +51,11 @@ export function createChangeBus(errorReporter: ErrorReporter): ChangeBus {
       return () => listeners.delete(listener);
     },
     unsubscribeAll: () => listeners.clear(),
-    async publish(topics) {
+    async publish(topics, written = {}) {
       // The change is already committed, so a failing listener must not fail the command.
-      for (const listener of listeners) await listener(topics).catch(errorReporter.report);
+      for (const listener of listeners) {
+        await listener(topics, written).catch(errorReporter.report);
+      }
     },
   };
 }

@@ -1,11 +1,13 @@
 import type { Transaction } from '../database/index.ts';
 import type { RandomSource } from '../services/index.ts';
-import type { ChangeTopic } from './changeBus.ts';
+import type { ChangeTopic, WrittenRecords } from './changeBus.ts';
 
 export interface CommandContext {
   transaction: Transaction;
   now: number;
   random: RandomSource;
+  /** What the command sets here is published with its topics. */
+  written: WrittenRecords;
 }
 
 /** A write to the user's database. It runs in one transaction. */

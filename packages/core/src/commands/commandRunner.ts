@@ -1,6 +1,6 @@
 import type { Database } from '../database/index.ts';
 import type { Clock, RandomSource } from '../services/index.ts';
-import type { ChangeBus } from './changeBus.ts';
+import type { ChangeBus, WrittenRecords } from './changeBus.ts';
 import type { Command } from './command.ts';
 
 export class TrialLockedError extends Error {
@@ -30,10 +30,11 @@ export function createCommandRunner(options: CommandRunnerOptions): RunCommand {
   return async (command, input) => {
     if (!command.isAllowedWhenLocked && isLocked()) throw new TrialLockedError();
 
+    const written: WrittenRecords = {};
     const result = await database.runTransaction((transaction) =>
-      command.execute({ transaction, now: clock.now(), random }, input),
+      command.execute({ transaction, now: clock.now(), random, written }, input),
     );
-    await changeBus.publish(command.topics);
+    await changeBus.publish(command.topics, written);
     return result;
   };
 }

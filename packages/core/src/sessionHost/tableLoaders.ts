@@ -1,6 +1,6 @@
 import { EMPTY_SCENE_CONTENT, findLiveScene } from '../canvas/index.ts';
 import { EMPTY_COMBAT, getCombatRevision } from '../combat/index.ts';
-import type { ChangeTopic } from '../commands/index.ts';
+import type { ChangeTopic, WrittenRecords } from '../commands/index.ts';
 import type { Reader } from '../database/index.ts';
 import { DEFAULT_GAME_SYSTEM_ID } from '../gameSystems/index.ts';
 import { findShownHandout } from '../handouts/index.ts';
@@ -26,16 +26,23 @@ export const INITIAL_TABLE_STATE: TableState = {
 
 export interface TableLoader {
   topic: ChangeTopic;
-  load(reader: Reader, campaignId: string | undefined): Promise<Partial<TableState>>;
+  load(
+    reader: Reader,
+    campaignId: string | undefined,
+    written: WrittenRecords,
+  ): Promise<Partial<TableState>>;
 }
 
 const TABLE_LOADERS: readonly TableLoader[] = [
   ...SESSION_LOADERS,
   {
     topic: 'combat',
-    load: async (reader, campaignId) => ({
-      combat: campaignId ? (await getCombatRevision(reader, campaignId)).combat : EMPTY_COMBAT,
-    }),
+    async load(reader, campaignId, { fight }) {
+      if (!campaignId) return { combat: EMPTY_COMBAT };
+      const { combat } =
+        fight?.campaignId === campaignId ? fight : await getCombatRevision(reader, campaignId);
+      return { combat };
+    },
   },
   {
     topic: 'devices',
@@ -69,6 +76,7 @@ export async function loadTableChanges(
   reader: Reader,
   state: TableState,
   topics: readonly ChangeTopic[],
+  written: WrittenRecords,
 ): Promise<Partial<TableState>> {
   const isCampaignStale = topics.includes('settings');
   const changes = isCampaignStale ? await loadActiveCampaign(reader) : {};
@@ -76,7 +84,7 @@ export async function loadTableChanges(
 
   for (const loader of TABLE_LOADERS) {
     if (isCampaignStale || topics.includes(loader.topic)) {
-      Object.assign(changes, await loader.load(reader, campaign?.id));
+      Object.assign(changes, await loader.load(reader, campaign?.id, written));
     }
   }
   return changes;

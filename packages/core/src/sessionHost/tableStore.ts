@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { EMPTY_SCENE_CONTENT, type OpenSceneEditor } from '../canvas/index.ts';
-import type { ChangeBus, ChangeTopic } from '../commands/index.ts';
+import type { ChangeBus, ChangeTopic, WrittenRecords } from '../commands/index.ts';
 import type { Reader } from '../database/index.ts';
 import type { Unsubscribe } from '../services/index.ts';
 import { getTableSession } from '../tableSession/index.ts';
@@ -22,8 +22,11 @@ export async function openTableStore(
   const mutex = new Mutex();
   let unsubscribeFromEditor: Unsubscribe | undefined;
 
-  async function reloadState(topics: readonly ChangeTopic[]): Promise<void> {
-    const changes = await loadTableChanges(reader, store.getState(), topics);
+  async function reloadState(
+    topics: readonly ChangeTopic[],
+    written: WrittenRecords,
+  ): Promise<void> {
+    const changes = await loadTableChanges(reader, store.getState(), topics, written);
     if (Object.keys(changes).length === 0) return;
 
     const { liveScene } = { ...store.getState(), ...changes };
@@ -36,7 +39,7 @@ export async function openTableStore(
     store.setState({ ...changes, liveSceneContent });
   }
 
-  await reloadState(['settings']);
-  changeBus.subscribe((topics) => mutex.runExclusive(() => reloadState(topics)));
+  await reloadState(['settings'], {});
+  changeBus.subscribe((topics, written) => mutex.runExclusive(() => reloadState(topics, written)));
   return store;
 }

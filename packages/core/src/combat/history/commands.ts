@@ -27,7 +27,7 @@ export function defineCombatCommand<Input = object>(
     topics: ['combat'],
     isAllowedWhenLocked: true,
     ...options,
-    async execute({ transaction, random }, input): Promise<void> {
+    async execute({ transaction, random, written }, input): Promise<void> {
       const { campaignId } = input;
       const current = await getCombatRevision(transaction, campaignId);
       const previousCombat = { ...current.combat, rolls: [] };
@@ -45,6 +45,7 @@ export function defineCombatCommand<Input = object>(
         partyChanges,
         combat,
       });
+      written.fight = { campaignId, combat };
     },
   });
 }

@@ -37,7 +37,7 @@ export function OrderSection({
     <Section title="Turn order">
       <ListRow
         title={sideInitiative ? sideLabels[side] : `Initiative ${initiative}`}
-        subtitle={`Row ${index + 1} of ${combatants.length}`}
+        subtitle={`Row ${index + 1} of ${combatants.length}. Hold a row to drag it.`}
         actions={MOVES.map(({ offset, ...buttonProps }) => (
           <IconButton
             key={offset}

@@ -9,9 +9,9 @@ import type { Dnd5eAction, Dnd5eChanges, Dnd5eCombatant } from './types.ts';
 export const DEATH_SAVE_CHIPS: ActionChip<Dnd5eAction>[] = [
   { label: 'Success', action: { type: 'addDeathSave', isSuccess: true } },
   { label: 'Failure', action: { type: 'addDeathSave', isSuccess: false } },
-  { label: 'Natural 20', action: { type: 'rollDeathSave', face: 20 } },
-  { label: 'Natural 1', action: { type: 'rollDeathSave', face: 1 } },
-  { label: 'Roll', detail: 'd20', action: { type: 'rollDeathSave' } },
+  { label: 'Nat 20', action: { type: 'rollDeathSave', face: 20 } },
+  { label: 'Nat 1', action: { type: 'rollDeathSave', face: 1 } },
+  { label: 'Roll', action: { type: 'rollDeathSave' } },
 ];
 
 const CONCENTRATION_CHIPS: ActionChip<Dnd5eAction>[] = [

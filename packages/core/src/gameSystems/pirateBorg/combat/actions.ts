@@ -14,13 +14,13 @@ import {
 } from './rolls.ts';
 import type { PirateBorgChanges, PirateBorgCombatAction, PirateBorgCombatant } from './types.ts';
 
-/** The app rolls the d6, or the GM enters the face that the player rolled. */
+/** The GM enters the face that the player rolled, or the app rolls the d6. */
 export const BROKEN_CHIPS: ActionChip<PirateBorgCombatAction>[] = [
-  { label: 'Roll', detail: 'd6', action: { type: 'rollBroken' } },
   ...[1, 2, 3, 4, 5, 6].map((face) => ({
     label: String(face),
     action: { type: 'rollBroken' as const, face },
   })),
+  { label: 'Roll for them', detail: 'd6', action: { type: 'rollBroken' } },
 ];
 
 const MORALE_CHIPS: ActionChip<PirateBorgCombatAction>[] = [
