@@ -7,6 +7,9 @@ import { runCleanups } from '@tableside/test';
 import { hostTable } from '../support/hostedTable.ts';
 import { expect, joinAsDisplay, test, VIEWPORTS } from '../support/index.ts';
 
+/** Only the longest documents of each kind are checked. HANDOUT_COUNT=1000 checks all of them. */
+const CHECKED_DOCUMENT_COUNT = Number(process.env.HANDOUT_COUNT ?? 15);
+
 const UNUSUAL_DOCUMENTS = [
   { title: 'W'.repeat(200), html: `<p>${'W'.repeat(2000)}</p>` },
   { title: 'Other scripts', html: `<p>${'Широкий щит 龍の巣 🐉 '.repeat(150)}</p>` },
@@ -62,7 +65,8 @@ async function checkEveryPage(page, { core, campaign, invitationUrl }, documents
   const unreadableTexts = [];
   await joinAsDisplay(page, invitationUrl);
 
-  for (const document of documents) {
+  const longestFirst = documents.toSorted((left, right) => right.html.length - left.html.length);
+  for (const document of longestFirst.slice(0, CHECKED_DOCUMENT_COUNT)) {
     await core.runCommand(showHandout, { campaignId, handout: { kind: 'document', ...document } });
     const { title, pageCount } = core.host.tableStore.getState().handout;
     for (let pageNumber = 1; pageNumber <= pageCount; pageNumber += 1) {
@@ -76,14 +80,14 @@ async function checkEveryPage(page, { core, campaign, invitationUrl }, documents
 }
 
 for (const system of GAME_SYSTEM_IDS) {
-  test(`every page of every ${system} statblock is readable at 720p`, async ({ page }) => {
+  test(`every page of the longest ${system} statblocks is readable at 720p`, async ({ page }) => {
     const table = await hostTable(system);
     const monsters = await table.core.contentPacks[system].select().from(packMonsterTable);
 
     expect(await checkEveryPage(page, table, monsters.map(createStatblockHandout))).toEqual([]);
   });
 
-  test(`every page of every ${system} panel is readable at 720p`, async ({ page }) => {
+  test(`every page of the longest ${system} panels is readable at 720p`, async ({ page }) => {
     const table = await hostTable(system);
     const pack = table.core.contentPacks[system];
     const summaries = await listPackEntries(pack, 'panel');

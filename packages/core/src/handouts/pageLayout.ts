@@ -28,8 +28,7 @@ export const HANDOUT_PAGE = {
 };
 
 const TITLE_FONT_SIZE = { min: 36, max: 56 };
-/** No document with more HTML than this fits on one page in a large font. */
-const MAX_SINGLE_PAGE_HTML_LENGTH = 8_000;
+const COMPACT_FONT_SIZE = 30;
 
 export interface PageFormat {
   columnCount: 1 | 2;
@@ -81,13 +80,21 @@ function applyFormat(
 /** Uses the largest font in which `content` fits on one page. Longer content is paged. */
 export function layOutPages(content: PageContent): PageLayout {
   const blocks = parseRichText(content.html);
-  if (content.html.length <= MAX_SINGLE_PAGE_HTML_LENGTH) {
-    for (const format of content.art ? [LARGE_BOOK_FORMAT] : [NOTE_FORMAT, LETTER_FORMAT]) {
-      const layout = applyFormat(content, blocks, format);
-      // In the book format, the second column is left to the illustration.
-      if (layout.pages.flat().length <= 1) return layout;
-    }
-  }
   const hasWideTable = blocks.some((block) => block.kind === 'table' && block.columns.length > 3);
-  return applyFormat(content, blocks, hasWideTable ? WIDE_FORMAT : BOOK_FORMAT);
+  const pagedFormat = hasWideTable ? WIDE_FORMAT : BOOK_FORMAT;
+  const pagedLayout = applyFormat(content, blocks, pagedFormat);
+  if (pagedLayout.pages.length > 2) return pagedLayout;
+
+  if (pagedLayout.pages.length === 2) {
+    const compactLayout = applyFormat(content, blocks, {
+      ...pagedFormat,
+      fontSize: COMPACT_FONT_SIZE,
+    });
+    return compactLayout.pages.length === 1 ? compactLayout : pagedLayout;
+  }
+
+  // With art, the second column is left to the illustration.
+  const largeFormats = content.art ? [LARGE_BOOK_FORMAT] : [NOTE_FORMAT, LETTER_FORMAT];
+  const largeLayouts = largeFormats.map((format) => applyFormat(content, blocks, format));
+  return largeLayouts.find(({ pages }) => pages.flat().length <= 1) ?? pagedLayout;
 }

@@ -6,7 +6,7 @@ import Cast from 'lucide-react-native/icons/cast';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Swords from 'lucide-react-native/icons/swords';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useWorkspace } from '../../hooks/index.ts';
 import { useOpenTab } from '../../navigation/routes.ts';
 import { AddMonsterSheet } from '../combat/adding/AddMonsterSheet.tsx';
@@ -14,9 +14,12 @@ import { useTableState } from '../displayBar/tableHooks.ts';
 import { HandoutControls } from '../handouts/HandoutControls.tsx';
 import { HandoutStatus } from '../handouts/HandoutStatus.tsx';
 import { useShowHandout } from '../handouts/useShowHandout.ts';
+import { usePlayerDevices } from '../session/sessionHooks.ts';
 import { ShareHandoutButton } from '../session/sharing/ShareHandoutButton.tsx';
 
 const MAX_FOOTER_FONT_SCALE = 1.4;
+/** In a narrower window, the share button takes the room of the other buttons' icons. */
+const FULL_FOOTER_MIN_WIDTH = 420;
 
 const styles = StyleSheet.create({
   footer: { paddingHorizontal: SCREEN_PADDING, paddingVertical: 10 },
@@ -46,6 +49,8 @@ export function MonsterFooter({ monster }: MonsterProps): ReactNode {
   const openTab = useOpenTab();
   const handout = useTableState((state) => state.handout);
   const isActiveSystem = useWorkspace().system === monster.system;
+  const { width } = useWindowDimensions();
+  const hasIcons = usePlayerDevices().length === 0 || width >= FULL_FOOTER_MIN_WIDTH;
   const [isAdding, setIsAdding] = useState(false);
 
   return (
@@ -66,14 +71,14 @@ export function MonsterFooter({ monster }: MonsterProps): ReactNode {
           <ShareHandoutButton createHandout={() => createStatblockHandout(monster)} />
           <Button
             label="Send as handout"
-            icon={Cast}
+            icon={hasIcons ? Cast : undefined}
             style={styles.button}
             onPress={() => showHandout(createStatblockHandout(monster))}
           />
           <Button
             label="Add to combat"
             variant="primary"
-            icon={Swords}
+            icon={hasIcons ? Swords : undefined}
             disabled={!isActiveSystem}
             style={styles.button}
             onPress={() => setIsAdding(true)}
