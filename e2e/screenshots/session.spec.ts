@@ -91,10 +91,11 @@ defineScenario('session', async (context) => {
   await capturePage(gm, 'device');
   await pressControl(gm, 'Save');
   await pressControl(gm, 'Combat', 'tab');
-  await pressControl(gm, /^Next: /);
-  await capturePage(player, 'playerNext');
-  for (let turn = 0; turn < 2; turn++) await pressControl(gm, /^Next: /);
-  await capturePage(player, 'playerWaiting');
+  await capturePage(player, 'playerLinked');
+  do {
+    await pressControl(gm, /^Next: /);
+    await capturePage(player, 'playerNext');
+  } while (await player.getByText('You’re next').isHidden());
   await pressControl(gm, 'Session', 'tab');
   await pressControl(gm, /^Ask for initiative/);
   await capturePage(gm, 'devices');
@@ -103,6 +104,12 @@ defineScenario('session', async (context) => {
 
   await pressControl(gm, 'Alerts', 'tab');
   await capturePage(gm, 'alertPresets');
+  await gm
+    .getByRole('button', { name: /^Edit: / })
+    .first()
+    .click();
+  await capturePage(gm, 'alertPreset');
+  await pressControl(gm, 'Close');
   await pressControl(gm, 'New alert');
   await fillField(gm, 'Text', 'Turn back while the water is still.');
   await fillField(gm, 'Speaker', 'A voice from the pool');

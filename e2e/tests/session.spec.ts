@@ -25,6 +25,11 @@ async function openSessionTab(startTable, seedData = createActiveCampaign) {
   return table;
 }
 
+async function waitForInvitation(gm) {
+  await pressControl(gm, 'Session', 'tab');
+  await gm.getByText('Scan to join').waitFor();
+}
+
 async function pushWarning(gm, text, timerLabel) {
   await pressControl(gm, 'Alerts', 'tab');
   await pressControl(gm, 'New alert');
@@ -159,11 +164,10 @@ test('a whole evening makes no request to another host', async ({ startTable }) 
   const recordRequest = (request) => hostnames.add(new URL(request.url()).hostname);
   for (const page of [gm, display, player])
     page.on('request', recordRequest).on('websocket', recordRequest);
-  // The restart puts the app's start-up on record.
-  await table.getAddress();
+  // The restart records the requests of the app's start-up.
+  await waitForInvitation(gm);
   await table.restart();
-  await pressControl(gm, 'Session', 'tab');
-  await gm.getByText('Scan to join').waitFor();
+  await waitForInvitation(gm);
 
   await pressControl(gm, 'Canvas', 'tab');
   await joinAsDisplay(display, await table.getInvitationUrl());

@@ -142,6 +142,20 @@ test('a phone holds the latest 100 messages', async () => {
   expect(player.getView().messages[0].text).toBe('Message 4');
 });
 
+test('a message does not reload the other threads', async () => {
+  const { player, getState, sendText, joinPlayer } = await openThread();
+  await player.disconnect();
+  await sendText('First');
+  await sendText('Second');
+  const thread = getState().threads.get(player.deviceId);
+  const otherPlayer = await joinPlayer('Player two');
+
+  otherPlayer.sendMessage('Hello');
+  await waitForEmptyOutbox(otherPlayer);
+
+  expect(getState().threads.get(player.deviceId)).toBe(thread);
+});
+
 test('the GM keeps the thread of a player who leaves', async () => {
   const { core, player, sendText } = await openThread();
   await sendText('Farewell.');

@@ -1,4 +1,4 @@
-import { and, desc, eq, gt, inArray, isNotNull, isNull, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNotNull, sql } from 'drizzle-orm';
 import type { ChatMessage } from '../chat/index.ts';
 import type { Reader } from '../database/index.ts';
 import { pairedDeviceTable, type PairedDevice } from '../tableSession/index.ts';
@@ -36,30 +36,36 @@ export async function listThreadMessages(
   return messages.reverse();
 }
 
-/** Reads the latest `RECENT_MESSAGE_COUNT` messages of every paired device in one statement. */
-export async function getRecentThreads(reader: Reader): Promise<Threads> {
-  const lastOmittedPosition = sql`coalesce((
-    select older.position from ${messageTable} older where older.device_id = ${pairedDeviceTable.id}
-    order by older.position desc limit 1 offset ${RECENT_MESSAGE_COUNT}), 0)`;
-  const rows = await reader
-    .select({ deviceId: messageTable.deviceId, message: CHAT_MESSAGE_COLUMNS })
-    .from(pairedDeviceTable)
-    // CROSS JOIN keeps the devices in the outer loop, so SQLite never visits an omitted message.
-    .crossJoin(messageTable)
-    .where(
-      and(
-        isNull(pairedDeviceTable.removedAt),
-        eq(messageTable.deviceId, pairedDeviceTable.id),
-        gt(messageTable.position, lastOmittedPosition),
-      ),
-    )
-    .orderBy(messageTable.position);
+/** Identifies the content of a thread, in which only a message's `status` ever changes. */
+function createSignature(messages: readonly ChatMessage[]): string {
+  return messages
+    .map(({ id, status }) => id + status)
+    .reverse()
+    .join();
+}
 
-  const threads = new Map<string, ChatMessage[]>();
-  for (const { deviceId, message } of rows) {
-    const messages = threads.get(deviceId) ?? [];
-    messages.push(message);
-    threads.set(deviceId, messages);
+/**
+ * Reads the latest `RECENT_MESSAGE_COUNT` messages of every paired device. A thread that is
+ * unchanged since `previousThreads` is reused, which saves both its rows and its comparison.
+ */
+export async function getRecentThreads(reader: Reader, previousThreads: Threads): Promise<Threads> {
+  const signatures = await reader.values<[deviceId: string, signature: string | null]>(sql`
+    select device.id, (
+      select group_concat(id || status) from (
+        select id, status from ${messageTable} where device_id = device.id
+        order by position desc limit ${RECENT_MESSAGE_COUNT}))
+    from ${pairedDeviceTable} device where device.removed_at is null`);
+
+  const threads = new Map<string, readonly ChatMessage[]>();
+  for (const [deviceId, signature] of signatures) {
+    const previousMessages = previousThreads.get(deviceId) ?? [];
+    const isUnchanged = createSignature(previousMessages) === (signature ?? '');
+    threads.set(
+      deviceId,
+      isUnchanged
+        ? previousMessages
+        : await listThreadMessages(reader, deviceId, RECENT_MESSAGE_COUNT),
+    );
   }
   return threads;
 }

@@ -31,7 +31,12 @@ export const SESSION_LOADERS: readonly TableLoader[] = [
   { topic: 'breaks', load: async (reader) => ({ tableBreak: await findBreak(reader) }) },
   { topic: 'characterLinks', load: loadCharacterLinks },
   { topic: 'party', load: loadCharacterLinks },
-  { topic: 'messages', load: async (reader) => ({ threads: await getRecentThreads(reader) }) },
+  {
+    topic: 'messages',
+    load: async (reader, _campaignId, _written, { threads }) => ({
+      threads: await getRecentThreads(reader, threads),
+    }),
+  },
   {
     topic: 'sharedHandouts',
     load: async (reader, campaignId) => ({

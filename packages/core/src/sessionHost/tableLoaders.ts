@@ -30,6 +30,7 @@ export interface TableLoader {
     reader: Reader,
     campaignId: string | undefined,
     written: WrittenRecords,
+    previousState: TableState,
   ): Promise<Partial<TableState>>;
 }
 
@@ -84,7 +85,7 @@ export async function loadTableChanges(
 
   for (const loader of TABLE_LOADERS) {
     if (isCampaignStale || topics.includes(loader.topic)) {
-      Object.assign(changes, await loader.load(reader, campaign?.id, written));
+      Object.assign(changes, await loader.load(reader, campaign?.id, written, state));
     }
   }
   return changes;

@@ -38,6 +38,7 @@ const PAGE_TITLES: Record<Page['kind'], string> = {
 
 const useStyles = createStyleHook(({ colors }) => ({
   container: { flex: 1, backgroundColor: colors.background },
+  column: { width: '100%', maxWidth: 720, alignSelf: 'center' },
   footer: { paddingHorizontal: SCREEN_PADDING, paddingTop: 8, paddingBottom: 10 },
   badge: { position: 'absolute', top: -6, right: 6 },
 }));
@@ -61,34 +62,39 @@ export function PersonalDevice(props: PersonalDeviceProps & PlatformProps): Reac
   );
 
   if (page) {
+    const isColumn = page.kind === 'chat' || page.kind === 'handoutList';
     return (
       <View style={styles.container}>
-        <BackHandler key={pageStack.length} onBack={closePage} />
-        <Header
-          title={PAGE_TITLES[page.kind]}
-          leading={<IconButton label="Back" icon={ChevronLeft} onPress={closePage} />}
-        >
-          {xCardButton}
-        </Header>
-        {notices}
-        {page.kind === 'image' && <ImageViewer uri={page.uri} />}
-        {page.kind === 'handoutList' && (
-          <HandoutList handouts={view.receivedHandouts} onOpen={openHandout} />
-        )}
-        {page.kind === 'handout' && (
-          <OpenedHandout received={view.receivedHandouts.find(({ id }) => id === page.handoutId)} />
-        )}
-        {page.kind === 'chat' && (
-          <PlayerChat
-            client={client}
-            messages={view.messages}
-            handouts={view.receivedHandouts}
-            draftStore={draftStore}
-            pickImage={pickImage}
-            onOpenImage={(uri) => openPage({ kind: 'image', uri })}
-            onOpenHandout={openHandout}
-          />
-        )}
+        <View style={[commonStyles.fill, isColumn && styles.column]}>
+          <BackHandler key={pageStack.length} onBack={closePage} />
+          <Header
+            title={PAGE_TITLES[page.kind]}
+            leading={<IconButton label="Back" icon={ChevronLeft} onPress={closePage} />}
+          >
+            {xCardButton}
+          </Header>
+          {notices}
+          {page.kind === 'image' && <ImageViewer uri={page.uri} />}
+          {page.kind === 'handoutList' && (
+            <HandoutList handouts={view.receivedHandouts} onOpen={openHandout} />
+          )}
+          {page.kind === 'handout' && (
+            <OpenedHandout
+              received={view.receivedHandouts.find(({ id }) => id === page.handoutId)}
+            />
+          )}
+          {page.kind === 'chat' && (
+            <PlayerChat
+              client={client}
+              messages={view.messages}
+              handouts={view.receivedHandouts}
+              draftStore={draftStore}
+              pickImage={pickImage}
+              onOpenImage={(uri) => openPage({ kind: 'image', uri })}
+              onOpenHandout={openHandout}
+            />
+          )}
+        </View>
       </View>
     );
   }

@@ -1,25 +1,29 @@
 import { selectHost } from '@tableside/core/pairing';
 import { PROTOCOL_VERSION } from '@tableside/core/protocol';
-import { getTableSession, issueSessionCode } from '@tableside/core/tableSession';
+import { issueSessionCode } from '@tableside/core/tableSession';
 import { useToast } from '@tableside/ui/layout';
 import { Button, Chip, Column, EmptyState, LoadingState, Row } from '@tableside/ui/primitives';
 import Network from 'lucide-react-native/icons/network';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Tv from 'lucide-react-native/icons/tv';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { useAppCore, useCommand, useTopicQuery, useWorkspace } from '../../../hooks/index.ts';
+import { useAppCore, useCommand, useWorkspace } from '../../../hooks/index.ts';
+import { useTableSession } from '../sessionHooks.ts';
 import { AddressSheet } from './AddressSheet.tsx';
 import { InvitationCard } from './InvitationCard.tsx';
 import { ReceiverSheet } from './ReceiverSheet.tsx';
 import { useLanAddresses } from './useLanAddresses.ts';
+
+const styles = StyleSheet.create({ chips: { rowGap: 0 } });
 
 /** Shows how to join, or why nobody can. */
 export function InvitationPanel(): ReactNode {
   const sessionHost = useAppCore().host;
   const { system } = useWorkspace();
   const listener = useStore(sessionHost.listenerStore);
-  const tableSession = useTopicQuery(['tableSession'], ({ reader }) => getTableSession(reader));
+  const tableSession = useTableSession();
   const addresses = useLanAddresses();
   const runIssueCode = useCommand(issueSessionCode);
   const showToast = useToast();
@@ -73,7 +77,7 @@ export function InvitationPanel(): ReactNode {
       ) : (
         <>
           <InvitationCard invitation={invitation} />
-          <Row wraps gap={6}>
+          <Row wraps gap={6} style={styles.chips}>
             <Chip label="Pair a receiver" icon={Tv} onPress={() => setIsPairingReceiver(true)} />
             <Chip
               label="Address"

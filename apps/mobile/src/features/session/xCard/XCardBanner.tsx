@@ -21,7 +21,7 @@ export function XCardBanner(): ReactNode {
       title={
         pendingCount === 1 ? 'The X-card was raised' : `The X-card was raised ${pendingCount} times`
       }
-      lines={['Someone would like to move on from this.']}
+      lines={['Someone would like to move on.']}
     >
       <BlankButton hasLabel />
       <Button
