@@ -5,6 +5,8 @@ import { fillField, pressControl, VIEWPORTS } from '../support/index.ts';
 import { attachPicture, choosePicture, sendMessage } from '../support/session.ts';
 import { defineScenario, TV_VIEWPORT_NAMES } from './capture.ts';
 
+const LONG_NAME = 'The player in the armchair by the window, beside the teapots';
+
 async function openSampleSession({ system, startTable }, options = {}) {
   const table = await startTable({
     seedData: (core) => createSampleCampaign(core, system),
@@ -134,6 +136,24 @@ defineScenario('session', async (context) => {
   await pressControl(gm, 'Show sender');
   await pressControl(player, 'X-card');
   await capturePage(gm, 'xCard');
+});
+
+defineScenario('privateHandout', async (context) => {
+  const { viewport, capturePage } = context;
+  const { gm, joinPlayer } = await openSampleSession(context);
+  const player = await joinPlayer(LONG_NAME, viewport);
+  await capturePage(gm, 'longName');
+  await pressControl(gm, 'Campaign', 'tab');
+  await pressControl(gm, 'NPCs', 'tab');
+  await pressControl(gm, /^(Abbess Ysolde|Captain Marrow)/);
+  await capturePage(gm, 'button');
+  await pressControl(gm, 'Send to chosen players');
+  await pressControl(gm, LONG_NAME, 'switch');
+  await capturePage(gm, 'recipients');
+  await pressControl(gm, 'Send to 1 player');
+  await capturePage(player, 'playerUnread');
+  await pressControl(player, 'Message the GM');
+  await capturePage(player, 'playerThread');
 });
 
 defineScenario(
