@@ -58,3 +58,15 @@ test('a second window is told that the app is already open', async ({ startTable
 
   await expect(secondWindow.getByText('Already open')).toBeVisible();
 });
+
+test('Escape closes only the front sheet', async ({ startTable }) => {
+  const { gm } = await startTable();
+  await pressControl(gm, 'I’m the game master');
+  await pressControl(gm, 'New campaign');
+  await gm.getByLabel('Name').fill('Unsaved');
+  await pressControl(gm, 'Close');
+
+  await gm.keyboard.press('Escape');
+
+  await expect(gm.getByRole('dialog')).toHaveAccessibleName('New campaign');
+});

@@ -1,4 +1,5 @@
 import type { DesktopInput } from '@tableside/core/services';
+import { createEscapeSubscriber } from './escapeKey.ts';
 
 const WHEEL_LINE_HEIGHT_PX = 16;
 
@@ -16,6 +17,7 @@ function formatShortcut({ key, ctrlKey, metaKey, shiftKey }: KeyboardEvent): str
 }
 
 export const desktopInput: DesktopInput = {
+  subscribeToEscape: createEscapeSubscriber(),
   subscribe(viewId, { onWheel, onShortcut }) {
     const view = document.getElementById(viewId);
     if (!view) throw new RangeError(`no element has viewId ${viewId}`);

@@ -14,6 +14,8 @@ function GeneratedField({ field, name }: { field: FormField; name: string }): Re
   switch (field.kind) {
     case 'text':
       return <FormTextField name={name} label={field.label} autoCapitalize="words" />;
+    case 'multilineText':
+      return <FormTextField multiline name={name} label={field.label} />;
     case 'integer':
       return <FormNumberField name={name} label={field.label} />;
     case 'modifier':

@@ -9,6 +9,7 @@ import type { PartyRules } from './partyRules.ts';
 /** One input of a generated form. `path` is the dotted path of its value. */
 export type FormField = { path: string; label: string } & (
   | { kind: 'text' }
+  | { kind: 'multilineText' }
   | { kind: 'integer' }
   | { kind: 'modifier' }
   | { kind: 'choice'; options: readonly { value: string | number; label: string }[] }

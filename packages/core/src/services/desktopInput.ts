@@ -19,4 +19,6 @@ export interface DesktopInputHandlers {
 export interface DesktopInput {
   /** Reports the wheel over the view with `viewId`, and shortcuts while that view is in front. */
   subscribe(viewId: string, handlers: DesktopInputHandlers): Unsubscribe;
+  /** Only the most recent subscriber is called. */
+  subscribeToEscape(listener: () => void): Unsubscribe;
 }

@@ -4,11 +4,11 @@ import { TextField, type TextFieldProps } from '../primitives/index.ts';
 
 /** A `TextField` for the value at `name` in the enclosing `FormProvider`. */
 export function FormTextField({ name, ...props }: TextFieldProps & { name: string }): ReactNode {
-  const { field, fieldState } = useController<Record<string, string>>({ name });
+  const { field, fieldState } = useController<Record<string, string | undefined>>({ name });
   return (
     <TextField
       ref={field.ref}
-      value={field.value}
+      value={field.value ?? ''}
       error={fieldState.error?.message}
       onChangeText={field.onChange}
       onBlur={field.onBlur}

@@ -2,7 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { useLayoutEffect, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { commonStyles, IconButton, ItemColorContext, Row, Text } from '../primitives/index.ts';
-import { useBackHandler } from './deviceHooks.ts';
+import { useBackHandler } from './backAction.ts';
 import { Portal } from './Portal.tsx';
 import { SheetFrame } from './SheetFrame.tsx';
 

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { AppState, BackHandler, Platform, useWindowDimensions } from 'react-native';
+import { AppState, useWindowDimensions } from 'react-native';
 
 const WIDE_LAYOUT_MIN_WIDTH = 900;
 
@@ -14,19 +14,6 @@ export function useWindowLayout(): WindowLayout {
   const { width, height } = useWindowDimensions();
   const isWide = width >= WIDE_LAYOUT_MIN_WIDTH;
   return { isWide, hasRail: isWide || width > height };
-}
-
-/** Consumes Android's back action. The component that mounted last receives it. */
-export function useBackHandler(onBack: () => void): void {
-  const handleBack = useEffectEvent(onBack);
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      handleBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
 }
 
 /** Calls `onChange` when the app enters the background or returns from it. */

@@ -1,3 +1,4 @@
+export * from './backAction.ts';
 export * from './Confirmation.tsx';
 export * from './deviceHooks.ts';
 export * from './Portal.tsx';

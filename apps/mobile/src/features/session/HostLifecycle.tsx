@@ -16,7 +16,7 @@ export function HostLifecycle(): null {
     if (isInForeground) void host.start();
   });
 
-  // The OS suspends the host when the screen locks.
-  useKeepAwake(useStore(host.presenceStore, (deviceIds) => deviceIds.size > 0));
+  // The OS suspends the host when the screen locks, and a lost device could then not return.
+  useKeepAwake(useStore(host.listenerStore, ({ status }) => status === 'listening'));
   return null;
 }

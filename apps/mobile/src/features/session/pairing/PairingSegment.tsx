@@ -1,9 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
 import { ScrollArea, useWindowLayout } from '@tableside/ui/layout';
 import { Column, commonStyles } from '@tableside/ui/primitives';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useKeepAwake } from '../../../hooks/index.ts';
 import { InitiativeRequestRow } from '../InitiativeRequestRow.tsx';
 import { DeviceList } from './DeviceList.tsx';
 import { EndSessionButton } from './EndSessionButton.tsx';
@@ -13,7 +11,6 @@ const styles = StyleSheet.create({ sideBySide: { flexDirection: 'row' } });
 
 export function PairingSegment(): ReactNode {
   const { isWide } = useWindowLayout();
-  useKeepAwake(useIsFocused());
 
   return (
     <ScrollArea>
