@@ -33,7 +33,8 @@ export function readField<Fields>(
 ): Reading<Fields> {
   if (value === undefined || value === '') return { sourceText: '', values: null };
   const values: Reading<Fields>['values'] = {};
-  values[field] = value;
+  const isName = field === 'name' && typeof value === 'string';
+  values[field] = isName ? value.replace(/[\s\0]+/g, ' ') : value;
   return { sourceText: `${label}: ${formatValue(value)}`, values };
 }
 

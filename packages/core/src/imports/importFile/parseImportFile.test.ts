@@ -146,6 +146,12 @@ test.each([
   );
 });
 
+test('a name is reduced to one line', () => {
+  const text = formatImportFile('character', { ...RANGER, name: 'Ysolde\u00a0the\nRed\0' });
+
+  expect(parseImportFile(text).character.name).toBe('Ysolde the Red');
+});
+
 test('brackets inside a string do not count as nesting', () => {
   const text = formatImportFile('character', { ...RANGER, notes: `\\"${'['.repeat(100)}` });
 

@@ -73,3 +73,9 @@ test('a decimal challenge rating is read as a fraction', () => {
 test('gear becomes a trait', () => {
   expect(parseStatblockText(TEXT_2024).traits[0]).toEqual({ name: 'Gear', text: 'Satchel' });
 });
+
+test('a usage limit marks a feature after a missing full stop', () => {
+  const draft = parseStatblockText(TEXT_2014.replace('Spores', 'Marsh Bestiary\nSpores'));
+
+  expect(draft.actions[1].name).toBe('Spores (Recharge 5-6)');
+});

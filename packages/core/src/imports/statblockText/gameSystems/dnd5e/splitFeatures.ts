@@ -29,6 +29,7 @@ const SPELL_LIST_PATTERN = /^(?:Cantrips\b|At will:|\d ?\/ ?day(?: each)?:|\d\w\
 /** Matches the end of a sentence, of a page footer, or of an attack that lacks its full stop. */
 const PARAGRAPH_END_PATTERN = /(?:[.:!?][)"”]?|(?<!DC \d?)\d|\bdamage)$/;
 export const ATTACK_ACTION_PATTERN = /^[^.:]{1,100}[.:] (?:Melee|Ranged) /;
+const LIMITED_FEATURE_PATTERN = /^[^.:(]{1,60}\((?:Recharge|Costs|\d\/Day)/;
 
 /** Features whose text consists of named options, as "Fire Breath" is one in "Breath Weapons". */
 const FEATURES_WITH_OPTIONS = [
@@ -96,7 +97,7 @@ export function splitFeatures(lines: readonly string[]): {
   let isInSpellList = false;
 
   for (const [index, line] of lines.entries()) {
-    const canStartFeature = isAtSentenceStart || isInSpellList || ATTACK_ACTION_PATTERN.test(line);
+    const canStartFeature = isAtSentenceStart || isInSpellList || ATTACK_ACTION_PATTERN.test(line) || LIMITED_FEATURE_PATTERN.test(line);
     const name = canStartFeature ? findFeatureName(lines, index) : null;
     if (name !== null && !isOptionOf(current, name)) {
       current = { name, lines: [] };
