@@ -31,7 +31,7 @@ test('files that the extension saves from both services import into the app', as
     await pressControl(gm, label);
 
   await expect(gm.getByText('4 of 4 imported')).toBeVisible();
-  await expect(gm.getByText(/ · HP /)).toHaveText([
+  await expect(gm.getByText(/ · HP\s/)).toHaveText([
     'Construct · HP 39 · AC 16 · CR 2',
     'Rogue 2 · HP 17 · AC 14 · Initiative +3',
     'Monstrosity · HP 52 · AC 14 · CR 3',

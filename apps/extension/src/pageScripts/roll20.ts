@@ -98,7 +98,8 @@ export async function loadSheet(
   // A character that changed sheets keeps the stale attributes of the other sheet.
   const isStoreAttribute = (attribute: Attribute): boolean =>
     ['store', 'appState'].includes(attribute.name);
-  if (!charactersheetname.startsWith('dnd2024')) {
+  const is2024Sheet = charactersheetname !== 'ogl5e' && attribs.some(isStoreAttribute);
+  if (!is2024Sheet) {
     return {
       name,
       charactersheetname,

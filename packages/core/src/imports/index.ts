@@ -11,4 +11,5 @@ export * from './importFile/parseImportFile.ts';
 export * from './review/existingRecords.ts';
 export * from './review/formValues.ts';
 export * from './review/importItems.ts';
+export * from './review/suggestArt.ts';
 export * from './statblockText/parseStatblockText.ts';

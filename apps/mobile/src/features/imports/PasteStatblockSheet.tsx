@@ -59,7 +59,7 @@ export function PasteStatblockSheet({ bestiary, onClose }: PasteStatblockSheetPr
         <FormTextField
           name="text"
           label="Statblock text"
-          hint="D&D 2014, D&D 2024 or Pirate Borg. Broken lines are fine."
+          hint="D&D 2014, D&D 2024 or Pirate Borg"
           placeholder="Copy a monster from a PDF or a web page, from its name to its last action."
           multiline
           autoFocus

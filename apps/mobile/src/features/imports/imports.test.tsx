@@ -67,7 +67,7 @@ test('a malformed file shows its cause beneath the refusal', async () => {
   expect(
     await screen.findByRole('heading', { name: 'Not a recognised import file' }),
   ).toBeOnTheScreen();
-  expect(screen.getByText('Its JSON is damaged or cut short. Export it again.')).toBeOnTheScreen();
+  expect(screen.getByText('The file is damaged or cut short. Export it again.')).toBeOnTheScreen();
 });
 
 test('a malformed file does not stop the review of the others', async () => {
@@ -145,7 +145,7 @@ test('Update replaces a pasted monster with the imported one', async () => {
   await pressControl('Save monster');
   await screen.findByText('Reed Stalker was updated');
 
-  expect(await screen.findByText('52')).toBeOnTheScreen();
+  expect(await screen.findByText(/looks like a bed of reeds/)).toBeOnTheScreen();
 });
 
 test('a built-in monster cannot be updated', async () => {

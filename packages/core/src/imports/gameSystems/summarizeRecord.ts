@@ -70,7 +70,7 @@ export function summarizeRecord(record: ImportRecord): RecordSummary {
 /** Returns one line, such as "Humanoid · HP 7 · AC 15 · CR 1/4". */
 export function describeRecord(record: ImportRecord): string {
   const { description, statistics } = summarizeRecord(record);
-  return [description, ...statistics.map(({ label, value }) => `${label} ${value}`)]
+  return [description, ...statistics.map(({ label, value }) => `${label}\u00a0${value}`)]
     .filter(Boolean)
     .join(' · ');
 }

@@ -31,7 +31,7 @@ export function parseJson(text: string): unknown {
   } catch {
     throw new ImportFileError(
       /^\{\s*"/.test(trimmedText)
-        ? 'Its JSON is damaged or cut short. Export it again.'
+        ? 'The file is damaged or cut short. Export it again.'
         : 'It isn’t a JSON file in UTF-8.',
     );
   }

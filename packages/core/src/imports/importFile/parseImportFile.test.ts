@@ -96,7 +96,7 @@ test.each([
   [
     'a truncated file',
     RANGER_FILE.slice(0, 200),
-    'Its JSON is damaged or cut short. Export it again.',
+    'The file is damaged or cut short. Export it again.',
   ],
   ['other JSON', '{"name":"Odo"}', 'It holds no D&D Beyond or Roll20 character or monster.'],
   [

@@ -3,6 +3,7 @@ import {
   createNewCharacter,
   createUpdatedCharacter,
   findExistingCharacter,
+  suggestCharacterArt,
   summarizeCharacter,
   type CharacterSheetDraft,
 } from '@tableside/core/imports';
@@ -28,7 +29,7 @@ export function CharacterReview({
   const { runCommand } = useAppCore();
   const { characterArtOptions } = useGameSystem();
   const campaignId = useActiveCampaign().id;
-  const [newArt] = useState(() => createRandomArt(random, characterArtOptions));
+  const [randomArt] = useState(() => createRandomArt(random, characterArtOptions));
   const [choice, setChoice] = useState<DuplicateChoice | null>(null);
   const existing = useExistingRecord(async ({ reader }) =>
     findExistingCharacter(await listCharacters(reader, campaignId), draft),
@@ -54,7 +55,7 @@ export function CharacterReview({
   const target = choice === 'update' ? existing : null;
   const { values, unreadPaths } = target
     ? createUpdatedCharacter(target, draft)
-    : createNewCharacter(draft, newArt);
+    : createNewCharacter(draft, suggestCharacterArt(draft, randomArt));
 
   async function saveCharacter(reviewedValues: CharacterDraft): Promise<void> {
     if (target)

@@ -10,6 +10,7 @@ import { getGameSystem } from '@tableside/core/gameSystems';
 import {
   createUpdatedStatblock,
   findExistingMonster,
+  suggestMonsterArt,
   summarizeMonster,
   type MonsterDraft,
 } from '@tableside/core/imports';
@@ -17,6 +18,7 @@ import { Confirmation } from '@tableside/ui/layout';
 import { useState, type ReactNode } from 'react';
 import { useAppCore, useServices } from '../../../hooks/index.ts';
 import { MonsterFormSheet } from '../../bestiary/form/MonsterFormSheet.tsx';
+import { useMonsters } from '../../bestiary/useMonster.ts';
 import type { BestiaryTarget } from '../importRequest.tsx';
 import { DuplicateSheet, type DuplicateChoice } from './DuplicateSheet.tsx';
 import type { ReviewProps } from './reviewProps.ts';
@@ -35,11 +37,12 @@ export function MonsterReview({
 }: MonsterReviewProps): ReactNode {
   const { random } = useServices();
   const { runCommand } = useAppCore();
-  const [newArt] = useState(() => createRandomArt(random, MONSTER_ART_OPTIONS[draft.system]));
+  const [randomArt] = useState(() => createRandomArt(random, MONSTER_ART_OPTIONS[draft.system]));
   const [isSystemAccepted, setIsSystemAccepted] = useState(draft.system === bestiary.systemId);
   const [choice, setChoice] = useState<DuplicateChoice | null>(null);
   const existing = useExistingRecord((core) => findExistingMonster(core, draft));
-  if (existing === undefined) return null;
+  const monsters = useMonsters(draft.system);
+  if (existing === undefined || monsters === undefined) return null;
 
   if (!isSystemAccepted) {
     const systemName = getGameSystem(draft.system).name;
@@ -89,7 +92,10 @@ export function MonsterReview({
   return (
     <MonsterFormSheet
       title="Review monster"
-      initialValues={{ statblock, art: existing?.art ?? newArt }}
+      initialValues={{
+        statblock,
+        art: target?.art ?? suggestMonsterArt(draft, monsters, randomArt),
+      }}
       unreadFields={draft.unreadFields}
       unreadText={draft.unreadText}
       onSubmit={saveMonster}

@@ -97,7 +97,11 @@ export function splitFeatures(lines: readonly string[]): {
   let isInSpellList = false;
 
   for (const [index, line] of lines.entries()) {
-    const canStartFeature = isAtSentenceStart || isInSpellList || ATTACK_ACTION_PATTERN.test(line) || LIMITED_FEATURE_PATTERN.test(line);
+    const canStartFeature =
+      isAtSentenceStart ||
+      isInSpellList ||
+      ATTACK_ACTION_PATTERN.test(line) ||
+      LIMITED_FEATURE_PATTERN.test(line);
     const name = canStartFeature ? findFeatureName(lines, index) : null;
     if (name !== null && !isOptionOf(current, name)) {
       current = { name, lines: [] };
