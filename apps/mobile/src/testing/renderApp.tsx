@@ -17,6 +17,7 @@ import { cleanup, configure, render, screen, userEvent } from '@testing-library/
 import type { ReactElement } from 'react';
 import { Dimensions } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import type { TestInstance } from 'test-renderer';
 import { App } from '../App.tsx';
 import type { TabRoutes } from '../navigation/routes.ts';
 import { mockAppState, PHONE_WINDOW, startLayoutEvents } from './deviceEvents.ts';
@@ -29,9 +30,20 @@ afterEach(runCleanups);
 
 const user = userEvent.setup();
 
+/** A virtualised list ignores presses until its first layout. */
+function getPressableControl(name: string | RegExp, role: string): TestInstance {
+  const control = screen.getByRole(role, { name });
+  for (let view = control.parent; view; view = view.parent) {
+    if (view.props.pointerEvents === 'none') {
+      throw new Error(`${String(name)} is inside a view with pointerEvents "none"`);
+    }
+  }
+  return control;
+}
+
 /** Waits for the control with `role` and `name`, then presses it. */
 export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
-  await user.press(await screen.findByRole(role, { name }));
+  await user.press(await waitFor(() => getPressableControl(name, role)));
 }
 
 /** Waits for the input with `label`, then replaces its text. */
