@@ -4,6 +4,8 @@ import type { DocumentEntry, GeneratorEntry, TableEntry } from './entry.ts';
 import { getPartText, type GeneratorResult, type RolledPart } from './generator.ts';
 import type { TableRoll } from './rollTable.ts';
 
+const STAT_LABEL_LENGTH = 3;
+
 export function createEntryHandout({ name, content }: DocumentEntry): DocumentHandout {
   return { kind: 'document', title: name, html: content };
 }
@@ -38,7 +40,9 @@ function formatField(label: string, text: string): string {
 
 function formatStats(result: GeneratorResult, parts: readonly RolledPart[]): string {
   if (parts.length === 0) return '';
-  const labels = parts.map(({ label }) => `<th>${escapeHtml(label)}</th>`);
+  const labels = parts.map(
+    ({ label }) => `<th>${escapeHtml(label.slice(0, STAT_LABEL_LENGTH))}</th>`,
+  );
   const values = parts.map(({ label }) => `<td>${escapeHtml(getPartText(result, label))}</td>`);
   return `<table class="stats"><tr>${labels.join('')}</tr><tr>${values.join('')}</tr></table>`;
 }

@@ -20,6 +20,10 @@ test.each([
   ['numbers on their own lines', '1\nRain\n2\nThick fog\n3\nSun'],
   ['spreadsheet cells', 'Roll\tResult\n1\tRain\n2\tThick fog\n3\tSun'],
   ['CSV', 'Roll,Result\n1,Rain\n2,"Thick fog"\n3,Sun\n,'],
+  ['CSV with every cell quoted', '"1","Rain",\n"2","Thick fog",\n"3","Sun",'],
+  ['a line break inside a cell', '1\tRain\n2\t"Thick\nfog"\n3\tSun'],
+  ['numbers in the last column', 'Result\tRoll\nRain\t1\nThick fog\t2\nSun\t3'],
+  ['a code fence', '```text\nRain\nThick fog\nSun\n```'],
   ['a Markdown table', '| d3 | Sky |\n|---|:--|\n| 1 | Rain |\n| 2 | Thick fog |\n| 3 | Sun |'],
   ['a die heading', 'd3 Weather\nRain\nThick fog\nSun'],
 ])('parseTableText reads %s', (_description, text) => {

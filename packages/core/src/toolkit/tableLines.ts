@@ -11,10 +11,12 @@ export interface TableLine {
 }
 
 const BULLET_PATTERN = /^(?:[-*+–—]\s+|[•◦▪‣●○·]\s*)/;
-const MARKDOWN_RULE_PATTERN = /^[-|:=_,;\s]*$/;
+const MARKDOWN_RULE_PATTERN = /^(?:[-|:=_,;\s]*|```\w*)$/;
 const RANGE_PATTERN =
   /^[([#]?(\d{1,4})(?: ?(?:[-–—−]|to) ?(\d{1,4})(?!\w))?(?!\w|\.\d|,\d{3}\b|-\w)/;
 const DELIMITER_PATTERN = /^(?: *(?:[.):\]|,;\t]+|[-–—=] )|$)/;
+const MULTILINE_CELL_PATTERN = /^([\d–-]+)[,;\t]("[^"\n]*\n[^"]*")$/gm;
+const LAST_CELL_RANGE_PATTERN = /^(.*\D)([,;\t])(\d+(?:[-–]\d+)?)$/;
 const QUOTED_CELL_PATTERN = /^[,;]"(.*)"$/;
 
 /** Percentile dice show 100 as "00". */
@@ -39,16 +41,35 @@ function parseLine(text: string, lineNumber: number): TableLine {
   };
 }
 
+/** Gives a Markdown, CSV or spreadsheet row the form "number, delimiter, result". */
+function normalizeRow(line: string): string {
+  const row = line
+    .trim()
+    .replace(/^\|(.*)\|$/, '$1')
+    .replace(/^"([\d–-]+)"(?=[,;\t])/, '$1')
+    .trim();
+  return /^[\d–-]+[,;]./.test(row) ? row.replace(/[,;]$/, '') : row;
+}
+
+/** Moves the numbers to the front if they are the last cell of every row below the first. */
+function moveNumbersToFront(rows: string[]): string[] {
+  const bodyRows = rows.filter((row) => !MARKDOWN_RULE_PATTERN.test(row)).slice(1);
+  const isReversed =
+    bodyRows.length > 1 &&
+    bodyRows.every((row) => LAST_CELL_RANGE_PATTERN.test(row)) &&
+    !bodyRows.every((row) => RANGE_PATTERN.test(row));
+  return isReversed ? rows.map((row) => row.replace(LAST_CELL_RANGE_PATTERN, '$3$2$1')) : rows;
+}
+
 export function readTableLines(text: string): TableLine[] {
-  const lines = text
+  const rawLines = text
     .replaceAll('\u00a0', ' ')
-    .split(/\r\n|[\r\n\u2028\u2029]/)
-    .map((line) =>
-      line
-        .trim()
-        .replace(/^\|(.*)\|$/, '$1')
-        .trim(),
-    );
+    .replace(
+      MULTILINE_CELL_PATTERN,
+      (_row, range: string, cell: string) => `${range},${cell.replace(/\s+/g, ' ')}`,
+    )
+    .split(/\r\n|[\r\n\u2028\u2029]/);
+  const lines = moveNumbersToFront(rawLines.map(normalizeRow));
   // Beside "2 - An ogre", the line "1 - 3 goblins" holds an amount and not a range.
   const hasDashDelimiter = lines.some((line) => /^\d+ [-–—] \D/.test(line));
 

@@ -1,3 +1,4 @@
+import { saveJournalEntry } from '@tableside/core/journal';
 import { addLoot, createLootDrafts } from '@tableside/core/loot';
 import { addNpc } from '@tableside/core/npcs';
 import { parseTableText, saveCustomTable } from '@tableside/core/toolkit';
@@ -17,6 +18,8 @@ async function seedData(core, { id: campaignId, cover: art }) {
   const drafts = createLootDrafts({ source: 'table', items: [{ name: 'Zircon ring', qty: 1 }] });
   const draft = { name: 'Hob Quill', role: 'Ferryman', notes: 'Stole the zircon', art };
   await core.runCommand(saveCustomTable, { campaignId, name: 'Skies', content });
+  const body = '<p>They pawned a zircon.</p>';
+  await core.runCommand(saveJournalEntry, { id: 'entry', campaignId, title: 'Session one', body });
   await core.runCommand(addLoot, { campaignId, drafts });
   await core.runCommand(addNpc, { campaignId, draft });
 }
@@ -105,6 +108,7 @@ test('spell filters combine', async () => {
 test.each([
   ['a monster', 'owlbaer', /^Owlbear/],
   ['an NPC by its notes', 'zircon', /^Hob Quill/],
+  ['a journal entry by its text', 'zircon', /^Session one/],
   ['loot', 'zircon', /^Zircon ring/],
 ])('the search finds %s', async (_description, query, expected) => {
   await renderToolkit();

@@ -43,8 +43,8 @@ const LOWERCASE_ABILITY_PATTERN =
 /** The package stores a run-in heading as a paragraph, and starts the text after it with a space. */
 const RUN_IN_HEADING_PATTERN = /^(.{1,40}?)\.?\n /gm;
 
-/** Matches the count of "4 d10", which would otherwise roll as one die. */
-const SPLIT_DICE_PATTERN = /(\d) (?=d\d)/g;
+/** Matches "4 d10" and "10d 10" up to the stray space, with which they would not roll correctly. */
+const SPLIT_DICE_PATTERN = /(\d(?= d\d)|\dd(?= \d)) /g;
 
 function convertParagraphs(paragraphs: readonly string[]): string {
   return paragraphs

@@ -12,7 +12,7 @@ export const SURVIVAL_PANELS = definePanels('Survival and sorcery', [
       | 1 | Dead |
       | 2 | Bleeds to death within d2 hours without care; tests are DR 16, and DR 18 in the last hour |
       | 3 | Out for an hour, then −3 Presence for d8 days |
-      | 4 | Loses a limb, or an eye on a 6 on a d6; misses d4 rounds and returns with d4 HP |
+      | 4 | Loses a limb (1–5 on a d6 roll) or an eye (6); misses d4 rounds and returns with d4 HP |
       | 5 | Out for d4 rounds; returns with 1 HP and no Luck |
       | 6 | Out for d2 rounds; returns with d4 HP and d2 Luck |
       Tableside offers this roll at 0 HP, as MÖRK BORG does. Check your book for negative HP. A creature at 0 HP is simply defeated.`,

@@ -11,6 +11,8 @@ import { ARMOR_TIERS, armorTierSchema, formatArmorTier } from './armor.ts';
 
 export const MAX_LUCK = 20;
 
+const MAX_GEAR_LENGTH = 300;
+
 const abilitySchema = createIntegerSchema(-3, 6);
 
 export const pirateBorgCharacterSchema = z.object({
@@ -28,6 +30,7 @@ export const pirateBorgCharacterSchema = z.object({
     toughness: abilitySchema,
     spirit: abilitySchema,
   }),
+  gear: createTextSchema(MAX_GEAR_LENGTH).optional(),
 });
 export type PirateBorgCharacter = z.infer<typeof pirateBorgCharacterSchema>;
 
@@ -77,4 +80,5 @@ export const PIRATE_BORG_CHARACTER_FORM: readonly FormSection[] = [
       { kind: 'modifier', path: 'abilities.spirit', label: 'Spirit' },
     ],
   },
+  { title: 'Belongings', fields: [{ kind: 'text', path: 'gear', label: 'Gear' }] },
 ];

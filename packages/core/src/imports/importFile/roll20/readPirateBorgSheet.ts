@@ -48,6 +48,7 @@ function readCharacter(sheet: Sheet): CharacterSheetDraft {
     luck: getNumberOrText(sheet, 'luck', SHEET_DEFAULTS.luck),
     luckDie: getNumberOrText(sheet, 'luck_dr', SHEET_DEFAULTS.luckDie),
     armorTier: getArmorTier(sheet, 'armortier'),
+    gear: undefined,
     abilities: Object.fromEntries(
       ABILITIES.map((ability) => [ability, getNumberOrText(sheet, ability, 0)]),
     ),
