@@ -11,7 +11,12 @@ import { DAY_MS } from '../entitlement/index.ts';
 import { listLoot } from '../loot/index.ts';
 import { getCharacter } from '../party/index.ts';
 import { COLUMN_SCHEMAS } from './columnSchemas.ts';
-import { exportCampaign, getArchiveFileName } from './index.ts';
+import {
+  exportCampaign,
+  getArchiveFileName,
+  listCampaignExports,
+  markCampaignExported,
+} from './index.ts';
 import {
   createSourceDevice,
   editEntries,
@@ -128,6 +133,15 @@ test('replace restores the exported state', async () => {
   await importBytes(core, bytes, 'replace');
 
   expect(await readDeviceContent(core)).toEqual(expectedContent);
+});
+
+test('replace keeps the device rows that refer to the campaign', async () => {
+  const { core, campaign } = await createSourceDevice();
+  await core.runCommand(markCampaignExported, campaign.id);
+
+  await importBytes(core, await exportBytes(core, campaign), 'replace');
+
+  expect(await listCampaignExports(core.reader)).toMatchObject([{ campaignId: campaign.id }]);
 });
 
 test('keepBoth adds a copy', async () => {

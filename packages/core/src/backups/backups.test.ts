@@ -1,5 +1,6 @@
 import { addTestNpc, createActiveCampaign, openTestCore, writeTestImage } from '@tableside/test';
 import { expect, test } from 'vitest';
+import { listCampaignExports, markCampaignExported } from '../archive/index.ts';
 import { listCampaigns } from '../campaign/index.ts';
 import { USER_DATABASE_PATH } from '../database/index.ts';
 import { DAY_MS } from '../entitlement/index.ts';
@@ -129,6 +130,16 @@ test('a restore with the clock set back does not extend the trial', async () => 
   await device.restartApp(() => restoreDatabase(device.services, firstBackup));
 
   expect(device.getCore().entitlement.isLocked()).toBe(true);
+});
+
+test('a restore drops the device rows of a campaign that the backup lacks', async () => {
+  const device = await createDeviceWithBackup();
+  const laterCampaign = await createActiveCampaign(device.getCore());
+  await device.getCore().runCommand(markCampaignExported, laterCampaign.id);
+
+  await device.restoreLatest();
+
+  expect(await listCampaignExports(device.getCore().reader)).toEqual([]);
 });
 
 test('a damaged backup leaves the current records', async () => {

@@ -4,10 +4,12 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useAppCore } from '../../hooks/index.ts';
 import type { RootScreenProps } from '../../navigation/routes.ts';
+import { useAccessStatus } from '../unlock/accessStatus.ts';
 import { JournalEntryPane } from './JournalEntryPane.tsx';
 
-function describeSaveStatus(unsavedDraft: UnsavedDraft | undefined): string {
-  return unsavedDraft?.error ? 'Not saved' : 'Saves as you type';
+function describeSaveStatus(unsavedDraft: UnsavedDraft | undefined, isLocked: boolean): string {
+  if (unsavedDraft?.error) return 'Not saved';
+  return isLocked ? 'Read only' : 'Saves as you type';
 }
 
 export function JournalEntryScreen({
@@ -16,7 +18,8 @@ export function JournalEntryScreen({
 }: RootScreenProps<'JournalEntry'>): ReactNode {
   const { entryId } = route.params;
   const { store } = useAppCore().journalAutosave;
-  const saveStatus = useStore(store, (drafts) => describeSaveStatus(drafts.get(entryId)));
+  const isLocked = useAccessStatus().kind === 'expired';
+  const saveStatus = useStore(store, (drafts) => describeSaveStatus(drafts.get(entryId), isLocked));
 
   return (
     <Screen title="Journal" subtitle={saveStatus} onBack={navigation.goBack}>

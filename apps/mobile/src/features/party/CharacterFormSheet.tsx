@@ -57,7 +57,7 @@ export function CharacterFormSheet({
       <PortraitField />
       <GeneratedFields sections={characterForm} basePath="sheet" />
       {isFighting ? (
-        <Notice message="This character is in a fight. Change HP and conditions on the Combat tab." />
+        <Notice message="This character is in a fight. Until it ends, set HP, conditions and whatever else changes in play on the Combat tab." />
       ) : (
         <StatusFields />
       )}

@@ -1,6 +1,6 @@
 import { ScrollArea, useWindowLayout } from '@tableside/ui/layout';
 import { EmptyState, LoadingState, Row } from '@tableside/ui/primitives';
-import { SCREEN_PADDING } from '@tableside/ui/theme';
+import { createStyleHook, SCREEN_PADDING } from '@tableside/ui/theme';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SegmentProps } from '../campaigns/records/RecordBrowser.tsx';
@@ -10,13 +10,20 @@ import { EditCharacterSheet } from './EditCharacterSheet.tsx';
 import { RestButtons } from './RestButtons.tsx';
 import { useParty } from './useParty.ts';
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(({ colors }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -3 },
   cell: { paddingHorizontal: 3, paddingBottom: 6 },
-  footer: { paddingHorizontal: SCREEN_PADDING, paddingTop: 8, paddingBottom: 10 },
-});
+  footer: {
+    paddingHorizontal: SCREEN_PADDING,
+    paddingTop: 8,
+    paddingBottom: 10,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+  },
+}));
 
 export function PartySegment({ selectedId, onSelect }: SegmentProps): ReactNode {
+  const styles = useStyles();
   const party = useParty();
   const { hasRail } = useWindowLayout();
   if (party === undefined) return <LoadingState />;
