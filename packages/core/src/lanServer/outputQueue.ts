@@ -34,7 +34,7 @@ export function createOutputQueue(connection: TcpConnection, clock: Clock): Outp
   let cancelTimeout: CancelTimer | undefined;
 
   function isWritable(): boolean {
-    return state === 'open' && inFlightBytes < MAX_IN_FLIGHT_BYTES;
+    return state === 'open' && inFlightBytes + queuedBytes < MAX_IN_FLIGHT_BYTES;
   }
 
   function dispose(): void {
@@ -51,8 +51,10 @@ export function createOutputQueue(connection: TcpConnection, clock: Clock): Outp
   function dequeueChunk(): Uint8Array | undefined {
     const availableBytes = MAX_IN_FLIGHT_BYTES - inFlightBytes;
     const [chunk] = chunks;
-    if (!chunk || availableBytes === 0) return undefined;
+    if (!chunk) return undefined;
     if (chunk.length <= availableBytes) return chunks.shift();
+    // Filling every small gap would split a run of large messages into ever smaller writes.
+    if (availableBytes < MAX_IN_FLIGHT_BYTES / 3) return undefined;
     chunks[0] = chunk.subarray(availableBytes);
     return chunk.subarray(0, availableBytes);
   }
