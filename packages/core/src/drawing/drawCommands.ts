@@ -9,6 +9,8 @@ export const FOG_COLOR = '#08070a';
 export const FOG_BITMAP_EDGE_PX = 480;
 
 const HIGHLIGHTER_ALPHA_HEX = '66';
+/** Relative to a stroke's width. Curves make the dense vertices of its caps unnecessary. */
+const MIN_VERTEX_SPACING = 0.25;
 /** The standard deviation of the fog's blur, relative to the longest edge of the view. */
 const FOG_BLUR_RATIO = 1 / 230;
 /** At this many standard deviations inside its edge, a blurred shape is 98% opaque. */
@@ -48,6 +50,16 @@ export function tracePath({ contours, isSmooth }: PathGeometry, builder: PathBui
   }
 }
 
+function dropCloseVertices(vertices: readonly Vertex[], minDistance: number): Vertex[] {
+  let previous: Vertex = [Infinity, Infinity];
+  return vertices.filter((vertex) => {
+    const squaredDistance = (vertex[0] - previous[0]) ** 2 + (vertex[1] - previous[1]) ** 2;
+    if (squaredDistance < minDistance ** 2) return false;
+    previous = vertex;
+    return true;
+  });
+}
+
 export const createDrawCommand = memoizeByReference((element: DrawnElement): DrawCommand => {
   const { color } = element;
   if (element.type === 'path') return { contours: element.contours, color, width: element.width };
@@ -61,7 +73,7 @@ export const createDrawCommand = memoizeByReference((element: DrawnElement): Dra
     last: true,
   });
   return {
-    contours: [outline],
+    contours: [dropCloseVertices(outline, element.width * MIN_VERTEX_SPACING)],
     color: isHighlighter ? color + HIGHLIGHTER_ALPHA_HEX : color,
     width: null,
     isSmooth: true,

@@ -97,9 +97,11 @@ export function CommandBitmap(props: CommandBitmapProps): ReactNode {
   return props.commands.length > 0 ? <AllocatedBitmap {...props} /> : null;
 }
 
-export function FogBitmap(props: Omit<CommandBitmapProps, 'pixelScale'>): ReactNode {
+type FogBitmapProps = Omit<CommandBitmapProps, 'pixelScale'> & { maxPixelScale?: number };
+
+export function FogBitmap({ maxPixelScale = Infinity, ...props }: FogBitmapProps): ReactNode {
   const pixelScale = FOG_BITMAP_EDGE_PX / Math.max(props.view.width, props.view.height);
-  return <CommandBitmap {...props} pixelScale={pixelScale} />;
+  return <CommandBitmap {...props} pixelScale={Math.min(pixelScale, maxPixelScale)} />;
 }
 
 function recordCommands(commands: readonly DrawCommand[]): SkPicture | null {

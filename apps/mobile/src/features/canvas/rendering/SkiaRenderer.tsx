@@ -1,12 +1,14 @@
 import { Canvas, Group, Rect } from '@shopify/react-native-skia';
 import { getVisibleRectangle } from '@tableside/core/drawing';
 import type { SceneRendererProps } from '@tableside/ui/scene';
-import { memo, useMemo, type ReactNode } from 'react';
+import { memo, useEffect, useEffectEvent, useMemo, useState, type ReactNode } from 'react';
 import { CommandBitmap, CommandPicture, FogBitmap, getBitmapPixelRatio } from './CommandLayers.tsx';
 import { TileBitmap } from './TileBitmap.tsx';
 
-/** Draws the players' scene in Player Mode and in the GM's previews. */
-export const SkiaRenderer = memo(function SkiaRenderer({
+/** Tiles arrive one by one. Each update copies the whole bitmap, so they are drawn in batches. */
+const TILE_BATCH_INTERVAL_MS = 150;
+
+const SceneCanvas = memo(function SceneCanvas({
   size,
   transform,
   backgroundColor,
@@ -30,8 +32,26 @@ export const SkiaRenderer = memo(function SkiaRenderer({
         )}
         <CommandBitmap commands={drawings} view={view} pixelScale={pixelScale} />
         <CommandPicture commands={activeStroke} />
-        <FogBitmap commands={fog} view={view} />
+        <FogBitmap commands={fog} view={view} maxPixelScale={pixelScale} />
       </Group>
     </Canvas>
   );
 });
+
+/** Draws the players' scene in Player Mode and in the GM's previews. */
+export function SkiaRenderer({ tileLayer, ...props }: SceneRendererProps): ReactNode {
+  const [batchedLayer, setBatchedLayer] = useState(tileLayer);
+  const applyLatestLayer = useEffectEvent(() => setBatchedLayer(tileLayer));
+  const isStale = batchedLayer !== tileLayer;
+
+  useEffect(() => {
+    if (!isStale) return;
+    const timeoutId = setTimeout(() => applyLatestLayer(), TILE_BATCH_INTERVAL_MS);
+    return () => clearTimeout(timeoutId);
+  }, [isStale, batchedLayer]);
+
+  // New tile keys come with new fog, and their placeholders must be drawn together with it.
+  if (batchedLayer.tileKeys !== tileLayer.tileKeys) setBatchedLayer(tileLayer);
+
+  return <SceneCanvas {...props} tileLayer={batchedLayer} />;
+}

@@ -6,14 +6,11 @@ import {
   type TileContent,
   type TileLayer,
 } from '@tableside/core/drawing';
-import { useEffect, useEffectEvent, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { createViewSurface, type RasterView } from './CommandLayers.tsx';
 import { createMapBitmap } from './mapBitmaps.ts';
 import { decodeImage, drawScaledImage } from './skiaDrawing.ts';
 import { useDisposal } from './useDisposal.ts';
-
-/** Tiles arrive one by one. Each update copies the whole bitmap, so they are drawn in batches. */
-const BATCH_INTERVAL_MS = 120;
 
 function paintTile(canvas: SkCanvas, bounds: Rectangle, content: TileContent): void {
   const isColor = typeof content === 'string';
@@ -54,30 +51,14 @@ function createTileSurface(view: Rectangle, pixelScale: number): TileSurface {
   };
 }
 
-/** Follows `value` with a delay of at most `BATCH_INTERVAL_MS`. */
-function useBatchedValue<Value>(value: Value): Value {
-  const [batchedValue, setBatchedValue] = useState(value);
-  const catchUp = useEffectEvent(() => setBatchedValue(value));
-  const isStale = batchedValue !== value;
-
-  useEffect(() => {
-    if (!isStale) return;
-    const timeoutId = setTimeout(() => catchUp(), BATCH_INTERVAL_MS);
-    return () => clearTimeout(timeoutId);
-  }, [isStale, batchedValue]);
-
-  return batchedValue;
-}
-
 export function TileBitmap({
   layer,
   view,
   pixelScale,
 }: RasterView & { layer: TileLayer }): ReactNode {
-  const batchedLayer = useBatchedValue(layer);
   const surface = useDisposal(
     useMemo(() => createTileSurface(view, pixelScale), [view, pixelScale]),
   );
-  const image = useDisposal(useMemo(() => surface.render(batchedLayer), [surface, batchedLayer]));
+  const image = useDisposal(useMemo(() => surface.render(layer), [surface, layer]));
   return <Image image={image} fit="fill" rect={view} />;
 }

@@ -17,7 +17,7 @@ import { applyView, createPath, drawFramedImage, renderImage } from './skiaDrawi
 const TILE_SIZE = { width: TILE_EDGE_PX, height: TILE_EDGE_PX };
 const JPEG_QUALITY = 85;
 /** Cutting yields after this long, so that Blank and touches wait for one more tile at most. */
-const TIME_SLICE_MS = 8;
+const TIME_SLICE_MS = 14;
 const BYTES_PER_PIXEL = 4;
 const ALPHA_OFFSET = 3;
 /** Allows for rounding errors when an opaque image is resampled. */
@@ -55,12 +55,17 @@ function isOpaque(tile: SkImage): boolean {
 }
 
 export function createSkiaTileCutter(fileStore: FileStore): TileCutter {
-  let sliceStartTime = 0;
+  let timeSlice: { startTime: number; nextTask: Promise<void> } | null = null;
 
   async function yieldAfterTimeSlice(): Promise<void> {
-    if (Math.abs(systemClock.now() - sliceStartTime) < TIME_SLICE_MS) return;
+    if (timeSlice && systemClock.now() - timeSlice.startTime >= TIME_SLICE_MS)
+      await timeSlice.nextTask;
+    timeSlice ??= { startTime: systemClock.now(), nextTask: endTimeSliceInNextTask() };
+  }
+
+  async function endTimeSliceInNextTask(): Promise<void> {
     await new Promise<void>((resolve) => systemClock.setTimer(resolve, 0));
-    sliceStartTime = systemClock.now();
+    timeSlice = null;
   }
 
   return {

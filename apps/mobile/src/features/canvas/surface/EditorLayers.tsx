@@ -18,7 +18,7 @@ import {
 import { useSceneLayer, type EditingProps } from '../sceneHooks.ts';
 import { useDraftVersions } from './draftHooks.ts';
 
-// These render inside a Skia canvas, which React contexts do not reach.
+// These render in Skia's own reconciler, which has neither the app's contexts nor useEffectEvent.
 
 type ImageLayerProps = EditingProps & MapImageSource & { pixelScale: number };
 
