@@ -122,11 +122,15 @@ export async function addSampleCombat(
   for (let turn = 0; turn < fight.turnCount; turn++)
     await core.runCommand(advanceTurn, { campaignId });
 
-  for (const combatant of combatants) {
-    const target = { campaignId, combatantIds: [combatant.id] };
-    const amount = fight.damage[formatCombatantName(combatant)];
-    const condition = fight.conditions[formatCombatantName(combatant)];
-    if (amount) await core.runCommand(applyDamage, { ...target, amount });
-    if (condition) await core.runCommand(addCondition, { ...target, ...condition });
+  function selectTarget(name: string): { campaignId: string; combatantIds: string[] } {
+    const rows = combatants.filter((row) => formatCombatantName(row) === name);
+    return { campaignId, combatantIds: listCombatantIds(rows) };
+  }
+
+  for (const [name, amount] of Object.entries(fight.damage)) {
+    await core.runCommand(applyDamage, { ...selectTarget(name), amount });
+  }
+  for (const [name, condition] of Object.entries(fight.conditions)) {
+    await core.runCommand(addCondition, { ...selectTarget(name), ...condition });
   }
 }

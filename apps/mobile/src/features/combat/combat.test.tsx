@@ -11,6 +11,12 @@ function listRowNames() {
     .map(({ props }) => /heal (.+),/.exec(props.accessibilityLabel)[1]);
 }
 
+async function giveGoblinAlias(name) {
+  await pressControls(/^Goblin,/, 'Give an alias');
+  await fillField('Name that players see', name);
+  await pressControl('Save');
+}
+
 describe('tap budgets', () => {
   test('one tap starts the next turn', async () => {
     await renderFight([GOBLIN], { characterHp: 10 });
@@ -96,11 +102,19 @@ test('Reveal party leaves the monsters hidden', async () => {
 test('players see the alias of a revealed monster', async () => {
   const display = await (await renderFight([GOBLIN])).joinTable();
 
-  await pressControls(/^Goblin,/, 'Give an alias');
-  await fillField('Name that players see', 'Innkeeper');
-  await pressControls('Save', ['Reveal to players', 'switch']);
+  await giveGoblinAlias('Innkeeper');
+  await pressControl('Reveal to players', 'switch');
 
   await waitFor(() => expect(display.getView().combat.rows).toMatchObject([{ name: 'Innkeeper' }]));
+});
+
+test('Show art sends the alias of a monster that has one', async () => {
+  const display = await (await renderFight([GOBLIN])).joinTable();
+  await giveGoblinAlias('Innkeeper');
+
+  await pressControls('Statblock', 'Show art');
+
+  await waitFor(() => expect(display.getView().handout).toMatchObject({ title: 'Innkeeper' }));
 });
 
 test('a combatant can be added by name', async () => {

@@ -101,7 +101,11 @@ export function CombatantSheet({
         onPress={() => runRemove({ combatantIds: [id] }, onClose)}
       />
       {monster && isStatblockOpen && (
-        <StatblockSheet monster={monster} onClose={() => setIsStatblockOpen(false)} />
+        <StatblockSheet
+          combatant={combatant}
+          monster={monster}
+          onClose={() => setIsStatblockOpen(false)}
+        />
       )}
     </Sheet>
   );

@@ -12,7 +12,7 @@ import { Portrait } from '@tableside/ui/art';
 import { FormNumberField } from '@tableside/ui/forms';
 import { IconButton, Row } from '@tableside/ui/primitives';
 import Dices from 'lucide-react-native/icons/dices';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
@@ -49,7 +49,8 @@ export function InitiativeSheet({ combat, combatant, onClose }: InitiativeSheetP
   const { runCommand } = useAppCore();
   const { sideInitiative: sideRule, initiativeLabel } = useGameSystem().combat;
   const rollDie = createDieRoller(useServices().random);
-  const rows = combatant ? [combatant] : listPartyFirst(combat);
+  // A player's phone can reorder the fight while the sheet is open, so the fields keep these rows.
+  const [rows] = useState(() => (combatant ? [combatant] : listPartyFirst(combat)));
   const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: {
@@ -73,13 +74,15 @@ export function InitiativeSheet({ combat, combatant, onClose }: InitiativeSheetP
     sideRoll: roll,
     initiatives,
   }: z.infer<typeof formSchema>): Promise<void> {
+    const changedEntries = rows.flatMap(({ id, initiative }, index): [string, number][] => {
+      const typedInitiative = initiatives[index] ?? initiative;
+      return typedInitiative === initiative ? [] : [[id, typedInitiative]];
+    });
     await runCommand(setTurnOrder, {
       campaignId,
       sideInitiative:
         sideRule && roll !== null ? { roll, firstSide: sideRule.getFirstSide(roll) } : null,
-      initiatives: Object.fromEntries(
-        rows.map((row, index) => [row.id, initiatives[index] ?? row.initiative]),
-      ),
+      initiatives: Object.fromEntries(changedEntries),
     });
     onClose();
   }

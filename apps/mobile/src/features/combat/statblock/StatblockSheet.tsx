@@ -1,4 +1,5 @@
 import { createStatblockHandout, type BestiaryMonster } from '@tableside/core/bestiary';
+import type { Combatant } from '@tableside/core/combat';
 import { Sheet } from '@tableside/ui/layout';
 import { Button, commonStyles } from '@tableside/ui/primitives';
 import { createStyleHook } from '@tableside/ui/theme';
@@ -11,19 +12,20 @@ import { ShareHandoutButton } from '../../session/sharing/ShareHandoutButton.tsx
 
 const useStyles = createStyleHook(({ borderRadius }) => ({ statblock: { borderRadius } }));
 
-export function StatblockSheet({
-  monster,
-  onClose,
-}: {
+interface StatblockSheetProps {
+  combatant: Combatant;
   monster: BestiaryMonster;
   onClose: () => void;
-}): ReactNode {
+}
+
+export function StatblockSheet({ combatant, monster, onClose }: StatblockSheetProps): ReactNode {
   const showHandout = useShowHandout();
-  const { name, art, statblock } = monster;
+  const { name, art } = combatant.alias ?? combatant;
 
   return (
     <Sheet
       title="Statblock"
+      subtitle={combatant.alias ? `The handout would unmask “${name}”` : undefined}
       actions={
         <ShareHandoutButton size={44} createHandout={() => createStatblockHandout(monster)} />
       }
@@ -44,7 +46,11 @@ export function StatblockSheet({
       }
       onClose={onClose}
     >
-      <MonsterStatblock statblock={statblock} art={art} style={useStyles().statblock} />
+      <MonsterStatblock
+        statblock={monster.statblock}
+        art={monster.art}
+        style={useStyles().statblock}
+      />
     </Sheet>
   );
 }

@@ -7,6 +7,8 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 /** The height of a row without chips, and its gap. */
 const ROW_DISTANCE = 70;
 
+const styles = StyleSheet.create({ glow: { pointerEvents: 'none' } });
+
 /** Slides the active row's glow in from the row above it. */
 export function TurnGlow(): ReactNode {
   const offsetY = useSharedValue(-ROW_DISTANCE);
@@ -14,7 +16,7 @@ export function TurnGlow(): ReactNode {
   useEffect(() => offsetY.set(withTiming(0, { duration: MOTION_DURATION_MS })), [offsetY]);
 
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, offsetStyle]}>
+    <Animated.View style={[StyleSheet.absoluteFill, styles.glow, offsetStyle]}>
       <ActiveGlow />
     </Animated.View>
   );
