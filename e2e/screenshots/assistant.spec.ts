@@ -1,5 +1,6 @@
 import { startTestBackend } from '@tableside/backend/testing';
 import { createSampleCampaign } from '@tableside/dev/sampleCampaign';
+import { addTestCharacter, createActiveCampaign } from '@tableside/test';
 import {
   choosePrintedPage,
   confirmCode,
@@ -37,7 +38,11 @@ async function sendMessage(gm, modeLabel, text) {
 }
 
 defineScenario('assistant', async (context) => {
-  const { backend, gm, captureWithText } = await startWithBackend(context);
+  async function seedData(core) {
+    const campaign = await createActiveCampaign(core, context.system);
+    for (const name of ['Mara', 'Borin', 'Elowen']) await addTestCharacter(core, campaign, name);
+  }
+  const { backend, gm, captureWithText } = await startWithBackend(context, { seedData });
   await openAssistant(gm);
   await captureWithText('25 free tokens', 'signedOut');
   await pressControl(gm, 'Sign in');
@@ -55,6 +60,9 @@ defineScenario('assistant', async (context) => {
   await captureWithText('Save encounter', 'encounter');
   await sendMessage(gm, 'Monster', 'Something drowned that lures travellers');
   await captureWithText('Review and save', 'monster');
+  await pressControl(gm, /^View /);
+  await captureWithText('Statblock', 'monsterStatblock');
+  await pressControl(gm, 'Close');
 
   await pressControl(gm, 'Scan', 'tab');
   await pressControl(gm, 'Scan sheet');

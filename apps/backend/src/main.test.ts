@@ -27,6 +27,15 @@ test('instances that start together on an empty database all become healthy', as
   expect(responses.map(({ status }) => status)).toEqual([200, 200, 200]);
 });
 
+test('an instance recovers after PostgreSQL closes its connections', async () => {
+  const { url, database } = await startSignedIn();
+
+  await database.queryRows(`select pg_terminate_backend(pid) from pg_stat_activity
+    where datname = current_database() and pid <> pg_backend_pid()`);
+
+  await expect.poll(async () => (await fetch(`${url}/health`)).status).toBe(200);
+});
+
 test('SIGTERM lets a running request finish before a clean exit', async () => {
   const backend = await startBackendProcess(await startTestEnvironment());
   const { runAi } = await signIn(backend);

@@ -96,7 +96,13 @@ export function createModelClient(modelUrl: string, config: ModelConfig): QueryM
       },
     });
     try {
-      const response = await fetch(completionsUrl, { method: 'POST', headers, body, signal });
+      const response = await fetch(completionsUrl, {
+        method: 'POST',
+        headers,
+        body,
+        signal,
+        redirect: 'error',
+      });
       const responseText = await response.text();
       if (!response.ok) throw new ModelStatusError(response.status);
       return responseText;

@@ -1,6 +1,6 @@
 import { hash, randomBytes } from 'node:crypto';
 import { BackendError } from '@tableside/core/backendApi';
-import { and, eq, gt } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import type { BackendContext } from '../context.ts';
 import { authSessionTable } from '../database/tables.ts';
@@ -40,12 +40,12 @@ export async function findProfileId(
   { database, clock }: BackendContext,
   request: FastifyRequest,
 ): Promise<string | null> {
-  const { profileId, tokenHash, expiresAt } = authSessionTable;
-  const [authSession] = await database
-    .select({ profileId })
-    .from(authSessionTable)
-    .where(and(eq(tokenHash, getTokenHash(request)), gt(expiresAt, new Date(clock.now()))));
-  return authSession?.profileId ?? null;
+  const { rows } = await database.$client.query<{ profile_id: string }>({
+    name: 'findProfileId',
+    text: 'select profile_id from auth_sessions where token_hash = $1 and expires_at > $2',
+    values: [getTokenHash(request), new Date(clock.now())],
+  });
+  return rows[0]?.profile_id ?? null;
 }
 
 export async function requireProfileId(

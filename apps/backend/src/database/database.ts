@@ -5,6 +5,7 @@ import pg from 'pg';
 
 const MIGRATION_DIRECTORY = path.join(import.meta.dirname, '..', '..', 'migrations');
 const MIGRATION_LOCK_ID = 4747;
+const MAX_CONNECTION_COUNT = 20;
 const CONNECTION_TIMEOUT_MS = 10_000;
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
@@ -28,7 +29,11 @@ export async function openDatabase(
   connectionString: string,
   reportError: (error: unknown) => void,
 ): Promise<Database> {
-  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
+  const pool = new pg.Pool({
+    connectionString,
+    max: MAX_CONNECTION_COUNT,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
   // A lost connection emits "error" on its client and, if it was idle, again on the pool. Either
   // event would end the process without a listener.
   pool.on('connect', (client) => client.on('error', reportError));

@@ -1,7 +1,7 @@
 import cors from '@fastify/cors';
 import { BackendError, STORE_IDS } from '@tableside/core/backendApi';
 import { sql } from 'drizzle-orm';
-import fastify, { type FastifyError, type FastifyInstance } from 'fastify';
+import fastify, { LogController, type FastifyError, type FastifyInstance } from 'fastify';
 import type { Config } from '../config.ts';
 import type { BackendContext } from '../context.ts';
 import { MINUTE_MS } from '../durations.ts';
@@ -21,15 +21,21 @@ export async function createServer(config: Config, stream: LogStream): Promise<F
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: MINUTE_MS,
     trustProxy: config.TRUSTED_PROXIES ?? false,
-    logger: {
-      stream,
-      // The default serializers log the URL, the client's address and error messages.
-      serializers: {
-        req: (request) => ({ method: request.method, url: request.routeOptions.url }),
-        err: (error) => ({ ...summarizeError(error), message: '' }),
-      },
-    },
+    logger: { stream },
+    // Fastify's own request log has the URL, the client's address and error messages.
+    logController: new LogController({ disableRequestLogging: true }),
   });
+  server.addHook(
+    'onResponse',
+    async ({ log, method, routeOptions }, { statusCode, elapsedTime }) => {
+      log.info({
+        method,
+        route: routeOptions.url,
+        statusCode,
+        durationMs: Math.round(elapsedTime),
+      });
+    },
+  );
   await server.register(cors, {
     origin: DESKTOP_ORIGIN_PATTERN,
     methods: ['GET', 'POST', 'DELETE'],

@@ -1,5 +1,5 @@
 import { MIN_CONFIDENCE, type TextLine } from './ocr.ts';
-import { getGaps, getHeight, type Box } from './textRegions.ts';
+import { getGaps, getHeight, getMedianHeight, type Box } from './textRegions.ts';
 
 /** How far a value can be from its label, in label heights. */
 const MAX_VERTICAL_GAP = 4;
@@ -122,8 +122,7 @@ export function createFormReader<Field extends string>(
     readText,
     readNumber: (field) => parseNumber(readLeadingNumber(field) ?? readText(field)),
     readHeading() {
-      const heights = legiblePhrases.map(getHeight).sort((first, second) => first - second);
-      const minHeight = (heights[Math.floor(heights.length / 2)] ?? 0) * MIN_HEADING_RATIO;
+      const minHeight = getMedianHeight(legiblePhrases) * MIN_HEADING_RATIO;
       const heading = legiblePhrases.find(
         ({ text, confidence }) => /\w{3}/.test(text) && confidence >= MIN_CONFIDENCE,
       );

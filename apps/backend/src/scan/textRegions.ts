@@ -12,6 +12,7 @@ const MIN_GLYPH_DENSITY = 0.16;
 
 /** A region that is narrower than the digit 1 is part of a frame or of the page's edge. */
 const MAX_ASPECT_RATIO = 4;
+const MAX_STROKE_HEIGHT_RATIO = 3;
 
 export interface Box {
   left: number;
@@ -22,6 +23,11 @@ export interface Box {
 
 export function getHeight({ top, bottom }: Box): number {
   return bottom - top;
+}
+
+export function getMedianHeight(boxes: readonly Box[]): number {
+  const heights = boxes.map(getHeight).sort((first, second) => first - second);
+  return heights[Math.floor(heights.length / 2)] ?? 0;
 }
 
 /** Returns the empty distance between two boxes on each axis. It is negative where they overlap. */
@@ -68,6 +74,16 @@ function findGlyphs(page: Bitmap): Box[] {
   return glyphs.slice(0, MAX_GLYPH_COUNT);
 }
 
+function isNarrow(box: Box): boolean {
+  return getHeight(box) > (box.right - box.left) * MAX_ASPECT_RATIO;
+}
+
+/** Removes the strokes that are far taller than the text, which would join the phrase beside them. */
+function omitEdgeFragments(glyphs: readonly Box[]): Box[] {
+  const maxHeight = getMedianHeight(glyphs) * MAX_STROKE_HEIGHT_RATIO;
+  return glyphs.filter((glyph) => !isNarrow(glyph) || getHeight(glyph) <= maxHeight);
+}
+
 function continuesPhrase(phrase: Box, glyph: Box): boolean {
   const gaps = getGaps(phrase, glyph);
   const heights = [getHeight(phrase), getHeight(glyph)];
@@ -80,13 +96,13 @@ function continuesPhrase(phrase: Box, glyph: Box): boolean {
  */
 export function findTextRegions(page: Bitmap): Box[] {
   const regions: Box[] = [];
-  for (const glyph of findGlyphs(page).sort((first, second) => first.left - second.left)) {
+  const glyphs = omitEdgeFragments(findGlyphs(page));
+  for (const glyph of glyphs.sort((first, second) => first.left - second.left)) {
     const region = regions.find((candidate) => continuesPhrase(candidate, glyph));
     if (region) extendBox(region, glyph);
     else regions.push(glyph);
   }
   return regions
-    .filter((region) => getHeight(region) >= MIN_TEXT_HEIGHT_PX)
-    .filter((region) => getHeight(region) <= (region.right - region.left) * MAX_ASPECT_RATIO)
+    .filter((region) => getHeight(region) >= MIN_TEXT_HEIGHT_PX && !isNarrow(region))
     .sort((first, second) => first.top - second.top);
 }

@@ -1,5 +1,5 @@
 import { AI_TIMEOUT_MS, BackendError, type AiResult } from '@tableside/core/backendApi';
-import { and, eq, isNotNull, isNull, lte, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, lte } from 'drizzle-orm';
 import pg from 'pg';
 import type { BackendContext } from '../context.ts';
 import { aiChargeTable, NON_NEGATIVE_BALANCE_CONSTRAINT } from '../database/tables.ts';
@@ -17,37 +17,49 @@ export interface ChargeRequest {
   cost: number;
 }
 
+// Every request runs these two, so each is one prepared statement instead of a transaction.
+const CREATE_CHARGE_STATEMENT = {
+  name: 'createCharge',
+  text: `
+    with charge as (
+      insert into ai_charges (profile_id, idempotency_key, cost, expires_at) values ($1, $2, $3, $4)
+      on conflict do nothing
+      returning id, profile_id, cost
+    ), entry as (
+      insert into ledger_entries (profile_id, amount, reason, reference_id)
+      select profile_id, -cost, 'aiCharge', id from charge
+    )
+    update profiles set token_balance = token_balance - charge.cost
+    from charge where profiles.id = charge.profile_id
+    returning charge.id`,
+};
+
+const COMPLETE_CHARGE_STATEMENT = {
+  name: 'completeCharge',
+  text: `
+    update ai_charges set result = $2, expires_at = $3
+    from profiles where ai_charges.id = $1 and profiles.id = ai_charges.profile_id
+    returning profiles.token_balance`,
+};
+
 function isBalanceViolation(error: unknown): boolean {
-  return (
-    error instanceof Error &&
-    error.cause instanceof pg.DatabaseError &&
-    error.cause.constraint === NON_NEGATIVE_BALANCE_CONSTRAINT
-  );
+  return error instanceof pg.DatabaseError && error.constraint === NON_NEGATIVE_BALANCE_CONSTRAINT;
 }
 
 /**
- * Debits `cost` in one atomic statement and returns the charge's id. Returns null, without a debit,
- * if `idempotencyKey` already has a charge.
+ * Debits `cost` atomically and returns the charge's id. Returns null, without a debit, if
+ * `idempotencyKey` already has a charge.
  */
 export async function createCharge(
   { database, clock }: BackendContext,
   { profileId, idempotencyKey, cost }: ChargeRequest,
 ): Promise<string | null> {
-  const expiresAt = new Date(clock.now() + CHARGE_TIMEOUT_MS);
+  const values = [profileId, idempotencyKey, cost, new Date(clock.now() + CHARGE_TIMEOUT_MS)];
   try {
-    const { rows } = await database.execute<{ id: string }>(sql`
-      with charge as (
-        insert into ai_charges (profile_id, idempotency_key, cost, expires_at)
-        values (${profileId}, ${idempotencyKey}, ${cost}, ${expiresAt})
-        on conflict do nothing
-        returning id, profile_id, cost
-      ), entry as (
-        insert into ledger_entries (profile_id, amount, reason, reference_id)
-        select profile_id, -cost, 'aiCharge', id from charge
-      )
-      update profiles set token_balance = token_balance - charge.cost
-      from charge where profiles.id = charge.profile_id
-      returning charge.id`);
+    const { rows } = await database.$client.query<{ id: string }>({
+      ...CREATE_CHARGE_STATEMENT,
+      values,
+    });
     return rows[0]?.id ?? null;
   } catch (error) {
     throw isBalanceViolation(error) ? new BackendError('outOfTokens') : error;
@@ -60,11 +72,11 @@ export async function completeCharge(
   chargeId: string,
   result: AiResult,
 ): Promise<number | null> {
-  const expiresAt = new Date(clock.now() + RESULT_RETENTION_MS);
-  const { rows } = await database.execute<{ token_balance: number }>(sql`
-    update ai_charges set result = ${JSON.stringify(result)}, expires_at = ${expiresAt}
-    from profiles where ai_charges.id = ${chargeId} and profiles.id = ai_charges.profile_id
-    returning profiles.token_balance`);
+  const values = [chargeId, JSON.stringify(result), new Date(clock.now() + RESULT_RETENTION_MS)];
+  const { rows } = await database.$client.query<{ token_balance: number }>({
+    ...COMPLETE_CHARGE_STATEMENT,
+    values,
+  });
   return rows[0]?.token_balance ?? null;
 }
 

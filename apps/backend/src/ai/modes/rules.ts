@@ -26,9 +26,9 @@ const ANSWER_FORMAT = createAnswerFormat(
 
 /** BM25 prefers short texts, so an entry that `question` names is moved ahead of the others. */
 function findPassages({ searchPassages }: GameContent, question: string, limit: number): Passage[] {
-  const lowerCaseQuestion = question.toLowerCase();
+  const paddedQuestion = ` ${question.toLowerCase()}`;
   const getNamedLength = ({ name }: Passage): number =>
-    ` ${lowerCaseQuestion}`.includes(` ${name.toLowerCase()}`) ? name.length : 0;
+    paddedQuestion.includes(` ${name.toLowerCase()}`) ? name.length : 0;
   return searchPassages(question, SEARCH_HIT_COUNT)
     .sort((first, second) => getNamedLength(second) - getNamedLength(first))
     .slice(0, limit);

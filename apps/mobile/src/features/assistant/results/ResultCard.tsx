@@ -1,11 +1,24 @@
 import type { AssistantExchange } from '@tableside/core/assistant';
 import type { ResultOfKind } from '@tableside/core/backendApi';
-import { Card, Chip, commonStyles, IconBadge, Row, Text } from '@tableside/ui/primitives';
+import { Sheet } from '@tableside/ui/layout';
+import {
+  Button,
+  Card,
+  Chip,
+  commonStyles,
+  IconBadge,
+  Row,
+  Tag,
+  Text,
+  type IconComponent,
+} from '@tableside/ui/primitives';
 import { createStyleHook } from '@tableside/ui/theme';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ScanText from 'lucide-react-native/icons/scan-text';
-import { memo, type ReactNode } from 'react';
+import Skull from 'lucide-react-native/icons/skull';
+import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useGameSystem } from '../../../hooks/index.ts';
 import { MonsterStatblock } from '../../bestiary/MonsterStatblock.tsx';
 import { useOpenReference } from '../../toolkit/referenceSheet.tsx';
 import { EncounterCard } from './EncounterCard.tsx';
@@ -42,17 +55,59 @@ function RulesCard({ answer, citations }: ResultOfKind<'rules'>): ReactNode {
   );
 }
 
-function ScanSummary({ name, caption }: { name: string | undefined; caption: string }): ReactNode {
+interface SummaryProps {
+  icon: IconComponent;
+  name: string | undefined;
+  caption: string;
+  children?: ReactNode;
+}
+
+function Summary({ icon, name, caption, children }: SummaryProps): ReactNode {
   return (
     <Row gap={10}>
-      <IconBadge icon={ScanText} color="accent" />
+      <IconBadge icon={icon} color="accent" />
       <View style={commonStyles.fill}>
         <Text variant="heading">{name ?? 'Name not read'}</Text>
         <Text variant="caption" color="textMuted">
           {caption}
         </Text>
       </View>
+      {children}
     </Row>
+  );
+}
+
+function MonsterSummary({ statblock }: ResultOfKind<'monster'>): ReactNode {
+  const styles = useStyles();
+  const { formatChallenge } = useGameSystem();
+  const [isStatblockOpen, setIsStatblockOpen] = useState(false);
+  const { name, type, challenge, hp, actions } = statblock;
+
+  return (
+    <>
+      <Summary
+        icon={Skull}
+        name={name}
+        caption={`${type} · ${formatChallenge(challenge)} · ${hp} HP`}
+      >
+        <Button
+          isCompact
+          label="View"
+          aria-label={`View ${name}`}
+          onPress={() => setIsStatblockOpen(true)}
+        />
+      </Summary>
+      <Row wraps gap={6}>
+        {actions.map((action, index) => (
+          <Tag key={index} label={action.name} color="accent" />
+        ))}
+      </Row>
+      {isStatblockOpen && (
+        <Sheet title="Statblock" onClose={() => setIsStatblockOpen(false)}>
+          <MonsterStatblock statblock={statblock} style={styles.statblock} />
+        </Sheet>
+      )}
+    </>
   );
 }
 
@@ -74,7 +129,6 @@ export const ResultCard = memo(function ResultCard({
 }: {
   exchange: AssistantExchange;
 }): ReactNode {
-  const styles = useStyles();
   const { result } = exchange;
 
   switch (result.kind) {
@@ -85,21 +139,21 @@ export const ResultCard = memo(function ResultCard({
     case 'monster':
       return (
         <Card>
-          <MonsterStatblock statblock={result.statblock} style={styles.statblock} />
+          <MonsterSummary {...result} />
           <MonsterActions exchange={exchange} />
         </Card>
       );
     case 'monsterDraft':
       return (
         <Card>
-          <ScanSummary name={result.draft.name} caption="Scanned statblock" />
+          <Summary icon={ScanText} name={result.draft.name} caption="Scanned statblock" />
           <MonsterActions exchange={exchange} />
         </Card>
       );
     case 'character':
       return (
         <Card>
-          <ScanSummary name={result.name} caption="Scanned character sheet" />
+          <Summary icon={ScanText} name={result.name} caption="Scanned character sheet" />
           <CharacterActions exchange={exchange} />
         </Card>
       );

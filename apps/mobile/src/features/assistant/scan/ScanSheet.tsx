@@ -18,9 +18,9 @@ import { useAiRequest } from '../useAiRequest.ts';
 export const SCAN_LABELS = { character: 'Scan sheet', statblock: 'Scan statblock' };
 
 const TIPS = [
-  { icon: Crop, text: 'Lay it flat and fill the frame. Print reads best.' },
+  { icon: Crop, text: 'Lay the page flat and fill the frame.' },
   { icon: ListChecks, text: 'You check every field before it is saved.' },
-  { icon: ShieldCheck, text: 'The photo is read on our server and not kept.' },
+  { icon: ShieldCheck, text: 'Our server reads it and keeps no photo.' },
 ];
 
 interface ScanSheetProps {
