@@ -3,6 +3,7 @@ import { createCampaign, type Campaign } from '@tableside/core/campaign';
 import { getGameSystem, type GameSystemId } from '@tableside/core/gameSystems';
 import { updateSettings } from '@tableside/core/settings';
 import { addSampleAlerts } from './sampleAlerts.ts';
+import { addSampleExchange } from './sampleAssistant.ts';
 import { addSampleCombat } from './sampleCombat.ts';
 import { addSampleMonster } from './sampleMonster.ts';
 import { addSampleJournal } from './sampleJournal.ts';
@@ -32,6 +33,7 @@ export async function createSampleCampaign(core: AppCore, system: GameSystemId):
   await addSampleScene(core, campaign);
   await addSampleTable(core, campaign);
   await addSampleAlerts(core, system);
+  await addSampleExchange(core, campaign);
   await core.runCommand(updateSettings, { role: 'gm', activeCampaignId: campaign.id });
   return campaign;
 }
