@@ -70,6 +70,7 @@ defineScenario('assistant', async (context) => {
   await choosePrintedPage(gm, ['Name: Juno Pike', 'Class: Sorcerer', 'Level: 3', 'Max HP: 17']);
   await captureWithText('Review character', 'scanReview');
   await pressControl(gm, 'Close');
+  await pressControl(gm, 'Discard');
 
   backend.model.setResponse({ status: 503, body: {} });
   await sendMessage(gm, 'Rules', 'How does resting work?');
