@@ -72,6 +72,7 @@ export function Chat({ mode, onChangeMode }: ChatProps): ReactNode {
 
   const { figure, title, description, examples } = CHAT_MODE_DETAILS[mode];
   const isEmpty = exchanges.length === 0 && !pendingRequest && !failure;
+  const scrollToEnd = (): void => scrollRef.current?.scrollToEnd({ animated: false });
 
   return (
     <>
@@ -88,7 +89,8 @@ export function Chat({ mode, onChangeMode }: ChatProps): ReactNode {
           ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
-          onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
+          onContentSizeChange={scrollToEnd}
+          onLayout={scrollToEnd}
         >
           {exchanges.map((exchange) => (
             <Exchange key={exchange.id} requestText={exchange.requestText}>
