@@ -12,12 +12,13 @@ export function diffList<Item extends { id: string }>(
   sent: readonly Item[],
   target: readonly Item[],
 ): ListPatch<Item> | null {
-  if (dequal(sent, target)) return null;
+  if (sent === target) return null;
 
   const firstIndex = sent.findIndex(({ id }) => id === target[0]?.id);
   const dropCount = Math.max(0, firstIndex);
   const changedIndex = target.findIndex((item, index) => !dequal(item, sent[dropCount + index]));
   const keepCount = changedIndex === -1 ? target.length : changedIndex;
+  if (keepCount === sent.length && keepCount === target.length) return null;
   return { dropCount, keepCount, items: target.slice(keepCount) };
 }
 
