@@ -13,7 +13,14 @@ import {
   runCleanups,
   type TestClient,
 } from '@tableside/test';
-import { cleanup, configure, render, screen, userEvent } from '@testing-library/react-native';
+import {
+  cleanup,
+  configure,
+  render,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { Dimensions } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
