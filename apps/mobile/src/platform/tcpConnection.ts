@@ -1,11 +1,20 @@
 import type { AcceptConnection, TcpConnection } from '@tableside/core/services';
-import { fromByteArray } from 'base64-js';
+import { strFromU8 } from 'fflate';
 import type TcpSockets from 'react-native-tcp-socket';
 
 type Socket = InstanceType<typeof TcpSockets.Socket>;
 
 /** "ending" flushes queued writes before it closes the socket; "closing" awaits the close event. */
 type ConnectionState = 'open' | 'ending' | 'closing' | 'closed';
+
+// Hermes and Node define this global; the app compiles without the DOM type library.
+declare function btoa(latin1Text: string): string;
+
+/** Both steps are native code. An encoder written in JavaScript blocks an interpreter for milliseconds. */
+function encodeBase64(bytes: Uint8Array): string {
+  const isLatin1 = true;
+  return btoa(strFromU8(bytes, isLatin1));
+}
 
 /** Wraps `socket` as a `TcpConnection` and passes it to `acceptConnection`. */
 export function attachSocket(socket: Socket, acceptConnection: AcceptConnection): TcpConnection {
@@ -20,7 +29,7 @@ export function attachSocket(socket: Socket, acceptConnection: AcceptConnection)
     lastWrite = new Promise((resolve) => {
       pendingWriteResolvers.add(resolve);
       // The library forwards base64 unchanged, but encodes bytes with the slow `buffer` package.
-      socket.write(fromByteArray(bytes), 'base64', () => {
+      socket.write(encodeBase64(bytes), 'base64', () => {
         pendingWriteResolvers.delete(resolve);
         resolve();
       });

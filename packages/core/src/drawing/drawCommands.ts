@@ -9,8 +9,10 @@ export const FOG_COLOR = '#08070a';
 export const FOG_BITMAP_EDGE_PX = 480;
 
 const HIGHLIGHTER_ALPHA_HEX = '66';
-/** Relative to a stroke's width. Curves make the dense vertices of its caps unnecessary. */
-const MIN_VERTEX_SPACING = 0.25;
+// Both are relative to a stroke's width. Drawing time is proportional to the number of vertices,
+// and the curve through the remaining ones looks the same.
+const MIN_POINT_SPACING = 0.75;
+const MIN_VERTEX_SPACING = 0.3;
 /** The standard deviation of the fog's blur, relative to the longest edge of the view. */
 const FOG_BLUR_RATIO = 1 / 230;
 /** At this many standard deviations inside its edge, a blurred shape is 98% opaque. */
@@ -50,11 +52,15 @@ export function tracePath({ contours, isSmooth }: PathGeometry, builder: PathBui
   }
 }
 
-function dropCloseVertices(vertices: readonly Vertex[], minDistance: number): Vertex[] {
+/** Keeps the first and the last vertex. */
+function dropCloseVertices<Item extends Vertex>(
+  vertices: readonly Item[],
+  minDistance: number,
+): Item[] {
   let previous: Vertex = [Infinity, Infinity];
-  return vertices.filter((vertex) => {
+  return vertices.filter((vertex, index) => {
     const squaredDistance = (vertex[0] - previous[0]) ** 2 + (vertex[1] - previous[1]) ** 2;
-    if (squaredDistance < minDistance ** 2) return false;
+    if (squaredDistance < minDistance ** 2 && index < vertices.length - 1) return false;
     previous = vertex;
     return true;
   });
@@ -65,10 +71,11 @@ export const createDrawCommand = memoizeByReference((element: DrawnElement): Dra
   if (element.type === 'path') return { contours: element.contours, color, width: element.width };
 
   const isHighlighter = element.tool === 'highlighter';
-  const outline = getStroke(element.points, {
+  const points = dropCloseVertices(element.points, element.width * MIN_POINT_SPACING);
+  const outline = getStroke(points, {
     size: element.width,
     thinning: isHighlighter ? 0 : 0.7,
-    streamline: 0.3,
+    streamline: 0.2,
     simulatePressure: false,
     last: true,
   });

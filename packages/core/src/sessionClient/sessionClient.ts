@@ -122,6 +122,7 @@ export function createSessionClient(options: SessionClientOptions): SessionClien
   function connect(address: HostAddress, handshake: HandshakeMessage): void {
     stop();
     let replica: ViewReplica | null = null;
+    let isSynced = false;
 
     function onMessage(message: HostMessage): void {
       switch (message.t) {
@@ -136,12 +137,15 @@ export function createSessionClient(options: SessionClientOptions): SessionClien
         case 'refused':
           return unpair(message.reason);
         case 'synced':
+          isSynced = true;
           return publishReplica(replica, true);
         case 'snapshot':
           replica = { view: message.view, figurePaths: message.figurePaths };
           return publishReplica(replica, false);
         default:
           replica = replica && applyViewMessage(replica, message);
+          // A large scene arrives in many deltas, and is rendered once rather than after each.
+          if (message.t === 'canvas.delta' && !isSynced) return;
           return publishReplica(replica, false);
       }
     }
