@@ -12,8 +12,12 @@ describe('rejected text', () => {
     },
   );
 
-  test('two statblocks are not merged', () => {
-    expect(() => parseStatblockText(`${TEXT_2014}\n${TEXT_2024}`)).toThrow('Paste one at a time.');
+  test.each([
+    ['one below the other', `${TEXT_2014}\n${TEXT_2024}`],
+    ['without line breaks', `${TEXT_2014}\n${TEXT_2024}`.replaceAll('\n', ' ')],
+    ['of one line each', 'Gull HP 2 Morale 4 Beak d2\nCrab HP 9 Morale 8 Shell -d2 Claw d6'],
+  ])('two statblocks %s are not merged', (_, text) => {
+    expect(() => parseStatblockText(text)).toThrow('Paste one at a time.');
   });
 
   test('the message for overlong text states the limit', () => {
@@ -21,6 +25,13 @@ describe('rejected text', () => {
 
     expect(() => parseStatblockText(text)).toThrow('Paste 30000 characters or fewer.');
   });
+});
+
+test.each([
+  ['an object', `${TEXT_2024} It leaves a web (AC 10,\nHP 5, Vulnerability to Fire).`, 27],
+  ['a minion', `${PIRATE_BORG_TEXT}\nChoir: A gull (HP 2 Morale 4) follows him.`, 9],
+])('the hit points of %s are not a second statblock', (_, text, expectedHp) => {
+  expect(parseStatblockText(text).hp).toBe(expectedHp);
 });
 
 describe('arbitrary input', () => {

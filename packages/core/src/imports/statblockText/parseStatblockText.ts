@@ -6,7 +6,16 @@ import { normalizeLines } from './normalizeLines.ts';
 
 export const MAX_STATBLOCK_TEXT_LENGTH = 30_000;
 
-const HP_ENTRY_PATTERN = /^(?:HP|Hit Points):?\s\d{1,4}(?:$|,? [^a-z])/gm;
+const HP_ENTRY = /(?:HP|Hit\sPoints):?\s\d{1,4}/.source;
+/** Matches a statblock's own hit points, and not those of a web or a minion in a feature's text. */
+const STATBLOCK_HP_PATTERN = new RegExp(
+  [
+    `^${HP_ENTRY}(?:$| [^a-z])`,
+    `\\b${HP_ENTRY}\\s\\(\\d{1,3}d\\d`,
+    `^(?:[^\\n.:(]{1,40}:? )?${HP_ENTRY},?\\s(?:Morale|Hull)\\b`,
+  ].join('|'),
+  'gm',
+);
 
 /** Text from a whole web page ends with its readers' comments. */
 function removeComments(lines: string[]): string[] {
@@ -26,7 +35,7 @@ export function parseStatblockText(text: string): MonsterDraft {
     );
   }
   const lines = removeComments(normalizeLines(text));
-  if ([...lines.join('\n').matchAll(HP_ENTRY_PATTERN)].length > 1) {
+  if ([...lines.join('\n').matchAll(STATBLOCK_HP_PATTERN)].length > 1) {
     throw new UserFacingError('That looks like several statblocks. Paste one at a time.');
   }
   const draft = parseDnd5eText(lines) ?? parsePirateBorgText(lines);

@@ -1,5 +1,5 @@
 import { ATTACK_BONUS_PATTERN } from '../../../dice/index.ts';
-import { type Dnd5eFeature, type Dnd5eStatblock } from '../../../gameSystems/index.ts';
+import type { Dnd5eFeature, Dnd5eStatblock } from '../../../gameSystems/index.ts';
 import { readField, type Reading } from '../../drafts/draft.ts';
 import { createDnd5eMonsterDraft, type Dnd5eMonsterDraft } from '../../drafts/monsterDraft.ts';
 import { readSection } from '../../statblockText/gameSystems/dnd5e/readBody.ts';
@@ -32,7 +32,11 @@ const TEXT_FIELDS = [
   { label: 'Vulnerabilities', field: 'vulnerabilities', attribute: 'npc_vulnerabilities' },
   { label: 'Resistances', field: 'resistances', attribute: 'npc_resistances' },
   { label: 'Immunities', field: 'immunities', attribute: 'npc_immunities' },
-  { label: 'Immunities', field: 'conditionImmunities', attribute: 'npc_condition_immunities' },
+  {
+    label: 'Condition immunities',
+    field: 'conditionImmunities',
+    attribute: 'npc_condition_immunities',
+  },
   { label: 'Senses', field: 'senses', attribute: 'npc_senses' },
   { label: 'Languages', field: 'languages', attribute: 'npc_languages' },
 ] as const;

@@ -13,6 +13,12 @@ function readValues(values: Record<string, unknown>) {
   return readRoll20Sheet(createRoll20Sheet('Odo', values));
 }
 
+test('a sheet of another game with AC and levels is not read as D&D', () => {
+  expect(() => readValues({ class: 'Thief', level: 3, ac: 7, hp: [9, 12] })).toThrow(
+    'Not a recognised import file',
+  );
+});
+
 describe('a 2014 character', () => {
   test('every total is read', () => {
     expect(readValues(ROLL20_2014_CHARACTER_VALUES).character).toEqual({

@@ -11,12 +11,12 @@ import { parseStore } from './store.ts';
 const TEMPLATE_NAME_2014 = 'ogl5e';
 /** The community's 5e sheet shares attribute names with the 2014 sheet, with other meanings. */
 const COMMUNITY_TEMPLATE_NAME = 'dnd5e';
+/** Names such as "ac" and "level" do not identify the sheet, since other games use them too. */
 const CHARACTER_ATTRIBUTES_2014 = [
   'base_level',
   'initiative_bonus',
   'passive_wisdom',
   'strength_save_bonus',
-  'ac',
 ];
 
 /** Identifies the sheet by its attributes, since most files do not name it. */

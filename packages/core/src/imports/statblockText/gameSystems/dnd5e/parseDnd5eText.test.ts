@@ -117,10 +117,42 @@ describe('the 2014 layout', () => {
     expect(draft.unreadFields).toEqual(['initMod', 'abilities']);
   });
 
-  test('lair actions are kept as unread text', () => {
-    const draft = parseStatblockText(`${TEXT_2014}\nLair Actions\nFog. Mist rises.`);
+  test.each([
+    ['Lair Actions', 'On initiative count 20:\nFog. Mist rises.'],
+    ['Regional Effects', 'Wells turn sour.'],
+    ['Mythic Actions', 'Once it has regrown, it has these options.'],
+  ])('the text under %s becomes a trait', (name, text) => {
+    const draft = parseStatblockText(`${TEXT_2014}\n${name.toUpperCase()}\n${text}`);
 
-    expect(draft.unreadText).toEqual(['Lair Actions: Fog. Mist rises.']);
+    expect(draft.traits[1]).toEqual({ name, text });
+  });
+
+  test('a mythic action becomes a legendary action', () => {
+    const draft = parseStatblockText(`${TEXT_2014}\nMythic Actions\nSurge. It slams twice.`);
+
+    expect(draft.legendaryActions[1]).toEqual({ name: 'Mythic: Surge', text: 'It slams twice.' });
+  });
+
+  test('a description is listed as unread text', () => {
+    const draft = parseStatblockText(`${TEXT_2014}\nDescription\nIt guards the fen.`);
+
+    expect(draft.unreadText).toEqual(['Description: It guards the fen.']);
+  });
+
+  test('a second challenge rating for the lair does not hide the first', () => {
+    const text = TEXT_2014.replace('XP)', 'XP) or 6 (2,300 XP) in lair');
+
+    expect(parseStatblockText(text)).toMatchObject({ challenge: '5', xp: 1800 });
+  });
+
+  test.each([
+    ['Large fungus', 'Fungus'],
+    ['Large swarm of Tiny beasts', 'Beast'],
+    ['Large swarm of Tiny monstrosities', 'Monstrosity'],
+  ])('"%s" has the type %s', (typeText, expectedType) => {
+    const text = TEXT_2014.replace('Large plant (fungus)', typeText);
+
+    expect(parseStatblockText(text).type).toBe(expectedType);
   });
 
   test('a first trait may start with the label of a statistic', () => {

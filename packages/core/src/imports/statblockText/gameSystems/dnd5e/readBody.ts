@@ -6,13 +6,13 @@ import {
   type Dnd5eStatblock,
 } from '../../../../gameSystems/index.ts';
 import type { Reading } from '../../../drafts/draft.ts';
-import { TITLE_PATTERN } from '../../titles.ts';
+import { normalizeNameCase, TITLE_PATTERN } from '../../titles.ts';
 import { startsWithStatisticLabel } from './readStatistics.ts';
 import { ATTACK_ACTION_PATTERN, findFeatureName, splitFeatures } from './splitFeatures.ts';
 
-/** Sections that accompany a statblock and have no field in it. */
-const UNSUPPORTED_TITLES = ['Lair Actions', 'Mythic Actions', 'Regional Effects', 'Description'];
-const SECTION_TITLES = [...DND5E_FEATURE_SECTIONS.map(({ title }) => title), ...UNSUPPORTED_TITLES]
+/** Sections that accompany a statblock and have no field of their own in it. */
+const EXTRA_TITLES = ['Lair Actions', 'Mythic Actions', 'Regional Effects', 'Description'];
+const SECTION_TITLES = [...DND5E_FEATURE_SECTIONS.map(({ title }) => title), ...EXTRA_TITLES]
   .flatMap((title) => [title, title.toUpperCase()])
   .join('|');
 
@@ -96,7 +96,26 @@ function readIntroduction(sourceText: string): Reading<Dnd5eStatblock> {
   return { sourceText, values: match && { legendaryActionCount: Number(match[1] ?? match[2]) } };
 }
 
-/** Reads the features under the heading `title`. A section without a field becomes unread text. */
+/** Mythic actions spend legendary actions. Other rules, such as lair actions, become one trait. */
+function readExtraSection(
+  title: string,
+  introduction: string,
+  features: Dnd5eFeature[],
+): Reading<Dnd5eStatblock>[] {
+  const readTrait = (text: string): Reading<Dnd5eStatblock>[] =>
+    text === '' ? [] : readFeatures('traits', [{ name: title, text }]);
+
+  if (/^Mythic Actions$/i.test(title)) {
+    const actions = features.map(({ name, text }) => ({ name: name && `Mythic: ${name}`, text }));
+    return [...readTrait(introduction), ...readFeatures('legendaryActions', actions)];
+  }
+  const text = [introduction, ...features.map(formatFeature)].join('\n').trim();
+  return /^Description$/i.test(title)
+    ? [{ sourceText: text && `${title}: ${text}`, values: null }]
+    : readTrait(text);
+}
+
+/** Reads the features under the heading `title`. */
 export function readSection(
   title: string,
   { introduction = '', features }: { introduction?: string; features: Dnd5eFeature[] },
@@ -104,10 +123,8 @@ export function readSection(
   const field = DND5E_FEATURE_SECTIONS.find(
     (section) => section.title.toLowerCase() === title.toLowerCase(),
   )?.field;
-  if (field === undefined) {
-    const text = [introduction, ...features.map(formatFeature)].join('\n').trim();
-    return [{ sourceText: text && `${title}: ${text}`, values: null }];
-  }
+  if (field === undefined)
+    return readExtraSection(normalizeNameCase(title), introduction, features);
   if (field !== 'traits') return [readIntroduction(introduction), ...readFeatures(field, features)];
 
   const otherTraits = features.filter((trait) => !isSpellcastingTrait(trait));

@@ -7,7 +7,7 @@ const SIZES = DND5E_SIZES.join('|');
 const ALIGNMENT_WORDS = 'alignment|chaotic|evil|good|lawful|neutral|non|or|\\(\\d\\d';
 // Matches "Medium or Small humanoid (elf), any alignment" and "Large swarm of Tiny beasts".
 const TYPE_LINE_PATTERN = new RegExp(
-  `\\b(${SIZES})(?: or (?:${SIZES}))? (swarm of (?:${SIZES})\\s)?([a-z]{3,20}?)s?` +
+  `\\b(${SIZES})(?: or (?:${SIZES}))? (swarm of (?:${SIZES})\\s)?([a-z]{3,20})` +
     `(?:\\s\\(([^()]{1,60})\\))?(?:,\\s?(.{1,80}(?:\\n(?:${ALIGNMENT_WORDS})\\b.{0,60})?))?$`,
   'gim',
 );
@@ -20,13 +20,17 @@ function readName(lines: readonly string[], nameIndex: number): Reading<Dnd5eSta
   }));
 }
 
+function convertToSingular(type: string): string {
+  return type.replace(/ies$/i, 'y').replace(/s$/i, '');
+}
+
 function readTypeLine(match: RegExpExecArray): Reading<Dnd5eStatblock> {
   const [sourceText, size = '', swarmPrefix, type = '', subtype, alignment] = match;
   return {
     sourceText,
     values: {
       size: capitalizeWord(size),
-      type: capitalizeWord(type),
+      type: capitalizeWord(swarmPrefix ? convertToSingular(type) : type),
       ...(swarmPrefix && { subtype: 'swarm' }),
       ...(subtype && { subtype: subtype.replace(/\n/g, ' ').toLowerCase() }),
       ...(alignment && { alignment: alignment.replace(/\n/g, ' ').toLowerCase() }),

@@ -16,6 +16,8 @@ const ABILITY_NAME_PATTERN = new RegExp(ABILITY_NAME, 'g');
 const SAVE_PATTERN = new RegExp(`${ABILITY_NAME}:? ?([+-]) ?(\\d{1,2})\\b`, 'g');
 const CHALLENGE_PATTERN =
   /^(1\/[248]|0?\.\d{1,3}|\d{1,2})[,;]? ?(\([^()]*\)|XP:? ?[\d,. ]{1,8})?[,;.]? ?(?:PB:? ?\+\d)?$/i;
+/** Matches the second rating in "13 (10,000 XP) or 15 (13,000 XP) in lair". */
+const LAIR_CHALLENGE_PATTERN = /(?<=\)),? or \d{1,2} \(.{1,80}$/;
 const XP_PATTERN = /^\(?(?:XP:? ?)?(\d{1,3}[,. ]\d{3}|\d{1,6})\b/i;
 const CONDITION_PATTERN =
   /^(?:blinded|charmed|deafened|exhaustion|frightened|grappled|incapacitated|invisible|paralyzed|petrified|poisoned|prone|restrained|stunned|unconscious)/i;
@@ -79,7 +81,8 @@ export function readCombinedImmunities(text: string): StatisticValues {
 }
 
 export function readChallenge(text: string): StatisticValues {
-  const [, rating, details = ''] = CHALLENGE_PATTERN.exec(text) ?? [];
+  const [, rating, details = ''] =
+    CHALLENGE_PATTERN.exec(text.replace(LAIR_CHALLENGE_PATTERN, '')) ?? [];
   const challenge = rating && findChallengeByValue(getChallengeValue(rating));
   if (!challenge) return null;
   const xpText = XP_PATTERN.exec(details)?.[1];
