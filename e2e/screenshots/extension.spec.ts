@@ -20,6 +20,8 @@ test('extension', async () => {
     privateCharacter: 'private',
     failingCharacter: 'Couldn’t read',
     unownedMonster: 'No statblock',
+    loadingGame: 'still loading',
+    emptyGame: 'No characters',
     otherPage: 'Nothing to import',
   })) {
     await openPopup(SERVICE_URLS[name]);

@@ -12,6 +12,7 @@ import {
 } from '@tableside/test';
 
 const DND_BEYOND_ORIGIN = 'https://www.dndbeyond.com';
+const ROLL20_GAME_URL = 'https://app.roll20.net/editor/';
 const ACCESS_TOKEN = 'account-access-token';
 
 export const SERVICE_URLS = {
@@ -22,7 +23,9 @@ export const SERVICE_URLS = {
   monster: `${DND_BEYOND_ORIGIN}/monsters/77-reed-stalker`,
   unownedMonster: `${DND_BEYOND_ORIGIN}/monsters/78-lantern-widow`,
   otherPage: `${DND_BEYOND_ORIGIN}/spells`,
-  roll20Game: 'https://app.roll20.net/editor/',
+  roll20Game: ROLL20_GAME_URL,
+  loadingGame: `${ROLL20_GAME_URL}loading`,
+  emptyGame: `${ROLL20_GAME_URL}empty`,
 };
 
 const GAME_CHARACTERS = [
@@ -71,6 +74,8 @@ const GAME_HTML = `<script>
   window.Campaign = { characters: { models } };
 </script>`;
 
+const EMPTY_GAME_HTML = '<script>window.Campaign = { characters: { models: [] } };</script>';
+
 function fulfillJson(route: Route, status: number, json: object): Promise<void> {
   const headers = {
     'access-control-allow-origin': DND_BEYOND_ORIGIN,
@@ -104,6 +109,8 @@ export async function serveServicePages(
   await servePage(`${DND_BEYOND_ORIGIN}/**`, '<h1>Page</h1>');
   await servePage(SERVICE_URLS.monster, `<nav>account-name</nav>${DND_BEYOND_MONSTER_HTML_2014}`);
   await servePage(SERVICE_URLS.roll20Game, GAME_HTML);
+  await servePage(SERVICE_URLS.loadingGame, '<h1>Loading</h1>');
+  await servePage(SERVICE_URLS.emptyGame, EMPTY_GAME_HTML);
   await context.route(
     'https://character-service.dndbeyond.com/character/v5/character/*',
     fulfillCharacter,

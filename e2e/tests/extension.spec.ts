@@ -58,6 +58,9 @@ test('the popup says why it has nothing to save', async () => {
     [SERVICE_URLS.otherPage, true, 'Nothing to import here'],
     [SERVICE_URLS.privateCharacter, true, 'This character is private'],
     [SERVICE_URLS.failingCharacter, true, 'Couldn’t read this page'],
+    [SERVICE_URLS.unownedMonster, true, 'No statblock on this page'],
+    [SERVICE_URLS.loadingGame, true, 'The game is still loading'],
+    [SERVICE_URLS.emptyGame, true, 'No characters in this game'],
     [SERVICE_URLS.character, false, 'You’re signed out'],
   ]) {
     await serveServicePages(context, { isSignedIn });
@@ -65,4 +68,16 @@ test('the popup says why it has nothing to save', async () => {
 
     await expect(popup.getByRole('heading', { level: 2 })).toHaveText(expectedTitle);
   }
+});
+
+test('Try again finds the character once the user has signed in', async () => {
+  const { context, popup, openPopup } = await launchExtensionBrowser();
+  await serveServicePages(context, { isSignedIn: false });
+  await openPopup(SERVICE_URLS.character);
+  await popup.getByText('You’re signed out').waitFor();
+
+  await serveServicePages(context, { isSignedIn: true });
+  await pressControl(popup, 'Try again');
+
+  await expect(popup.getByRole('heading', { level: 2 })).toHaveText('Ysolde Thorn');
 });
