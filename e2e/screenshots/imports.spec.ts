@@ -33,6 +33,12 @@ function writeSampleFile(system: string, kind: string) {
   );
 }
 
+async function saveMonster(gm, system: string) {
+  // No source holds the app's own threat rating.
+  if (system === 'pirateborg') await pressControl(gm, 'Trouble', 'radio');
+  await pressControl(gm, 'Save monster');
+}
+
 defineScenario('imports', async ({ system, startTable, capturePage }) => {
   const { otherSystem, text } = SAMPLES[system];
   const damagedFile = writeTemporaryFile('brother-odo.tableside.json', '{"v":1,"kind"');
@@ -58,7 +64,7 @@ defineScenario('imports', async ({ system, startTable, capturePage }) => {
   await pressControl(gm, /^Update/);
   await capturePage(gm, 'characterReview');
   await pressControl(gm, 'Update character');
-  await pressControl(gm, 'Save monster');
+  await saveMonster(gm, system);
   await capturePage(gm, 'listDone');
   await pressControl(gm, 'Done');
 
@@ -72,7 +78,7 @@ defineScenario('imports', async ({ system, startTable, capturePage }) => {
   await capturePage(gm, 'pasteFound');
   await pressControl(gm, 'Review');
   await capturePage(gm, 'pasteReview');
-  await pressControl(gm, 'Save monster');
+  await saveMonster(gm, system);
   await gm.getByRole('button', { name: 'Add to combat' }).waitFor();
   await capturePage(gm, 'pasteSaved');
 });

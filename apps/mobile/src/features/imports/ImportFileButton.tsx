@@ -1,7 +1,8 @@
 import FileInput from 'lucide-react-native/icons/file-input';
 import type { ReactNode } from 'react';
 import { GuardedButton } from '../campaigns/records/GuardedButton.tsx';
-import { useFileImport, type BestiaryTarget } from './importRequest.tsx';
+import type { BestiaryTarget } from './importRequest.tsx';
+import { useFileImport } from './useFileImport.ts';
 
 export function ImportFileButton({ bestiary }: { bestiary?: BestiaryTarget }): ReactNode {
   const { isReading, importFiles } = useFileImport(bestiary);

@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import FileInput from 'lucide-react-native/icons/file-input';
 import type { ReactNode } from 'react';
 import { useUnlockGuard } from '../../hooks/index.ts';
-import { useFileImport } from './importRequest.tsx';
+import { useFileImport } from './useFileImport.ts';
 
 export function ImportSection(): ReactNode {
   const { isReading, importFiles } = useFileImport();

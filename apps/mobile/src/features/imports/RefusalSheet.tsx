@@ -3,7 +3,8 @@ import { Sheet } from '@tableside/ui/layout';
 import { Button, commonStyles, EmptyState, Notice } from '@tableside/ui/primitives';
 import Puzzle from 'lucide-react-native/icons/puzzle';
 import type { ReactNode } from 'react';
-import { useFileImport, type BestiaryTarget } from './importRequest.tsx';
+import type { BestiaryTarget } from './importRequest.tsx';
+import { useFileImport } from './useFileImport.ts';
 
 interface RefusalSheetProps extends Refusal {
   fileName: string;

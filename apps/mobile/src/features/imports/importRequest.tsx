@@ -1,14 +1,9 @@
 import type { BestiaryMonster } from '@tableside/core/bestiary';
 import type { GameSystemId } from '@tableside/core/gameSystems';
-import { readImportItems, type ImportItem } from '@tableside/core/imports';
+import type { ImportItem } from '@tableside/core/imports';
 import { useState, type ReactNode } from 'react';
 import { createStore, type StoreApi } from 'zustand';
-import {
-  createRequiredContext,
-  useErrorHandler,
-  useServices,
-  useWorkspace,
-} from '../../hooks/index.ts';
+import { createRequiredContext } from '../../hooks/index.ts';
 
 /** The bestiary from which an import starts. */
 export interface BestiaryTarget {
@@ -34,32 +29,4 @@ export { useImportStore };
 export function ImportProvider({ children }: { children: ReactNode }): ReactNode {
   const [store] = useState(() => createStore<ImportState>(() => ({ request: null })));
   return <ImportContext value={store}>{children}</ImportContext>;
-}
-
-/** `importFiles` opens the file picker, and then the review of the chosen files. */
-export function useFileImport(bestiary?: BestiaryTarget): {
-  isReading: boolean;
-  importFiles: () => void;
-} {
-  const { documentPicker } = useServices();
-  const { campaign, system } = useWorkspace();
-  const store = useImportStore();
-  const handleError = useErrorHandler();
-  const [isReading, setIsReading] = useState(false);
-
-  async function readChosenFiles(): Promise<void> {
-    try {
-      const files = await documentPicker.pickDocuments({ allowsMultiple: true });
-      if (files.length === 0) return;
-      setIsReading(true);
-      const items = await readImportItems(files, campaign);
-      store.setState({ request: { items, bestiary: bestiary ?? { systemId: system } } });
-    } catch (error) {
-      handleError(error);
-    } finally {
-      setIsReading(false);
-    }
-  }
-
-  return { isReading, importFiles: () => void readChosenFiles() };
 }

@@ -1,3 +1,4 @@
+import { addCombatants, createCharacterTemplate } from '@tableside/core/combat';
 import {
   addTestCharacter,
   createDndBeyondCharacter,
@@ -20,6 +21,12 @@ const PIRATE_FILE = createFile('character', createRoll20Sheet('Meg', ROLL20_PIRA
 const STALKER_FILE = createFile('monster', { html: DND_BEYOND_MONSTER_HTML_2014 });
 const WARDEN_FILE = createFile('monster', createRoll20Sheet('Warden', ROLL20_PIRATE_NPC_VALUES));
 const DAMAGED_FILE = createTextFile('damaged.json', '{"v":1,"kind":"char');
+const STALKER_TEXT = `Reed Stalker
+Large beast, unaligned
+AC 11
+HP 9
+STR 10 DEX 12 CON 10 INT 2 WIS 10 CHA 4
+CR 1/8`;
 
 const seedData = (core, campaign) => addTestCharacter(core, campaign, 'Ysolde Thorn');
 
@@ -91,6 +98,48 @@ test('Update replaces the existing character', async () => {
   expect(screen.getAllByText('Ysolde Thorn')).toHaveLength(1);
 });
 
+test('Update keeps the stored value of a field that the file lacks', async () => {
+  const sheet = createRoll20Sheet('Ysolde Thorn', { ...ROLL20_2014_CHARACTER_VALUES, ac: '' });
+  await importIntoParty([createFile('character', sheet)], { seedData });
+
+  await pressControl(/^Update/);
+  await screen.findByText('Not read');
+
+  expect(screen.getByLabelText('AC')).toHaveDisplayValue('10');
+});
+
+test('Update leaves the HP of a fighting character to the fight', async () => {
+  await importIntoParty([RANGER_FILE], {
+    async seedData(core, campaign) {
+      const character = await addTestCharacter(core, campaign, 'Ysolde Thorn');
+      const templates = [createCharacterTemplate(character)];
+      await core.runCommand(addCombatants, { campaignId: campaign.id, templates });
+    },
+  });
+
+  await pressControl(/^Update/);
+
+  expect(await screen.findByText(/This character is in a fight/)).toBeOnTheScreen();
+});
+
+test('the confirmation names the character as it was saved', async () => {
+  await importIntoParty([CLERIC_FILE]);
+
+  await fillField('Name', 'Brother Odo');
+  await pressControl('Add to party');
+
+  expect(await screen.findByText('Brother Odo was added')).toBeOnTheScreen();
+});
+
+test('Import file is disabled while the picker is open', async () => {
+  const { promise: files, resolve: closePicker } = Promise.withResolvers();
+
+  await importIntoParty(files);
+
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Import file' })).toBeDisabled());
+  closePicker([]);
+});
+
 test('Keep both adds a second character', async () => {
   await importIntoParty([RANGER_FILE], { seedData });
 
@@ -135,7 +184,7 @@ test('Settings imports a file', async () => {
 
 test('Update replaces a pasted monster with the imported one', async () => {
   await openBestiary([STALKER_FILE]);
-  await pasteStatblock('Reed Stalker\nAC 11\nHP 9');
+  await pasteStatblock(STALKER_TEXT);
   await pressControl('Save monster');
   await screen.findByRole('button', { name: 'Add to combat' });
   await pressControl('Back');
@@ -146,6 +195,14 @@ test('Update replaces a pasted monster with the imported one', async () => {
   await screen.findByText('Reed Stalker was updated');
 
   expect(await screen.findByText(/looks like a bed of reeds/)).toBeOnTheScreen();
+});
+
+test('a monster’s unread AC starts empty', async () => {
+  await openBestiary();
+
+  await pasteStatblock(STALKER_TEXT.replace('AC 11', ''));
+
+  expect(await screen.findByLabelText('AC')).toHaveDisplayValue('');
 });
 
 test('a built-in monster cannot be updated', async () => {

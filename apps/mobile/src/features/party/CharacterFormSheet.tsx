@@ -15,6 +15,8 @@ interface CharacterFormSheetProps {
   initialDraft: CharacterDraft;
   /** The dotted paths in `initialDraft.sheet` that start empty, marked as not read. */
   unreadPaths?: readonly string[];
+  /** Leaves the values of `unreadPaths` in their inputs, for the update of a stored character. */
+  keepsUnreadValues?: boolean;
   /** While it is true, the fight holds the character's HP and conditions. */
   isFighting?: boolean;
   submitLabel: string;
@@ -26,6 +28,7 @@ interface CharacterFormSheetProps {
 export function CharacterFormSheet({
   initialDraft,
   unreadPaths = [],
+  keepsUnreadValues = false,
   isFighting = false,
   ...sheetProps
 }: CharacterFormSheetProps): ReactNode {
@@ -39,19 +42,22 @@ export function CharacterFormSheet({
   const markUnreadFields = useEffectEvent(() => {
     for (const path of unreadPaths) {
       const name = `sheet.${path}` as FieldPath<CharacterDraft>;
-      if (typeof form.getValues(name) === 'number')
+      if (!keepsUnreadValues && typeof form.getValues(name) === 'number')
         form.setValue(name, null, { shouldDirty: true });
       form.setError(name, { message: 'Not read' });
     }
   });
   useEffect(() => markUnreadFields(), []);
+  const unreadAdvice = keepsUnreadValues
+    ? 'What is marked keeps its old value.'
+    : 'Fill in what is marked before you save.';
 
   return (
     <FormSheet form={form} {...sheetProps}>
       {unreadPaths.length > 0 && (
         <Notice
           level="warning"
-          message={`${formatCount(unreadPaths.length, 'field')} could not be read. Fill in what is marked before you save.`}
+          message={`${formatCount(unreadPaths.length, 'field')} could not be read. ${unreadAdvice}`}
         />
       )}
       <PortraitField />

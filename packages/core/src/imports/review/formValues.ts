@@ -33,7 +33,9 @@ export function createUpdatedCharacter(
   character: PlayerCharacter,
   draft: CharacterSheetDraft,
 ): CharacterFormValues {
-  const { sheet, unreadPaths } = completeSheet(character.sheet, createPartialSheet(draft));
+  const { sheet } = completeSheet(character.sheet, createPartialSheet(draft));
+  // The stored sheet can have optional fields, such as gear, which no file is expected to hold.
+  const { unreadPaths } = createNewCharacter(draft, character.art);
   const isWounded = character.hp < Math.min(character.sheet.maxHp, sheet.maxHp);
   return {
     values: { ...character, sheet, source: 'import', hp: isWounded ? character.hp : null },

@@ -1,6 +1,10 @@
 import { createDndBeyondCharacter, formatImportFile, createTextFile } from '@tableside/test';
 import { describe, expect, test } from 'vitest';
-import { EMPTY_DND5E_CHARACTER, EMPTY_DND5E_STATBLOCK } from '../../gameSystems/index.ts';
+import {
+  EMPTY_DND5E_CHARACTER,
+  EMPTY_DND5E_STATBLOCK,
+  EMPTY_PIRATE_BORG_CHARACTER,
+} from '../../gameSystems/index.ts';
 import { findExistingCharacter } from './existingRecords.ts';
 import {
   createNewCharacter,
@@ -45,6 +49,15 @@ describe('an update', () => {
     expect(createUpdatedCharacter(CHARACTER, draft).values.sheet).toMatchObject({
       maxHp: 28,
       ac: 17,
+    });
+  });
+
+  test('keeps a pirate’s gear without marking it as unread', () => {
+    const pirate = { ...CHARACTER, sheet: { ...EMPTY_PIRATE_BORG_CHARACTER, gear: 'Rope' } };
+
+    expect(createUpdatedCharacter(pirate, EMPTY_PIRATE_BORG_CHARACTER)).toMatchObject({
+      values: { sheet: { gear: 'Rope' } },
+      unreadPaths: [],
     });
   });
 

@@ -16,6 +16,7 @@ import {
 import { useState, type ReactNode } from 'react';
 import { useActiveCampaign, useAppCore, useGameSystem, useServices } from '../../../hooks/index.ts';
 import { CharacterFormSheet } from '../../party/CharacterFormSheet.tsx';
+import { useFightingCharacters } from '../../party/useFightingCharacters.ts';
 import { DuplicateSheet, type DuplicateChoice } from './DuplicateSheet.tsx';
 import type { ReviewProps } from './reviewProps.ts';
 import { useExistingRecord } from './useExistingRecord.ts';
@@ -29,6 +30,7 @@ export function CharacterReview({
   const { runCommand } = useAppCore();
   const { characterArtOptions } = useGameSystem();
   const campaignId = useActiveCampaign().id;
+  const fightingCharacters = useFightingCharacters();
   const [randomArt] = useState(() => createRandomArt(random, characterArtOptions));
   const [choice, setChoice] = useState<DuplicateChoice | null>(null);
   const existing = useExistingRecord(async ({ reader }) =>
@@ -61,7 +63,7 @@ export function CharacterReview({
     if (target)
       await runCommand(updateCharacter, { characterId: target.id, draft: reviewedValues });
     else await runCommand(addCharacter, { campaignId, draft: reviewedValues });
-    onFinish(target ? 'updated' : 'added');
+    onFinish(target ? 'updated' : 'added', reviewedValues.sheet.name);
   }
 
   return (
@@ -69,6 +71,8 @@ export function CharacterReview({
       title="Review character"
       initialDraft={values}
       unreadPaths={unreadPaths}
+      keepsUnreadValues={target !== null}
+      isFighting={target !== null && fightingCharacters.has(target.id)}
       submitLabel={target ? 'Update character' : 'Add to party'}
       onSubmit={saveCharacter}
       onClose={onCancel}

@@ -90,7 +90,7 @@ export function DuplicateSheet({
           title="Skip"
           subtitle="Changes nothing"
           leading={<IconBadge icon={SkipForward} />}
-          onPress={() => onFinish('skipped')}
+          onPress={() => onFinish('skipped', name)}
         />
       </Column>
     </Sheet>

@@ -17,6 +17,7 @@ import {
 import { Confirmation } from '@tableside/ui/layout';
 import { useState, type ReactNode } from 'react';
 import { useAppCore, useServices } from '../../../hooks/index.ts';
+import { blankFields } from '../../bestiary/form/blankFields.ts';
 import { MonsterFormSheet } from '../../bestiary/form/MonsterFormSheet.tsx';
 import { useMonsters } from '../../bestiary/useMonster.ts';
 import type { BestiaryTarget } from '../importRequest.tsx';
@@ -76,7 +77,7 @@ export function MonsterReview({
   const target = choice === 'update' ? existing : null;
   const statblock = target
     ? createUpdatedStatblock(target.statblock, draft)
-    : completeStatblock(draft);
+    : blankFields(completeStatblock(draft), draft.unreadFields);
 
   async function saveMonster(values: CustomMonsterValues): Promise<void> {
     if (target) {
@@ -86,7 +87,7 @@ export function MonsterReview({
       const monster = await runCommand(addCustomMonster, values);
       bestiary.onSaved?.(monster);
     }
-    onFinish(target ? 'updated' : 'added');
+    onFinish(target ? 'updated' : 'added', values.statblock.name);
   }
 
   return (

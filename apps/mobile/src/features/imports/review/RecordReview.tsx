@@ -1,4 +1,4 @@
-import { getRecordName, type ImportRecord } from '@tableside/core/imports';
+import type { ImportRecord } from '@tableside/core/imports';
 import { useToast } from '@tableside/ui/layout';
 import type { ReactNode } from 'react';
 import type { BestiaryTarget } from '../importRequest.tsx';
@@ -23,9 +23,9 @@ export function RecordReview({ record, bestiary, ...props }: RecordReviewProps):
 export function SingleRecordReview({ onFinish, ...props }: RecordReviewProps): ReactNode {
   const showToast = useToast();
 
-  function finishReview(outcome: ReviewOutcome): void {
-    showToast({ message: `${getRecordName(props.record)} was ${outcome}` });
-    onFinish(outcome);
+  function finishReview(outcome: ReviewOutcome, name: string): void {
+    showToast({ message: `${name} was ${outcome}` });
+    onFinish(outcome, name);
   }
 
   return <RecordReview onFinish={finishReview} {...props} />;

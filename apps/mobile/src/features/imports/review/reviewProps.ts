@@ -1,7 +1,8 @@
 export type ReviewOutcome = 'added' | 'updated' | 'skipped';
 
 export interface ReviewProps {
-  onFinish: (outcome: ReviewOutcome) => void;
+  /** `name` is the record's name after the user's edits. */
+  onFinish: (outcome: ReviewOutcome, name: string) => void;
   /** Called if the user leaves without a decision. */
   onCancel: () => void;
 }
