@@ -1,12 +1,15 @@
 import { addCustomMonster, findMonster } from '@tableside/core/bestiary';
 import { screen, waitFor } from '@testing-library/react-native';
+import { App } from '../../App.tsx';
 import {
   createTestServices,
   fillField,
   pressControl,
   renderApp,
+  renderOnDevice,
   TABLET_WINDOW,
 } from '../../testing/index.ts';
+import { NewMonsterSheet } from './NewMonsterSheet.tsx';
 
 async function openBestiary(options = {}) {
   const app = await renderApp({ initialTab: 'Toolkit', ...options });
@@ -226,4 +229,16 @@ test('New monster opens the unlock sheet after the trial', async () => {
   await pressControl('New monster');
 
   expect(await screen.findByRole('heading', { name: 'Unlock Tableside' })).toBeOnTheScreen();
+});
+
+test('NewMonsterSheet saves no default in place of an unread field', async () => {
+  const draft = { system: 'dnd5e', name: 'Bog Lurker', unreadFields: ['ac', 'abilities'] };
+  const campaignListFooter = <NewMonsterSheet draft={draft} onClose={() => {}} />;
+  await renderOnDevice(<App services={createTestServices()} slots={{ campaignListFooter }} />);
+  await pressControl('I’m the game master');
+  await screen.findAllByText('Not read');
+
+  await pressControl('Save monster');
+
+  expect(await screen.findByText('Enter a whole number from 1 to 40')).toBeOnTheScreen();
 });
