@@ -17,9 +17,10 @@ import Heart from 'lucide-react-native/icons/heart';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Sword from 'lucide-react-native/icons/sword';
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCombatCommand } from '../useCombatCommand.ts';
+import { useIsPhoneLandscape } from '../useIsPhoneLandscape.ts';
 import { formatTargets } from './formatTargets.ts';
 import { Keypad } from './Keypad.tsx';
 import { TargetActionsSheet } from './TargetActionsSheet.tsx';
@@ -33,6 +34,8 @@ const styles = StyleSheet.create({
   // The bar scrolls to the sheet's edges.
   optionBar: { marginHorizontal: -16 },
   options: { gap: 6, paddingHorizontal: 16 },
+  rows: { gap: 4 },
+  columns: { flexDirection: 'row', gap: 20 },
   amount: { fontSize: 52, lineHeight: 60 },
   damageButton: { flex: 2 },
 });
@@ -66,6 +69,7 @@ export function DamageForm({
   const runDamage = useCombatCommand(applyDamage);
   const runHealing = useCombatCommand(applyHealing);
   const saveTempHp = useCombatCommand(setTempHp);
+  const isLandscape = useIsPhoneLandscape();
   const insets = useSafeAreaInsets();
   const freeHeight = useWindowDimensions().height - insets.top - insets.bottom - RESERVED_HEIGHT;
   const [targetIds, setTargetIds] = useState(initialTargetIds);
@@ -138,56 +142,61 @@ export function DamageForm({
       }
       onClose={onClose}
     >
-      <Column gap={4}>
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          style={styles.optionBar}
-          contentContainerStyle={styles.options}
-        >
-          {combat.rolls.map(
-            ({ title, damage }, index) =>
-              damage && (
-                <Chip
-                  key={index}
-                  label={title}
-                  detail={String(damage.amount)}
-                  onPress={() => enterRoll(damage)}
-                />
-              ),
-          )}
-          {children}
-        </ScrollView>
-        <ScrollView
-          nestedScrollEnabled
-          style={{ maxHeight: Math.max(MIN_LIST_HEIGHT, freeHeight) }}
-        >
-          {(isSelecting ? candidates : targets).map((row) => (
-            <TargetRow
-              key={row.id}
-              combatant={row}
-              hpRange={isTarget(row) ? predictHp(row, amount, getHit(row)) : null}
-              onToggle={isSelecting ? () => toggleTarget(row) : undefined}
-              {...(isTarget(row) && getTargetDetails(row))}
-            />
-          ))}
-        </ScrollView>
-        <Text
-          aria-live="polite"
-          variant="numeral"
-          color={amount === 0 ? 'textMuted' : 'text'}
-          isCentered
-          maxFontSizeMultiplier={1}
-          style={styles.amount}
-        >
-          {amount}
-        </Text>
-        <Keypad
-          amount={amount}
-          onChangeAmount={setAmount}
-          onSetTempHp={() => saveTempHp(change, onClose)}
-        />
-      </Column>
+      <View style={isLandscape ? styles.columns : styles.rows}>
+        <Column gap={4} style={isLandscape && commonStyles.fill}>
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            style={styles.optionBar}
+            contentContainerStyle={styles.options}
+          >
+            {combat.rolls.map(
+              ({ title, damage }, index) =>
+                damage && (
+                  <Chip
+                    key={index}
+                    label={title}
+                    detail={String(damage.amount)}
+                    onPress={() => enterRoll(damage)}
+                  />
+                ),
+            )}
+            {children}
+          </ScrollView>
+          <ScrollView
+            nestedScrollEnabled
+            style={{ maxHeight: Math.max(MIN_LIST_HEIGHT, freeHeight) }}
+          >
+            {(isSelecting ? candidates : targets).map((row) => (
+              <TargetRow
+                key={row.id}
+                combatant={row}
+                hpRange={isTarget(row) ? predictHp(row, amount, getHit(row)) : null}
+                onToggle={isSelecting ? () => toggleTarget(row) : undefined}
+                {...(isTarget(row) && getTargetDetails(row))}
+              />
+            ))}
+          </ScrollView>
+          <Text
+            aria-live="polite"
+            variant="numeral"
+            color={amount === 0 ? 'textMuted' : 'text'}
+            isCentered
+            maxFontSizeMultiplier={1}
+            style={styles.amount}
+          >
+            {amount}
+          </Text>
+        </Column>
+        <View style={isLandscape && commonStyles.fill}>
+          <Keypad
+            isCompact={isLandscape}
+            amount={amount}
+            onChangeAmount={setAmount}
+            onSetTempHp={() => saveTempHp(change, onClose)}
+          />
+        </View>
+      </View>
       {isMenuOpen && (
         <TargetActionsSheet
           combat={combat}

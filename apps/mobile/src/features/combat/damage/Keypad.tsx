@@ -1,14 +1,17 @@
 import { MAX_AMOUNT } from '@tableside/core/combat';
 import { Column, commonStyles, Icon, Row, Text, Touchable } from '@tableside/ui/primitives';
-import { createStyleHook } from '@tableside/ui/theme';
+import { createStyleHook, MIN_TOUCH_SIZE } from '@tableside/ui/theme';
 import Delete from 'lucide-react-native/icons/delete';
 import type { ReactNode } from 'react';
 
 const DIGIT_ROWS = [[7, 8, 9], [4, 5, 6], [1, 2, 3], [0]];
 
 const useStyles = createStyleHook(({ colors, borderRadius }) => ({
+  keypad: { alignItems: 'stretch' },
+  fullHeight: { minHeight: 218 },
   digits: { flex: 3.14 },
-  key: { flex: 1, minHeight: 50, borderRadius, backgroundColor: colors.surfaceRaised },
+  digitRow: { flexGrow: 1, alignItems: 'stretch' },
+  key: { flex: 1, minHeight: MIN_TOUCH_SIZE, borderRadius, backgroundColor: colors.surfaceRaised },
 }));
 
 interface KeyProps {
@@ -27,11 +30,12 @@ function Key({ label, onPress, children }: KeyProps): ReactNode {
 
 interface KeypadProps {
   amount: number;
+  isCompact: boolean;
   onChangeAmount: (amount: number) => void;
   onSetTempHp: () => void;
 }
 
-export function Keypad({ amount, onChangeAmount, onSetTempHp }: KeypadProps): ReactNode {
+export function Keypad({ amount, isCompact, onChangeAmount, onSetTempHp }: KeypadProps): ReactNode {
   const styles = useStyles();
 
   function changeAmount(nextAmount: number): void {
@@ -39,10 +43,10 @@ export function Keypad({ amount, onChangeAmount, onSetTempHp }: KeypadProps): Re
   }
 
   return (
-    <Row gap={6}>
+    <Row gap={6} style={[styles.keypad, !isCompact && styles.fullHeight]}>
       <Column gap={6} style={styles.digits}>
         {DIGIT_ROWS.map((digits) => (
-          <Row key={digits.join()} gap={6}>
+          <Row key={digits.join()} gap={6} style={styles.digitRow}>
             {digits.map((digit) => (
               <Key
                 key={digit}
@@ -53,7 +57,7 @@ export function Keypad({ amount, onChangeAmount, onSetTempHp }: KeypadProps): Re
           </Row>
         ))}
       </Column>
-      <Column gap={6} style={[commonStyles.fill, { alignSelf: 'stretch' }]}>
+      <Column gap={6} style={commonStyles.fill}>
         <Key label="Delete digit" onPress={() => changeAmount(amount / 10)}>
           <Icon icon={Delete} />
         </Key>

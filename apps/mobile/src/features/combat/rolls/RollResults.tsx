@@ -14,6 +14,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { ActionChips } from './ActionChips.tsx';
 
 const MAX_HEIGHT_SHARE = 0.28;
+const ONE_ROLL_HEIGHT = 164;
 
 const useStyles = createStyleHook(({ colors, borderRadius }) => ({
   card: {
@@ -85,7 +86,7 @@ export function RollResults({
   combatantId?: string;
 }): ReactNode {
   const styles = useStyles();
-  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_SHARE;
+  const maxHeight = Math.max(ONE_ROLL_HEIGHT, useWindowDimensions().height * MAX_HEIGHT_SHARE);
   const [isDismissed, setIsDismissed] = useState(false);
   const rolls = combat.rolls.filter(
     (roll) => !roll.isLogOnly && (combatantId === undefined || roll.combatantId === combatantId),
@@ -94,7 +95,7 @@ export function RollResults({
 
   return (
     <Entrance effect="fade" style={styles.card}>
-      <ScrollView style={{ maxHeight }} contentContainerStyle={styles.rolls}>
+      <ScrollView nestedScrollEnabled style={{ maxHeight }} contentContainerStyle={styles.rolls}>
         {rolls.map((roll, index) => (
           <RollView key={index} roll={roll} combat={combat} />
         ))}

@@ -5,7 +5,7 @@ import {
   type Combatant,
   type Side,
 } from '@tableside/core/combat';
-import { Text, useHaptics } from '@tableside/ui/primitives';
+import { commonStyles, Text, useHaptics } from '@tableside/ui/primitives';
 import { SCREEN_PADDING } from '@tableside/ui/theme';
 import { Fragment, useCallback, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -73,7 +73,7 @@ export function CombatantList({
   );
 
   return (
-    <Animated.ScrollView ref={scrollViewRef}>
+    <Animated.ScrollView ref={scrollViewRef} style={commonStyles.fill}>
       <View ref={listRef} collapsable={false} style={styles.list}>
         {listRowGroups(combat).map(({ side, combatants }) => (
           <Fragment key={side}>

@@ -2,13 +2,13 @@ import { endCombat, findCombatant, isCreature, type Combat } from '@tableside/co
 import type { GameSystem } from '@tableside/core/gameSystems';
 import { formatCount } from '@tableside/core/text';
 import { Pane } from '@tableside/ui/layout';
-import { Button, EmptyState, IconButton } from '@tableside/ui/primitives';
+import { Button, commonStyles, EmptyState, IconButton } from '@tableside/ui/primitives';
 import { SCREEN_PADDING } from '@tableside/ui/theme';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import Swords from 'lucide-react-native/icons/swords';
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useGameSystem, useUnlockGuard } from '../../../hooks/index.ts';
 import { useAppNavigation } from '../../../navigation/routes.ts';
 import { AddCombatantsSheet } from '../adding/AddCombatantsSheet.tsx';
@@ -21,13 +21,17 @@ import { DamageSheet } from '../gameSystems/index.tsx';
 import { RollResults } from '../rolls/RollResults.tsx';
 import type { CombatState } from '../useCombat.ts';
 import { useCombatCommand } from '../useCombatCommand.ts';
+import { useIsPhoneLandscape } from '../useIsPhoneLandscape.ts';
 import { CombatantList } from './CombatantList.tsx';
 import { PromptCard } from './PromptCard.tsx';
 import { SetupChips } from './SetupChips.tsx';
 import { TurnControls } from './TurnControls.tsx';
 
 const styles = StyleSheet.create({
-  cards: { flexGrow: 0, flexShrink: 0, maxHeight: '60%' },
+  cards: { flexGrow: 0, flexShrink: 0 },
+  bottomCards: { maxHeight: '60%' },
+  sideCards: { maxWidth: '50%' },
+  columns: { flexDirection: 'row' },
   cardList: { gap: 6, paddingHorizontal: SCREEN_PADDING, paddingTop: 4 },
 });
 
@@ -55,6 +59,7 @@ export function TrackerPane({
 }): ReactNode {
   const gameSystem = useGameSystem();
   const navigation = useAppNavigation();
+  const isLandscape = useIsPhoneLandscape();
   const guardEditor = useUnlockGuard();
   const runEndCombat = useCombatCommand(endCombat);
   const [sheetName, setSheetName] = useState<'add' | 'menu' | 'initiative' | 'log' | null>(null);
@@ -96,15 +101,18 @@ export function TrackerPane({
       }
     >
       {hasCombatants ? (
-        <>
+        <View style={[commonStyles.fill, isLandscape && styles.columns]}>
           <CombatantList combat={combat} onOpenCombatant={setOpenedId} onOpenDamage={setTargetIds}>
             <SetupChips combat={combat} onOpenInitiative={() => setSheetName('initiative')} />
           </CombatantList>
-          <ScrollView style={styles.cards} contentContainerStyle={styles.cardList}>
+          <ScrollView
+            style={[styles.cards, isLandscape ? styles.sideCards : styles.bottomCards]}
+            contentContainerStyle={styles.cardList}
+          >
             {showsRolls && <RollResults key={revision} combat={combat} />}
             <PromptCard combat={combat} />
           </ScrollView>
-        </>
+        </View>
       ) : (
         <EmptyState figure="crossed-swords" title="Who is looking for a fight?">
           <Button label="Add combatants" variant="primary" icon={Plus} onPress={openAddSheet} />
