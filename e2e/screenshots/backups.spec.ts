@@ -1,4 +1,5 @@
 import { USER_DATABASE_PATH } from '@tableside/core/database';
+import { updateSettings } from '@tableside/core/settings';
 import { createSampleCampaign } from '@tableside/dev/sampleCampaign';
 import { pressControl } from '../support/index.ts';
 import { defineScenario } from './capture.ts';
@@ -40,6 +41,35 @@ defineScenario('backups', async ({ system, startTable, capturePage }) => {
   await capturePage(gm, 'list');
   await pressControl(gm, /Daily/);
   await capturePage(gm, 'restore');
+});
+
+/** Runs in the page. It drops every file write after the first `writeCount`, so an export stalls. */
+function stallFileWrites(writeCount) {
+  const { send } = WebSocket.prototype;
+  let remainingCount = writeCount;
+  WebSocket.prototype.send = function (bytes) {
+    const isWrite = new TextDecoder().decode(bytes).includes('appendFile');
+    if (!isWrite || remainingCount-- > 0) send.call(this, bytes);
+  };
+}
+
+defineScenario('exportProgress', async ({ system, startTable, capturePage }) => {
+  const { gm } = await startTable({ seedData: (core) => createSampleCampaign(core, system) });
+  await pressControl(gm, 'Settings');
+  await gm.evaluate(stallFileWrites, 8);
+  await pressControl(gm, /Never exported/);
+  await gm.getByText(/^[4-9]\d%$/).waitFor();
+  await capturePage(gm, 'packing');
+});
+
+defineScenario('backupsEmpty', async ({ system, startTable, capturePage }) => {
+  const { gm } = await startTable({
+    seedData: (core) => core.runCommand(updateSettings, { role: 'gm', defaultSystem: system }),
+  });
+  await pressControl(gm, 'Settings');
+  await pressControl(gm, /^Backups/);
+  await gm.getByText('No backups yet').waitFor();
+  await capturePage(gm, 'list');
 });
 
 defineScenario('recovery', async ({ system, startTable, capturePage }) => {

@@ -1,3 +1,4 @@
+import { win32 } from 'node:path';
 import { addTestNpc, createActiveCampaign, writeTestImage } from '@tableside/test';
 import { getTableColumns, getTableName, isTable } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
@@ -85,12 +86,24 @@ test('an archive holds nothing that its campaign does not use', async () => {
   expect(await readDeviceContent(freshCore)).toEqual(expectedContent);
 });
 
-test('an archive that was zipped again inside a directory imports the same', async () => {
+test.each([
+  [
+    'macOS',
+    (entries) => ({
+      '__MACOSX/Król/._manifest.json': Uint8Array.of(0),
+      Król: { '.DS_Store': Uint8Array.of(0), ...entries },
+    }),
+  ],
+  [
+    'PowerShell',
+    (entries) =>
+      Object.fromEntries(
+        Object.entries(entries).map(([path, bytes]) => [win32.join('Crown', path), bytes]),
+      ),
+  ],
+])('an archive that was zipped again as %s does imports the same', async (_tool, moveEntries) => {
   const { core, campaign } = await createSourceDevice();
-  const bytes = editEntries(await exportBytes(core, campaign), (entries) => ({
-    '__MACOSX/Crown/._manifest.json': Uint8Array.of(0),
-    Crown: entries,
-  }));
+  const bytes = editEntries(await exportBytes(core, campaign), moveEntries);
   const freshCore = await openFreshDevice();
 
   await importBytes(freshCore, bytes);

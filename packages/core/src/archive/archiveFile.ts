@@ -13,9 +13,11 @@ import {
   MAX_ARCHIVE_BYTES,
   type Manifest,
 } from './format.ts';
-import { computeChecksum, hasZipSignature, listZipPaths, unzipPaths } from './zipReader.ts';
+import type { ZipEntry } from './zipDirectory.ts';
+import { computeChecksum, hasZipSignature, listZipEntries, unpackEntry } from './zipReader.ts';
 
 const UNRECOGNISED_MESSAGE = `This is not a Tableside campaign. Choose a file that ends in ${ARCHIVE_EXTENSION}.`;
+const NESTED_ARCHIVE_MESSAGE = `This is a ZIP file with a campaign inside. Unzip it, then choose the file that ends in ${ARCHIVE_EXTENSION}.`;
 const NEWER_VERSION_MESSAGE =
   'This campaign was exported by a newer version of Tableside. Update the app to import it.';
 const UNREADABLE_MESSAGE =
@@ -25,11 +27,11 @@ export type ArchiveSource = Pick<ExternalFile, 'byteLength' | 'readBytes'>;
 
 export interface ArchiveFile {
   manifest: Manifest;
-  /** Throws if one of `paths` is missing or does not match its checksum. */
-  readEntries(paths: readonly string[]): Map<string, Uint8Array>;
+  /** Throws if the entry at `path` is missing or does not match its checksum. */
+  readEntry(path: string): Uint8Array;
 }
 
-export function parseJsonEntry(path: string, bytes: Uint8Array = new Uint8Array()): unknown {
+export function parseJsonEntry(path: string, bytes: Uint8Array): unknown {
   try {
     return JSON.parse(strFromU8(bytes));
   } catch (cause) {
@@ -48,35 +50,39 @@ function parseManifest(value: unknown): Manifest {
   return manifest;
 }
 
+/** An archive that was unpacked and zipped again has its manifest inside a directory. */
+function getManifestEntry(entries: readonly ZipEntry[]): ZipEntry {
+  const manifestEntry = entries.find(({ path }) => `/${path}`.endsWith(`/${MANIFEST_PATH}`));
+  if (manifestEntry !== undefined) return manifestEntry;
+
+  const hasNestedArchive = entries.some(({ path }) => path.endsWith(ARCHIVE_EXTENSION));
+  throw new UserFacingError(hasNestedArchive ? NESTED_ARCHIVE_MESSAGE : UNRECOGNISED_MESSAGE);
+}
+
 export async function openArchiveFile(source: ArchiveSource): Promise<ArchiveFile> {
   checkByteCount(source.byteLength, MAX_ARCHIVE_BYTES);
   const zipBytes = await source.readBytes().catch((cause: unknown) => {
     throw new UserFacingError(UNREADABLE_MESSAGE, { cause });
   });
 
-  // An archive that was unpacked and zipped again has its files in one directory.
-  const zipPaths = hasZipSignature(zipBytes) ? listZipPaths(zipBytes) : [];
-  const manifestPath = zipPaths.find((path) => `/${path}`.endsWith(`/${MANIFEST_PATH}`));
-  if (manifestPath === undefined) throw new UserFacingError(UNRECOGNISED_MESSAGE);
-  const resolvePath = (path: string): string => manifestPath.slice(0, -MANIFEST_PATH.length) + path;
+  if (!hasZipSignature(zipBytes)) throw new UserFacingError(UNRECOGNISED_MESSAGE);
 
-  const manifestBytes = unzipPaths(zipBytes, [manifestPath])[manifestPath];
-  const manifest = parseManifest(parseJsonEntry(MANIFEST_PATH, manifestBytes));
+  const entries = listZipEntries(zipBytes);
+  const manifestEntry = getManifestEntry([...entries.values()]);
+  const manifest = parseManifest(parseJsonEntry(MANIFEST_PATH, unpackEntry(manifestEntry)));
+  const pathPrefix = manifestEntry.path.slice(0, -MANIFEST_PATH.length);
 
-  function verifyEntry(path: string, bytes: Uint8Array | undefined): Uint8Array {
+  function readEntry(path: string): Uint8Array {
     const subject = path.endsWith('.json') ? path : 'a picture';
-    if (bytes === undefined) throw createDamagedError(`${subject} is missing`);
+    const entry = entries.get(pathPrefix + path);
+    if (entry === undefined) throw createDamagedError(`${subject} is missing`);
+
+    const bytes = unpackEntry(entry);
     if (computeChecksum(bytes) !== manifest.checksums[path]) {
       throw createDamagedError(`${subject} has changed since the export`);
     }
     return bytes;
   }
 
-  return {
-    manifest,
-    readEntries(paths) {
-      const entries = unzipPaths(zipBytes, paths.map(resolvePath));
-      return new Map(paths.map((path) => [path, verifyEntry(path, entries[resolvePath(path)])]));
-    },
-  };
+  return { manifest, readEntry };
 }

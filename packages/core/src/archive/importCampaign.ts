@@ -1,14 +1,10 @@
 import type { Campaign } from '../campaign/index.ts';
 import type { RunCommand } from '../commands/index.ts';
-import { splitIntoBatches } from '../database/index.ts';
 import { listStoredImages } from '../images/index.ts';
 import type { FileStore } from '../services/index.ts';
 import type { ProgressListener } from './format.ts';
 import type { CampaignArchive } from './readArchive.ts';
 import { storeCampaignRows, type ImportMode } from './storeCampaignRows.ts';
-
-/** Each batch is held in memory, and costs one pass over the ZIP directory. */
-const IMAGE_BATCH_SIZE = 16;
 
 /**
  * Stores all of `archive` or nothing, and selects the campaign. The caller must then reopen the
@@ -26,12 +22,10 @@ export async function importCampaign(
   const writtenPaths: string[] = [];
 
   try {
-    for (const paths of splitIntoBatches(newImagePaths, IMAGE_BATCH_SIZE)) {
-      for (const [path, bytes] of archive.file.readEntries(paths)) {
-        onProgress(writtenPaths.length / newImagePaths.length);
-        await fileStore.writeFile(path, bytes);
-        writtenPaths.push(path);
-      }
+    for (const path of newImagePaths) {
+      onProgress(writtenPaths.length / newImagePaths.length);
+      await fileStore.writeFile(path, archive.file.readEntry(path));
+      writtenPaths.push(path);
     }
     onProgress(1);
     return await runCommand(storeCampaignRows, { archive, mode });

@@ -55,6 +55,7 @@ test.each([
   ['an empty file', () => new Uint8Array(), 'not a Tableside campaign'],
   ['a text file', () => strToU8('{"v":1}'), 'not a Tableside campaign'],
   ['another ZIP file', () => zipSync({ 'a.txt': strToU8('a') }), 'not a Tableside campaign'],
+  ['an archive inside a ZIP file', () => zipSync({ 'a.tableside': validBytes }), 'Unzip it'],
   ['a truncated archive', () => validBytes.slice(0, -200), 'damaged: it is incomplete'],
   ['a newer format', () => editManifest({ version: 2, checksums: null }), 'newer version'],
   ['a newer schema', () => editManifest({ schemaVersion: 999 }), 'newer version'],

@@ -58,7 +58,7 @@ function checkRows(tableName: string, rows: unknown, shape: z.ZodRawShape): asse
 
 function readTableRows(file: ArchiveFile, table: TableInfo): TableRows {
   const path = getTablePath(table.name);
-  const rows = parseJsonEntry(path, file.readEntries([path]).get(path));
+  const rows = parseJsonEntry(path, file.readEntry(path));
   const typeSchemas = table.columns.map(
     (column) => [column.name, createTypeSchema(column)] as const,
   );

@@ -1,7 +1,6 @@
 /** The figures that screens draw outside game content. The content build bundles each of them. */
 export const INTERFACE_FIGURES = [
   'aerial-signal',
-  'backup',
   'black-book',
   'broken-shield',
   'campfire',
@@ -15,6 +14,7 @@ export const INTERFACE_FIGURES = [
   'dungeon-gate',
   'giant-squid',
   'hooded-figure',
+  'locked-chest',
   'magnifying-glass',
   'open-treasure-chest',
   'padlock',

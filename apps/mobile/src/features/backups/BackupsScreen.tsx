@@ -39,9 +39,9 @@ export function BackupsScreen({ navigation }: RootScreenProps<'Backups'>): React
       {backups === undefined && <LoadingState />}
       {backups?.length === 0 && (
         <EmptyState
-          figure="backup"
+          figure="locked-chest"
           title="No backups yet"
-          message="Once you have a campaign, one is made on each day that you open the app."
+          message="Once you have a campaign, a backup is made on each day that you open the app."
         >
           {backUpButton}
         </EmptyState>
