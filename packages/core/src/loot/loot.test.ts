@@ -96,6 +96,15 @@ test('splitCoins leaves unclaimed only what it cannot divide', async () => {
   expect(await listClaims(null)).toEqual(['Coins: 1 cp', 'Ruby: 50 gp']);
 });
 
+test('splitCoins copies the notes of the coins to each share', async () => {
+  const { core, campaign, runSplit } = await createParty({ name: '30 gp', notes: 'Counterfeit' });
+
+  await runSplit();
+
+  const items = await listLoot(core.reader, campaign.id);
+  expect(items.map(({ notes }) => notes)).toEqual(['Counterfeit', 'Counterfeit', 'Counterfeit']);
+});
+
 test('a second split adds to the same purse', async () => {
   const { core, campaign, characterId, listClaims, runSplit } = await createParty({
     name: '30 gp',

@@ -3,14 +3,14 @@ import { createIntegerSchema, createTextSchema, MAX_NAME_LENGTH } from '../valid
 
 const MAX_LOOT_NAME_LENGTH = 200;
 const MAX_QUANTITY = 9_999_999;
-const MAX_NOTES_LENGTH = 5_000;
+export const MAX_LOOT_NOTES_LENGTH = 5_000;
 
 export const lootDraftSchema = z.object({
   name: createTextSchema(MAX_LOOT_NAME_LENGTH).min(1, 'Enter a name'),
   qty: createIntegerSchema(1, MAX_QUANTITY),
   /** The value of one unit as free text, such as "50 gp" or "priceless". It may be empty. */
   value: createTextSchema(MAX_NAME_LENGTH),
-  notes: createTextSchema(MAX_NOTES_LENGTH),
+  notes: createTextSchema(MAX_LOOT_NOTES_LENGTH),
   /** A character's id. */
   claimedBy: z.string().nullable(),
   source: z.enum(['manual', 'table', 'ai']),

@@ -3,7 +3,7 @@ import { defineCommand } from '../commands/index.ts';
 import { getGameSystem } from '../gameSystems/index.ts';
 import { createId } from '../random/index.ts';
 import { storeLootChange, type LootChange } from './commands.ts';
-import type { LootItem } from './lootItem.ts';
+import { MAX_LOOT_NOTES_LENGTH, type LootItem } from './lootItem.ts';
 import {
   divideAmount,
   isCoinItem,
@@ -14,9 +14,15 @@ import {
 import { formatMoney } from './money.ts';
 import { listLoot } from './queries.ts';
 
+function mergeNotes(items: readonly LootItem[]): string {
+  const distinctNotes = new Set(items.map(({ notes }) => notes).filter((notes) => notes !== ''));
+  return [...distinctNotes].join('\n').slice(0, MAX_LOOT_NOTES_LENGTH);
+}
+
 /**
- * Adds an equal share of the unclaimed coins to the purse of each of `characterIds`. The remainder
- * stays unclaimed. Returns the input with which `revertLootChange` reverts the split.
+ * Adds an equal share of the unclaimed coins, and their notes, to the purse of each of
+ * `characterIds`. The remainder stays unclaimed. Returns the input with which `revertLootChange`
+ * reverts the split.
  */
 export const splitCoins = defineCommand({
   topics: ['loot'],
@@ -26,8 +32,8 @@ export const splitCoins = defineCommand({
   ): Promise<LootChange> {
     const { currency } = getGameSystem((await getCampaign(transaction, campaignId)).system).party;
     const items = await listLoot(transaction, campaignId);
-    const removedItems = selectUnclaimedCoins(currency, items);
-    const shares = divideAmount(sumLootAmounts(currency, removedItems), characterIds.length);
+    const coinItems = selectUnclaimedCoins(currency, items);
+    const shares = divideAmount(sumLootAmounts(currency, coinItems), characterIds.length);
 
     function createPurse(claimedBy: string | null, amount: number, notes = ''): LootItem {
       return {
@@ -44,12 +50,14 @@ export const splitCoins = defineCommand({
     }
 
     const purses = items.filter((item) => item.name === PURSE_NAME && isCoinItem(currency, item));
+    const removedItems = [...coinItems];
     const addedItems: LootItem[] = [];
     for (const characterId of characterIds) {
       const purse = purses.find(({ claimedBy }) => claimedBy === characterId);
       const ownedAmount = purse ? sumLootAmounts(currency, [purse]) : 0;
       if (purse) removedItems.push(purse);
-      addedItems.push(createPurse(characterId, ownedAmount + shares.shareAmount, purse?.notes));
+      const notes = mergeNotes(purse ? [purse, ...coinItems] : coinItems);
+      addedItems.push(createPurse(characterId, ownedAmount + shares.shareAmount, notes));
     }
     if (shares.remainingAmount > 0) addedItems.push(createPurse(null, shares.remainingAmount));
 

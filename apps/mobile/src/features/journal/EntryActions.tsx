@@ -8,6 +8,7 @@ import {
 import { Button, commonStyles, Row } from '@tableside/ui/primitives';
 import Cast from 'lucide-react-native/icons/cast';
 import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
 import { useAppCore } from '../../hooks/index.ts';
 import { DeleteButton } from '../campaigns/records/DeleteButton.tsx';
 import { useShowHandout } from '../handouts/useShowHandout.ts';
@@ -21,6 +22,7 @@ interface EntryActionsProps {
 export function EntryActions({ draft, onDeleted }: EntryActionsProps): ReactNode {
   const { journalAutosave } = useAppCore();
   const showHandout = useShowHandout();
+  const isUnsaved = useStore(journalAutosave.store, (drafts) => drafts.has(draft.id));
 
   return (
     <Row style={commonStyles.grow}>
@@ -35,6 +37,7 @@ export function EntryActions({ draft, onDeleted }: EntryActionsProps): ReactNode
           journalAutosave.discardDraft(draft.id);
           onDeleted();
         }}
+        onRestored={isUnsaved ? () => journalAutosave.editEntry(draft) : undefined}
       />
       <ShareHandoutButton createHandout={() => createJournalHandout(draft)} />
       <Button

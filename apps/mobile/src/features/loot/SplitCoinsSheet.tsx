@@ -5,7 +5,6 @@ import {
   selectUnclaimedCoins,
   splitCoins,
   sumLootAmounts,
-  type LootChange,
   type LootItem,
 } from '@tableside/core/loot';
 import type { PlayerCharacter } from '@tableside/core/party';
@@ -15,7 +14,8 @@ import { SwitchRow } from '@tableside/ui/forms';
 import { Sheet, useToast } from '@tableside/ui/layout';
 import { Button, Column, commonStyles, Text } from '@tableside/ui/primitives';
 import { useState, type ReactNode } from 'react';
-import { useActiveCampaign, useCommand, useGameSystem } from '../../hooks/index.ts';
+import { useActiveCampaign, useAppCore, useCommand, useGameSystem } from '../../hooks/index.ts';
+import { useSingleFlight } from '../campaigns/records/useSingleFlight.ts';
 
 interface SplitCoinsSheetProps {
   items: readonly LootItem[];
@@ -26,7 +26,7 @@ interface SplitCoinsSheetProps {
 export function SplitCoinsSheet({ items, party, onClose }: SplitCoinsSheetProps): ReactNode {
   const campaignId = useActiveCampaign().id;
   const { currency } = useGameSystem().party;
-  const runSplit = useCommand(splitCoins);
+  const { runCommand } = useAppCore();
   const runRevert = useCommand(revertLootChange);
   const showToast = useToast();
   const [characterIds, setCharacterIds] = useState(party.map(({ id }) => id));
@@ -40,13 +40,14 @@ export function SplitCoinsSheet({ items, party, onClose }: SplitCoinsSheetProps)
     setCharacterIds(hasShare ? [...otherIds, characterId] : otherIds);
   }
 
-  function offerUndo(change: LootChange): void {
+  const runSplit = useSingleFlight(async () => {
+    const change = await runCommand(splitCoins, { campaignId, characterIds });
     onClose();
     showToast({
       message: `Each share is ${shareText}`,
       action: { label: 'Undo', onPress: () => runRevert(change) },
     });
-  }
+  });
 
   return (
     <Sheet
@@ -58,7 +59,7 @@ export function SplitCoinsSheet({ items, party, onClose }: SplitCoinsSheetProps)
           variant="primary"
           disabled={shareAmount === 0}
           style={commonStyles.fill}
-          onPress={() => runSplit({ campaignId, characterIds }, offerUndo)}
+          onPress={runSplit}
         />
       }
       onClose={onClose}

@@ -3,7 +3,8 @@ import { useToast } from '@tableside/ui/layout';
 import { IconButton } from '@tableside/ui/primitives';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { useCommand } from '../../../hooks/index.ts';
+import { useAppCore, useCommand } from '../../../hooks/index.ts';
+import { useSingleFlight } from './useSingleFlight.ts';
 
 interface DeleteButtonProps<Deletion> {
   label: string;
@@ -11,29 +12,27 @@ interface DeleteButtonProps<Deletion> {
   recordName: string;
   deleteCommand: Command<string, Deletion>;
   restoreCommand: Command<Deletion>;
-  /** Awaited before the deletion. It must not reject. */
+  /** Awaited before the deletion. */
   prepareDeletion?: () => Promise<void>;
   onDeleted: () => void;
+  onRestored?: () => void;
 }
 
 /** Deletes a record without asking, and offers Undo. */
 export function DeleteButton<Deletion>(props: DeleteButtonProps<Deletion>): ReactNode {
-  const runDelete = useCommand(props.deleteCommand);
+  const { runCommand } = useAppCore();
   const runRestore = useCommand(props.restoreCommand);
   const showToast = useToast();
 
-  function offerUndo(deletion: Deletion): void {
+  const deleteRecord = useSingleFlight(async () => {
+    await props.prepareDeletion?.();
+    const deletion = await runCommand(props.deleteCommand, props.recordId);
     props.onDeleted();
     showToast({
       message: `${props.recordName} was deleted`,
-      action: { label: 'Undo', onPress: () => runRestore(deletion) },
+      action: { label: 'Undo', onPress: () => runRestore(deletion, props.onRestored) },
     });
-  }
-
-  async function deleteRecord(): Promise<void> {
-    await props.prepareDeletion?.();
-    runDelete(props.recordId, offerUndo);
-  }
+  });
 
   return (
     <IconButton
@@ -41,7 +40,7 @@ export function DeleteButton<Deletion>(props: DeleteButtonProps<Deletion>): Reac
       icon={Trash}
       variant="secondaryDanger"
       size={48}
-      onPress={() => void deleteRecord()}
+      onPress={deleteRecord}
     />
   );
 }
