@@ -1,3 +1,4 @@
+import { saveJournalEntry } from '@tableside/core/journal';
 import { createSampleCampaign } from '@tableside/dev/sampleCampaign';
 import { createActiveCampaign } from '@tableside/test';
 import { expect, fillField, pressControl, test, VIEWPORTS } from '../support/index.ts';
@@ -17,6 +18,25 @@ test('a formatted journal entry survives a restart', async ({ startTable }) => {
   await pressControl(gm, /^Ambush/);
 
   await expect(editor.locator('b')).toHaveText('ferryman');
+});
+
+test('scrolling the journal reaches the oldest of 120 entries', async ({ startTable }) => {
+  const { gm } = await startTable({
+    async seedData(core) {
+      const campaignId = (await createActiveCampaign(core)).id;
+      for (let index = 0; index < 120; index++) {
+        core.services.clock.advance(1);
+        const entry = { id: `entry-${index}`, campaignId, title: `Day ${index}`, body: '' };
+        await core.runCommand(saveJournalEntry, entry);
+      }
+    },
+  });
+  await gm.getByText('Day 118').hover();
+
+  await expect(async () => {
+    await gm.mouse.wheel(0, 5000);
+    await expect(gm.getByText('Day 0')).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [0] });
 });
 
 test('an exported campaign opens on a fresh install', async ({ startTable }) => {

@@ -14,11 +14,14 @@ const styles = StyleSheet.create({
   item: { paddingHorizontal: ITEM_GAP / 2, paddingBottom: ITEM_GAP },
 });
 
-interface ItemListProps<Item> {
+export interface ItemListProps<Item> {
   items: readonly Item[];
   header?: ReactElement;
   columnCount?: number;
+  /** Determines how many rows the first frame renders. */
+  estimatedItemHeight?: number;
   renderItem: (item: Item) => ReactNode;
+  onEndReached?: () => void;
 }
 
 /** A virtualised list that fills its parent. */
@@ -26,7 +29,9 @@ export function ItemList<Item extends { id: string }>({
   items,
   header,
   columnCount = 1,
+  estimatedItemHeight = ESTIMATED_ITEM_HEIGHT,
   renderItem,
+  onEndReached,
 }: ItemListProps<Item>): ReactNode {
   const { width, height } = useWindowDimensions();
   return (
@@ -38,13 +43,14 @@ export function ItemList<Item extends { id: string }>({
       keyExtractor={(item) => item.id}
       numColumns={columnCount}
       recycleItems={false}
-      estimatedItemSize={ESTIMATED_ITEM_HEIGHT}
+      estimatedItemSize={estimatedItemHeight}
       estimatedListSize={{ width, height }}
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={header && <View style={styles.item}>{header}</View>}
       renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
       style={commonStyles.fill}
       contentContainerStyle={styles.content}
+      onEndReached={onEndReached}
     />
   );
 }

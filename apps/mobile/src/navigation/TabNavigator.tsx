@@ -13,9 +13,12 @@ import { CombatScreen } from '../features/combat/CombatScreen.tsx';
 import { DisplayBar } from '../features/displayBar/DisplayBar.tsx';
 import { SessionScreen } from '../features/session/SessionScreen.tsx';
 import { ToolkitScreen } from '../features/toolkit/ToolkitScreen.tsx';
-import { useActiveCampaign, useCommand } from '../hooks/index.ts';
+import { useActiveCampaign, useCommand, useServices } from '../hooks/index.ts';
 import type { TabRoutes } from './routes.ts';
 import { BottomPanel, TabBar, TabRail } from './TabBar.tsx';
+
+/** The commit waits for the disk, so it must not be queued before the first screen's queries. */
+const MARK_PLAYED_DELAY_MS = 500;
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -39,7 +42,11 @@ export function TabNavigator(): ReactNode {
   const { hasRail } = useWindowLayout();
   const campaignId = useActiveCampaign().id;
   const markPlayed = useCommand(markCampaignPlayed);
-  useEffect(() => markPlayed(campaignId), [markPlayed, campaignId]);
+  const { clock } = useServices();
+  useEffect(
+    () => clock.setTimer(() => markPlayed(campaignId), MARK_PLAYED_DELAY_MS),
+    [clock, markPlayed, campaignId],
+  );
 
   return (
     <View style={commonStyles.fill}>

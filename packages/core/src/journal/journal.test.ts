@@ -3,8 +3,10 @@ import { expect, test } from 'vitest';
 import {
   AUTOSAVE_DELAY_MS,
   findJournalEntry,
+  listJournalExcerpts,
   MAX_JOURNAL_BODY_LENGTH,
   normalizeEditorHtml,
+  saveJournalEntry,
 } from './index.ts';
 
 async function openJournal() {
@@ -84,4 +86,17 @@ test('normalizeEditorHtml removes a pasted image', () => {
 
 test('normalizeEditorHtml removes a pasted colour', () => {
   expect(normalizeEditorHtml('<p><span style="color:#fff">Pale</span></p>')).toBe('<p>Pale</p>');
+});
+
+test('listJournalExcerpts returns only the most recently edited entries', async () => {
+  const core = await openTestCore();
+  const campaignId = (await createActiveCampaign(core)).id;
+  for (const id of ['first', 'second', 'third']) {
+    core.services.clock.advance(1);
+    await core.runCommand(saveJournalEntry, { id, campaignId, title: '', body: '' });
+  }
+
+  const excerpts = await listJournalExcerpts(core.reader, campaignId, 2);
+
+  expect(excerpts.map(({ id }) => id)).toEqual(['third', 'second']);
 });

@@ -1,21 +1,34 @@
 import { desc, eq, sql } from 'drizzle-orm';
 import type { Reader } from '../database/index.ts';
-import { MAX_JOURNAL_BODY_LENGTH, type JournalEntry, type JournalSummary } from './journalEntry.ts';
+import type { JournalEntry, JournalSummary } from './journalEntry.ts';
 import { journalEntryTable } from './tables.ts';
 
-/** Lists the entries, most recently edited first, with `plainText` cut at `maxTextLength`. */
-export function listJournalEntries(
-  reader: Reader,
-  campaignId: string,
-  maxTextLength = MAX_JOURNAL_BODY_LENGTH,
-): Promise<JournalSummary[]> {
-  const { id, title, updatedAt } = journalEntryTable;
-  const plainText = sql<string>`substr(${journalEntryTable.plainText}, 1, ${maxTextLength})`;
+export const JOURNAL_EXCERPT_LENGTH = 160;
+
+const { id, title, plainText, updatedAt } = journalEntryTable;
+
+/** Lists the entries with their whole text, most recently edited first. */
+export function listJournalEntries(reader: Reader, campaignId: string): Promise<JournalSummary[]> {
   return reader
     .select({ id, title, plainText, updatedAt })
     .from(journalEntryTable)
     .where(eq(journalEntryTable.campaignId, campaignId))
     .orderBy(desc(updatedAt));
+}
+
+/** Lists the `maxCount` most recently edited entries with the start of their text. */
+export function listJournalExcerpts(
+  reader: Reader,
+  campaignId: string,
+  maxCount: number,
+): Promise<JournalSummary[]> {
+  const excerpt = sql<string>`substr(${plainText}, 1, ${JOURNAL_EXCERPT_LENGTH})`;
+  return reader
+    .select({ id, title, plainText: excerpt, updatedAt })
+    .from(journalEntryTable)
+    .where(eq(journalEntryTable.campaignId, campaignId))
+    .orderBy(desc(updatedAt))
+    .limit(maxCount);
 }
 
 export async function findJournalEntry(

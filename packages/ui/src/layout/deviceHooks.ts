@@ -8,12 +8,15 @@ export interface WindowLayout {
   isWide: boolean;
   /** The tabs are in a rail, which also saves height on a phone in landscape. */
   hasRail: boolean;
+  /** A phone in landscape, where controls share a row to leave height for the content. */
+  isShort: boolean;
 }
 
 export function useWindowLayout(): WindowLayout {
   const { width, height } = useWindowDimensions();
   const isWide = width >= WIDE_LAYOUT_MIN_WIDTH;
-  return { isWide, hasRail: isWide || width > height };
+  const isShort = !isWide && width > height;
+  return { isWide, hasRail: isWide || isShort, isShort };
 }
 
 /** Calls `onChange` when the app enters the background or returns from it. */

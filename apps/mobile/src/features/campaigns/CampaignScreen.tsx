@@ -1,10 +1,11 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { formatCount } from '@tableside/core/text';
-import { Screen } from '@tableside/ui/layout';
+import { Screen, useWindowLayout } from '@tableside/ui/layout';
 import { IconButton, SegmentBar, type ChipOption } from '@tableside/ui/primitives';
 import Library from 'lucide-react-native/icons/library-big';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ComponentType, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useActiveCampaign, useGameSystem } from '../../hooks/index.ts';
 import { useAppNavigation, type CampaignSegment, type TabRoutes } from '../../navigation/routes.ts';
 import { JournalSegment } from '../journal/JournalSegment.tsx';
@@ -29,6 +30,9 @@ const SEGMENT_COMPONENTS: Record<CampaignSegment, ComponentType<SegmentProps>> =
   party: PartySegment,
 };
 
+// It balances the bar's bottom padding, so that the segments align with the header's buttons.
+const styles = StyleSheet.create({ headerSegments: { paddingTop: 8 } });
+
 export function CampaignScreen({
   route,
   navigation,
@@ -39,6 +43,15 @@ export function CampaignScreen({
   const characterCount = useParty()?.length ?? 0;
   const segment = route.params?.segment ?? 'journal';
   const Segment = SEGMENT_COMPONENTS[segment];
+  const { isShort } = useWindowLayout();
+
+  const segmentBar = (
+    <SegmentBar
+      segments={SEGMENTS}
+      value={segment}
+      onChange={(nextSegment) => navigation.replaceParams({ segment: nextSegment })}
+    />
+  );
 
   return (
     <Screen
@@ -46,16 +59,13 @@ export function CampaignScreen({
       subtitle={`${gameSystem.name} · ${formatCount(characterCount, 'character')}`}
       actions={
         <>
+          {isShort && <View style={styles.headerSegments}>{segmentBar}</View>}
           <IconButton label="All campaigns" icon={Library} onPress={() => navigate('Campaigns')} />
           <IconButton label="Settings" icon={Settings} onPress={() => navigate('Settings')} />
         </>
       }
     >
-      <SegmentBar
-        segments={SEGMENTS}
-        value={segment}
-        onChange={(nextSegment) => navigation.replaceParams({ segment: nextSegment })}
-      />
+      {!isShort && segmentBar}
       <LockedNotice />
       <Segment
         selectedId={route.params?.recordId}

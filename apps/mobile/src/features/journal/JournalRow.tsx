@@ -1,10 +1,14 @@
-import { formatJournalTitle, type JournalSummary } from '@tableside/core/journal';
+import {
+  formatJournalTitle,
+  JOURNAL_EXCERPT_LENGTH,
+  type JournalSummary,
+} from '@tableside/core/journal';
 import { capitalizeText, formatTimeAgo } from '@tableside/core/text';
 import { commonStyles, Row, Text, Touchable } from '@tableside/ui/primitives';
 import { createStyleHook } from '@tableside/ui/theme';
 import type { ReactNode } from 'react';
 
-export const EXCERPT_LENGTH = 160;
+export const ESTIMATED_ROW_HEIGHT = 108;
 
 const useStyles = createStyleHook(({ colors, borderRadius }) => ({
   row: { gap: 4, padding: 14, borderRadius, backgroundColor: colors.surface },
@@ -35,7 +39,7 @@ export function JournalRow({ entry, now, isSelected, onPress }: JournalRowProps)
         </Text>
       </Row>
       <Text variant="document" color="textMuted" numberOfLines={2}>
-        {entry.plainText.slice(0, EXCERPT_LENGTH) || 'No text yet'}
+        {entry.plainText.slice(0, JOURNAL_EXCERPT_LENGTH) || 'No text yet'}
       </Text>
     </Touchable>
   );

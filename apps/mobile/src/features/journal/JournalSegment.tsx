@@ -3,7 +3,7 @@ import { createId } from '@tableside/core/random';
 import { useWindowLayout } from '@tableside/ui/layout';
 import { SCREEN_PADDING } from '@tableside/ui/theme';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useActiveCampaign, useAppCore, useCurrentTime, useServices } from '../../hooks/index.ts';
@@ -12,9 +12,9 @@ import { RecordBrowser, type SegmentProps } from '../campaigns/records/RecordBro
 import { useRecordSearch } from '../campaigns/records/useRecordSearch.ts';
 import { useOpenCampaignRecord } from '../campaigns/useOpenCampaignRecord.ts';
 import { JournalEntryPane } from './JournalEntryPane.tsx';
-import { EXCERPT_LENGTH, JournalRow } from './JournalRow.tsx';
+import { ESTIMATED_ROW_HEIGHT, JournalRow } from './JournalRow.tsx';
 import { SaveFailureNotice } from './SaveFailureNotice.tsx';
-import { useJournal } from './useJournal.ts';
+import { useJournal, useJournalExcerpts } from './useJournal.ts';
 
 const TIME_LABEL_INTERVAL_MS = 60_000;
 
@@ -32,13 +32,19 @@ export function JournalSegment({ selectedId, onSelect }: SegmentProps): ReactNod
   const campaignId = useActiveCampaign().id;
   const openRecord = useOpenCampaignRecord();
   const now = useCurrentTime(TIME_LABEL_INTERVAL_MS);
-  const paneEntryId = useWindowLayout().isWide ? selectedId : undefined;
+  const { isWide } = useWindowLayout();
+  const paneEntryId = isWide ? selectedId : undefined;
   const [query, setQuery] = useState('');
 
-  const excerpts = useJournal(EXCERPT_LENGTH);
-  // The whole text of every entry is read only for a search.
-  const searchedEntries = useJournal(query === '' ? EXCERPT_LENGTH : undefined);
-  const matches = useRecordSearch(searchedEntries, query, getSearchText);
+  const isSearching = query !== '';
+  const { excerpts, loadNextPage } = useJournalExcerpts();
+  const matches = useRecordSearch(useJournal(isSearching), query, getSearchText);
+
+  // A narrow window edits on its own screen. If the selection stayed, a rotation would open a second
+  // editor under that screen, and its outdated text would overwrite the entry.
+  useEffect(() => {
+    if (!isWide && selectedId !== undefined) onSelect(undefined);
+  }, [isWide, selectedId, onSelect]);
 
   const failedSave = useStore(useAppCore().journalAutosave.store, (drafts) =>
     [...drafts.values()].find(
@@ -59,7 +65,9 @@ export function JournalSegment({ selectedId, onSelect }: SegmentProps): ReactNod
       )}
       <RecordBrowser
         recordCount={excerpts?.length}
-        matches={matches}
+        matches={isSearching ? matches : excerpts}
+        estimatedItemHeight={ESTIMATED_ROW_HEIGHT}
+        onEndReached={isSearching ? undefined : loadNextPage}
         search={{ label: 'Search the journal', query, onChangeQuery: setQuery }}
         figure="quill-ink"
         emptyTitle="What is the story so far?"

@@ -6,8 +6,11 @@ import Cast from 'lucide-react-native/icons/cast';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+/** Fits a name of two lines, so that the cards of a row have the same height. */
+export const MIN_CARD_HEIGHT = 158;
+
 const useStyles = createStyleHook(({ colors, borderRadius }) => ({
-  card: { padding: 12, borderRadius, backgroundColor: colors.surface },
+  card: { minHeight: MIN_CARD_HEIGHT, padding: 12, borderRadius, backgroundColor: colors.surface },
   selected: { backgroundColor: colors.activeSurface },
   name: { paddingTop: 10 },
   showButton: { position: 'absolute', top: 4, right: 4, backgroundColor: 'transparent' },
@@ -30,7 +33,7 @@ export function NpcCard({ npc, isSelected, onPress, onShow }: NpcCardProps): Rea
         onPress={onPress}
       >
         <Portrait art={npc.art} size={64} />
-        <Text variant="label" style={styles.name}>
+        <Text variant="label" numberOfLines={2} style={styles.name}>
           {npc.name}
         </Text>
         <Text variant="caption" color="textMuted" numberOfLines={1}>

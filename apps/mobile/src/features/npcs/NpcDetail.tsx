@@ -1,16 +1,18 @@
 import { createNpcHandout, deleteNpc, restoreNpc, type Npc } from '@tableside/core/npcs';
 import { Illustration } from '@tableside/ui/art';
-import { useWindowLayout } from '@tableside/ui/layout';
 import { Button, commonStyles, Icon, IconButton, Row, Text } from '@tableside/ui/primitives';
 import { useTheme } from '@tableside/ui/theme';
 import Cast from 'lucide-react-native/icons/cast';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useUnlockGuard } from '../../hooks/index.ts';
 import { DeleteButton } from '../campaigns/records/DeleteButton.tsx';
 import { RecordDetail } from '../campaigns/records/RecordDetail.tsx';
 import { ShareHandoutButton } from '../session/sharing/ShareHandoutButton.tsx';
+
+const ILLUSTRATION_HEIGHT_RATIO = 0.28;
 
 interface NpcDetailProps {
   npc: Npc;
@@ -21,7 +23,7 @@ interface NpcDetailProps {
 
 export function NpcDetail({ npc, onShow, onEdit, onClose }: NpcDetailProps): ReactNode {
   const { borderRadius } = useTheme();
-  const { isWide } = useWindowLayout();
+  const illustrationHeight = useWindowDimensions().height * ILLUSTRATION_HEIGHT_RATIO;
   const guardEditor = useUnlockGuard();
 
   return (
@@ -57,7 +59,7 @@ export function NpcDetail({ npc, onShow, onEdit, onClose }: NpcDetailProps): Rea
       }
       onClose={onClose}
     >
-      <Illustration art={npc.art} style={{ height: isWide ? 300 : 200, borderRadius }} />
+      <Illustration art={npc.art} style={{ height: illustrationHeight, borderRadius }} />
       <Row gap={6}>
         <Icon icon={EyeOff} size={14} color="textMuted" />
         <Text role="heading" variant="overline" color="textMuted">

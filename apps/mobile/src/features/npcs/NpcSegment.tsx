@@ -8,7 +8,7 @@ import { GuardedButton } from '../campaigns/records/GuardedButton.tsx';
 import { RecordBrowser, type SegmentProps } from '../campaigns/records/RecordBrowser.tsx';
 import { useRecordSearch } from '../campaigns/records/useRecordSearch.ts';
 import { useShowHandout } from '../handouts/useShowHandout.ts';
-import { NpcCard } from './NpcCard.tsx';
+import { MIN_CARD_HEIGHT, NpcCard } from './NpcCard.tsx';
 import { NpcDetail } from './NpcDetail.tsx';
 import { NpcFormSheet, type EditedNpc } from './NpcFormSheet.tsx';
 import { useNpcGenerator } from './useNpcGenerator.ts';
@@ -56,6 +56,7 @@ export function NpcSegment({ selectedId, onSelect }: SegmentProps): ReactNode {
           </>
         }
         columnCount={2}
+        estimatedItemHeight={MIN_CARD_HEIGHT}
         renderItem={(npc) => (
           <NpcCard
             npc={npc}

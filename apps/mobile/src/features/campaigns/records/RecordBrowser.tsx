@@ -3,9 +3,9 @@ import { SearchField } from '@tableside/ui/forms';
 import { useWindowLayout } from '@tableside/ui/layout';
 import { Button, commonStyles, EmptyState, LoadingState, Row } from '@tableside/ui/primitives';
 import { createStyleHook, SCREEN_PADDING } from '@tableside/ui/theme';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { ItemList } from '../../../components/ItemList.tsx';
+import { ItemList, type ItemListProps } from '../../../components/ItemList.tsx';
 
 const LIST_PANE_WIDTH = 420;
 
@@ -30,7 +30,7 @@ export interface SegmentProps {
   onSelect: (recordId: string | undefined) => void;
 }
 
-interface RecordBrowserProps<Item> {
+interface RecordBrowserProps<Item> extends Omit<ItemListProps<Item>, 'items'> {
   /** The number of records before the search is applied, or undefined while they load. */
   recordCount: number | undefined;
   matches: readonly Item[] | undefined;
@@ -40,15 +40,12 @@ interface RecordBrowserProps<Item> {
   /** Fills the detail pane while no record is selected. */
   selectionPrompt: string;
   createButtons: ReactNode;
-  header?: ReactElement;
-  columnCount?: number;
-  renderItem: (item: Item) => ReactNode;
   /** The selected record: the second pane of a wide window, and otherwise a sheet. */
   detail: ReactNode;
 }
 
 function MatchList<Item extends { id: string }>(props: RecordBrowserProps<Item>): ReactNode {
-  const { matches, search, header, columnCount, renderItem } = props;
+  const { matches, search } = props;
   if (matches === undefined) return <LoadingState />;
 
   if (matches.length === 0 && search.query !== '') {
@@ -63,9 +60,7 @@ function MatchList<Item extends { id: string }>(props: RecordBrowserProps<Item>)
     );
   }
 
-  return (
-    <ItemList items={matches} header={header} columnCount={columnCount} renderItem={renderItem} />
-  );
+  return <ItemList {...props} items={matches} />;
 }
 
 /** A searchable list of campaign records, with its empty and no-match states and its detail. */
@@ -74,7 +69,7 @@ export function RecordBrowser<Item extends { id: string }>(
 ): ReactNode {
   const { recordCount, search, figure, createButtons, detail } = props;
   const styles = useStyles();
-  const { isWide } = useWindowLayout();
+  const { isWide, isShort } = useWindowLayout();
   if (recordCount === undefined) return <LoadingState />;
 
   if (recordCount === 0 && !detail) {
@@ -88,13 +83,18 @@ export function RecordBrowser<Item extends { id: string }>(
   return (
     <View style={styles.panes}>
       <View style={isWide ? styles.listPane : commonStyles.fill}>
-        <View style={styles.search}>
-          <SearchField {...search} />
-        </View>
-        <MatchList {...props} />
-        <Row wraps style={styles.footer}>
-          {createButtons}
+        <Row style={styles.search}>
+          <View style={commonStyles.fill}>
+            <SearchField {...search} />
+          </View>
+          {isShort && <Row>{createButtons}</Row>}
         </Row>
+        <MatchList {...props} />
+        {!isShort && (
+          <Row wraps style={styles.footer}>
+            {createButtons}
+          </Row>
+        )}
       </View>
       {isWide ? (
         <View style={styles.detailPane}>

@@ -1,10 +1,16 @@
-import { AUTOSAVE_DELAY_MS, saveJournalEntry } from '@tableside/core/journal';
+import {
+  AUTOSAVE_DELAY_MS,
+  MAX_JOURNAL_BODY_LENGTH,
+  saveJournalEntry,
+} from '@tableside/core/journal';
 import { addTestCharacter, addTestLoot, addTestNpc } from '@tableside/test';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import {
   createTestServices,
   emitAppState,
   fillField,
+  PHONE_WINDOW,
   pressControl,
   renderApp,
   restartApp,
@@ -136,6 +142,61 @@ describe('journal', () => {
     await pressControl('Open');
 
     expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Unsaved');
+  });
+
+  test('Undo restores an entry after a double tap on Delete', async () => {
+    await renderSegment('Journal');
+    await pressControl(/^The letter/);
+    const button = await screen.findByRole('button', { name: 'Delete entry' });
+    await act(() => Promise.all([fireEvent.press(button), fireEvent.press(button)]));
+
+    await pressControl('Undo');
+
+    expect(await findStoredExcerpt('Leave the crown.')).toBeOnTheScreen();
+  });
+
+  test('Undo restores the changes that had failed to save', async () => {
+    await renderSegment('Journal');
+    await pressControl(/^The letter/);
+    await typeBody('x'.repeat(MAX_JOURNAL_BODY_LENGTH + 1));
+    await fillField('Title', 'Unsaved');
+    await pressControl('Delete entry');
+
+    await pressControl('Undo');
+    await pressControl(/^The letter/);
+
+    expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Unsaved');
+  });
+
+  test('rotating a tablet does not open an entry in two editors', async () => {
+    await renderSegment('Journal', { window: TABLET_WINDOW });
+    await pressControl(/^The letter/);
+    await screen.findByLabelText('Title');
+    Dimensions.set({ window: PHONE_WINDOW });
+    await waitFor(() => expect(screen.queryByLabelText('Title')).toBeNull());
+    await pressControl(/^The letter/);
+
+    Dimensions.set({ window: TABLET_WINDOW });
+
+    expect(
+      await screen.findByText('Choose an entry to read or edit', { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
+  });
+
+  test('a search finds an entry that the list has not loaded', async () => {
+    async function seedManyEntries(core, campaign) {
+      await seedData(core, campaign);
+      core.services.clock.advance(1);
+      for (let index = 0; index < 60; index++) {
+        const entry = { id: `later-${index}`, campaignId: campaign.id, title: 'Later', body: '' };
+        await core.runCommand(saveJournalEntry, entry);
+      }
+    }
+    await renderSegment('Journal', { seedData: seedManyEntries });
+
+    await fillField('Search the journal', 'crown');
+
+    expect(await screen.findByText('The letter')).toBeOnTheScreen();
   });
 
   test('Send as handout shows the formatted entry on the display', async () => {
