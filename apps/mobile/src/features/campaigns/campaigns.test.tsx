@@ -35,6 +35,15 @@ test('acceptance 1: a new Pirate Borg campaign is listed in the Pirate Borg them
   });
 });
 
+test('an open campaign is listed as played today', async () => {
+  const { services } = await renderApp();
+  services.clock.advance(1000);
+
+  await pressControl('All campaigns');
+
+  expect(await screen.findByText(/played today/)).toBeOnTheScreen();
+});
+
 test('a fresh install starts with seven trial days', async () => {
   await launchApp();
 

@@ -4,7 +4,7 @@ import {
   saveJournalEntry,
 } from '@tableside/core/journal';
 import { addTestCharacter, addTestLoot, addTestNpc } from '@tableside/test';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import {
   createTestServices,
@@ -55,6 +55,29 @@ async function emitBodyChange(html) {
 async function typeBody(html) {
   await fireEvent(await screen.findByLabelText('Entry text'), 'inputFocus');
   await emitBodyChange(html);
+}
+
+/** `pauseDatabase` delays every statement until the function that it returns is called. */
+function createPausableServices() {
+  const services = createTestServices();
+  const openDatabase = services.sqlite.openDatabase.bind(services.sqlite);
+  let pendingResume;
+  services.sqlite.openDatabase = async (path) => {
+    const executor = await openDatabase(path);
+    async function execute(sql, parameters) {
+      await pendingResume;
+      return executor.execute(sql, parameters);
+    }
+    return { ...executor, execute };
+  };
+
+  function pauseDatabase() {
+    const { promise, resolve } = Promise.withResolvers();
+    pendingResume = promise;
+    return resolve;
+  }
+
+  return { services, pauseDatabase };
 }
 
 const findStoredExcerpt = (text) => screen.findByText(text, { includeHiddenElements: true });
@@ -145,10 +168,14 @@ describe('journal', () => {
   });
 
   test('Undo restores an entry after a double tap on Delete', async () => {
-    await renderSegment('Journal');
+    const { services, pauseDatabase } = createPausableServices();
+    await renderSegment('Journal', { services });
     await pressControl(/^The letter/);
     const button = await screen.findByRole('button', { name: 'Delete entry' });
-    await act(() => Promise.all([fireEvent.press(button), fireEvent.press(button)]));
+    const resumeDatabase = pauseDatabase();
+    await fireEvent.press(button);
+    await fireEvent.press(button);
+    resumeDatabase();
 
     await pressControl('Undo');
 
