@@ -14,6 +14,8 @@ interface FormSheetProps<Fields extends FieldValues, Values> extends Pick<
   secondaryAction?: ReactNode;
   /** Receives valid values. If it rejects, the error is shown and the form keeps its values. */
   onSubmit: (values: Values) => Promise<void> | void;
+  /** Called when a submission fails validation. */
+  onInvalid?: () => void;
 }
 
 /** A sheet around a form. It asks before it discards changes. */
@@ -22,6 +24,7 @@ export function FormSheet<Fields extends FieldValues, Values>({
   submitLabel,
   secondaryAction,
   onSubmit,
+  onInvalid,
   onClose,
   children,
   ...sheetProps
@@ -32,7 +35,7 @@ export function FormSheet<Fields extends FieldValues, Values>({
 
   function submitForm(): void {
     form
-      .handleSubmit((values) => onSubmit(values))()
+      .handleSubmit((values) => onSubmit(values), onInvalid)()
       .catch(handleError);
   }
 

@@ -3,13 +3,14 @@ import { parseStatblockText, type ImportRecord } from '@tableside/core/imports';
 import { FormTextField } from '@tableside/ui/forms';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { FormSheet } from '../../components/FormSheet.tsx';
 import type { BestiaryTarget } from './importRequest.tsx';
 import { RecordRow } from './ImportRows.tsx';
 import { SingleRecordReview } from './review/RecordReview.tsx';
 
-const styles = StyleSheet.create({ input: { height: 200 } });
+/** Leaves room for the error below the input, also on a phone in landscape. */
+const INPUT_HEIGHT_FRACTION = 0.2;
 
 interface PasteValues {
   text: string;
@@ -39,6 +40,7 @@ interface PasteStatblockSheetProps {
 export function PasteStatblockSheet({ bestiary, onClose }: PasteStatblockSheetProps): ReactNode {
   const form = useForm<PasteValues>({ defaultValues: { text: '' } });
   const [record, setRecord] = useState<ImportRecord | null>(null);
+  const inputHeight = useWindowDimensions().height * INPUT_HEIGHT_FRACTION;
 
   function startReview({ text }: PasteValues): void {
     const result = parseRecord(text);
@@ -64,7 +66,7 @@ export function PasteStatblockSheet({ bestiary, onClose }: PasteStatblockSheetPr
           multiline
           autoFocus
           autoCorrect={false}
-          style={styles.input}
+          style={{ height: inputHeight }}
         />
         <StatblockPreview />
       </FormSheet>

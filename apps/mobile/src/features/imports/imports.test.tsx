@@ -205,6 +205,15 @@ test('a monster’s unread AC starts empty', async () => {
   expect(await screen.findByLabelText('AC')).toHaveDisplayValue('');
 });
 
+test('saving a monster without its threat says what to do', async () => {
+  await importIntoParty([WARDEN_FILE]);
+  await pressControl('Add it there');
+
+  await pressControl('Save monster');
+
+  expect(await screen.findByText('Fill in the marked fields.')).toBeOnTheScreen();
+});
+
 test('a built-in monster cannot be updated', async () => {
   await openBestiary();
 

@@ -5,6 +5,7 @@ import {
   type CustomMonsterValues,
 } from '@tableside/core/bestiary';
 import { getGameSystem } from '@tableside/core/gameSystems';
+import { useToast } from '@tableside/ui/layout';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { FormSheet } from '../../../components/FormSheet.tsx';
@@ -31,12 +32,19 @@ export function MonsterFormSheet({
     mode: unreadFields?.length ? 'onChange' : 'onSubmit',
   });
   const StatblockFields = STATBLOCK_FIELDS[statblock.system];
+  const showToast = useToast();
+
+  /** An unread choice, such as the threat, cannot take focus, so its error can be out of view. */
+  function reportUnreadFields(): void {
+    if (unreadFields?.length) showToast({ message: 'Fill in the marked fields.', isError: true });
+  }
 
   return (
     <FormSheet
       form={form}
       subtitle={getGameSystem(statblock.system).name}
       submitLabel="Save monster"
+      onInvalid={reportUnreadFields}
       {...sheetProps}
     >
       <UnreadNotices unreadFields={unreadFields} unreadText={unreadText} />
