@@ -1,7 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
 import { AppState, useWindowDimensions } from 'react-native';
 
-const WIDE_LAYOUT_MIN_WIDTH = 900;
+// The height excludes the largest phones in landscape.
+const WIDE_LAYOUT_MIN_SIZE = { width: 900, height: 480 };
 
 export interface WindowLayout {
   /** There is room for panes side by side. */
@@ -14,7 +15,7 @@ export interface WindowLayout {
 
 export function useWindowLayout(): WindowLayout {
   const { width, height } = useWindowDimensions();
-  const isWide = width >= WIDE_LAYOUT_MIN_WIDTH;
+  const isWide = width >= WIDE_LAYOUT_MIN_SIZE.width && height >= WIDE_LAYOUT_MIN_SIZE.height;
   const isShort = !isWide && width > height;
   return { isWide, hasRail: isWide || isShort, isShort };
 }
