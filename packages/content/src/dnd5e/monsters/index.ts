@@ -1,4 +1,4 @@
-import type { Dnd5eStatblock } from '@tableside/core/gameSystems';
+import { deriveQuickRolls, type Dnd5eStatblock } from '@tableside/core/gameSystems';
 import type { MonsterSource } from '../../packSource.ts';
 import { getAcNote } from './acNotes.ts';
 import { applyFeatureCorrection } from './applyCorrection.ts';
@@ -28,10 +28,21 @@ function correctStatblock(source: Dnd5eStatblock): Dnd5eStatblock {
   return { ...statblock, acNote: getAcNote(statblock) };
 }
 
+/** The app derives quick rolls from action text, so the build refuses an attack that has none. */
+function validateQuickRolls(statblock: Dnd5eStatblock): Dnd5eStatblock {
+  for (const action of statblock.actions) {
+    if (action.text.includes('Attack:') && deriveQuickRolls(action).attackBonus === null) {
+      throw new SyntaxError(`action "${action.name}" of ${statblock.name} has no attackBonus`);
+    }
+  }
+  return statblock;
+}
+
 export const DND5E_STATBLOCKS: readonly Dnd5eStatblock[] = readSrdMonsters()
   .filter(({ name }) => !EXCLUDED_MONSTER_NAMES.includes(name))
   .map(convertSrdMonster)
-  .map(correctStatblock);
+  .map(correctStatblock)
+  .map(validateQuickRolls);
 
 export const DND5E_MONSTERS: readonly MonsterSource[] = DND5E_STATBLOCKS.map((statblock) => ({
   statblock,
