@@ -4,7 +4,10 @@ import type { DiceExpression, DiceTerm, KeepRule } from './diceExpression.ts';
 const MAX_SIDE_COUNT = 10_000;
 const PERCENTILE_SIDES = ['%', '00'];
 
-const DICE_PATTERN = /(\d*) ?d(?![a-z]) ?(\d+|%)?(?: ?(k[hl]?|d[hl])(\d*))?/;
+const DICE_PATTERN = /(\d*) ?d(?![a-z]) ?(\d+|%)?(?: ?(k[hl]?|d[hl])(?![a-wyz])(\d*))?/;
+const ROLL_COMMAND_PATTERN = /^ ?(?:[/!]r|[/!]?roll)\b/;
+const SPELLED_KEEP_RULE_PATTERN = /\b(keep|drop) (?:the )?(high|low)(?:est)?\b ?/g;
+const SHORT_DROP_RULE_PATTERN = /(\dd\d+)d(?=\d)/g;
 const INTEGER_PATTERN = /\d{1,3}(?:,\d{3})+|\d+/;
 const TOKEN_PATTERN = new RegExp(
   `${DICE_PATTERN.source}|(${INTEGER_PATTERN.source})|x|[a-z]+|\\S`,
@@ -50,11 +53,17 @@ function parseOperand(match: RegExpMatchArray): DiceExpression | null {
   return { terms: [], modifier: Number(integerText.replace(/,/g, '')) };
 }
 
-/** Splits `text` into tokens. Every minus sign becomes "-" and every times sign "x". */
+/** Splits `text` into tokens. A minus sign becomes "-", a times sign "x" and "keep highest" "kh". */
 export function tokenize(text: string): Token[] {
   const normalizedText = text
     .toLowerCase()
     .replace(/\s+/g, ' ')
+    .replace(ROLL_COMMAND_PATTERN, '')
+    .replace(
+      SPELLED_KEEP_RULE_PATTERN,
+      (_rule, verb: string, rank: string) => verb.charAt(0) + rank.charAt(0),
+    )
+    .replace(SHORT_DROP_RULE_PATTERN, '$1dl')
     .replace(/[−–—]/g, '-')
     .replace(/[×*]/g, 'x');
   return [...normalizedText.matchAll(TOKEN_PATTERN)].map((match) => ({
