@@ -184,6 +184,7 @@ test.each([
   ['spell', 'Reincarnate', '<tr><td>77–96</td><td>Human</td></tr>'],
   ['spell', 'Command', '<b>Drop.</b> The target drops'],
   ['panel', 'Encounter difficulty', '<td>3</td><td>75</td><td>150</td><td>225</td><td>400</td>'],
+  ['panel', 'Encounter difficulty', 'With fewer than three characters'],
   ['item', 'Spear', '1d6 piercing'],
   ['item', 'Holy Avenger', 'Weapon, legendary. Requires attunement by a paladin.'],
   ['condition', 'Exhaustion', 'Level 6: the creature dies.'],

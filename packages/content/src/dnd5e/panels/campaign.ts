@@ -71,6 +71,7 @@ export const CAMPAIGN_PANELS = definePanels('Running the game', [
       | 7–10 | × 2.5 |
       | 11–14 | × 3 |
       | 15 or more | × 4 |
+      With fewer than three characters, use the next multiplier up, to × 5. With six or more, use the next one down, to × 0.5.
       ## Thresholds
       | Level | Easy | Medium | Hard | Deadly |
       ${THRESHOLD_ROWS}`,
