@@ -1,4 +1,7 @@
+import { addCustomMonster, completeStatblock, deleteCustomMonster } from '@tableside/core/bestiary';
+import { addCombatants, createMonsterTemplate } from '@tableside/core/combat';
 import { createSampleCampaign } from '@tableside/dev/sampleCampaign';
+import { createActiveCampaign } from '@tableside/test';
 import { fillField, pressControl, VIEWPORTS } from '../support/index.ts';
 import { defineScenario } from './capture.ts';
 
@@ -50,6 +53,37 @@ defineScenario('bestiary', async ({ system, viewport, startTable, capturePage })
   await gm.getByLabel(/^(Action|Attack|Special rule) 1 name/).scrollIntoViewIfNeeded();
   await capturePage(gm, 'formEntries');
 });
+
+defineScenario('bestiaryEmpty', async ({ system, startTable, capturePage }) => {
+  const { gm } = await startTable({ seedData: (core) => createActiveCampaign(core, system) });
+  await pressControl(gm, 'Toolkit', 'tab');
+  await pressControl(gm, /^Bestiary/);
+  await pressControl(gm, /^System:/);
+  await capturePage(gm, 'systemFilter');
+  await pressControl(gm, 'Close');
+  await pressControl(gm, 'Mine', 'checkbox');
+  await capturePage(gm, 'noCustomMonsters');
+});
+
+defineScenario(
+  'deletedMonster',
+  async ({ system, startTable, capturePage }) => {
+    const { gm } = await startTable({
+      async seedData(core) {
+        const { id: campaignId, cover: art } = await createActiveCampaign(core, system);
+        const statblock = completeStatblock({ system, name: 'Bog Lurker' });
+        const monster = await core.runCommand(addCustomMonster, { statblock, art });
+        const templates = [createMonsterTemplate(monster)];
+        await core.runCommand(addCombatants, { campaignId, templates });
+        await core.runCommand(deleteCustomMonster, monster.id);
+      },
+    });
+    await pressControl(gm, 'Combat', 'tab');
+    await gm.getByText('This monster was deleted').waitFor();
+    await capturePage(gm, 'statblock');
+  },
+  ['tablet'],
+);
 
 defineScenario('dice', async ({ system, startTable, capturePage }) => {
   const { gm } = await startTable({ seedData: (core) => createSampleCampaign(core, system) });
