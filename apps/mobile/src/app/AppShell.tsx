@@ -12,6 +12,7 @@ import { ImportProvider } from '../features/imports/importRequest.tsx';
 import { ImportSheetHost } from '../features/imports/ImportSheetHost.tsx';
 import { HostLifecycle } from '../features/session/HostLifecycle.tsx';
 import { SessionBanners } from '../features/session/SessionBanners.tsx';
+import { TableEditorHost } from '../features/toolkit/customTables/TableFormSheet.tsx';
 import { ReferenceSheetHost } from '../features/toolkit/referenceSheet.tsx';
 import { ToolkitProvider } from '../features/toolkit/toolkitContext.tsx';
 import { UnlockSheetHost } from '../features/unlock/UnlockSheetHost.tsx';
@@ -52,6 +53,7 @@ export function AppShell(): ReactNode {
                       <PortalHost>
                         <RootNavigator />
                         <ReferenceSheetHost />
+                        <TableEditorHost />
                         <DiceSheetHost />
                         <ImportSheetHost />
                         <UnlockSheetHost />

@@ -7,6 +7,8 @@ const LAYOUT_INTERVAL_MS = 15;
 
 export const PHONE_WINDOW = { width: 390, height: 844, scale: 1, fontScale: 1 };
 export const TABLET_WINDOW = { ...PHONE_WINDOW, width: 1366, height: 900 };
+/** Has two panes in landscape and one in portrait. */
+export const SMALL_TABLET_WINDOW = { ...PHONE_WINDOW, width: 1180, height: 820 };
 
 /** Jest has no layout engine. This reports the window's size once to each view with `onLayout`. */
 export function startLayoutEvents(): void {
@@ -43,4 +45,11 @@ export function mockAppState(): void {
 
 export async function emitAppState(appState: 'active' | 'inactive' | 'background'): Promise<void> {
   await act(() => appStateListeners.forEach((listener) => listener(appState)));
+}
+
+/** Swaps the window's width and height. */
+export async function rotateDevice(): Promise<void> {
+  const { width, height, ...scales } = Dimensions.get('window');
+  const window = { ...scales, width: height, height: width };
+  await act(() => Dimensions.set({ window, screen: window }));
 }

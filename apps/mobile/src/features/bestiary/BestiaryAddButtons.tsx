@@ -2,10 +2,10 @@ import type { BestiaryMonster } from '@tableside/core/bestiary';
 import type { GameSystemId } from '@tableside/core/gameSystems';
 import { Button, commonStyles } from '@tableside/ui/primitives';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useUnlockGuard } from '../../hooks/index.ts';
 import { BestiaryImportButtons } from '../imports/BestiaryImportButtons.tsx';
-import { NewMonsterSheet } from './NewMonsterSheet.tsx';
+import { useOpenMonsterEditor } from './monsterEditor.tsx';
 
 interface BestiaryAddButtonsProps {
   systemId: GameSystemId;
@@ -15,7 +15,7 @@ interface BestiaryAddButtonsProps {
 /** One button for each way to add a monster. They share a row that wraps. */
 export function BestiaryAddButtons({ systemId, onSaved }: BestiaryAddButtonsProps): ReactNode {
   const guardEditor = useUnlockGuard();
-  const [isFormOpen, setIsFormOpen] = useState(false);
+  const openEditor = useOpenMonsterEditor();
 
   return (
     <>
@@ -24,16 +24,11 @@ export function BestiaryAddButtons({ systemId, onSaved }: BestiaryAddButtonsProp
         variant="primary"
         icon={Plus}
         style={commonStyles.grow}
-        onPress={() => guardEditor(() => setIsFormOpen(true))}
+        onPress={() =>
+          guardEditor(() => openEditor({ kind: 'create', draft: { system: systemId }, onSaved }))
+        }
       />
       <BestiaryImportButtons systemId={systemId} onSaved={onSaved} />
-      {isFormOpen && (
-        <NewMonsterSheet
-          draft={{ system: systemId }}
-          onSaved={onSaved}
-          onClose={() => setIsFormOpen(false)}
-        />
-      )}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { getGameSystem } from '@tableside/core/gameSystems';
+import { getGameSystem, type GameSystemId } from '@tableside/core/gameSystems';
 import { formatCount } from '@tableside/core/text';
 import { Pane, SafeArea, useWindowLayout } from '@tableside/ui/layout';
 import { commonStyles, Row } from '@tableside/ui/primitives';
@@ -8,6 +8,7 @@ import { useWorkspace } from '../../hooks/index.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { BestiaryAddButtons } from './BestiaryAddButtons.tsx';
 import { MonsterBrowser } from './MonsterBrowser.tsx';
+import { MonsterEditorProvider } from './monsterEditor.tsx';
 import { MonsterPane } from './MonsterPane.tsx';
 import { SystemChip } from './SystemChip.tsx';
 import { useMonsters } from './useMonster.ts';
@@ -25,6 +26,11 @@ export function BestiaryPanes({ initialMonsterId }: { initialMonsterId?: string 
   const [selectedId, setSelectedId] = useState(initialMonsterId);
   const monsters = useMonsters(systemId);
   const shownId = isWide ? (selectedId ?? monsters?.[0]?.id) : undefined;
+
+  function selectSystem(nextSystemId: GameSystemId): void {
+    setSystemId(nextSystemId);
+    setSelectedId(undefined);
+  }
 
   function openMonster({ id }: { id: string }): void {
     Keyboard.dismiss();
@@ -51,7 +57,7 @@ export function BestiaryPanes({ initialMonsterId }: { initialMonsterId?: string 
             <MonsterBrowser
               key={systemId}
               systemId={systemId}
-              systemChip={<SystemChip systemId={systemId} onChange={setSystemId} />}
+              systemChip={<SystemChip systemId={systemId} onChange={selectSystem} />}
               selectedId={shownId}
               onSelect={openMonster}
             />
@@ -71,5 +77,9 @@ export function BestiaryPanes({ initialMonsterId }: { initialMonsterId?: string 
 }
 
 export function BestiaryScreen(): ReactNode {
-  return <BestiaryPanes />;
+  return (
+    <MonsterEditorProvider>
+      <BestiaryPanes />
+    </MonsterEditorProvider>
+  );
 }

@@ -10,9 +10,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useWorkspace } from '../../hooks/index.ts';
 import { useOpenTab } from '../../navigation/routes.ts';
 import { AddMonsterSheet } from '../combat/adding/AddMonsterSheet.tsx';
-import { useTableState } from '../displayBar/tableHooks.ts';
-import { HandoutControls } from '../handouts/HandoutControls.tsx';
-import { HandoutStatus } from '../handouts/HandoutStatus.tsx';
+import { MatchingHandoutControls } from '../handouts/HandoutControls.tsx';
 import { useShowHandout } from '../handouts/useShowHandout.ts';
 import { usePlayerDevices } from '../session/sessionHooks.ts';
 import { ShareHandoutButton } from '../session/sharing/ShareHandoutButton.tsx';
@@ -47,7 +45,6 @@ export function ShowArtButton({ monster: { name, art } }: MonsterProps): ReactNo
 export function MonsterFooter({ monster }: MonsterProps): ReactNode {
   const showHandout = useShowHandout();
   const openTab = useOpenTab();
-  const handout = useTableState((state) => state.handout);
   const isActiveSystem = useWorkspace().system === monster.system;
   const { width } = useWindowDimensions();
   const hasIcons = usePlayerDevices().length === 0 || width >= FULL_FOOTER_MIN_WIDTH;
@@ -56,12 +53,7 @@ export function MonsterFooter({ monster }: MonsterProps): ReactNode {
   return (
     <MaxFontScaleContext value={MAX_FOOTER_FONT_SCALE}>
       <Column style={styles.footer}>
-        {handout?.title === monster.name && (
-          <>
-            <HandoutStatus handout={handout} />
-            <HandoutControls />
-          </>
-        )}
+        <MatchingHandoutControls title={monster.name} />
         {!isActiveSystem && (
           <Text isCentered variant="caption" color="textMuted">
             {`It can only fight in a ${getGameSystem(monster.system).name} campaign.`}

@@ -2,9 +2,7 @@ import {
   deleteCustomMonster,
   restoreCustomMonster,
   setMonsterPicture,
-  updateCustomMonster,
   type BestiaryMonster,
-  type CustomMonsterValues,
 } from '@tableside/core/bestiary';
 import { Portrait } from '@tableside/ui/art';
 import { Sheet, useToast } from '@tableside/ui/layout';
@@ -15,9 +13,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
 import { ImageImportButtons } from '../../components/ImageImportButtons.tsx';
-import { useAppCore, useCommand, useUnlockGuard } from '../../hooks/index.ts';
-import { MonsterFormSheet } from './form/MonsterFormSheet.tsx';
-import { NewMonsterSheet } from './NewMonsterSheet.tsx';
+import { useCommand, useUnlockGuard } from '../../hooks/index.ts';
+import { useOpenMonsterEditor } from './monsterEditor.tsx';
 
 function PictureSection({
   monster: { id: monsterId, art },
@@ -53,17 +50,22 @@ export function MonsterMenu({
   onOpenCopy,
   onDeleted,
 }: MonsterMenuEvents & { monster: BestiaryMonster }): ReactNode {
-  const { runCommand } = useAppCore();
+  const openEditor = useOpenMonsterEditor();
   const runDelete = useCommand(deleteCustomMonster);
   const runRestore = useCommand(restoreCustomMonster);
   const guardEditor = useUnlockGuard();
   const showToast = useToast();
-  const [openSheet, setOpenSheet] = useState<'menu' | 'edit' | 'copy' | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
+  const [isOpen, setIsOpen] = useState(false);
+  const closeSheet = (): void => setIsOpen(false);
 
-  async function saveMonster(values: CustomMonsterValues): Promise<void> {
-    await runCommand(updateCustomMonster, { ...values, id: monster.id });
+  function editMonster(): void {
     closeSheet();
+    openEditor({ kind: 'edit', monster });
+  }
+
+  function copyMonster(): void {
+    closeSheet();
+    openEditor({ kind: 'create', draft: monster.statblock, art: monster.art, onSaved: onOpenCopy });
   }
 
   function deleteWithUndo(): void {
@@ -79,8 +81,8 @@ export function MonsterMenu({
 
   return (
     <>
-      <IconButton label="Monster options" icon={Pencil} onPress={() => setOpenSheet('menu')} />
-      {openSheet === 'menu' && (
+      <IconButton label="Monster options" icon={Pencil} onPress={() => setIsOpen(true)} />
+      {isOpen && (
         <Sheet
           title={monster.name}
           leading={<Portrait art={monster.art} size={44} />}
@@ -92,14 +94,14 @@ export function MonsterMenu({
                 title="Edit monster"
                 subtitle="Its statistics and picture"
                 leading={<IconBadge icon={Pencil} />}
-                onPress={() => guardEditor(() => setOpenSheet('edit'))}
+                onPress={() => guardEditor(editMonster)}
               />
             )}
             <ListRow
               title="Copy and edit"
               subtitle="Start a new monster from this one"
               leading={<IconBadge icon={Copy} />}
-              onPress={() => guardEditor(() => setOpenSheet('copy'))}
+              onPress={() => guardEditor(copyMonster)}
             />
             {monster.isCustom && (
               <ListRow
@@ -112,22 +114,6 @@ export function MonsterMenu({
           </Column>
           {!monster.isCustom && <PictureSection monster={monster} />}
         </Sheet>
-      )}
-      {openSheet === 'edit' && (
-        <MonsterFormSheet
-          title="Edit monster"
-          initialValues={monster}
-          onSubmit={saveMonster}
-          onClose={closeSheet}
-        />
-      )}
-      {openSheet === 'copy' && (
-        <NewMonsterSheet
-          draft={monster.statblock}
-          art={monster.art}
-          onSaved={onOpenCopy}
-          onClose={closeSheet}
-        />
       )}
     </>
   );

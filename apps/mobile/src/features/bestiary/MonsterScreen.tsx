@@ -11,6 +11,7 @@ import type { RootScreenProps } from '../../navigation/routes.ts';
 import { BestiaryPanes } from './BestiaryScreen.tsx';
 import { MissingMonster } from './MissingMonster.tsx';
 import { MonsterFooter, ShowArtButton } from './MonsterActions.tsx';
+import { MonsterEditorProvider } from './monsterEditor.tsx';
 import { MonsterMenu } from './MonsterMenu.tsx';
 import { MonsterStatblock } from './MonsterStatblock.tsx';
 import { useMonster } from './useMonster.ts';
@@ -98,7 +99,7 @@ function MonsterPage({ monster, navigation }: MonsterPageProps): ReactNode {
   );
 }
 
-export function MonsterScreen({ route, navigation }: RootScreenProps<'Monster'>): ReactNode {
+function MonsterLayout({ route, navigation }: RootScreenProps<'Monster'>): ReactNode {
   const { monsterId } = route.params;
   const { isWide } = useWindowLayout();
   const monster = useMonster(monsterId);
@@ -109,5 +110,13 @@ export function MonsterScreen({ route, navigation }: RootScreenProps<'Monster'>)
     <Screen title="Bestiary" onBack={navigation.goBack}>
       {monster === null ? <MissingMonster /> : <LoadingState />}
     </Screen>
+  );
+}
+
+export function MonsterScreen(props: RootScreenProps<'Monster'>): ReactNode {
+  return (
+    <MonsterEditorProvider>
+      <MonsterLayout {...props} />
+    </MonsterEditorProvider>
   );
 }

@@ -13,7 +13,7 @@ import { blankFields } from './form/blankFields.ts';
 import { MonsterFormSheet } from './form/MonsterFormSheet.tsx';
 import type { UnreadParts } from './form/UnreadNotices.tsx';
 
-interface NewMonsterSheetProps {
+export interface NewMonsterSheetProps {
   /** With `unreadFields`, the form is the review step of a scan, a paste or an import. */
   draft: PartialStatblock & UnreadParts;
   /** By default, the art is random. */

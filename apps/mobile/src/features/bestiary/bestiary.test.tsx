@@ -7,6 +7,8 @@ import {
   pressControl,
   renderApp,
   renderOnDevice,
+  rotateDevice,
+  SMALL_TABLET_WINDOW,
   TABLET_WINDOW,
 } from '../../testing/index.ts';
 import { NewMonsterSheet } from './NewMonsterSheet.tsx';
@@ -79,6 +81,16 @@ test('a tablet keeps the list beside the statblock', async () => {
   await screen.findByLabelText('AC 15');
 
   expect(screen.getByLabelText('Search monsters')).toBeOnTheScreen();
+});
+
+test('a change of system closes the other system’s statblock', async () => {
+  await openMonster('Goblin', { window: TABLET_WINDOW });
+  await screen.findByLabelText('AC 15');
+  await pressControl('System: D&D 5e');
+
+  await pressControl('Pirate Borg', 'radio');
+
+  await waitFor(() => expect(screen.queryByLabelText('AC 15')).toBeNull());
 });
 
 test('one tap rolls an attack with its damage', async () => {
@@ -199,6 +211,18 @@ test('an edit shows in the open statblock', async () => {
   await pressControl('Save monster');
 
   expect(await screen.findByLabelText('HP 21')).toBeOnTheScreen();
+});
+
+test('a rotation keeps the text of an open monster form', async () => {
+  await openMonster('Snagtooth', { seedData, window: SMALL_TABLET_WINDOW });
+  await screen.findByRole('heading', { name: 'Snagtooth' });
+  await pressControl('Monster options');
+  await pressControl(/^Edit monster/);
+  await fillField('Name', 'Gaptooth');
+
+  await rotateDevice();
+
+  expect(screen.getByDisplayValue('Gaptooth')).toBeOnTheScreen();
 });
 
 test('the GM’s picture is what Show art sends', async () => {

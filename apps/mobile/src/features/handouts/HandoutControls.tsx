@@ -8,6 +8,7 @@ import { useStore } from 'zustand';
 import { useActiveCampaign, useCommand } from '../../hooks/index.ts';
 import { useTableState } from '../displayBar/tableHooks.ts';
 import { useHandoutBannerStore } from './handoutBannerContext.tsx';
+import { HandoutStatus } from './HandoutStatus.tsx';
 
 export function HandoutButtons({ handout }: { handout: PlayerHandout }): ReactNode {
   const campaignId = useActiveCampaign().id;
@@ -63,4 +64,16 @@ export function HandoutControls(): ReactNode {
     if (isBannerOpen) bannerStore.setState({ isOpen: false });
   }, [bannerStore, isBannerOpen]);
   return handout && <HandoutButtons handout={handout} />;
+}
+
+/** The status and the buttons of the shown handout, if it has `title`. */
+export function MatchingHandoutControls({ title }: { title: string }): ReactNode {
+  const handout = useTableState((state) => state.handout);
+  if (handout?.title !== title) return null;
+  return (
+    <>
+      <HandoutStatus handout={handout} />
+      <HandoutControls />
+    </>
+  );
 }

@@ -8,6 +8,8 @@ import {
   pressControl,
   renderApp,
   restartApp,
+  rotateDevice,
+  SMALL_TABLET_WINDOW,
   TABLET_WINDOW,
 } from '../../testing/index.ts';
 
@@ -182,6 +184,17 @@ test('an edited table shows its new rows', async () => {
   expect(await findButton('2: Fog')).toBeOnTheScreen();
 });
 
+test('a rotation keeps the text of an open table form', async () => {
+  await renderToolkit({ window: SMALL_TABLET_WINDOW });
+  await openCustomTable();
+  await pressControl('Edit table');
+  await fillField('Name', 'Storms');
+
+  await rotateDevice();
+
+  expect(screen.getByDisplayValue('Storms')).toBeOnTheScreen();
+});
+
 test('Undo restores a deleted table', async () => {
   await renderToolkit();
   await openCustomTable();
@@ -211,6 +224,17 @@ test('a generated result is still there when its generator is opened again', asy
   await pressControl('NPC generator');
 
   expect(await screen.findByText(label.replace('Reroll Name: ', ''))).toBeOnTheScreen();
+});
+
+test('an added result cannot be added again after its generator is reopened', async () => {
+  await renderToolkit();
+  await pressControl('NPC generator');
+  await pressControl('Add to NPCs');
+  await pressControl('Back');
+
+  await pressControl('NPC generator');
+
+  expect(await findButton('Added to NPCs')).toBeDisabled();
 });
 
 test('a generated pirate joins the party', async () => {

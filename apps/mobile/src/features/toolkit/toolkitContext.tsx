@@ -1,4 +1,4 @@
-import type { GeneratorResult } from '@tableside/core/toolkit';
+import type { GeneratorResult, TableEntry } from '@tableside/core/toolkit';
 import { useState, type ReactNode } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 import { createRequiredContext } from '../../hooks/index.ts';
@@ -7,8 +7,12 @@ import { createRequiredContext } from '../../hooks/index.ts';
 interface ToolkitState {
   /** The entry that the reference sheet shows. */
   referenceId: string | null;
+  /** The custom table whose form is open. */
+  editedTable: TableEntry | null;
   tableTotals: Readonly<Record<string, number>>;
   generatorResults: Readonly<Record<string, GeneratorResult>>;
+  /** The generator results that have been added to the campaign. */
+  savedResults: readonly GeneratorResult[];
   setTableTotal(entryId: string, total: number): void;
   setGeneratorResult(entryId: string, result: GeneratorResult): void;
 }
@@ -16,8 +20,10 @@ interface ToolkitState {
 function createToolkitStore(): StoreApi<ToolkitState> {
   return createStore<ToolkitState>((set) => ({
     referenceId: null,
+    editedTable: null,
     tableTotals: {},
     generatorResults: {},
+    savedResults: [],
     setTableTotal: (entryId, total) =>
       set(({ tableTotals }) => ({ tableTotals: { ...tableTotals, [entryId]: total } })),
     setGeneratorResult: (entryId, result) =>

@@ -6,6 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useCommand, useUnlockGuard } from '../../../hooks/index.ts';
+import { useToolkitStore } from '../toolkitContext.tsx';
 import { TableFormSheet } from './TableFormSheet.tsx';
 
 export function NewTableChip({ onSaved }: { onSaved: (tableId: string) => void }): ReactNode {
@@ -30,7 +31,7 @@ export function CustomTableButtons({ entry, onDeleted }: CustomTableButtonsProps
   const runDelete = useCommand(deleteCustomTable);
   const runRestore = useCommand(restoreCustomTable);
   const showToast = useToast();
-  const [isEditing, setIsEditing] = useState(false);
+  const store = useToolkitStore();
 
   function deleteWithUndo(): void {
     runDelete(entry.id, (table) => {
@@ -47,7 +48,7 @@ export function CustomTableButtons({ entry, onDeleted }: CustomTableButtonsProps
         label="Edit table"
         icon={Pencil}
         style={commonStyles.fill}
-        onPress={() => guardEditor(() => setIsEditing(true))}
+        onPress={() => guardEditor(() => store.setState({ editedTable: entry }))}
       />
       <IconButton
         label="Delete table"
@@ -55,7 +56,6 @@ export function CustomTableButtons({ entry, onDeleted }: CustomTableButtonsProps
         variant="secondaryDanger"
         onPress={deleteWithUndo}
       />
-      {isEditing && <TableFormSheet entry={entry} onClose={() => setIsEditing(false)} />}
     </Row>
   );
 }

@@ -15,8 +15,10 @@ import Dices from 'lucide-react-native/icons/dices';
 import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 import { FormSheet } from '../../../components/FormSheet.tsx';
 import { useActiveCampaign, useAppCore } from '../../../hooks/index.ts';
+import { useToolkitStore } from '../toolkitContext.tsx';
 
 const PREVIEW_ROW_COUNT = 3;
 const PLACEHOLDER = '1-3 A lost pilgrim\n4-5 Fresh wolf tracks\n6 The dragon';
@@ -96,5 +98,14 @@ export function TableFormSheet({ entry, onSaved, onClose }: TableFormSheetProps)
       />
       <TablePreview text={previewText} />
     </FormSheet>
+  );
+}
+
+/** Mounts the form of `editedTable` outside the detail pane, which a rotation can unmount. */
+export function TableEditorHost(): ReactNode {
+  const store = useToolkitStore();
+  const entry = useStore(store, (state) => state.editedTable);
+  return (
+    entry && <TableFormSheet entry={entry} onClose={() => store.setState({ editedTable: null })} />
   );
 }

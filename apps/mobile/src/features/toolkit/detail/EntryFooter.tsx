@@ -15,9 +15,7 @@ import PinOff from 'lucide-react-native/icons/pin-off';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCommand, useWorkspace } from '../../../hooks/index.ts';
-import { useTableState } from '../../displayBar/tableHooks.ts';
-import { HandoutControls } from '../../handouts/HandoutControls.tsx';
-import { HandoutStatus } from '../../handouts/HandoutStatus.tsx';
+import { MatchingHandoutControls } from '../../handouts/HandoutControls.tsx';
 import { useShowHandout } from '../../handouts/useShowHandout.ts';
 import { ShareHandoutButton } from '../../session/sharing/ShareHandoutButton.tsx';
 import { usePinnedIds } from '../entryHooks.ts';
@@ -52,17 +50,11 @@ interface EntryFooterProps {
 /** An entry's main actions, and the buttons of its handout for as long as that is shown. */
 export function EntryFooter({ entryId, handout, rollAction }: EntryFooterProps): ReactNode {
   const showHandout = useShowHandout();
-  const shownHandout = useTableState((state) => state.handout);
 
   return (
     <MaxFontScaleContext value={MAX_FONT_SCALE}>
       <Column style={commonStyles.fill}>
-        {shownHandout && shownHandout.title === handout?.title && (
-          <>
-            <HandoutStatus handout={shownHandout} />
-            <HandoutControls />
-          </>
-        )}
+        {handout && <MatchingHandoutControls title={handout.title} />}
         <Row gap={6}>
           <PinButton entryId={entryId} />
           {handout && <ShareHandoutButton createHandout={() => handout} />}

@@ -17,7 +17,8 @@ import { Button, commonStyles, Row } from '@tableside/ui/primitives';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
 import {
   useActiveCampaign,
   useAppCore,
@@ -27,6 +28,7 @@ import {
 } from '../../../hooks/index.ts';
 import { useAppNavigation } from '../../../navigation/routes.ts';
 import { useOpenReference } from '../referenceSheet.tsx';
+import { useToolkitStore } from '../toolkitContext.tsx';
 
 const LIST_NAMES: Record<RecordGeneratorKey, string> = {
   npc: 'NPCs',
@@ -49,8 +51,8 @@ function SaveButton({
   const { characterArtOptions } = useGameSystem();
   const campaignId = useActiveCampaign().id;
   const handleError = useErrorHandler();
-  const [savedResult, setSavedResult] = useState<GeneratorResult | null>(null);
-  const isSaved = savedResult === result;
+  const store = useToolkitStore();
+  const isSaved = useStore(store, (state) => state.savedResults.includes(result));
 
   function addRecord(): Promise<unknown> {
     const art = createRandomArt(random, characterArtOptions);
@@ -71,13 +73,24 @@ function SaveButton({
     }
   }
 
+  /** Marks `result` before the write, so that a second tap during the write adds nothing. */
+  function saveResult(): void {
+    const { savedResults } = store.getState();
+    if (savedResults.includes(result)) return;
+    store.setState({ savedResults: [...savedResults, result] });
+    addRecord().catch((error: unknown) => {
+      store.setState({ savedResults });
+      handleError(error);
+    });
+  }
+
   return (
     <Button
       label={`${isSaved ? 'Added' : 'Add'} to ${LIST_NAMES[generatorKey]}`}
       icon={isSaved ? Check : Plus}
       disabled={isSaved}
       style={commonStyles.grow}
-      onPress={() => void addRecord().then(() => setSavedResult(result), handleError)}
+      onPress={saveResult}
     />
   );
 }
