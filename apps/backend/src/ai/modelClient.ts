@@ -2,6 +2,7 @@ import { BackendError } from '@tableside/core/backendApi';
 import { z } from 'zod';
 import type { Config } from '../config.ts';
 import { createConcurrencyLimit } from './concurrencyLimit.ts';
+import { postJson } from './postJson.ts';
 
 /** The constraint on a model's output, as sent to the server and as checked afterwards. */
 export interface AnswerFormat<Answer> {
@@ -34,15 +35,6 @@ const completionSchema = z.object({
     z.object({ finish_reason: z.literal('stop'), message: z.object({ content: z.string() }) }),
   ]),
 });
-
-class ModelStatusError extends Error {
-  readonly code: number;
-
-  constructor(statusCode: number) {
-    super(`The model server responded with status ${statusCode}`);
-    this.code = statusCode;
-  }
-}
 
 function createMessages({
   format,
@@ -78,34 +70,22 @@ export type ModelConfig = Pick<Config, 'MODEL_NAME' | 'MODEL_API_KEY' | 'MODEL_C
 
 /** Creates a client for the OpenAI-compatible server at `modelUrl`, with or without its "/v1". */
 export function createModelClient(modelUrl: string, config: ModelConfig): QueryModel {
-  const completionsUrl = `${modelUrl.replace(/(?:\/v1)?\/?$/, '')}/v1/chat/completions`;
-  const headers = {
-    'Content-Type': 'application/json',
-    ...(config.MODEL_API_KEY && { Authorization: `Bearer ${config.MODEL_API_KEY}` }),
-  };
+  const completionsUrl = new URL(`${modelUrl.replace(/(?:\/v1)?\/?$/, '')}/v1/chat/completions`);
+  const headers = config.MODEL_API_KEY ? { Authorization: `Bearer ${config.MODEL_API_KEY}` } : {};
   // Model servers queue requests without a bound instead of refusing them.
   const runLimited = createConcurrencyLimit(config.MODEL_CONCURRENCY);
 
   async function fetchCompletion(query: ModelQuery<unknown>, signal: AbortSignal): Promise<string> {
-    const body = JSON.stringify({
+    const body = {
       model: config.MODEL_NAME,
       messages: createMessages(query),
       response_format: {
         type: 'json_schema',
         json_schema: { name: 'answer', strict: true, schema: query.format.jsonSchema },
       },
-    });
+    };
     try {
-      const response = await fetch(completionsUrl, {
-        method: 'POST',
-        headers,
-        body,
-        signal,
-        redirect: 'error',
-      });
-      const responseText = await response.text();
-      if (!response.ok) throw new ModelStatusError(response.status);
-      return responseText;
+      return await postJson(completionsUrl, body, { headers, signal });
     } catch (cause) {
       throw new BackendError('busy', { cause });
     }

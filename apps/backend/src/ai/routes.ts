@@ -9,7 +9,8 @@ import {
   type AiResponse,
 } from '@tableside/core/backendApi';
 import type { FastifyInstance } from 'fastify';
-import { requireProfileId } from '../auth/authSessions.ts';
+import { getTokenHash, requireProfileId } from '../auth/authSessions.ts';
+import { enforceRateLimit } from '../auth/rateLimits.ts';
 import type { BackendContext } from '../context.ts';
 import { registerEndpoint } from '../http/registerEndpoint.ts';
 import { completeCharge, createCharge, findChargeResult, refundCharge } from '../tokens/charges.ts';
@@ -43,21 +44,18 @@ async function answerOrRefund(
 /** A retry waits for the first attempt. It returns that result, or runs again after a refund. */
 async function chargeAndAnswer(
   context: BackendContext,
-  profileId: string,
+  sessionTokenHash: string,
   request: AiRequest,
   signal: AbortSignal,
 ): Promise<AiResponse> {
-  const chargeRequest = {
-    profileId,
-    idempotencyKey: createIdempotencyKey(request),
-    cost: AI_TOKEN_COSTS[request.mode],
-  };
+  const idempotencyKey = createIdempotencyKey(request);
+  const chargeRequest = { sessionTokenHash, idempotencyKey, cost: AI_TOKEN_COSTS[request.mode] };
 
   while (!signal.aborted) {
-    const chargeId = await createCharge(context, chargeRequest);
+    const { profileId, chargeId } = await createCharge(context, chargeRequest);
     if (chargeId !== null) return answerOrRefund(context, chargeId, request, signal);
 
-    const result = await findChargeResult(context, chargeRequest);
+    const result = await findChargeResult(context, { profileId, idempotencyKey });
     if (result !== null) {
       return { ...result, tokenBalance: await getTokenBalance(context.database, profileId) };
     }
@@ -71,14 +69,23 @@ export function registerAiRoutes(server: FastifyInstance, context: BackendContex
     server,
     'runAi',
     async (body, request) => {
-      const profileId = await requireProfileId(context, request);
       if (!context.assistant.availableModes.includes(body.mode)) {
         throw new BackendError('modeUnavailable');
+      }
+      // An unreadable page is refunded, so the balance does not limit the time spent on OCR.
+      if (body.mode === 'scan') {
+        await enforceRateLimit(
+          context,
+          'scansPerAccount',
+          await requireProfileId(context, request),
+        );
       }
 
       const controller = new AbortController();
       const cancelTimer = context.clock.setTimer(() => controller.abort(), AI_TIMEOUT_MS);
-      return chargeAndAnswer(context, profileId, body, controller.signal).finally(cancelTimer);
+      return chargeAndAnswer(context, getTokenHash(request), body, controller.signal).finally(
+        cancelTimer,
+      );
     },
     { bodyLimit: MAX_AI_BODY_BYTES },
   );

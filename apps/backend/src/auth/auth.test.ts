@@ -62,6 +62,14 @@ test('a sixth code for one address within 15 minutes is refused', async () => {
   expect(await getErrorCode(requestCode())).toBe('tooManyRequests');
 });
 
+test('subaddresses share the limit on codes of their mailbox', async () => {
+  const { requestCode } = await startWithCode();
+
+  await Promise.all([2, 3, 4, 5].map((tag) => requestCode(`gm+${tag}@example.test`)));
+
+  expect(await getErrorCode(requestCode('gm+6@example.test'))).toBe('tooManyRequests');
+});
+
 test('the limit on codes resets after 15 minutes', async () => {
   const { clock, requestCode } = await startWithCode();
   await Promise.allSettled([2, 3, 4, 5, 6].map(() => requestCode()));

@@ -8,7 +8,7 @@ import { DAY_MS } from '../durations.ts';
 
 const SESSION_LIFETIME_MS = 365 * DAY_MS;
 
-function getTokenHash({ headers }: FastifyRequest): string {
+export function getTokenHash({ headers }: FastifyRequest): string {
   return hash('sha256', headers.authorization?.replace(/^Bearer /i, '') ?? '');
 }
 

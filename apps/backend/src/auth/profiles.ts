@@ -3,12 +3,8 @@ import type { BackendContext } from '../context.ts';
 import { getOnlyRow } from '../database/database.ts';
 import { profileTable, starterGrantTable } from '../database/tables.ts';
 import { addLedgerEntry } from '../tokens/ledger.ts';
+import { removeSubaddress } from './addresses.ts';
 import { createKeyedHash } from './keyedHash.ts';
-
-/** Removes the "+tag" of a subaddress, which reaches the same mailbox. */
-function removeSubaddress(email: string): string {
-  return email.replace(/\+[^@]*@/, '@');
-}
 
 /** Returns the id of the profile of `email`. The first sign-in creates it with the starter tokens. */
 export function findOrCreateProfile(

@@ -37,6 +37,25 @@ test('a request without a session is refused', async () => {
   expect(await getErrorCode(callApi('runAi', RULES_REQUEST))).toBe('signedOut');
 });
 
+test('a request with an expired session is refused', async () => {
+  const { clock, runAi } = await startSignedIn();
+
+  clock.setTime(clock.now() + 365 * 24 * 3_600_000);
+
+  expect(await getErrorCode(runAi())).toBe('signedOut');
+});
+
+test('refunded scans count towards the limit of 60 an hour', async () => {
+  const { runAi } = await startSignedIn();
+  const scanCorruptImage = () => getErrorCode(runAi({ mode: 'scan', image: '/9j/AAAA' }));
+  for (let count = 0; count < 59; count++) await scanCorruptImage();
+
+  expect([await scanCorruptImage(), await scanCorruptImage()]).toEqual([
+    'unreadableImage',
+    'tooManyRequests',
+  ]);
+});
+
 test('the token is debited before the model answers', async () => {
   const { model, runAi, getBalance } = await startSignedIn();
   const releaseResponses = model.holdResponses();

@@ -12,26 +12,36 @@ export const CHARGE_TIMEOUT_MS = AI_TIMEOUT_MS + 10_000;
 const RESULT_RETENTION_MS = DAY_MS;
 
 export interface ChargeRequest {
-  profileId: string;
+  sessionTokenHash: string;
   idempotencyKey: string;
   cost: number;
+}
+
+interface ChargeOutcome {
+  profileId: string;
+  /** Null, without a debit, if `idempotencyKey` already has a charge. */
+  chargeId: string | null;
 }
 
 // Every request runs these two, so each is one prepared statement instead of a transaction.
 const CREATE_CHARGE_STATEMENT = {
   name: 'createCharge',
   text: `
-    with charge as (
-      insert into ai_charges (profile_id, idempotency_key, cost, expires_at) values ($1, $2, $3, $4)
+    with auth_session as (
+      select profile_id from auth_sessions where token_hash = $1 and expires_at > $2
+    ), charge as (
+      insert into ai_charges (profile_id, idempotency_key, cost, expires_at)
+      select profile_id, $3, $4, $5 from auth_session
       on conflict do nothing
       returning id, profile_id, cost
     ), entry as (
       insert into ledger_entries (profile_id, amount, reason, reference_id)
       select profile_id, -cost, 'aiCharge', id from charge
+    ), debit as (
+      update profiles set token_balance = token_balance - charge.cost
+      from charge where profiles.id = charge.profile_id
     )
-    update profiles set token_balance = token_balance - charge.cost
-    from charge where profiles.id = charge.profile_id
-    returning charge.id`,
+    select profile_id as "profileId", (select id from charge) as "chargeId" from auth_session`,
 };
 
 const COMPLETE_CHARGE_STATEMENT = {
@@ -46,21 +56,21 @@ function isBalanceViolation(error: unknown): boolean {
   return error instanceof pg.DatabaseError && error.constraint === NON_NEGATIVE_BALANCE_CONSTRAINT;
 }
 
-/**
- * Debits `cost` atomically and returns the charge's id. Returns null, without a debit, if
- * `idempotencyKey` already has a charge.
- */
+/** Authenticates the session and debits `cost` from its profile, atomically. */
 export async function createCharge(
   { database, clock }: BackendContext,
-  { profileId, idempotencyKey, cost }: ChargeRequest,
-): Promise<string | null> {
-  const values = [profileId, idempotencyKey, cost, new Date(clock.now() + CHARGE_TIMEOUT_MS)];
+  { sessionTokenHash, idempotencyKey, cost }: ChargeRequest,
+): Promise<ChargeOutcome> {
+  const now = clock.now();
+  const expiresAt = new Date(now + CHARGE_TIMEOUT_MS);
   try {
-    const { rows } = await database.$client.query<{ id: string }>({
+    const { rows } = await database.$client.query<ChargeOutcome>({
       ...CREATE_CHARGE_STATEMENT,
-      values,
+      values: [sessionTokenHash, new Date(now), idempotencyKey, cost, expiresAt],
     });
-    return rows[0]?.id ?? null;
+    const [outcome] = rows;
+    if (outcome === undefined) throw new BackendError('signedOut');
+    return outcome;
   } catch (error) {
     throw isBalanceViolation(error) ? new BackendError('outOfTokens') : error;
   }
@@ -83,7 +93,7 @@ export async function completeCharge(
 /** Returns null unless the request has a completed charge. */
 export async function findChargeResult(
   { database }: BackendContext,
-  request: ChargeRequest,
+  request: { profileId: string; idempotencyKey: string },
 ): Promise<AiResult | null> {
   const { result, profileId, idempotencyKey } = aiChargeTable;
   const [charge] = await database
