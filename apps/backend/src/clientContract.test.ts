@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createCheckoutStore, createHttpBackendClients } from '@tableside/core/backendClients';
-import { systemClock } from '@tableside/core/services';
 import { createFakeBackend, FAKE_SIGN_IN_CODE } from '@tableside/dev/fakes';
-import { createMemorySecureStore } from '@tableside/test';
+import { createManualClock, createMemorySecureStore } from '@tableside/test';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { getErrorCode, RULES_REQUEST, startTestBackend, TEST_EMAIL } from './testing/index.ts';
 
@@ -53,9 +52,10 @@ describe.each([
 
   /** With the `secureStore` of an earlier device, this is a restart of its app. */
   function startDevice(secureStore = createMemorySecureStore()) {
-    const services = { secureStore, clock: systemClock, errorReporter: { report: expect.fail } };
+    const clock = createManualClock(0);
+    const services = { secureStore, clock, errorReporter: { report: expect.fail } };
     const { authClient, aiClient, entitlementClient } = backend.createClients(services);
-    return { secureStore, ...authClient, ...aiClient, ...entitlementClient };
+    return { secureStore, clock, ...authClient, ...aiClient, ...entitlementClient };
   }
 
   async function signInDevice(device = startDevice()) {
@@ -194,6 +194,17 @@ describe.each([
       'pending',
       false,
     ]);
+  });
+
+  test('a pending purchase arrives within 30 s of its payment', async () => {
+    const { clock, purchaseProduct, hasUnlock } = startDevice();
+    backend.deferPayments();
+    await purchaseProduct('unlock');
+    backend.completePayments();
+
+    clock.advance(30_000);
+
+    await expect.poll(hasUnlock).toBe(true);
   });
 
   test('a pending token pack reaches the cached balance at the sync after its payment', async () => {

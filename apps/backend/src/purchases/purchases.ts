@@ -111,12 +111,14 @@ async function applyRefund(transaction: Transaction, refund: Refund): Promise<Pu
   const purchase = await lockPurchase(transaction, refund);
   const { refundedFraction, eventAt } = refund;
 
-  // Stores repeat events and deliver them out of order.
+  // Stores repeat events and deliver them out of order. Stripe's times are whole seconds, so of two
+  // events with the same time, the larger refund is the later one.
   const previousTime = purchase.refundEventAt?.getTime() ?? -Infinity;
-  const isOutdated = eventAt.getTime() < previousTime;
-  const isRepeated =
-    eventAt.getTime() === previousTime && refundedFraction === purchase.refundedFraction;
-  if (isOutdated || isRepeated) return purchase;
+  const isOutdated =
+    eventAt.getTime() === previousTime
+      ? refundedFraction <= purchase.refundedFraction
+      : eventAt.getTime() < previousTime;
+  if (isOutdated) return purchase;
 
   return updatePurchase(transaction, purchase.id, {
     refundedFraction,

@@ -86,3 +86,24 @@ test('a dispute clears profiles.unlocked', async () => {
 
   expect(await database.queryRows('select unlocked from profiles')).toEqual([{ unlocked: false }]);
 });
+
+test('a late partial refund does not undo a full refund of the same second', async () => {
+  const { charge, sendEvent, getBalance } = await startWithPaidCheckout();
+
+  await sendEvent('charge.refunded', charge, 10);
+  await sendEvent('charge.refunded', { ...charge, amount_refunded: 100 }, 10);
+
+  expect(await getBalance()).toBe(25);
+});
+
+test('the webhook accepts a token payment whose account was deleted', async () => {
+  const { callApi, sessionToken, session, sendEvent } = await startWithPaidCheckout();
+  await callApi('deleteAccount', undefined, sessionToken);
+
+  const response = await sendEvent('checkout.session.completed', {
+    ...session,
+    payment_intent: 'pi_2',
+  });
+
+  expect(response.status).toBe(200);
+});

@@ -1,4 +1,4 @@
-import { BackendError } from '@tableside/core/backendApi';
+import { BackendError, hasErrorCode } from '@tableside/core/backendApi';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import type { BackendContext } from '../context.ts';
@@ -28,7 +28,13 @@ export async function registerWebhookRoutes(
     scope.post<{ Body: Buffer }>('/webhooks/stripe', async ({ body, headers }) => {
       const signature = String(headers['stripe-signature']);
       const event = requireStore(context, 'stripe').verifyWebhook(body, signature);
-      if (event !== null) await applyStoreEvent(context.database, event);
+      try {
+        if (event !== null) await applyStoreEvent(context.database, event);
+      } catch (error) {
+        // The buyer's account is deleted, so a redelivery would fail too. The app redeems the
+        // checkout after its next sign-in.
+        if (!hasErrorCode(error, 'signedOut')) throw error;
+      }
       return {};
     });
   });

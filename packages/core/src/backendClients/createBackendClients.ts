@@ -22,7 +22,7 @@ export interface BackendConnection {
 }
 
 export function createBackendClients(
-  { secureStore, errorReporter }: ClientServices,
+  { secureStore, clock, errorReporter }: ClientServices,
   { callApi, purchaseStore, entitlementPublicKey }: BackendConnection,
 ): BackendClients {
   const sessionCache = createSessionCache(secureStore);
@@ -34,6 +34,7 @@ export function createBackendClients(
     aiClient,
     unlockCache: createUnlockCache(secureStore, entitlementPublicKey),
     purchaseStore,
+    clock,
     errorReporter,
   });
   return { hasBackend: true, authClient, aiClient, entitlementClient };

@@ -6,7 +6,8 @@ import {
   type PurchaseProof,
   type PurchaseStatus,
 } from '../backendApi/index.ts';
-import type { ErrorReporter } from '../services/index.ts';
+import type { Clock, ErrorReporter } from '../services/index.ts';
+import { createRestartableTimer } from '../timing/index.ts';
 import type {
   AiClient,
   AuthClient,
@@ -16,18 +17,34 @@ import type {
 } from './backendClients.ts';
 import type { UnlockCache } from './unlockCache.ts';
 
+const RETRY_DELAY_MS = 30_000;
+
 interface EntitlementClientOptions {
   callApi: CallApi;
   authClient: AuthClient;
   aiClient: AiClient;
   unlockCache: UnlockCache;
   purchaseStore: PurchaseStore;
+  clock: Clock;
   errorReporter: ErrorReporter;
+}
+
+function isTransientError(error: unknown): boolean {
+  return hasErrorCode(error, 'unreachable', 'serverError', 'storeUnavailable', 'tooManyRequests');
 }
 
 export function createEntitlementClient(options: EntitlementClientOptions): EntitlementClient {
   const { callApi, authClient, aiClient, unlockCache, purchaseStore, errorReporter } = options;
   const statuses: PurchaseStatuses = {};
+  // Runs while a purchase is pending, so that it arrives after its sheet is closed.
+  const retryTimer = createRestartableTimer(options.clock, () => {
+    syncPurchases().catch(handleBackgroundError);
+  });
+
+  function handleBackgroundError(error: unknown): void {
+    if (isTransientError(error)) retryTimer.start(RETRY_DELAY_MS);
+    else if (!(error instanceof BackendError)) errorReporter.report(error);
+  }
 
   async function hasUnlock(): Promise<boolean> {
     return (await unlockCache.getSignedUnlock()) !== null;
@@ -42,8 +59,12 @@ export function createEntitlementClient(options: EntitlementClientOptions): Enti
   async function redeemPurchase(proof: PurchaseProof): Promise<PurchaseStatus> {
     const sessionToken = (await authClient.getSession())?.sessionToken;
     const { status, signedUnlock } = await callApi('redeemPurchase', proof, sessionToken);
-    statuses[proof.productId] = status;
-    if (status === 'pending') return status;
+    // An abandoned checkout of the same product must not hide the grant of a paid one.
+    if (statuses[proof.productId] !== 'granted') statuses[proof.productId] = status;
+    if (status === 'pending') {
+      retryTimer.start(RETRY_DELAY_MS);
+      return status;
+    }
 
     if (signedUnlock !== null) await unlockCache.setSignedUnlock(signedUnlock);
     await purchaseStore.finishPurchase(proof);
@@ -77,9 +98,7 @@ export function createEntitlementClient(options: EntitlementClientOptions): Enti
   }
 
   purchaseStore.onDeferredPurchase((proof) => {
-    redeemPurchase(proof).catch((error: unknown) => {
-      if (!(error instanceof BackendError)) errorReporter.report(error);
-    });
+    redeemPurchase(proof).catch(handleBackgroundError);
   });
 
   return {
@@ -100,9 +119,10 @@ export function createEntitlementClient(options: EntitlementClientOptions): Enti
       try {
         return await redeemPurchase(order.proof);
       } catch (error) {
-        // The user has paid, and the next syncPurchases redeems the purchase.
-        if (hasErrorCode(error, 'unreachable', 'serverError', 'storeUnavailable')) return 'pending';
-        throw error;
+        if (!isTransientError(error)) throw error;
+        // The user may have paid, and the next syncPurchases redeems the purchase.
+        retryTimer.start(RETRY_DELAY_MS);
+        return 'pending';
       }
     },
     syncPurchases,
