@@ -36,7 +36,7 @@ test('an instance recovers after PostgreSQL closes its connections', async () =>
   await expect.poll(async () => (await fetch(`${url}/health`)).status).toBe(200);
 });
 
-test('SIGTERM lets a running request finish before a clean exit', async () => {
+test('repeated SIGTERM signals let a running request finish before a clean exit', async () => {
   const backend = await startBackendProcess(await startTestEnvironment());
   const { runAi } = await signIn(backend);
   const releaseResponses = backend.model.holdResponses();
@@ -46,6 +46,7 @@ test('SIGTERM lets a running request finish before a clean exit', async () => {
 
   backend.childProcess.kill('SIGTERM');
   await expect.poll(() => getErrorCode(backend.callApi('getCapabilities'))).toBe('unreachable');
+  backend.childProcess.kill('SIGTERM');
   releaseResponses();
 
   expect((await response).tokenBalance).toBe(24);

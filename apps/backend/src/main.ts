@@ -7,6 +7,8 @@ import { createStores } from './purchases/stores/createStores.ts';
 import { startBackend } from './startBackend.ts';
 import { CHARGE_TIMEOUT_MS } from './tokens/charges.ts';
 
+const STOP_SIGNALS = ['SIGINT', 'SIGTERM'] as const;
+
 function loadConfig(): Config {
   try {
     return parseConfig(process.env);
@@ -27,8 +29,18 @@ const backend = await startBackend(config, {
 });
 
 // This also handles uncaught exceptions. Its own logger would print their messages.
-closeWithGrace({ delay: CHARGE_TIMEOUT_MS, logger: false }, async ({ err: error }) => {
-  if (error) backend.reportError(error);
-  await backend.close();
-  await errorReporter.flush();
+const shutdown = closeWithGrace(
+  { delay: CHARGE_TIMEOUT_MS, logger: false, skip: [...STOP_SIGNALS] },
+  async ({ err: error }) => {
+    if (error) backend.reportError(error);
+    await backend.close();
+    await errorReporter.flush();
+  },
+);
+
+// A signal to the process group arrives again through npm, and closeWithGrace would exit at once on
+// the second one.
+await new Promise((resolve) => {
+  for (const signal of STOP_SIGNALS) process.on(signal, resolve);
 });
+shutdown.close();
