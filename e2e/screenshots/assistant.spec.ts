@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { startTestBackend } from '@tableside/backend/testing';
 import { createSampleCampaign } from '@tableside/dev/sampleCampaign';
 import { addTestCharacter, createActiveCampaign } from '@tableside/test';
@@ -58,6 +59,10 @@ defineScenario('assistant', async (context) => {
   await captureWithText('Thinking…', 'thinking');
   releaseResponses();
   await captureWithText('Save encounter', 'encounter');
+  // The difficulty field makes the composer taller, which must not cover the latest answer.
+  await pressControl(gm, 'Rules', 'tab');
+  await pressControl(gm, 'Encounter', 'tab');
+  await expect(gm.getByText('Save encounter')).toBeInViewport();
   await sendMessage(gm, 'Monster', 'Something drowned that lures travellers');
   await captureWithText('Review and save', 'monster');
   await pressControl(gm, /^View /);

@@ -1,5 +1,5 @@
+import type { AssistantExchange } from '@tableside/core/assistant';
 import { MAX_PROMPT_LENGTH } from '@tableside/core/backendApi';
-import type { LootRoll } from '@tableside/core/loot';
 import { ChoiceField } from '@tableside/ui/forms';
 import { Sheet } from '@tableside/ui/layout';
 import {
@@ -22,19 +22,20 @@ import { useAiAccess } from './useAiAccess.tsx';
 import { useAiRequest } from './useAiRequest.ts';
 
 interface AiLootSourceProps {
-  onRoll: (roll: LootRoll) => void;
+  onAnswer: (exchange: AssistantExchange) => void;
 }
 
-function AiLootSheet({ onRoll, onClose }: AiLootSourceProps & { onClose: () => void }): ReactNode {
+function AiLootSheet({
+  onAnswer,
+  onClose,
+}: AiLootSourceProps & { onClose: () => void }): ReactNode {
   const { system } = useActiveCampaign();
   const { backendNotice } = useSlots();
   const tierNames = useGenerator('treasure')?.variants?.names ?? [];
   const access = useAiAccess('loot');
   const [tierIndex, setTierIndex] = useState(0);
   const [text, setText] = useState('');
-  const { pendingRequest, failure, sendRequest } = useAiRequest(({ result }) => {
-    if (result.kind === 'loot') onRoll({ source: 'ai', items: result.items });
-  });
+  const { pendingRequest, failure, sendRequest } = useAiRequest(onAnswer);
 
   function generateLoot(): void {
     access.guardAction(() => sendRequest({ mode: 'loot', system, tierIndex, prompt: text.trim() }));
@@ -80,7 +81,7 @@ function AiLootSheet({ onRoll, onClose }: AiLootSourceProps & { onClose: () => v
   );
 }
 
-export function AiLootSource({ onRoll }: AiLootSourceProps): ReactNode {
+export function AiLootSource({ onAnswer }: AiLootSourceProps): ReactNode {
   const access = useAiAccess('loot');
   const [isOpen, setIsOpen] = useState(false);
 
@@ -98,7 +99,7 @@ export function AiLootSource({ onRoll }: AiLootSourceProps): ReactNode {
         />
       )}
       {access.prompt}
-      {isOpen && <AiLootSheet onRoll={onRoll} onClose={() => setIsOpen(false)} />}
+      {isOpen && <AiLootSheet onAnswer={onAnswer} onClose={() => setIsOpen(false)} />}
     </Section>
   );
 }

@@ -10,8 +10,9 @@ export function FailureNotice({
 }: {
   failure: AiFailure;
 }): ReactNode {
-  // Without the backend's response, the request may have been answered and charged.
-  const isRefunded = error instanceof BackendError && error.code !== 'unreachable';
+  // After a lost response or a database failure, the request may have been answered and charged.
+  const isRefunded =
+    error instanceof BackendError && !hasErrorCode(error, 'unreachable', 'serverError');
   const needsOtherInput = hasErrorCode(
     error,
     'unreadableImage',

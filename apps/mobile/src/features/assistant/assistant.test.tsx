@@ -107,6 +107,14 @@ test('Try again after "AI busy" repeats the same requestId', async () => {
   expect(new Set(fakeBackend.aiRequests.map(({ requestId }) => requestId)).size).toBe(1);
 });
 
+test('a server error does not claim that no tokens were spent', async () => {
+  await openAssistant(await createSignedInServices({ aiErrorCode: 'serverError' }));
+
+  await sendMessage('Rules', 'How does grappling work?');
+
+  expect(await screen.findByText('Trying again never charges twice.')).toBeOnTheScreen();
+});
+
 test('an action without enough tokens opens the store', async () => {
   const services = await createSignedInServices();
   for (let count = 0; count < 24; count++) {
@@ -197,16 +205,30 @@ test('a scanned character joins the party after its review', async () => {
   expect(await screen.findByRole('button', { name: /Salt Annie/ })).toBeOnTheScreen();
 });
 
-test('AI loot is added through the review form', async () => {
-  await renderApp({ services: await createSignedInServices() });
-  await pressControl('Loot', 'tab');
-  await pressControl('Roll loot');
+describe('AI loot', () => {
+  async function addAiLoot() {
+    await renderApp({ services: await createSignedInServices() });
+    await pressControl('Loot', 'tab');
+    await pressControl('Roll loot');
+    await pressControl(/Describe the treasure/);
+    await pressControl('Generate for 1 token');
+    await pressControl('Add 2 items');
+  }
 
-  await pressControl(/Describe the treasure/);
-  await pressControl('Generate for 1 token');
-  await pressControl('Add 2 items');
+  test('is added through the review form', async () => {
+    await addAiLoot();
 
-  expect(await screen.findByText('Silver reliquary')).toBeOnTheScreen();
+    expect(await screen.findByText('Silver reliquary')).toBeOnTheScreen();
+  });
+
+  test('is marked as added in the chat', async () => {
+    await addAiLoot();
+
+    await pressControl('Toolkit', 'tab');
+    await pressControl('AI assistant');
+
+    expect(await screen.findByText('Added to your loot')).toBeOnTheScreen();
+  });
 });
 
 test('Scan sheet is disabled with a note while offline', async () => {

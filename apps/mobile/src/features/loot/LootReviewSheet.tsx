@@ -1,5 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { addLoot, createLootDrafts, lootDraftSchema, type LootRoll } from '@tableside/core/loot';
+import {
+  addLoot,
+  createLootDrafts,
+  lootDraftSchema,
+  type LootItem,
+  type LootRoll,
+} from '@tableside/core/loot';
 import { formatCount } from '@tableside/core/text';
 import { Button, Column } from '@tableside/ui/primitives';
 import type { ReactNode } from 'react';
@@ -14,12 +20,18 @@ const reviewSchema = z.object({ drafts: z.array(lootDraftSchema) });
 
 interface LootReviewSheetProps {
   roll: LootRoll;
+  onAdded?: (firstItem: LootItem) => void;
   onBack: () => void;
   onClose: () => void;
 }
 
 /** The review step for every source of rolled loot. Nothing is stored before the GM confirms. */
-export function LootReviewSheet({ roll, onBack, onClose }: LootReviewSheetProps): ReactNode {
+export function LootReviewSheet({
+  roll,
+  onAdded,
+  onBack,
+  onClose,
+}: LootReviewSheetProps): ReactNode {
   const { runCommand } = useAppCore();
   const campaignId = useActiveCampaign().id;
   const form = useForm({
@@ -29,7 +41,8 @@ export function LootReviewSheet({ roll, onBack, onClose }: LootReviewSheetProps)
   const { fields, remove } = useFieldArray({ control: form.control, name: 'drafts' });
 
   async function saveItems({ drafts }: LootReview): Promise<void> {
-    await runCommand(addLoot, { campaignId, drafts });
+    const [firstItem] = await runCommand(addLoot, { campaignId, drafts });
+    if (firstItem) onAdded?.(firstItem);
     onClose();
   }
 

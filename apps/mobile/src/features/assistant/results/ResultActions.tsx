@@ -31,7 +31,7 @@ export function SavedLabel({ text }: { text: string }): ReactNode {
   );
 }
 
-export function ReviewButton({ exchange }: ExchangeProps): ReactNode {
+function ReviewButton({ exchange }: ExchangeProps): ReactNode {
   const [isReviewing, setIsReviewing] = useState(false);
   return (
     <>
@@ -49,6 +49,11 @@ export function ReviewButton({ exchange }: ExchangeProps): ReactNode {
 export function CharacterActions({ exchange }: ExchangeProps): ReactNode {
   const isSaved = useParty()?.some(({ id }) => id === exchange.savedRecordId);
   return isSaved ? <SavedLabel text="In your party" /> : <ReviewButton exchange={exchange} />;
+}
+
+export function LootActions({ exchange }: ExchangeProps): ReactNode {
+  const isSaved = exchange.savedRecordId !== null;
+  return isSaved ? <SavedLabel text="Added to your loot" /> : <ReviewButton exchange={exchange} />;
 }
 
 export function MonsterActions({ exchange }: ExchangeProps): ReactNode {

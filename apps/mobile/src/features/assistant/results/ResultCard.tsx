@@ -22,7 +22,7 @@ import { useGameSystem } from '../../../hooks/index.ts';
 import { MonsterStatblock } from '../../bestiary/MonsterStatblock.tsx';
 import { useOpenReference } from '../../toolkit/referenceSheet.tsx';
 import { EncounterCard } from './EncounterCard.tsx';
-import { CharacterActions, MonsterActions, ReviewButton } from './ResultActions.tsx';
+import { CharacterActions, LootActions, MonsterActions } from './ResultActions.tsx';
 
 const useStyles = createStyleHook(({ borderRadius }) => ({
   statblock: { flexGrow: 0, borderRadius: borderRadius / 2, overflow: 'hidden' },
@@ -161,7 +161,7 @@ export const ResultCard = memo(function ResultCard({
       return (
         <Card>
           <LootRows {...result} />
-          <ReviewButton exchange={exchange} />
+          <LootActions exchange={exchange} />
         </Card>
       );
   }

@@ -8,12 +8,15 @@ import { AddCharacterSheet } from '../../party/AddCharacterSheet.tsx';
 interface ReviewSheetProps {
   exchange: AssistantExchange;
   onClose: () => void;
+  /** Handles the Back button of a loot review. By default, `onClose` is called. */
+  onBack?: () => void;
 }
 
 /** The editable form that a monster, a character or loot passes through before it is saved. */
 export function ReviewSheet({
   exchange: { id: exchangeId, result },
   onClose,
+  onBack = onClose,
 }: ReviewSheetProps): ReactNode {
   const runLink = useCommand(linkSavedRecord);
   const linkRecord = ({ id }: { id: string }): void => runLink({ exchangeId, savedRecordId: id });
@@ -36,7 +39,8 @@ export function ReviewSheet({
       return (
         <LootReviewSheet
           roll={{ source: 'ai', items: result.items }}
-          onBack={onClose}
+          onAdded={linkRecord}
+          onBack={onBack}
           onClose={onClose}
         />
       );
