@@ -40,7 +40,8 @@ export function TokenStoreSheet({
       subtitle={`You have ${formatCount(tokenBalance, 'token')}`}
       onClose={onClose}
     >
-      {tokenBalance < requiredTokenCount && (
+      <PurchaseNotice status={purchase.status} error={purchase.error} />
+      {tokenBalance < requiredTokenCount && purchase.status === undefined && (
         <Notice
           level="warning"
           icon={Coins}
@@ -73,7 +74,6 @@ export function TokenStoreSheet({
           );
         })}
       </Column>
-      <PurchaseNotice status={purchase.status} error={purchase.error} />
       <Text variant="caption" color="textMuted">
         {`A request costs ${formatCount(AI_TOKEN_COSTS.rules, 'token')} and a scan costs ${AI_TOKEN_COSTS.scan}. A failed one costs nothing. Tokens never expire.`}
       </Text>
