@@ -37,7 +37,8 @@ defineScenario('combat', async (context) => {
   await captureAfter('log', 'Close', 'Fight options', /^Log/);
   await captureAfter('defeated', 'Close', /^Damage or heal .* 2,/, '9', 'Damage');
   await captureAfter('summary', 'Fight options', /^End fight/);
-  await captureAfter('empty', 'Done');
+  await captureAfter('loot', 'Roll loot');
+  await captureAfter('empty', 'Close', 'Done');
 });
 
 defineScenario('combatAdding', async (context) => {

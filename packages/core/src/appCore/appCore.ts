@@ -6,6 +6,7 @@ import {
   type BackupScheduler,
 } from '../backups/index.ts';
 import { createSceneEditorCache, type OpenSceneEditor } from '../canvas/index.ts';
+import { logCombatRolls } from '../combat/index.ts';
 import {
   createChangeBus,
   createCommandRunner,
@@ -59,6 +60,8 @@ async function startAppCore(services: CoreServices, failureCleanups: Cleanup[]):
   const tableStore = await openTableStore(reader, changeBus, openSceneEditor);
   const safetySignalLog = await openSafetySignalLog(reader, runCommand);
   const host = createSessionHost({ services, reader, runCommand, tableStore, safetySignalLog });
+  const rollLog = createRollLog(tableStore, clock);
+  logCombatRolls(changeBus, rollLog);
 
   await deleteUnusedImages(services.fileStore, reader).catch(errorReporter.report);
   await deleteExports(services.fileStore).catch(errorReporter.report);
@@ -74,7 +77,7 @@ async function startAppCore(services: CoreServices, failureCleanups: Cleanup[]):
     backupScheduler,
     journalAutosave,
     host,
-    rollLog: createRollLog(tableStore, clock),
+    rollLog,
     async close() {
       await journalAutosave.saveDrafts();
       await backupScheduler.stop();

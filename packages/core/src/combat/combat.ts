@@ -26,6 +26,13 @@ export interface AppliedCondition {
 
 export type CombatantStatus = 'stable' | 'dead' | 'fled' | 'surrendered';
 
+/** What a fight can change about a character, as the party stores it. */
+export interface CharacterState {
+  hp: number;
+  conditions: string[];
+  stats: CombatantStats;
+}
+
 export interface Combatant<Stats = CombatantStats> extends HitPoints {
   id: string;
   /** A lair row is a reminder in the turn order. It has no HP and is never revealed. */
@@ -45,6 +52,8 @@ export interface Combatant<Stats = CombatantStats> extends HitPoints {
   /** Sets `revealed` when its next turn starts. */
   isRevealedOnTurn: boolean;
   alias: Alias | null;
+  /** The state in which a character joined the fight. */
+  initialState?: CharacterState;
 }
 
 export interface Turn {

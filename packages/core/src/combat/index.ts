@@ -10,6 +10,7 @@ export {
 } from './history/storage.ts';
 export * from './hitPoints.ts';
 export { createPlayerCombat } from './playerCombat.ts';
+export * from './rollResults.ts';
 export type { Addition } from './rules/adding.ts';
 export { formatCondition, MAX_ROUND_COUNT, type Duration } from './rules/conditions.ts';
 export { MAX_AMOUNT, predictHp } from './rules/damage.ts';

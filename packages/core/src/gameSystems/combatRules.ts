@@ -1,4 +1,5 @@
 import type { Combatant, Side } from '../combat/index.ts';
+import type { DiceRoll } from '../dice/index.ts';
 import type { RollDie } from '../random/index.ts';
 
 export interface LabelledValue {
@@ -29,6 +30,8 @@ export interface RollPart {
   total: number;
   label: string;
   isDamage?: boolean;
+  /** Absent for a number that was entered or calculated. */
+  roll?: DiceRoll;
 }
 
 export interface RolledDamage {
@@ -39,7 +42,7 @@ export interface RolledDamage {
   save?: { ability: string; dc: number; isHalfOnSuccess: boolean };
 }
 
-/** A result that only the GM sees. */
+/** A result that players do not see unless the GM shows it. */
 export interface Roll<Action> {
   title: string;
   parts: RollPart[];
@@ -91,8 +94,11 @@ export interface CombatRules<Sheet, Statblock, Stats, Action, Hit> {
   readonly hasLairActions: boolean;
   /** Conditions that the tracker offers besides those of the content pack. */
   readonly extraConditions: readonly ConditionDefinition[];
-  /** Lists the conditions that end when `conditionName` is added. */
-  listEndedConditions(conditionName: string): string[];
+  /** Returns the fields of `target` without the effects that end when it gains `conditionName`. */
+  endInterruptedEffects(
+    target: Combatant<Stats>,
+    conditionName: string,
+  ): Pick<Combatant<Stats>, 'conditions' | 'stats'>;
   isImmuneToCondition(stats: Stats, conditionName: string): boolean;
   rollsInitiativeEachRound(stats: Stats): boolean;
   getHitDice(statblock: Statblock): string | null;

@@ -15,7 +15,7 @@ function formatRollFormula({ expression, dice, modifier, total }: DiceRoll): str
 }
 
 export function createRollPart(roll: DiceRoll, label: string): RollPart {
-  return { formula: formatRollFormula(roll), total: roll.total, label };
+  return { formula: formatRollFormula(roll), total: roll.total, label, roll };
 }
 
 /** Damage is never negative. */

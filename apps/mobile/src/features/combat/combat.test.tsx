@@ -1,5 +1,12 @@
+import { addTestNpc } from '@tableside/test';
 import { screen, waitFor } from '@testing-library/react-native';
-import { fillField, pressControl, restartApp, TABLET_WINDOW } from '../../testing/index.ts';
+import {
+  fillField,
+  pressControl,
+  renderApp,
+  restartApp,
+  TABLET_WINDOW,
+} from '../../testing/index.ts';
 import { pressControls, renderFight } from './testing/renderFight.ts';
 
 const GOBLIN = 'dnd5e:goblin';
@@ -115,6 +122,39 @@ test('Show art sends the alias of a monster that has one', async () => {
   await pressControls('Statblock', 'Show art');
 
   await waitFor(() => expect(display.getView().handout).toMatchObject({ title: 'Innkeeper' }));
+});
+
+test('Show players sends a quick roll without the name of its hidden monster', async () => {
+  const display = await (await renderFight([GOBLIN])).joinTable();
+
+  await pressControls('Start fight', 'Scimitar +4', 'Show players');
+
+  await waitFor(() => expect(display.getView().roll).toMatchObject({ label: 'Scimitar' }));
+  expect(display.receivedData.join()).not.toMatch(/goblin/i);
+});
+
+test('an NPC can be added with a borrowed statblock', async () => {
+  await renderApp({
+    initialTab: 'Combat',
+    seedData: (core, campaign) => addTestNpc(core, campaign),
+  });
+
+  await pressControls('Add combatants', ['NPC', 'tab'], /^Garrick/, /^Borrow a statblock/);
+  await fillField('Search monsters', 'goblin');
+  await pressControl(/^Goblin/);
+  await screen.findByText('Fights as Goblin');
+  await pressControl('Add to combat');
+
+  expect(await screen.findByLabelText(/Garrick, 7 of 7 HP/)).toBeOnTheScreen();
+});
+
+test('loot that is rolled from the summary is added to the campaign', async () => {
+  await renderFight([GOBLIN]);
+  await pressControls('Fight options', /^End fight/, 'Roll loot', /0–4/, /^Add \d items?$/);
+
+  await pressControls('Done', ['Campaign', 'tab'], ['Loot', 'tab']);
+
+  expect((await screen.findAllByText(/^\w+ pieces/))[0]).toBeOnTheScreen();
 });
 
 test('a combatant can be added by name', async () => {

@@ -46,6 +46,7 @@ export function defineCombatCommand<Input = object>(
         combat,
       });
       written.fight = { campaignId, combat };
+      written.combatRolls = combat.rolls;
     },
   });
 }

@@ -1,29 +1,15 @@
 import { eq } from 'drizzle-orm';
 import type { Reader, Transaction } from '../../database/index.ts';
-import { getGameSystem, type CombatantStats } from '../../gameSystems/index.ts';
+import { getGameSystem } from '../../gameSystems/index.ts';
 import { characterTable, listCharacters } from '../../party/index.ts';
-import { capitalizeText } from '../../text/index.ts';
-import type { Combat, Combatant } from '../combat.ts';
+import type { CharacterState, Combat } from '../combat.ts';
+import { mergeCharacterState } from '../rules/characterState.ts';
 import { getCombatRules } from '../rules/updateCombatants.ts';
-import { listLastingConditions } from '../summary.ts';
-
-/** What a fight can change about a character. */
-interface CharacterState {
-  hp: number;
-  conditions: string[];
-  stats: CombatantStats;
-}
 
 export interface PartyChange {
   characterId: string;
   before: CharacterState;
   after: CharacterState;
-}
-
-function getFinalState(row: Combatant): CharacterState {
-  const statusNames = row.status ? [capitalizeText(row.status)] : [];
-  const conditions = [...statusNames, ...listLastingConditions(row)];
-  return { hp: row.hp, conditions, stats: row.stats };
 }
 
 /** Lists a change for each character that has left the fight. Without one, it runs no query. */
@@ -42,7 +28,8 @@ export async function listPartyChanges(
     const row = removedRows.find(({ refId }) => refId === id);
     if (!row) return [];
     const stats = getGameSystem(sheet.system).createCharacterStats(sheet);
-    return { characterId: id, before: { hp, conditions, stats }, after: getFinalState(row) };
+    const before = { hp, conditions, stats };
+    return { characterId: id, before, after: mergeCharacterState(row, before) };
   });
 }
 

@@ -3,7 +3,7 @@ import { UserFacingError } from '../../errors/index.ts';
 import { createDieRoller, createId, type RollDie } from '../../random/index.ts';
 import type { RandomSource } from '../../services/index.ts';
 import { EMPTY_COMBAT, type Combat } from '../combat.ts';
-import { listLastingConditions } from '../summary.ts';
+import { createCharacterFields, mergeCharacterState } from './characterState.ts';
 import { assignSideInitiative, insertCombatant, rollInitiative } from './order.ts';
 import type { CombatantTemplate } from './templates.ts';
 import { getCombatRules } from './updateCombatants.ts';
@@ -84,16 +84,16 @@ export function addTemplates(combat: Combat, addition: Addition, random: RandomS
   return nextCombat;
 }
 
-/** Starts a new fight. A character that is in both keeps its HP, conditions and statistics. */
+/** Starts a new fight. A character that is in both keeps what the previous fight changed. */
 export function replaceCombat(combat: Combat, addition: Addition, random: RandomSource): Combat {
   const templates = addition.templates.map((template) => {
     const row = combat.combatants.find(
       ({ refType, refId }) => refType === 'pc' && refId === template.refId,
     );
-    if (!row) return template;
-    const { hp, maxHp, tempHp, stats, status } = row;
-    const conditions = listLastingConditions(row).map((name) => ({ name, expiry: null }));
-    return { ...template, hp, maxHp, tempHp, stats, status, conditions };
+    if (!row || !template.initialState) return template;
+    const state = mergeCharacterState(row, template.initialState);
+    const hp = Math.min(state.hp, template.maxHp);
+    return { ...template, ...createCharacterFields({ ...state, hp }), tempHp: row.tempHp };
   });
   return addTemplates(EMPTY_COMBAT, { ...addition, templates }, random);
 }

@@ -75,10 +75,10 @@ export function applyCondition(combat: Combat, input: ConditionInput): Combat {
   const { combatantIds, duration } = input;
   const name = nameSchema.parse(input.name);
   return updateCombatants(combat, combatantIds, (target) => {
-    const endedNames = [name, ...getCombatRules(target).listEndedConditions(name)];
-    const conditions = target.conditions.filter((other) => !endedNames.includes(other.name));
+    const { conditions, stats } = getCombatRules(target).endInterruptedEffects(target, name);
+    const otherConditions = conditions.filter((other) => other.name !== name);
     const expiry = duration ? createExpiry(combat, target.id, duration) : null;
-    return { conditions: [...conditions, { name, expiry }] };
+    return { stats, conditions: [...otherConditions, { name, expiry }] };
   });
 }
 

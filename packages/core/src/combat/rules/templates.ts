@@ -1,13 +1,10 @@
 import type { Art } from '../../art/index.ts';
 import { getGameSystem, type GameSystemId, type Statblock } from '../../gameSystems/index.ts';
 import type { PlayerCharacter } from '../../party/index.ts';
-import { capitalizeText } from '../../text/index.ts';
 import type { Combatant } from '../combat.ts';
+import { createCharacterFields } from './characterState.ts';
 
 const LAIR_INITIATIVE = 20;
-
-/** The statuses that the party stores, capitalised, among a character's conditions. */
-const LASTING_STATUSES = ['dead', 'stable'] as const;
 
 /** The default art of an alias. It is a constant, so it discloses nothing about the combatant. */
 export const ANONYMOUS_ART: Art = {
@@ -22,28 +19,24 @@ export const ANONYMOUS_ART: Art = {
 export interface CombatantTemplate
   extends
     Pick<Combatant, 'refType' | 'refId' | 'name' | 'art' | 'stats' | 'hp' | 'maxHp'>,
-    Partial<Pick<Combatant, 'initiative' | 'conditions' | 'status' | 'side' | 'tempHp'>> {
+    Partial<
+      Pick<Combatant, 'initiative' | 'conditions' | 'status' | 'side' | 'tempHp' | 'initialState'>
+    > {
   /** The dice expression for rolled HP. */
   hitDice?: string | null;
 }
 
 export function createCharacterTemplate(character: PlayerCharacter): CombatantTemplate {
   const { id, sheet, art, hp, conditions } = character;
-  const statusNames = LASTING_STATUSES.map(capitalizeText);
-  const status = LASTING_STATUSES.find((name) => conditions.includes(capitalizeText(name)));
+  const stats = getGameSystem(sheet.system).createCharacterStats(sheet);
   return {
     refType: 'pc',
     refId: id,
     name: sheet.name,
     art,
-    stats: getGameSystem(sheet.system).createCharacterStats(sheet),
     side: 'party',
-    hp,
     maxHp: sheet.maxHp,
-    status: hp === 0 && status ? status : null,
-    conditions: conditions
-      .filter((name) => !statusNames.includes(name))
-      .map((name) => ({ name, expiry: null })),
+    ...createCharacterFields({ hp, conditions, stats }),
   };
 }
 

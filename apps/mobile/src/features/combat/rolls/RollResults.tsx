@@ -1,4 +1,5 @@
 import {
+  createRollResult,
   describeRoll,
   findCombatant,
   formatCombatantName,
@@ -6,11 +7,12 @@ import {
   type CombatRoll,
 } from '@tableside/core/combat';
 import type { RollPart } from '@tableside/core/gameSystems';
-import { Column, commonStyles, Entrance, IconButton, Text } from '@tableside/ui/primitives';
+import { Column, commonStyles, Entrance, IconButton, Row, Text } from '@tableside/ui/primitives';
 import { createStyleHook, MIN_TOUCH_SIZE } from '@tableside/ui/theme';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ShowPlayersButton } from '../../dice/ShowPlayersButton.tsx';
 import { ActionChips } from './ActionChips.tsx';
 
 const MAX_HEIGHT_SHARE = 0.28;
@@ -25,6 +27,8 @@ const useStyles = createStyleHook(({ colors, borderRadius }) => ({
   },
   rolls: { gap: 8, paddingHorizontal: 14, paddingVertical: 10 },
   title: { paddingRight: MIN_TOUCH_SIZE - 14 },
+  // Below the dismiss button.
+  shareButton: { alignSelf: 'flex-start', marginTop: MIN_TOUCH_SIZE - 10, marginRight: -6 },
   parts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 22 },
   total: { fontSize: 30, lineHeight: 36 },
   dismissButton: { position: 'absolute', top: 0, right: 0, backgroundColor: 'transparent' },
@@ -53,25 +57,39 @@ function RollView({ roll, combat }: { roll: CombatRoll; combat: Combat }): React
   const { combatantId, title, parts, outcome, rerolls = [] } = roll;
   const combatant = findCombatant(combat, combatantId);
   const name = combatant ? formatCombatantName(combatant) : '';
+  const result = useMemo(() => createRollResult(roll), [roll]);
 
   return (
     <Column gap={2}>
-      <Column accessible role="alert" aria-label={`${name}, ${describeRoll(roll)}`} gap={2}>
-        <Text variant="controlSmall" style={styles.title}>
-          {title}
-          <Text variant="caption" color="textMuted">{` · ${name}`}</Text>
-        </Text>
-        <View style={styles.parts}>
-          {parts.map((part, index) => (
-            <RollPartView key={index} part={part} />
-          ))}
-        </View>
-        {outcome ? (
-          <Text variant="caption" color="accent">
-            {outcome}
+      <Row gap={4}>
+        <Column
+          accessible
+          role="alert"
+          aria-label={`${name}, ${describeRoll(roll)}`}
+          gap={2}
+          style={commonStyles.fill}
+        >
+          <Text variant="controlSmall" style={styles.title}>
+            {title}
+            <Text variant="caption" color="textMuted">{` · ${name}`}</Text>
           </Text>
-        ) : null}
-      </Column>
+          <View style={styles.parts}>
+            {parts.map((part, index) => (
+              <RollPartView key={index} part={part} />
+            ))}
+          </View>
+          {outcome ? (
+            <Text variant="caption" color="accent">
+              {outcome}
+            </Text>
+          ) : null}
+        </Column>
+        {result && (
+          <View style={styles.shareButton}>
+            <ShowPlayersButton result={result} />
+          </View>
+        )}
+      </Row>
       <ActionChips combatantIds={[combatantId]} chips={rerolls} />
     </Column>
   );

@@ -3,6 +3,7 @@ import type { ActionChip, QuickRollChip } from '../../combatRules.ts';
 import { DND5E_ABILITIES } from '../abilities.ts';
 import { deriveQuickRolls } from '../quickRolls.ts';
 import type { Dnd5eFeature, Dnd5eStatblock } from '../statblock.ts';
+import { isIncapacitated } from './concentration.ts';
 import { getFeatureLabel, LEGENDARY_ACTIONS } from './resources.ts';
 import type { Dnd5eAction, Dnd5eCombatant, Dnd5eFeatureAction, Dnd5eStats } from './types.ts';
 
@@ -76,10 +77,11 @@ function getLegendaryRolls(feature: Dnd5eFeature, { actions }: Dnd5eStatblock): 
 }
 
 export function listLegendaryChips(
-  { stats }: Dnd5eCombatant,
+  combatant: Dnd5eCombatant,
   statblock: Dnd5eStatblock | null,
 ): ActionChip<Dnd5eAction>[] {
-  if (!statblock) return [];
+  if (!statblock || isIncapacitated(combatant)) return [];
+  const { stats } = combatant;
   return statblock.legendaryActions.map((feature) => {
     const count = deriveQuickRolls(feature).legendaryCost;
     const name = getFeatureLabel(feature);

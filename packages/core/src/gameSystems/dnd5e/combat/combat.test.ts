@@ -2,6 +2,7 @@ import { openTestCore } from '@tableside/test';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { listPrompts } from '../../../combat/index.ts';
+import { applyCondition } from '../../../combat/rules/conditions.ts';
 import { dealDamage, healCombatants } from '../../../combat/rules/damage.ts';
 import {
   createCombat,
@@ -47,6 +48,7 @@ async function loadMonster(monsterId) {
   ];
   return {
     combatant,
+    statblock,
     chips,
     getAction: (label) => chips.find((chip) => chip.label === label).action,
   };
@@ -143,6 +145,17 @@ test('a failed concentration save ends the condition', () => {
   ).toEqual([]);
 });
 
+test('a new spell discards the queued save of the previous one', () => {
+  const caster = damageTarget(createCharacter({ hp: 21, conditions: CONCENTRATING }), 4);
+
+  const combat = applyCondition(createCombat([caster]), {
+    combatantIds: ['Mara'],
+    name: 'Concentrating',
+  });
+
+  expect(listPrompts(combat)).toEqual([]);
+});
+
 test('dropping to 0 HP ends concentration', () => {
   expect(damageTarget(createCharacter({ hp: 4, conditions: CONCENTRATING }), 4).conditions).toEqual(
     [],
@@ -222,6 +235,13 @@ test('a legendary action spends its cost', async () => {
     'Legendary Resistance': 3,
     'Fire Breath': 1,
   });
+});
+
+test('a stunned monster has no legendary actions', async () => {
+  const { combatant, statblock } = await loadMonster('dnd5e:adult-red-dragon');
+  const dragon = { ...combatant, conditions: [{ name: 'Stunned', expiry: null }] };
+
+  expect(rules.listOffTurnChips(dragon, statblock)).toEqual([]);
 });
 
 test('a Legendary Resistance halves the damage for one use', async () => {

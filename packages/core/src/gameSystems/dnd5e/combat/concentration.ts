@@ -26,8 +26,8 @@ export function isConcentrating({ conditions }: Dnd5eCombatant): boolean {
   return conditions.some(({ name }) => name === CONCENTRATING.name);
 }
 
-export function listEndedConditions(conditionName: string): string[] {
-  return INCAPACITATING_CONDITIONS.includes(conditionName) ? [CONCENTRATING.name] : [];
+export function isIncapacitated({ conditions }: Dnd5eCombatant): boolean {
+  return conditions.some(({ name }) => INCAPACITATING_CONDITIONS.includes(name));
 }
 
 function endConcentration({ conditions, stats }: Dnd5eCombatant): ConcentrationFields {
@@ -35,6 +35,16 @@ function endConcentration({ conditions, stats }: Dnd5eCombatant): ConcentrationF
     conditions: conditions.filter(({ name }) => name !== CONCENTRATING.name),
     stats: { ...stats, concentrationDcs: [] },
   };
+}
+
+/** Incapacitation and a new spell both end concentration, along with its queued saves. */
+export function interruptConcentration(
+  target: Dnd5eCombatant,
+  conditionName: string,
+): ConcentrationFields {
+  const { conditions, stats } = target;
+  const isInterrupted = [CONCENTRATING.name, ...INCAPACITATING_CONDITIONS].includes(conditionName);
+  return isInterrupted ? endConcentration(target) : { conditions, stats };
 }
 
 /** Queues a save for `amount`, which `target` has not lost yet. Dropping to 0 HP needs no save. */

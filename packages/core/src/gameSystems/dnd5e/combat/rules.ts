@@ -4,7 +4,7 @@ import type { Dnd5eCharacter } from '../character.ts';
 import type { Dnd5eStatblock } from '../statblock.ts';
 import { findPrompt, performAction } from './actions.ts';
 import { listChips, listLegendaryChips } from './chips.ts';
-import { CONCENTRATING, listEndedConditions } from './concentration.ts';
+import { CONCENTRATING, interruptConcentration } from './concentration.ts';
 import { adjustDamage, DEFAULT_DND5E_HIT, takeDamage } from './damage.ts';
 import { clearDeathSaves, isDying } from './deathSaves.ts';
 import { findLegendaryResistance, LEGENDARY_ACTIONS, rechargeResources } from './resources.ts';
@@ -44,7 +44,7 @@ export const DND5E_COMBAT_RULES: CombatRules<
   sideInitiative: null,
   hasLairActions: true,
   extraConditions: [CONCENTRATING],
-  listEndedConditions,
+  endInterruptedEffects: interruptConcentration,
   isImmuneToCondition: (stats, name) => stats.conditionImmunities.includes(name.toLowerCase()),
   rollsInitiativeEachRound: () => false,
   getHitDice: ({ hitDice }) => hitDice || null,

@@ -43,7 +43,7 @@ export const PIRATE_BORG_COMBAT_RULES: CombatRules<
   },
   hasLairActions: false,
   extraConditions: [],
-  listEndedConditions: () => [],
+  endInterruptedEffects: ({ conditions, stats }) => ({ conditions, stats }),
   isImmuneToCondition: () => false,
   rollsInitiativeEachRound: ({ isShip }) => isShip,
   getHitDice: () => null,

@@ -1,0 +1,30 @@
+import { expect, test } from 'vitest';
+import { performAction, redoCombatAction, undoCombatAction } from './index.ts';
+import { createTemplate, openFight } from './testing/fixtures.ts';
+
+const DEX_SAVE = { type: 'rollSave', ability: 'dex', mode: 'normal' };
+
+async function runAction(action) {
+  const fight = await openFight([createTemplate('Mara', { refType: 'pc', hp: 0, maxHp: 10 })]);
+  await fight.runCommand(performAction, { combatantIds: fight.listIds('Mara'), action });
+  return { ...fight, listRolls: () => fight.getCore().rollLog.store.getState().rolls };
+}
+
+test('a quick roll is added to the dice history', async () => {
+  expect((await runAction(DEX_SAVE)).listRolls()).toMatchObject([
+    { label: 'DEX save', parts: [{ roll: { expression: '1d20' }, caption: 'to save' }] },
+  ]);
+});
+
+test('Redo does not add a roll to the dice history again', async () => {
+  const fight = await runAction(DEX_SAVE);
+  await fight.runCommand(undoCombatAction);
+
+  await fight.runCommand(redoCombatAction);
+
+  expect(fight.listRolls()).toHaveLength(1);
+});
+
+test('a face that the GM entered is not added to the dice history', async () => {
+  expect((await runAction({ type: 'rollDeathSave', face: 1 })).listRolls()).toEqual([]);
+});
