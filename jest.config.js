@@ -4,7 +4,7 @@ import iosPreset from 'jest-expo/ios/jest-preset.js';
 // Packages that ship no CommonJS build. Babel skips all others, which shortens a cold run.
 const TRANSFORMED_PACKAGES = [
   'react-native',
-  'react-native-(enriched-html|gesture-handler|qrcode-svg|reanimated|sortables|tcp-socket|worklets)',
+  'react-native-(enriched-html|gesture-handler|qrcode-svg|reanimated|tcp-socket|worklets)',
   'react-native-keyboard-controller/jest',
   '@react-native',
   '@react-navigation',

@@ -1,22 +1,18 @@
 import {
   findActiveCombatant,
-  moveCombatant,
   type Combat,
   type Combatant,
   type Side,
 } from '@tableside/core/combat';
-import { commonStyles, Text, useHaptics } from '@tableside/ui/primitives';
+import { commonStyles, Text } from '@tableside/ui/primitives';
 import { SCREEN_PADDING } from '@tableside/ui/theme';
-import { Fragment, useCallback, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
-import Sortable from 'react-native-sortables';
+import { Fragment, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useGameSystem } from '../../../hooks/index.ts';
-import { useCombatCommand } from '../useCombatCommand.ts';
-import { CombatantRow, DRAG_DELAY_MS, type CombatantRowHandlers } from './CombatantRow.tsx';
+import type { CombatantRowHandlers } from './CombatantRow.tsx';
+import { DraggableRows, ROW_GAP } from './reordering/DraggableRows.tsx';
+import { useAutoScroll } from './reordering/useAutoScroll.ts';
 import { useActiveRowScroll } from './useActiveRowScroll.ts';
-
-const ROW_GAP = 6;
 
 const styles = StyleSheet.create({
   list: { gap: ROW_GAP, paddingHorizontal: SCREEN_PADDING, paddingVertical: 4 },
@@ -47,33 +43,18 @@ export function CombatantList({
   children,
 }: CombatantListProps): ReactNode {
   const { sideLabels } = useGameSystem().combat;
-  const haptics = useHaptics();
-  const runMove = useCombatCommand(moveCombatant);
   const { activeCombatantId } = combat;
   const { scrollViewRef, listRef, activeRowRef } = useActiveRowScroll(activeCombatantId);
   const activeSide = findActiveCombatant(combat)?.side;
-  const showsInitiative = combat.sideInitiative === null;
-
-  const renderRow = useCallback(
-    ({ item }: { item: Combatant }) => {
-      const isActive = item.id === activeCombatantId;
-      return (
-        <View ref={isActive ? activeRowRef : undefined} collapsable={false}>
-          <CombatantRow
-            combatant={item}
-            isActive={isActive}
-            showsInitiative={showsInitiative}
-            onOpenCombatant={onOpenCombatant}
-            onOpenDamage={onOpenDamage}
-          />
-        </View>
-      );
-    },
-    [activeCombatantId, activeRowRef, showsInitiative, onOpenCombatant, onOpenDamage],
-  );
+  const autoScroll = useAutoScroll(scrollViewRef);
 
   return (
-    <Animated.ScrollView ref={scrollViewRef} style={commonStyles.fill}>
+    <ScrollView
+      ref={scrollViewRef}
+      scrollEventThrottle={16}
+      style={commonStyles.fill}
+      onScroll={autoScroll.handleScroll}
+    >
       <View ref={listRef} collapsable={false} style={styles.list}>
         {listRowGroups(combat).map(({ side, combatants }) => (
           <Fragment key={side}>
@@ -87,26 +68,18 @@ export function CombatantList({
                 {sideLabels[side]}
               </Text>
             )}
-            <Sortable.Grid
-              data={combatants}
-              renderItem={renderRow}
-              rowGap={ROW_GAP}
-              scrollableRef={scrollViewRef}
-              dragActivationDelay={DRAG_DELAY_MS}
-              activeItemScale={1.03}
-              enableActiveItemSnap={false}
-              overDrag="vertical"
-              itemsLayoutTransitionMode="reorder"
-              onDragStart={() => haptics.play('impact')}
-              onDragEnd={({ key, toIndex }) => {
-                const index = combat.combatants.findIndex((row) => row === combatants[toIndex]);
-                runMove({ combatantId: key, index });
-              }}
+            <DraggableRows
+              combat={combat}
+              combatants={combatants}
+              autoScroll={autoScroll}
+              activeRowRef={activeRowRef}
+              onOpenCombatant={onOpenCombatant}
+              onOpenDamage={onOpenDamage}
             />
           </Fragment>
         ))}
         {children}
       </View>
-    </Animated.ScrollView>
+    </ScrollView>
   );
 }

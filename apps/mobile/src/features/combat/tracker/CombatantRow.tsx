@@ -12,10 +12,9 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { HitPointMeter } from '../../../components/HitPointMeter.tsx';
 import { CombatantDetails, listDetailLabels } from './CombatantDetails.tsx';
+import { DRAG_DELAY_MS } from './reordering/useRowDrag.ts';
 import { RowChips } from './RowChips.tsx';
 import { TurnGlow } from './TurnGlow.tsx';
-
-export const DRAG_DELAY_MS = 300;
 
 // A press that lasts long enough to start a drag must not also count as a tap.
 const LONG_PRESS_PROPS = { delayLongPress: DRAG_DELAY_MS, onLongPress: (): void => {} };
@@ -41,7 +40,7 @@ export interface CombatantRowHandlers {
   onOpenDamage: (targetIds: string[]) => void;
 }
 
-interface CombatantRowProps extends CombatantRowHandlers {
+export interface CombatantRowProps extends CombatantRowHandlers {
   combatant: Combatant;
   isActive: boolean;
   showsInitiative: boolean;

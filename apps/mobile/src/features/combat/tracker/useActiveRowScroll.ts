@@ -1,24 +1,23 @@
 import { useEffect, useRef, type ComponentRef, type RefObject } from 'react';
-import type { View } from 'react-native';
-import type Animated from 'react-native-reanimated';
-import { useAnimatedRef, useReducedMotion, type AnimatedRef } from 'react-native-reanimated';
+import type { ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 // Keeps the previous row visible above the active one.
 const ACTIVE_ROW_OFFSET = 80;
-// The chips have just moved to another row, and the list positions its rows after measuring them.
+// On the first render, the rows' chips have yet to load.
 const LAYOUT_DELAY_MS = 80;
 
 type ViewRef = RefObject<ComponentRef<typeof View> | null>;
 
 interface ActiveRowRefs {
-  scrollViewRef: AnimatedRef<Animated.ScrollView>;
+  scrollViewRef: RefObject<ComponentRef<typeof ScrollView> | null>;
   listRef: ViewRef;
   activeRowRef: ViewRef;
 }
 
 /** Scrolls the view at `activeRowRef` into view whenever `activeCombatantId` changes. */
 export function useActiveRowScroll(activeCombatantId: string | null): ActiveRowRefs {
-  const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const listRef: ViewRef = useRef(null);
   const activeRowRef: ViewRef = useRef(null);
   const isMotionReduced = useReducedMotion();
