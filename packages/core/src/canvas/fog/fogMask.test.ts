@@ -33,6 +33,17 @@ function listRevealedCorners(fog) {
   return createFogMask(fog, DEFAULT_VIEWPORT).revealedAreas.flatMap(listCorners);
 }
 
+function createRevealMask(areas) {
+  const reveals = areas.map((area) => createFog('reveal', area));
+  return createFogMask([COVER_ALL, ...reveals], DEFAULT_VIEWPORT);
+}
+
+/** Returns a horizontal stroke from x = 100 to x = 300. */
+function createBrushReveal(y, radius) {
+  const region = { kind: 'brush', vertices: [100, 300].map((x) => [x, y]), radius };
+  return { ...COVER_ALL, mode: 'reveal', region };
+}
+
 test('a scene without fog is revealed throughout', () => {
   expect(createFogMask([], DEFAULT_VIEWPORT).revealedAreas).toEqual([
     createRectangle(0, 0, 1920, 1080),
@@ -51,12 +62,45 @@ test('a revealed rectangle stops one cell short of the fog', () => {
 test('two reveals that share an edge leave no fog between them', () => {
   const reveals = [createRectangle(100, 100, 101, 200), createRectangle(201, 100, 99, 200)];
 
-  const mask = createFogMask(
-    [COVER_ALL, ...reveals.map((area) => createFog('reveal', area))],
-    DEFAULT_VIEWPORT,
-  );
+  const mask = createRevealMask(reveals);
 
   expect(mask.revealedAreas).toEqual([createRectangle(104, 104, 192)]);
+});
+
+test('two stacked reveals that share an edge leave no fog between them', () => {
+  const mask = createRevealMask([
+    createRectangle(100, 100, 200, 101),
+    createRectangle(100, 201, 200, 99),
+  ]);
+
+  expect(mask.revealedAreas).toEqual([createRectangle(104, 104, 192)]);
+});
+
+const LEFT = createRectangle(100, 100, 100.2, 200);
+const RIGHT = createRectangle(200.6, 100, 100, 200);
+const ABOVE = createRectangle(100, 100, 200, 100.2);
+const BELOW = createRectangle(100, 200.6, 200, 100);
+
+test.each([
+  ['a vertical gap', [LEFT, RIGHT]],
+  ['a horizontal gap', [ABOVE, BELOW]],
+  ['an enclosed gap', [LEFT, RIGHT, ABOVE, BELOW]],
+])('%s between reveals stays covered when it is narrower than a cell', (_name, reveals) => {
+  expect(isPointRevealed(createRevealMask(reveals), { x: 200.4, y: 200.4 })).toBe(false);
+});
+
+test('a gap between two brush strokes stays covered when it is narrower than a cell', () => {
+  const fog = [COVER_ALL, createBrushReveal(180.2, 20), createBrushReveal(220.6, 20)];
+
+  expect(isPointRevealed(createFogMask(fog, DEFAULT_VIEWPORT), { x: 200, y: 200.4 })).toBe(false);
+});
+
+test('overlapping strokes of a brush as thin as a cell reveal their area', () => {
+  const strokes = Array.from({ length: 20 }, (_, index) => createBrushReveal(171 + 3 * index, 2));
+
+  const mask = createFogMask([COVER_ALL, ...strokes], DEFAULT_VIEWPORT);
+
+  expect(mask.revealedAreas).toEqual([createRectangle(104, 176, 192, 48)]);
 });
 
 test('a cover smaller than a cell still covers', () => {
@@ -86,6 +130,27 @@ test('no revealed area extends beyond a revealed triangle or straight brush stro
       };
       const corners = listRevealedCorners([COVER_ALL, { ...COVER_ALL, mode: 'reveal', region }]);
       expect(corners.filter((corner) => !isInRegion(corner, region))).toEqual([]);
+    }),
+  );
+});
+
+test('after any edits, a covered point beside a vertex is not revealed', () => {
+  const edits = fc.array(fc.record({ mode: fc.constantFrom('reveal', 'cover'), region: regions }), {
+    maxLength: 5,
+  });
+  fc.assert(
+    fc.property(edits, (fog) => {
+      const mask = createFogMask([COVER_ALL, ...fog], DEFAULT_VIEWPORT);
+      const coveredVertices = fog
+        .flatMap(({ region }) =>
+          region.vertices.map(([x, y]) => [x + 0.1, y + (region.radius ?? 0) + 0.3]),
+        )
+        .filter(
+          (vertex) => fog.findLast(({ region }) => isInRegion(vertex, region))?.mode !== 'reveal',
+        );
+      expect(coveredVertices.filter((vertex) => isPointRevealed(mask, toPoint(vertex)))).toEqual(
+        [],
+      );
     }),
   );
 });

@@ -8,10 +8,11 @@ import {
   type Rectangle,
 } from '../../drawing/index.ts';
 import { hasSameItems, memoizeByReference } from '../../memoize/index.ts';
-import { rasterizeFogElement, type Lattice } from './rasterizeRegion.ts';
+import { rasterizeFogElement, type FogStrip, type Lattice } from './rasterizeRegion.ts';
 import {
   intersectSpans,
   listRanges,
+  roundSpansInward,
   shrinkSpans,
   subtractSpans,
   uniteSpans,
@@ -21,8 +22,8 @@ import {
 const MAX_CELLS_PER_EDGE = 512;
 
 /**
- * Divides `bounds` into what players may and may not see. It depends only on the resulting fog, not
- * on the edits that made it. Every revealed point is at least half a cell away from the fog.
+ * Divides `bounds` into what players may and may not see. A cell that contains any fog is covered,
+ * and every revealed point is at least one cell away from the fog.
  */
 export interface FogMask {
   bounds: Rectangle;
@@ -49,6 +50,24 @@ const getRasterizer = memoizeByReference((bounds: Rectangle) => {
   const lattice = createLattice(bounds);
   return memoizeByReference((element: FogElement) => rasterizeFogElement(element, lattice));
 });
+
+/** Returns the cells of `fullRow` in which no fog remains after `strips` are applied in order. */
+function listClearCells(strips: readonly FogStrip[], row: number, fullRow: Spans): Spans {
+  const boundaryHeights = new Set<number>();
+  for (const { top, bottom } of strips) boundaryHeights.add(top).add(bottom);
+  boundaryHeights.delete(row + 1);
+
+  let clearSpans = fullRow;
+  for (const y of boundaryHeights) {
+    let spans = fullRow;
+    for (const strip of strips) {
+      const applySpans = strip.mode === 'reveal' ? uniteSpans : subtractSpans;
+      if (strip.top <= y && y < strip.bottom) spans = applySpans(spans, strip.spans);
+    }
+    clearSpans = intersectSpans(clearSpans, spans);
+  }
+  return roundSpansInward(clearSpans);
+}
 
 /** Keeps a cell only if its eight neighbours are present too. */
 function erodeRows(rows: readonly Spans[]): Spans[] {
@@ -87,14 +106,16 @@ export function createFogMask(fog: readonly FogElement[], bounds: Rectangle): Fo
   if (fog.length === 0) return { bounds, cellSize, revealedAreas: [bounds], coveredAreas: [] };
 
   const fullRow = [lattice.startColumn, lattice.endColumn];
-  const rows = Array.from({ length: endRow - startRow }, (): Spans => fullRow);
+  const stripsByRow = Array.from({ length: endRow - startRow }, (): FogStrip[] => []);
   const rasterize = getRasterizer(bounds);
   for (const element of fog) {
-    const applySpans = element.mode === 'reveal' ? uniteSpans : subtractSpans;
-    for (const [row, spans] of rasterize(element)) {
-      rows[row - startRow] = applySpans(rows[row - startRow] ?? [], spans);
+    for (const strip of rasterize(element)) {
+      stripsByRow[Math.floor(strip.top) - startRow]?.push(strip);
     }
   }
+  const rows = stripsByRow.map((strips, index) =>
+    listClearCells(strips, startRow + index, fullRow),
+  );
 
   // Columns outside the view are dropped first, so that they cannot split a rectangle inside it.
   const innerRow = shrinkSpans(fullRow);

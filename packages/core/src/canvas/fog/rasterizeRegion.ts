@@ -1,13 +1,17 @@
 import {
+  clamp,
   closeContour,
-  getBounds,
   listCrossings,
   listSegments,
   type FogElement,
   type Segment,
   type Vertex,
 } from '../../drawing/index.ts';
-import { uniteSpans, type Spans } from './spans.ts';
+import { subtractSpans, uniteSpans, type Spans } from './spans.ts';
+
+/** A thin brush gets thinner strips, so that overlapping strokes still join. */
+const STRIPS_PER_BRUSH_RADIUS = 4;
+const MAX_STRIPS_PER_ROW = 8;
 
 /** A range of square cells. Cell (0, 0) has its top left corner at the scene's origin. */
 export interface Lattice {
@@ -18,31 +22,52 @@ export interface Lattice {
   endRow: number;
 }
 
-/** The cells whose centres lie in a region, by row. */
-type Raster = Map<number, Spans>;
-
-/** Adds the cells between `top` and `bottom` for which `listBoundaries(y)` gives ranges of x. */
-function addScanlines(
-  raster: Raster,
-  { cellSize, startRow, endRow }: Lattice,
-  [top, bottom]: [number, number],
-  listBoundaries: (y: number) => number[],
-): void {
-  const lastRow = Math.min(endRow - 1, Math.floor(bottom / cellSize));
-  for (let row = Math.max(startRow, Math.floor(top / cellSize)); row <= lastRow; row++) {
-    const spans = listBoundaries((row + 0.5) * cellSize).map((x) => Math.round(x / cellSize));
-    raster.set(row, uniteSpans(raster.get(row) ?? [], spans));
-  }
+/** The part of a fog edit between two heights of one row. Coordinates are fractional cells. */
+export interface FogStrip {
+  mode: FogElement['mode'];
+  top: number;
+  bottom: number;
+  spans: Spans;
 }
 
-function addPolygon(raster: Raster, lattice: Lattice, vertices: readonly Vertex[]): void {
+/** Returns the range of x that `edge` passes through between `top` and `bottom`. */
+function getEdgeRange(
+  [[startX, startY], [endX, endY]]: Segment,
+  top: number,
+  bottom: number,
+): Spans {
+  if (Math.max(startY, endY) <= top || Math.min(startY, endY) >= bottom) return [];
+  const slope = (endX - startX) / (endY - startY);
+  return [top, bottom]
+    .map((y) => startX + (y - startY) * slope)
+    .sort((left, right) => left - right);
+}
+
+/** Strips end at each vertex, so that rectangles which share an edge leave no fog between them. */
+function listPolygonStrips(
+  mode: FogElement['mode'],
+  vertices: readonly Vertex[],
+  { startRow, endRow }: Lattice,
+): FogStrip[] {
   const edges = listSegments(closeContour(vertices));
-  const { y: top, height } = getBounds(vertices);
-  addScanlines(raster, lattice, [top, top + height], (y) => listCrossings(edges, y));
+  const vertexHeights = vertices.map(([, y]) => y);
+  const endHeight = Math.min(endRow, Math.max(...vertexHeights));
+  const applyEdgeRange = mode === 'cover' ? uniteSpans : subtractSpans;
+  const strips: FogStrip[] = [];
+
+  let top = Math.max(startRow, Math.min(...vertexHeights));
+  while (top < endHeight) {
+    const bottom = Math.min(Math.floor(top) + 1, ...vertexHeights.filter((y) => y > top));
+    let spans: Spans = listCrossings(edges, top);
+    for (const edge of edges) spans = applyEdgeRange(spans, getEdgeRange(edge, top, bottom));
+    strips.push({ mode, top, bottom, spans });
+    top = bottom;
+  }
+  return strips;
 }
 
-/** Adds the points within `radius` of `segment`: two circles and the band between them. */
-function addCapsule(raster: Raster, lattice: Lattice, segment: Segment, radius: number): void {
+/** The returned function gives the range of x within `radius` of `segment` at the height `y`. */
+function createCapsuleScanner(segment: Segment, radius: number): (y: number) => Spans {
   const [[startX, startY], [endX, endY]] = segment;
   const angle = Math.atan2(endY - startY, endX - startX);
   const sides = [radius, -radius].map((distance): Segment => {
@@ -54,9 +79,7 @@ function addCapsule(raster: Raster, lattice: Lattice, segment: Segment, radius: 
     ];
   });
 
-  const top = Math.min(startY, endY) - radius;
-  const bottom = Math.max(startY, endY) + radius;
-  addScanlines(raster, lattice, [top, bottom], (y) => {
+  return (y) => {
     const crossings = listCrossings(sides, y);
     for (const [centerX, centerY] of segment) {
       if (Math.abs(y - centerY) > radius) continue;
@@ -64,30 +87,48 @@ function addCapsule(raster: Raster, lattice: Lattice, segment: Segment, radius: 
       crossings.push(centerX - halfChord, centerX + halfChord);
     }
     return crossings.length > 0 ? [Math.min(...crossings), Math.max(...crossings)] : [];
-  });
+  };
 }
 
-/** A reveal includes the cells whose centres it contains. A cover includes every cell that it touches. */
-export function rasterizeFogElement({ mode, region }: FogElement, lattice: Lattice): Raster {
-  const raster: Raster = new Map();
-  const margin = mode === 'cover' ? lattice.cellSize * Math.SQRT1_2 : 0;
+function listBrushStrips(
+  mode: FogElement['mode'],
+  vertices: readonly Vertex[],
+  brushRadius: number,
+  { startRow, endRow }: Lattice,
+): FogStrip[] {
+  const idealHeight = 2 ** Math.floor(Math.log2(brushRadius / STRIPS_PER_BRUSH_RADIUS));
+  const height = clamp(idealHeight, 1 / MAX_STRIPS_PER_ROW, 1);
+  // A strip is scanned along its centre line, from which its points are up to half a height away.
+  const radius = brushRadius + (mode === 'cover' ? height : -height) / 2;
+  if (radius <= 0) return [];
 
-  function addPolyline(vertices: readonly Vertex[], radius: number): void {
-    for (const segment of listSegments(vertices)) addCapsule(raster, lattice, segment, radius);
+  const spansByTop = new Map<number, Spans>();
+  for (const segment of listSegments(vertices)) {
+    const [[, startY], [, endY]] = segment;
+    const scanCapsule = createCapsuleScanner(segment, radius);
+    const startHeight = Math.max(startRow, Math.min(startY, endY) - radius);
+    const endHeight = Math.min(endRow, Math.max(startY, endY) + radius);
+    for (let top = Math.floor(startHeight / height) * height; top < endHeight; top += height) {
+      spansByTop.set(top, uniteSpans(spansByTop.get(top) ?? [], scanCapsule(top + height / 2)));
+    }
+  }
+  return [...spansByTop].map(([top, spans]) => ({ mode, top, bottom: top + height, spans }));
+}
+
+/** The strips of a reveal lie wholly inside its region. The strips of a cover contain its region. */
+export function rasterizeFogElement({ mode, region }: FogElement, lattice: Lattice): FogStrip[] {
+  const { cellSize, startColumn, endColumn, startRow, endRow } = lattice;
+  if (region.kind === 'all') {
+    return Array.from({ length: endRow - startRow }, (_, index) => ({
+      mode,
+      top: startRow + index,
+      bottom: startRow + index + 1,
+      spans: [startColumn, endColumn],
+    }));
   }
 
-  switch (region.kind) {
-    case 'all':
-      for (let row = lattice.startRow; row < lattice.endRow; row++) {
-        raster.set(row, [lattice.startColumn, lattice.endColumn]);
-      }
-      break;
-    case 'brush':
-      addPolyline(region.vertices, region.radius + margin);
-      break;
-    case 'polygon':
-      addPolygon(raster, lattice, region.vertices);
-      if (margin > 0) addPolyline(closeContour(region.vertices), margin);
-  }
-  return raster;
+  const vertices = region.vertices.map(([x, y]): Vertex => [x / cellSize, y / cellSize]);
+  return region.kind === 'brush'
+    ? listBrushStrips(mode, vertices, region.radius / cellSize, lattice)
+    : listPolygonStrips(mode, vertices, lattice);
 }

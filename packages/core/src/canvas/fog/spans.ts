@@ -35,16 +35,22 @@ export function subtractSpans(first: Spans, second: Spans): Spans {
   return combineSpans(first, second, (isInFirst, isInSecond) => isInFirst && !isInSecond);
 }
 
+function createSpan(start: number, end: number): Spans {
+  return start < end ? [start, end] : [];
+}
+
 /** Removes the first and the last column of each range. */
 export function shrinkSpans(spans: Spans): Spans {
-  return intersectSpans(
-    spans.map((column) => column - 1),
-    spans.map((column) => column + 1),
-  );
+  return listRanges(spans).flatMap(([start, end]) => createSpan(start + 1, end - 1));
 }
 
 export function listRanges(spans: Spans): [start: number, end: number][] {
   return spans.flatMap((start, index) =>
     index % 2 === 0 ? [[start, spans[index + 1] ?? start]] : [],
   );
+}
+
+/** Keeps the whole columns in ranges that have fractional boundaries. */
+export function roundSpansInward(spans: Spans): Spans {
+  return listRanges(spans).flatMap(([start, end]) => createSpan(Math.ceil(start), Math.floor(end)));
 }
