@@ -111,7 +111,7 @@ export function startShape(
   };
 }
 
-/** Requests the editor for the text under `start`, or for a new text there. */
+/** Requests the editor for the unlocked text under `start`, or for a new text there. */
 export function startText(context: ToolContext, start: Point): ToolGesture {
   const { texts } = getSceneLayers(context.editor.beginEdit().baseElements);
   const height = getToolSize(context, CELL_RATIOS.textLine);
@@ -122,7 +122,8 @@ export function startText(context: ToolContext, start: Point): ToolGesture {
     text: '',
     color: context.settings.color,
   };
-  const editedText = texts.find(({ frame }) => isInsideFrame(start, frame)) ?? emptyText;
+  const editedText =
+    texts.find(({ frame, isLocked }) => !isLocked && isInsideFrame(start, frame)) ?? emptyText;
 
   return {
     move() {},

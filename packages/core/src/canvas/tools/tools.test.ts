@@ -7,6 +7,7 @@ import {
   createBox,
   createImage,
   createRectangle,
+  createText,
   openLiveScene,
 } from '../testing/sceneFixtures.ts';
 
@@ -179,6 +180,15 @@ test('dragging across three squares aligns the grid', async () => {
   await applyTool({ tool: 'alignGrid' }, [10, 20], [160, 168]);
 
   expect(getLayers().settings.grid).toMatchObject({ cellSize: 50, origin: { x: 10, y: 20 } });
+});
+
+test('the text tool starts a new text over a locked one', async () => {
+  const lockedText = { ...createText('Crypt', createRectangle(100, 100, 200)), isLocked: true };
+  const { applyTool, toolStore } = await openLiveScene([lockedText]);
+
+  await applyTool({ tool: 'text' }, [150, 150]);
+
+  expect(toolStore.getState().editedText.text).toBe('');
 });
 
 test('a ping reaches players', async () => {
