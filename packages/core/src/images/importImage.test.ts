@@ -45,6 +45,20 @@ test('importImage stores a transparent image as PNG', async () => {
   expect(imagePath).toMatch(/^images\/[\w-]+\.png$/);
 });
 
+test('importImage stores an opaque map losslessly', async () => {
+  const { imagePath } = await importImage(createImageServices(), 'uri', 'map');
+
+  expect(imagePath).toMatch(/\.png$/);
+});
+
+test('importImage reports its steps in order', async () => {
+  const steps = [];
+
+  await importImage(createImageServices(), 'uri', 'map', (step) => steps.push(step));
+
+  expect(steps).toEqual(['decoding', 'encoding', 'storing']);
+});
+
 test('importImage explains a decoding failure', async () => {
   const services = {
     ...createImageServices(),

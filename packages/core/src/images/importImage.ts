@@ -19,6 +19,9 @@ export interface ImportedImage extends ImageSize {
   originalSize: ImageSize;
 }
 
+export type ImageImportStep = 'decoding' | 'encoding' | 'storing';
+export type ImportStepListener = (step: ImageImportStep) => void;
+
 /** Scales `size` down, keeping its aspect ratio, until no edge exceeds `maxEdge`. */
 export function limitImageSize(size: ImageSize, maxEdge: number): ImageSize {
   const scale = Math.min(1, maxEdge / Math.max(size.width, size.height));
@@ -33,7 +36,9 @@ export async function importImage(
   { imageCodec, fileStore, random }: ImageServices,
   sourceUri: string,
   usage: ImageUsage,
+  onStep?: ImportStepListener,
 ): Promise<ImportedImage> {
+  onStep?.('decoding');
   const image = await imageCodec.decode(sourceUri).catch((cause: unknown) => {
     throw new UserFacingError('This picture could not be opened. Try a JPEG, PNG or WebP file.', {
       cause,
@@ -42,9 +47,14 @@ export async function importImage(
 
   try {
     const size = limitImageSize(image, MAX_IMAGE_EDGE_PX[usage]);
-    const format = image.hasTransparency ? 'png' : 'jpeg';
+    // JPEG mixes the pixels of each block, which would carry covered ones across the fog's edge.
+    const format = usage === 'map' || image.hasTransparency ? 'png' : 'jpeg';
+    onStep?.('encoding');
+    const bytes = await image.encode(size, format, ENCODING_QUALITY);
+
+    onStep?.('storing');
     const imagePath = createImagePath(random, format);
-    await fileStore.writeFile(imagePath, await image.encode(size, format, ENCODING_QUALITY));
+    await fileStore.writeFile(imagePath, bytes);
     return { imagePath, ...size, originalSize: { width: image.width, height: image.height } };
   } finally {
     image.release();

@@ -4,6 +4,7 @@ import {
   importImage,
   type ImageServices,
   type ImportedImage,
+  type ImportStepListener,
 } from '../../images/index.ts';
 import type { ExternalFile } from '../../services/index.ts';
 import { parseUniversalVtt } from './universalVtt.ts';
@@ -26,6 +27,7 @@ export function isMapFile({ name, mimeType }: ExternalFile): boolean {
 async function importUniversalVtt(
   services: ImageServices,
   file: ExternalFile,
+  onStep?: ImportStepListener,
 ): Promise<ImportedMap> {
   const { fileStore, random } = services;
   const { imageBytes, columnCount } = parseUniversalVtt(await file.readBytes());
@@ -34,7 +36,7 @@ async function importUniversalVtt(
   await fileStore.writeFile(temporaryPath, imageBytes);
   try {
     return {
-      ...(await importImage(services, fileStore.getUri(temporaryPath), 'map')),
+      ...(await importImage(services, fileStore.getUri(temporaryPath), 'map', onStep)),
       columnCount,
     };
   } finally {
@@ -46,6 +48,7 @@ async function importUniversalVtt(
 export async function importMapFile(
   services: ImageServices,
   file: ExternalFile,
+  onStep?: ImportStepListener,
 ): Promise<ImportedMap> {
   const sizeMb = Math.ceil(file.byteLength / BYTES_PER_MB);
   if (sizeMb > MAX_MAP_FILE_MB) {
@@ -54,6 +57,6 @@ export async function importMapFile(
     );
   }
   return UNIVERSAL_VTT_PATTERN.test(file.name)
-    ? importUniversalVtt(services, file)
-    : importImage(services, file.uri, 'map');
+    ? importUniversalVtt(services, file, onStep)
+    : importImage(services, file.uri, 'map', onStep);
 }
