@@ -1,56 +1,15 @@
 import { importImage, type ImageUsage, type ImportedImage } from '@tableside/core/images';
-import type { ImageSource } from '@tableside/core/services';
-import { Button, Column, commonStyles, Row } from '@tableside/ui/primitives';
-import { useMutation } from '@tanstack/react-query';
-import Camera from 'lucide-react-native/icons/camera';
-import ImageIcon from 'lucide-react-native/icons/image';
-import { useState, type ReactNode } from 'react';
-import { useErrorHandler, useServices } from '../hooks/index.ts';
-import { PhotoAccessNotice } from './PhotoAccessNotice.tsx';
+import type { ReactNode } from 'react';
+import { useServices } from '../hooks/index.ts';
+import { ImagePickerButtons } from './ImagePickerButtons.tsx';
 
 interface ImageImportButtonsProps {
   usage: ImageUsage;
   onImport: (image: ImportedImage) => void;
 }
 
-/** Imports a picture from the camera or the photo library, and handles a refusal of either. */
+/** Imports a picture from the camera or the photo library. */
 export function ImageImportButtons({ usage, onImport }: ImageImportButtonsProps): ReactNode {
   const services = useServices();
-  const [deniedSources, setDeniedSources] = useState<ImageSource[]>([]);
-  const isCameraDenied = deniedSources.includes('camera');
-
-  async function importFromSource(source: ImageSource): Promise<void> {
-    const result = await services.imagePicker.pickImage(source);
-    if (result.status === 'permissionDenied') setDeniedSources([...deniedSources, source]);
-    if (result.status === 'picked') onImport(await importImage(services, result.uri, usage));
-  }
-
-  const { mutate, isPending, variables } = useMutation({
-    mutationFn: importFromSource,
-    onError: useErrorHandler(),
-  });
-
-  return (
-    <Column>
-      <Row wraps>
-        {services.imagePicker.availableSources.includes('camera') && !isCameraDenied && (
-          <Button
-            label="Take photo"
-            icon={Camera}
-            isBusy={isPending && variables === 'camera'}
-            style={commonStyles.grow}
-            onPress={() => mutate('camera')}
-          />
-        )}
-        <Button
-          label={isCameraDenied ? 'Choose photo instead' : 'Choose photo'}
-          icon={ImageIcon}
-          isBusy={isPending && variables === 'library'}
-          style={commonStyles.grow}
-          onPress={() => mutate('library')}
-        />
-      </Row>
-      {deniedSources.includes('library') && <PhotoAccessNotice />}
-    </Column>
-  );
+  return <ImagePickerButtons onPick={(uri) => importImage(services, uri, usage).then(onImport)} />;
 }

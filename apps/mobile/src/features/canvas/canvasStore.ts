@@ -1,5 +1,6 @@
 import type { AppCore } from '@tableside/core/appCore';
 import { DEFAULT_TOOL_SETTINGS, type ToolSettings } from '@tableside/core/canvas';
+import type { ImageImportStep } from '@tableside/core/images';
 import { memoizeByReference } from '@tableside/core/memoize';
 import type { ExternalFile } from '@tableside/core/services';
 import { createStore, useStore, type StoreApi } from 'zustand';
@@ -13,7 +14,7 @@ export interface CanvasState {
   hasUsedStylus: boolean;
   /** Files that other apps have shared, until a campaign can take them. */
   sharedFiles: readonly ExternalFile[];
-  importStatus: string | null;
+  importStatus: { title: string; step: ImageImportStep } | null;
   /** The image that was just added, until its scene has brought it into view. */
   addedImagePath: string | null;
   lastDisplayWidthInches?: number;

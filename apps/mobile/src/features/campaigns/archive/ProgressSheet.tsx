@@ -2,21 +2,14 @@ import type { ProgressListener } from '@tableside/core/archive';
 import { UserFacingError } from '@tableside/core/errors';
 import { Sheet } from '@tableside/ui/layout';
 import { Button, commonStyles, Notice, Row, Text } from '@tableside/ui/primitives';
-import { createStyleHook } from '@tableside/ui/theme';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { ProgressBar } from '../../../components/ProgressBar.tsx';
 import { useKeepAwake, useServices } from '../../../hooks/index.ts';
 
 const DEFAULT_CAUSE = 'That did not work. Check the free space on this device, then try again.';
 
-const useStyles = createStyleHook(({ colors, chipRadius }) => ({
-  track: { overflow: 'hidden', borderRadius: chipRadius, backgroundColor: colors.border },
-  bar: { height: 8, backgroundColor: colors.accent },
-}));
-
-function ProgressBar({ label, percent }: { label: string; percent: number }): ReactNode {
-  const styles = useStyles();
+function LabelledProgress({ label, percent }: { label: string; percent: number }): ReactNode {
   return (
     <>
       <Row>
@@ -25,17 +18,7 @@ function ProgressBar({ label, percent }: { label: string; percent: number }): Re
         </Text>
         <Text variant="numeral">{`${percent}%`}</Text>
       </Row>
-      <View
-        accessible
-        role="progressbar"
-        aria-label={label}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={percent}
-        style={styles.track}
-      >
-        <View style={[styles.bar, { width: `${percent}%` }]} />
-      </View>
+      <ProgressBar label={label} percent={percent} />
     </>
   );
 }
@@ -96,7 +79,7 @@ export function ProgressSheet<Result>(props: ProgressSheetProps<Result>): ReactN
           <Text color="textMuted">Nothing on this device has changed.</Text>
         </>
       ) : (
-        <ProgressBar label={progressLabel} percent={percent} />
+        <LabelledProgress label={progressLabel} percent={percent} />
       )}
     </Sheet>
   );

@@ -1,30 +1,30 @@
-import { MAX_IMAGE_EDGE_PX, type ImportedImage } from '@tableside/core/images';
+import { MAX_IMAGE_EDGE_PX } from '@tableside/core/images';
 import { SwitchRow } from '@tableside/ui/forms';
 import { Sheet } from '@tableside/ui/layout';
 import { Button, Column, IconBadge, Text } from '@tableside/ui/primitives';
 import CloudFog from 'lucide-react-native/icons/cloud-fog';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useState, type ReactNode } from 'react';
-import { ImageImportButtons } from '../../../components/ImageImportButtons.tsx';
+import { ImagePickerButtons } from '../../../components/ImagePickerButtons.tsx';
 import { useErrorHandler, useServices } from '../../../hooks/index.ts';
 import { useMapImport } from './useMapImport.ts';
 
 export function AddImageSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { documentPicker } = useServices();
-  const { addMap, addFiles } = useMapImport();
+  const { addPhoto, addFiles } = useMapImport();
   const handleError = useErrorHandler();
   const [isCovered, setIsCovered] = useState(false);
 
-  function addPhoto(image: ImportedImage): void {
+  function handlePhotoPick(uri: string): void {
     onClose();
-    void addMap(image, isCovered);
+    addPhoto(uri, isCovered);
   }
 
   async function chooseFiles(): Promise<void> {
     const files = await documentPicker.pickDocuments({ allowsMultiple: true });
     if (files.length === 0) return;
     onClose();
-    await addFiles(files, isCovered);
+    addFiles(files, isCovered);
   }
 
   return (
@@ -37,7 +37,7 @@ export function AddImageSheet({ onClose }: { onClose: () => void }): ReactNode {
         onChange={setIsCovered}
       />
       <Column>
-        <ImageImportButtons usage="map" onImport={addPhoto} />
+        <ImagePickerButtons onPick={handlePhotoPick} />
         <Button
           label="Choose file"
           icon={FolderOpen}

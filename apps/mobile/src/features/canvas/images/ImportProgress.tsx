@@ -1,33 +1,44 @@
-import { MAX_IMAGE_EDGE_PX } from '@tableside/core/images';
-import { commonStyles, Text } from '@tableside/ui/primitives';
+import { MAX_IMAGE_EDGE_PX, type ImageImportStep } from '@tableside/core/images';
+import { Column, commonStyles, Row, Text } from '@tableside/ui/primitives';
 import { SCREEN_PADDING, useTheme } from '@tableside/ui/theme';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ProgressBar } from '../../../components/ProgressBar.tsx';
 import { useCanvasState } from '../canvasStore.ts';
 import { FloatingBar } from '../toolbar/FloatingBar.tsx';
 
+const STEPS: Record<ImageImportStep, { label: string; percent: number }> = {
+  decoding: { label: 'Opening the picture', percent: 10 },
+  encoding: { label: `Fitting it within ${MAX_IMAGE_EDGE_PX.map} px`, percent: 40 },
+  storing: { label: 'Saving it', percent: 85 },
+};
+
 const styles = StyleSheet.create({
   container: { padding: SCREEN_PADDING, pointerEvents: 'none' },
-  card: { padding: 16 },
+  card: { width: 232, padding: 16 },
 });
 
 export function ImportProgress(): ReactNode {
   const { colors } = useTheme();
   const importStatus = useCanvasState((state) => state.importStatus);
   if (importStatus === null) return null;
+  const { label, percent } = STEPS[importStatus.step];
 
   return (
     <View style={[StyleSheet.absoluteFill, commonStyles.center, styles.container]}>
-      <FloatingBar role="status" gap={12} style={styles.card}>
-        <ActivityIndicator color={colors.accent} />
-        <View style={commonStyles.shrink}>
-          <Text variant="control" numberOfLines={2}>
-            {importStatus}
-          </Text>
+      <FloatingBar role="status" style={styles.card}>
+        <Column style={commonStyles.fill}>
+          <Row>
+            <Text variant="control" numberOfLines={3} style={commonStyles.fill}>
+              {importStatus.title}
+            </Text>
+            <ActivityIndicator aria-hidden color={colors.accent} />
+          </Row>
+          <ProgressBar label={label} percent={percent} />
           <Text variant="caption" color="textMuted">
-            Large maps are scaled to {MAX_IMAGE_EDGE_PX.map} px.
+            {label}
           </Text>
-        </View>
+        </Column>
       </FloatingBar>
     </View>
   );

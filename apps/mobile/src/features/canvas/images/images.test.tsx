@@ -128,6 +128,42 @@ test('a slow import shows its progress', async () => {
   expect(await screen.findByText('Preparing cave.heic (1 of 2)')).toBeOnTheScreen();
 });
 
+/** Returns services whose codec finishes encoding only after `finishEncoding` is called. */
+function createSlowServices() {
+  const services = createSharingServices();
+  const { promise, resolve: finishEncoding } = Promise.withResolvers();
+
+  async function decode() {
+    const image = await services.imageCodec.decode();
+    return { ...image, encode: () => promise.then(image.encode) };
+  }
+  return { ...services, imageCodec: { decode }, finishEncoding };
+}
+
+test('the progress bar advances once a chosen photo is decoded', async () => {
+  await renderLiveScene(createSlowServices(), { initialTab: 'Canvas' });
+  await pressControl('Image');
+
+  await pressControl('Choose photo');
+
+  expect(await screen.findByRole('progressbar', { value: { now: 40 } })).toBeOnTheScreen();
+});
+
+test('a slow import lands on the scene that was open when it began', async () => {
+  const services = createSlowServices();
+  const display = await renderLiveScene(services, { initialTab: 'Canvas' });
+  await pressControl('Image');
+  await pressControl('Start covered', 'switch');
+  await pressControl('Choose photo');
+  await pressControl(/^Scenes/);
+  await pressControl('New scene');
+  await screen.findByRole('button', { name: 'Scenes: Scene 2' });
+
+  services.finishEncoding();
+
+  await waitFor(() => expect(display.getView().scene.properties.coveredAreas).toHaveLength(1));
+});
+
 test('an unreadable image gets a clear message', async () => {
   const services = {
     ...createSharingServices(),

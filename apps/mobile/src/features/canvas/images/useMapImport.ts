@@ -7,8 +7,10 @@ import {
   placeImage,
   type ImportedMap,
 } from '@tableside/core/canvas';
+import { importImage, type ImportStepListener } from '@tableside/core/images';
 import type { ExternalFile } from '@tableside/core/services';
 import { useToast } from '@tableside/ui/layout';
+import { useMutation } from '@tanstack/react-query';
 import {
   useActiveCampaign,
   useAppCore,
@@ -17,11 +19,22 @@ import {
 } from '../../../hooks/index.ts';
 import { useCanvasStore } from '../canvasStore.ts';
 
-/** Both functions show the user any failure, and never reject. */
+/** Both functions add to the selected scene, or to a new one, and show progress and failures. */
 interface MapImport {
-  /** Places `map` on the selected scene, creating one if the campaign has none. */
-  addMap(map: ImportedMap, isCovered: boolean): Promise<void>;
-  addFiles(files: readonly ExternalFile[], isCovered: boolean): Promise<void>;
+  addPhoto(uri: string, isCovered: boolean): void;
+  addFiles(files: readonly ExternalFile[], isCovered: boolean): void;
+}
+
+interface MapSource {
+  name: string;
+  importMap(onStep: ImportStepListener): Promise<ImportedMap>;
+}
+
+interface MapBatch {
+  sources: readonly MapSource[];
+  isCovered: boolean;
+  /** The scene that was selected at the request. The GM can open another during a slow import. */
+  sceneId: string | undefined;
 }
 
 export function useMapImport(): MapImport {
@@ -32,9 +45,10 @@ export function useMapImport(): MapImport {
   const showToast = useToast();
   const handleError = useErrorHandler();
 
-  async function placeMap(map: ImportedMap, isCovered: boolean): Promise<void> {
+  async function placeMap(map: ImportedMap, { sceneId, isCovered }: MapBatch): Promise<void> {
     const scenes = await listScenes(reader, campaignId);
     const scene =
+      scenes.find(({ id }) => id === sceneId) ??
       findSelectedScene(scenes) ??
       (await runCommand(createScene, { campaignId, name: createSceneName(scenes) }));
     const editor = await openSceneEditor(scene.id);
@@ -49,17 +63,44 @@ export function useMapImport(): MapImport {
     }
   }
 
+  async function importBatch(batch: MapBatch): Promise<void> {
+    const { sources } = batch;
+    for (const [index, source] of sources.entries()) {
+      const position = sources.length > 1 ? ` (${index + 1} of ${sources.length})` : '';
+      const title = `Preparing ${source.name}${position}`;
+      const showStep: ImportStepListener = (step) =>
+        canvasStore.setState({ importStatus: { title, step } });
+      showStep('decoding');
+      await source
+        .importMap(showStep)
+        .then((map) => placeMap(map, batch))
+        .catch(handleError);
+    }
+    canvasStore.setState({ importStatus: null });
+  }
+
+  // Mutations in one scope run in series, so only one large image is decoded at a time.
+  const { mutate } = useMutation({ mutationFn: importBatch, scope: { id: 'mapImport' } });
+
+  function enqueueBatch(sources: readonly MapSource[], isCovered: boolean): void {
+    listScenes(reader, campaignId)
+      .then((scenes) => mutate({ sources, isCovered, sceneId: findSelectedScene(scenes)?.id }))
+      .catch(handleError);
+  }
+
   return {
-    addMap: (map, isCovered) => placeMap(map, isCovered).catch(handleError),
-    async addFiles(files, isCovered) {
-      for (const [index, file] of files.entries()) {
-        const position = files.length > 1 ? ` (${index + 1} of ${files.length})` : '';
-        canvasStore.setState({ importStatus: `Preparing ${file.name}${position}` });
-        await importMapFile(services, file)
-          .then((map) => placeMap(map, isCovered))
-          .catch(handleError);
-      }
-      canvasStore.setState({ importStatus: null });
-    },
+    addPhoto: (uri, isCovered) =>
+      enqueueBatch(
+        [{ name: 'your photo', importMap: (onStep) => importImage(services, uri, 'map', onStep) }],
+        isCovered,
+      ),
+    addFiles: (files, isCovered) =>
+      enqueueBatch(
+        files.map((file) => ({
+          name: file.name,
+          importMap: (onStep) => importMapFile(services, file, onStep),
+        })),
+        isCovered,
+      ),
   };
 }
