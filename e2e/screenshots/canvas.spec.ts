@@ -9,6 +9,17 @@ import {
 import { fillField, pressControl, VIEWPORTS } from '../support/index.ts';
 import { defineScenario, TV_VIEWPORT_NAMES } from './capture.ts';
 
+/** Runs in the page. Holds an import at its encoding step until `resume` is called. */
+function pauseImageEncoding() {
+  const { promise, resolve } = Promise.withResolvers();
+  const { convertToBlob } = OffscreenCanvas.prototype;
+  OffscreenCanvas.prototype.convertToBlob = async function (options) {
+    await promise;
+    return convertToBlob.call(this, options);
+  };
+  return { resume: resolve };
+}
+
 defineScenario('canvas', async ({ system, viewport, startTable, capturePage }) => {
   const table = await startTable({ seedData: (core) => createSampleCampaign(core, system) });
   const { gm } = table;
@@ -63,6 +74,15 @@ defineScenario('canvasSheets', async ({ system, startTable, capturePage }) => {
   await capturePage(gm, 'sceneMenu');
   await pressControl(gm, 'Duplicate');
   await capturePage(gm, 'scenes');
+
+  await pressControl(gm, /^Options for .* \(copy\)/);
+  await pressControl(gm, 'Rename');
+  await fillField(gm, 'Scene name', 'The Flooded Vaults Beneath the Old Lighthouse');
+  await capturePage(gm, 'rename');
+  await pressControl(gm, 'Save');
+  await pressControl(gm, /^Options for The Flooded Vaults/);
+  await pressControl(gm, 'Delete');
+  await capturePage(gm, 'delete');
 });
 
 defineScenario('canvasEditing', async ({ system, startTable, capturePage }) => {
@@ -105,6 +125,29 @@ defineScenario('canvasEditing', async ({ system, startTable, capturePage }) => {
   await pressControl(gm, 'Image');
   await chooseMapFile(gm, 'damaged.png', Buffer.from('not a picture'));
   await capturePage(gm, 'unreadableImage');
+});
+
+defineScenario('canvasImport', async ({ system, startTable, capturePage }) => {
+  const { gm } = await startTable({ seedData: (core) => createActiveCampaign(core, system) });
+  await pressControl(gm, 'Canvas', 'tab');
+  await pressControl(gm, 'Add a map');
+  const encoding = await gm.evaluateHandle(pauseImageEncoding);
+  await chooseMapFile(
+    gm,
+    'meadow.png',
+    await createSolidImage(800, 600, '#6f9a58').png().toBuffer(),
+  );
+  await gm.getByRole('progressbar', { name: /^Fitting/ }).waitFor();
+  await capturePage(gm, 'progress');
+  await encoding.evaluate(({ resume }) => resume());
+
+  await pressControl(gm, 'Grid and background');
+  await pressControl(gm, 'Square', 'radio');
+  await fillField(gm, 'Cells across', '12');
+  await capturePage(gm, 'gridAlignment');
+  await pressControl(gm, 'Align by dragging');
+  await dragOnCanvas(gm, [-60, -60], [30, 30]);
+  await capturePage(gm, 'dragAlignment');
 });
 
 defineScenario(

@@ -27,6 +27,26 @@ export async function chooseMapFile(gm: Page, name: string, buffer: Buffer): Pro
   await (await fileChooser).setFiles({ name, mimeType: 'application/octet-stream', buffer });
 }
 
+/** Pastes an image file into the GM's window, or drops one on it. */
+export async function transferFile(
+  gm: Page,
+  eventType: 'paste' | 'drop',
+  buffer: Buffer,
+): Promise<void> {
+  await gm.evaluate(
+    ({ type, bytes }) => {
+      const dataTransfer = new DataTransfer();
+      dataTransfer.items.add(new File([Uint8Array.from(bytes)], 'map', { type: 'image/*' }));
+      document.dispatchEvent(
+        type === 'paste'
+          ? new ClipboardEvent(type, { clipboardData: dataTransfer })
+          : new DragEvent(type, { dataTransfer }),
+      );
+    },
+    { type: eventType, bytes: [...buffer] },
+  );
+}
+
 export function createSolidImage(
   width: number,
   height: number,

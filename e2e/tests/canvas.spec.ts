@@ -1,45 +1,17 @@
 import { setTrueScale } from '@tableside/core/canvas';
-import { createFrame } from '@tableside/core/drawing';
+import { listCorners } from '@tableside/core/drawing';
 import { showHandout } from '@tableside/core/handouts';
-import { createActiveCampaign, createTestScene } from '@tableside/test';
-import sharp from 'sharp';
 import { getCenter } from '../support/actions.ts';
-import { chooseMapFile, createSolidImage, dragOnCanvas } from '../support/canvasActions.ts';
-import { expect, pressControl, test } from '../support/index.ts';
+import {
+  chooseMapFile,
+  createSolidImage,
+  dragOnCanvas,
+  transferFile,
+} from '../support/canvasActions.ts';
+import { createRedSquare, findRedBounds, seedLiveScene } from '../support/canvasFixtures.ts';
+import { expect, joinAsDisplay, pressControl, test, VIEWPORTS } from '../support/index.ts';
 
-const TEN_CELL_SQUARE = {
-  type: 'shape',
-  id: 'square',
-  geometry: { kind: 'rectangle' },
-  frame: createFrame({ x: 560, y: 140, width: 800, height: 800 }),
-  color: '#00000000',
-  width: 1,
-  fillColor: '#ff0000',
-};
-
-async function seedLiveScene(core, elements = []) {
-  const campaign = await createActiveCampaign(core);
-  const editor = await createTestScene(core, campaign, { live: true });
-  await editor.beginEdit().commit(elements);
-  return campaign;
-}
-
-/** Returns the bounds of the red pixels on `page`, or null if it has none. */
-async function findRedBounds(page) {
-  const { data, info } = await sharp(await page.screenshot())
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  const columns = new Set();
-  const rows = new Set();
-  for (let index = 0; index < info.width * info.height; index++) {
-    const offset = index * info.channels;
-    if (data[offset] < 140 || data[offset + 1] > 80) continue;
-    columns.add(index % info.width);
-    rows.add(Math.floor(index / info.width));
-  }
-  if (rows.size === 0) return null;
-  return { x: Math.min(...columns), y: Math.min(...rows), width: columns.size, height: rows.size };
-}
+const TEN_CELL_SQUARE = createRedSquare({ x: 560, y: 140, width: 800, height: 800 });
 
 /** Spreads two fingers from 100 to 200 points apart around the centre of `locator`. */
 async function spreadFingers(locator) {
@@ -117,6 +89,40 @@ test('an oversized map shows only its revealed room on the TV', async ({ startTa
   // 100 points are 221 px on the TV, less the feathered edge.
   await expect.poll(async () => (await findRedBounds(display))?.width).toBeGreaterThan(160);
   expect((await findRedBounds(display)).width).toBeLessThan(221);
+});
+
+/** Lies inside a 16 px JPEG block. */
+const FOG_EDGE_X = 108;
+const SEQUENCE_NUMBER_BYTES = 4;
+
+/** Imports a map that has `secretColor` right of the fog's edge, and returns the first tile sent. */
+async function receiveFirstTile(startTable, secretColor) {
+  const vertices = listCorners({ x: FOG_EDGE_X, y: 0, width: 1920, height: 1080 });
+  const fog = { type: 'fog', id: 'fog', mode: 'cover', region: { kind: 'polygon', vertices } };
+  const table = await startTable({ seedData: (core) => seedLiveScene(core, [fog]) });
+  const display = await table.openDevice(VIEWPORTS.tv720);
+  const socket = display.waitForEvent('websocket');
+  await joinAsDisplay(display, await table.getInvitationUrl());
+  const tileFrame = (await socket).waitForEvent('framereceived', ({ payload }) =>
+    Buffer.isBuffer(payload),
+  );
+
+  const map = createSolidImage(FOG_EDGE_X, 1080, '#6f9a58').extend({
+    right: 1920 - FOG_EDGE_X,
+    background: secretColor,
+  });
+  await transferFile(table.gm, 'drop', await map.png().toBuffer());
+  await pressControl(table.gm, 'Show');
+  return (await tileFrame).payload.subarray(SEQUENCE_NUMBER_BYTES);
+}
+
+test('two imported maps that differ only under the fog are sent as the same bytes', async ({
+  startTable,
+}) => {
+  const tile = await receiveFirstTile(startTable, '#ff0000');
+  const otherTile = await receiveFirstTile(startTable, '#0000ff');
+
+  expect(tile).toEqual(otherTile);
 });
 
 test('the GM’s preview draws the map’s tiles', async ({ startTable }) => {
