@@ -16,6 +16,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useActiveCampaign, useCommand, useTopicQuery, useUnlockGuard } from '../../hooks/index.ts';
+import { useCanvasState } from './canvasStore.ts';
 import { AddImageSheet } from './images/AddImageSheet.tsx';
 import { ImportProgress } from './images/ImportProgress.tsx';
 import { SceneListSheet } from './scenes/SceneListSheet.tsx';
@@ -28,6 +29,7 @@ export function CanvasPane(): ReactNode {
   );
   const runCreateScene = useCommand(createScene);
   const guardUnlock = useUnlockGuard();
+  const isImporting = useCanvasState((state) => state.importStatus !== null);
   const [size, handleLayout] = useMeasuredSize();
   const [openSheet, setOpenSheet] = useState<'scenes' | 'image' | null>(null);
   if (scenes === undefined) return <LoadingState />;
@@ -47,7 +49,7 @@ export function CanvasPane(): ReactNode {
           onAddImage={openImageSheet}
         />
       )}
-      {!scene && (
+      {!scene && !isImporting && (
         <EmptyState
           figure="treasure-map"
           title="What does the party see?"

@@ -17,6 +17,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useCommand, useErrorHandler } from '../../../hooks/index.ts';
+import { useTableState } from '../../displayBar/tableHooks.ts';
 import { PrivateImageBanner } from '../images/PrivateImageBanner.tsx';
 
 const useStyles = createStyleHook(({ colors, borderRadius }) => ({
@@ -80,6 +81,8 @@ interface TopControlsProps {
 export function TopControls({ scene, editor, onOpenScenes }: TopControlsProps): ReactNode {
   const styles = useStyles();
   const saveLiveScene = useCommand(setLiveScene);
+  // The host's state changes before the query for `scene` has refetched.
+  const isLive = useTableState(({ liveScene }) => liveScene?.id === scene.id);
 
   return (
     <Column style={styles.container}>
@@ -99,12 +102,12 @@ export function TopControls({ scene, editor, onOpenScenes }: TopControlsProps): 
           isCompact
           role="switch"
           aria-label="Live"
-          aria-checked={scene.live}
-          label={scene.live ? 'Live' : 'Go Live'}
+          aria-checked={isLive}
+          label={isLive ? 'Live' : 'Go Live'}
           icon={Radio}
-          variant={scene.live ? 'success' : 'quiet'}
+          variant={isLive ? 'success' : 'quiet'}
           onPress={() =>
-            saveLiveScene({ campaignId: scene.campaignId, sceneId: scene.live ? null : scene.id })
+            saveLiveScene({ campaignId: scene.campaignId, sceneId: isLive ? null : scene.id })
           }
         />
       </Row>

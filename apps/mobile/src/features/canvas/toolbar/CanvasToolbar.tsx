@@ -1,5 +1,5 @@
 import type { ToolContext, ToolId } from '@tableside/core/canvas';
-import { Column, IconButton } from '@tableside/ui/primitives';
+import { Column, IconButton, Row } from '@tableside/ui/primitives';
 import { SCREEN_PADDING } from '@tableside/ui/theme';
 import ImageIcon from 'lucide-react-native/icons/image';
 import { useState, type ReactNode } from 'react';
@@ -21,6 +21,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  // Option bars share a row where they fit, which leaves more of a landscape phone for the scene.
+  options: { alignSelf: 'stretch', justifyContent: 'center', pointerEvents: 'box-none' },
   // Eight 44 pt buttons fit a 360 pt screen. A wider one spaces them out.
   toolbar: { width: 368, paddingHorizontal: 2, justifyContent: 'space-evenly' },
 });
@@ -62,15 +64,17 @@ export function CanvasToolbar({ toolContext, onAddImage }: CanvasToolbarProps): 
 
   return (
     <Column gap={6} style={styles.container}>
-      {openPanel === 'style' ? (
-        <StyleOptions />
-      ) : (
-        <ToolPrompt toolContext={toolContext}>
-          {openPanel === 'tool' && activeGroup && (
-            <ToolOptions group={activeGroup} editor={toolContext.editor} />
-          )}
-        </ToolPrompt>
-      )}
+      <Row wraps gap={6} style={styles.options}>
+        {openPanel === 'style' ? (
+          <StyleOptions />
+        ) : (
+          <ToolPrompt toolContext={toolContext}>
+            {openPanel === 'tool' && activeGroup && (
+              <ToolOptions group={activeGroup} editor={toolContext.editor} />
+            )}
+          </ToolPrompt>
+        )}
+      </Row>
       <FloatingBar role="toolbar" style={styles.toolbar}>
         {renderGroupButton(TOOL_GROUPS.select)}
         {renderGroupButton(TOOL_GROUPS.pen)}
