@@ -15,6 +15,8 @@ export interface CanvasState {
   /** Files that other apps have shared, until a campaign can take them. */
   sharedFiles: readonly ExternalFile[];
   importStatus: { title: string; step: ImageImportStep } | null;
+  /** Resolves when every requested import has ended. */
+  lastImport?: Promise<void>;
   /** The image that was just added, until its scene has brought it into view. */
   addedImagePath: string | null;
   lastDisplayWidthInches?: number;

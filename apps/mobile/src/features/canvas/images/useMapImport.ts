@@ -10,7 +10,6 @@ import {
 import { importImage, type ImportStepListener } from '@tableside/core/images';
 import type { ExternalFile } from '@tableside/core/services';
 import { useToast } from '@tableside/ui/layout';
-import { useMutation } from '@tanstack/react-query';
 import {
   useActiveCampaign,
   useAppCore,
@@ -79,13 +78,15 @@ export function useMapImport(): MapImport {
     canvasStore.setState({ importStatus: null });
   }
 
-  // Mutations in one scope run in series, so only one large image is decoded at a time.
-  const { mutate } = useMutation({ mutationFn: importBatch, scope: { id: 'mapImport' } });
-
+  /** Batches run in series, so that only one large image is decoded at a time. */
   function enqueueBatch(sources: readonly MapSource[], isCovered: boolean): void {
-    listScenes(reader, campaignId)
-      .then((scenes) => mutate({ sources, isCovered, sceneId: findSelectedScene(scenes)?.id }))
+    const previousImport = canvasStore.getState().lastImport;
+    const lastImport = Promise.all([listScenes(reader, campaignId), previousImport])
+      .then(([scenes]) =>
+        importBatch({ sources, isCovered, sceneId: findSelectedScene(scenes)?.id }),
+      )
       .catch(handleError);
+    canvasStore.setState({ lastImport });
   }
 
   return {
