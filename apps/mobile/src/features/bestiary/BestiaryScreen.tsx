@@ -3,7 +3,7 @@ import { formatCount } from '@tableside/core/text';
 import { Pane, SafeArea, useWindowLayout } from '@tableside/ui/layout';
 import { commonStyles, Row } from '@tableside/ui/primitives';
 import { useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useWorkspace } from '../../hooks/index.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { BestiaryAddButtons } from './BestiaryAddButtons.tsx';
@@ -12,6 +12,8 @@ import { MonsterEditorProvider } from './monsterEditor.tsx';
 import { MonsterPane } from './MonsterPane.tsx';
 import { SystemChip } from './SystemChip.tsx';
 import { useMonsters } from './useMonster.ts';
+
+const TWO_COLUMN_MIN_WIDTH = 640;
 
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
@@ -22,6 +24,8 @@ const styles = StyleSheet.create({
 export function BestiaryPanes({ initialMonsterId }: { initialMonsterId?: string }): ReactNode {
   const navigation = useAppNavigation();
   const { isWide } = useWindowLayout();
+  const { width, fontScale } = useWindowDimensions();
+  const columnCount = !isWide && width >= TWO_COLUMN_MIN_WIDTH * fontScale ? 2 : 1;
   const [systemId, setSystemId] = useState(useWorkspace().system);
   const [selectedId, setSelectedId] = useState(initialMonsterId);
   const monsters = useMonsters(systemId);
@@ -59,6 +63,7 @@ export function BestiaryPanes({ initialMonsterId }: { initialMonsterId?: string 
               systemId={systemId}
               systemChip={<SystemChip systemId={systemId} onChange={selectSystem} />}
               selectedId={shownId}
+              columnCount={columnCount}
               onSelect={openMonster}
             />
           </Pane>

@@ -6,7 +6,7 @@ export function MissingMonster(): ReactNode {
     <EmptyState
       figure="spyglass"
       title="This monster was deleted"
-      message="Choose another from the Bestiary."
+      message="Its statblock is gone, but it can finish any fight that it is in."
     />
   );
 }

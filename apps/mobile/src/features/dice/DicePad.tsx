@@ -16,11 +16,10 @@ import {
   Touchable,
   type ChipOption,
 } from '@tableside/ui/primitives';
-import { createStyleHook } from '@tableside/ui/theme';
+import { createStyleHook, MIN_TOUCH_SIZE } from '@tableside/ui/theme';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 
 const SIDE_COUNTS = [2, 4, 6, 8, 10, 12, 20, 100];
 const MAX_POOL_VALUE = 99;
@@ -34,7 +33,7 @@ const MODE_OPTIONS: readonly ChipOption<PoolMode>[] = [
 
 const useStyles = createStyleHook(({ colors, borderRadius }) => ({
   counter: { flexGrow: 1, flexBasis: 150, borderRadius, backgroundColor: colors.surfaceRaised },
-  modes: { gap: 6 },
+  modes: { rowGap: 0 },
   die: {
     flexGrow: 1,
     flexBasis: '22%',
@@ -42,6 +41,7 @@ const useStyles = createStyleHook(({ colors, borderRadius }) => ({
     borderRadius,
     backgroundColor: colors.surfaceRaised,
   },
+  singleRowDie: { flexBasis: '10%', minWidth: MIN_TOUCH_SIZE },
 }));
 
 interface PoolCounterProps {
@@ -90,8 +90,14 @@ function PoolCounter({
   );
 }
 
+interface DicePadProps {
+  /** Puts all dice in one row, for a low window. */
+  isSingleRow: boolean;
+  onRoll: (expression: string) => void;
+}
+
 /** One tap on a die rolls it with the chosen count, modifier and mode. */
-export function DicePad({ onRoll }: { onRoll: (expression: string) => void }): ReactNode {
+export function DicePad({ isSingleRow, onRoll }: DicePadProps): ReactNode {
   const styles = useStyles();
   const [pool, setPool] = useState(DEFAULT_DICE_POOL);
 
@@ -115,12 +121,7 @@ export function DicePad({ onRoll }: { onRoll: (expression: string) => void }): R
           onChange={(modifier) => setPool({ ...pool, modifier })}
         />
       </Row>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.modes}
-      >
+      <Row wraps gap={6} style={styles.modes}>
         {MODE_OPTIONS.map(({ value, label }) => (
           <Chip
             key={value}
@@ -131,13 +132,13 @@ export function DicePad({ onRoll }: { onRoll: (expression: string) => void }): R
             onPress={() => setPool({ ...pool, mode: pool.mode === value ? 'sum' : value })}
           />
         ))}
-      </ScrollView>
+      </Row>
       <Row wraps gap={6}>
         {SIDE_COUNTS.map((sideCount) => (
           <Touchable
             key={sideCount}
             aria-label={`Roll d${sideCount}`}
-            style={[commonStyles.center, styles.die]}
+            style={[commonStyles.center, styles.die, isSingleRow && styles.singleRowDie]}
             onPress={() => onRoll(formatDicePool(pool, sideCount))}
           >
             <DieShape sideCount={sideCount} label="" size={32} />

@@ -35,7 +35,8 @@ function DiceSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { rolls } = useStore(useAppCore().rollLog.store);
   const rollDice = useRollDice();
   const [isHistoryOpen, setIsHistoryOpen] = useState(false);
-  const isTrayFirst = useWindowDimensions().height >= TRAY_FIRST_MIN_HEIGHT;
+  const { width, height } = useWindowDimensions();
+  const isTrayFirst = height >= TRAY_FIRST_MIN_HEIGHT;
   const [latestRoll] = rolls;
   const rollExpression = (expression: string): void => rollDice({ label: 'Roll', expression });
 
@@ -58,7 +59,7 @@ function DiceSheet({ onClose }: { onClose: () => void }): ReactNode {
         onClose={onClose}
       >
         {isTrayFirst && <DiceTray result={latestRoll} />}
-        <DicePad onRoll={rollExpression} />
+        <DicePad isSingleRow={!isTrayFirst && width > height} onRoll={rollExpression} />
         {!isTrayFirst && <DiceTray result={latestRoll} />}
       </Sheet>
       {isHistoryOpen && (

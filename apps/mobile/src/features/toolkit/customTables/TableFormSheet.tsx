@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { clamp } from '@tableside/core/drawing';
 import { formatCount } from '@tableside/core/text';
 import {
   formatRowRange,
@@ -14,7 +15,7 @@ import { Column, Notice, Text } from '@tableside/ui/primitives';
 import Dices from 'lucide-react-native/icons/dices';
 import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { FormSheet } from '../../../components/FormSheet.tsx';
 import { useActiveCampaign, useAppCore } from '../../../hooks/index.ts';
@@ -22,8 +23,10 @@ import { useToolkitStore } from '../toolkitContext.tsx';
 
 const PREVIEW_ROW_COUNT = 3;
 const PLACEHOLDER = '1-3 A lost pilgrim\n4-5 Fresh wolf tracks\n6 The dragon';
-
-const styles = StyleSheet.create({ results: { height: 190 } });
+const MAX_RESULTS_HEIGHT = 190;
+/** The window height that the rest of the sheet needs, so that the field's error stays in view. */
+const RESERVED_HEIGHT = 330;
+const MIN_RESULTS_HEIGHT = 60;
 
 function TablePreview({ text }: { text: string }): ReactNode {
   const parsed = useMemo(() => tableTextSchema.safeParse(text).data, [text]);
@@ -64,6 +67,8 @@ export function TableFormSheet({ entry, onSaved, onClose }: TableFormSheetProps)
       results: entry ? formatTableText(entry.content) : '',
     },
   });
+  const { height: windowHeight } = useWindowDimensions();
+  const height = clamp(windowHeight - RESERVED_HEIGHT, MIN_RESULTS_HEIGHT, MAX_RESULTS_HEIGHT);
   const previewText = useDeferredValue(form.watch('results'));
 
   async function saveTable({
@@ -94,7 +99,7 @@ export function TableFormSheet({ entry, onSaved, onClose }: TableFormSheetProps)
         label="Results"
         hint="Type or paste one on each line. Numbers, ranges and bullets are optional."
         placeholder={PLACEHOLDER}
-        style={styles.results}
+        style={{ height, minHeight: height }}
       />
       <TablePreview text={previewText} />
     </FormSheet>
