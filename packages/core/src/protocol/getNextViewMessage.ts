@@ -1,10 +1,14 @@
 import { dequal } from 'dequal/lite';
 import type { FigurePaths } from '../art/index.ts';
 import { EMPTY_SESSION_CONTENT, listViewArt, type PlayerView } from '../playerView/index.ts';
+import { MAX_INSERTED_ELEMENT_COUNT } from './canvasOperations.ts';
 import { getNextHandoutMessage } from './getNextHandoutMessage.ts';
 import type { ViewMessage, ViewReplica } from './hostMessages.ts';
 import { createEmptyScene, getNextSceneMessage } from './sceneMessages.ts';
 import { getNextReceivedHandoutsMessage, getNextSessionMessage } from './sessionMessages.ts';
+
+/** About twice the number of view parts that one message replaces. */
+const MAX_FIXED_MESSAGE_COUNT = 32;
 
 function pickMissingFigures(
   view: PlayerView,
@@ -69,4 +73,11 @@ export function getNextViewMessage(
   if (sent.isBlanked && !target.isBlanked) return { t: 'blank', on: false };
 
   return getNextReceivedHandoutsMessage(sent, target);
+}
+
+/** Returns an upper bound on the messages that move any replica to this view. */
+export function getMaxViewMessageCount({ scene, receivedHandouts }: PlayerView): number {
+  const deltaCount = Math.ceil((scene?.content.elements.length ?? 0) / MAX_INSERTED_ELEMENT_COUNT);
+  const tileCount = scene?.properties.tileKeys.length ?? 0;
+  return MAX_FIXED_MESSAGE_COUNT + deltaCount + tileCount + receivedHandouts.length;
 }

@@ -1,4 +1,5 @@
 import { CloseCode } from '../lanServer/index.ts';
+import { memoizeLastCall } from '../memoize/index.ts';
 import { markMessages } from '../messages/index.ts';
 import type { DeviceMessage } from '../protocol/index.ts';
 import {
@@ -15,6 +16,7 @@ import { createPlayerView } from './createPlayerView.ts';
 import type { HostContext } from './hostContext.ts';
 import type { MessageChannel } from './messageChannel.ts';
 import { createRequestHandler } from './playerRequests.ts';
+import type { TableState } from './tableState.ts';
 import { createViewSender } from './viewSender.ts';
 import { sendXCardReceipts } from './xCardReceipts.ts';
 
@@ -33,6 +35,8 @@ export function serveDevice(
   const { services, tableStore, runCommand, presence } = context;
   const handleRequest = createRequestHandler(context, deviceId);
   const sendView = createViewSender(channel, services.figurePaths);
+  // sendView counts its messages for each view object, so a drain must pass the same one.
+  const getPlayerView = memoizeLastCall(createPlayerView);
   const deviceTokenHash = hashDeviceToken(deviceToken);
   let lastSeenAt = services.clock.now();
 
@@ -42,10 +46,20 @@ export function serveDevice(
     return device?.deviceTokenHash === deviceTokenHash ? device : undefined;
   }
 
+  /** An error closes this connection alone, and never reaches the store's other listeners. */
+  function sendDeviceView(state: TableState, device: PairedDevice): void {
+    try {
+      sendView(getPlayerView(state, device));
+    } catch (error) {
+      services.errorReporter.report(error);
+      channel.close(CloseCode.internalError);
+    }
+  }
+
   function sendCurrentView(): void {
     const state = tableStore.getState();
     const device = findDevice();
-    if (device) return sendView(createPlayerView(state, device));
+    if (device) return sendDeviceView(state, device);
 
     // After a reattachment the token belongs to another row, as which the client reconnects.
     if (findDeviceByToken(state.devices, deviceToken)) channel.close(CloseCode.goingAway);

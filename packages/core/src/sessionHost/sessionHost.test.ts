@@ -79,6 +79,30 @@ test.each([
   await expect.poll(() => display.getView().isBlanked).toBe(true);
 });
 
+test('a view that does not converge closes the connection with a reported error', async () => {
+  const { core, table } = await openTable();
+  const { socket } = await sendHandshake(table);
+
+  core.host.tableStore.setState({ handout: { kind: 'document', unknownField: 1 } });
+  const [closeCode] = await once(socket, 'close');
+
+  expect(closeCode).toBe(1011);
+  expect(core.services.reportedErrors).toEqual([
+    new Error('replica differs from view after 32 messages: message.t is "handout"'),
+  ]);
+});
+
+test('an error in the view of one device does not keep Blank from another', async () => {
+  const { core, table } = await openTable();
+  await sendHandshake(table);
+  const display = await joinTestClient(table);
+
+  // Only the view of a player reads `threads`.
+  core.host.tableStore.setState({ threads: null, isBlanked: true });
+
+  await expect.poll(() => display.getView().isBlanked).toBe(true);
+});
+
 test('a silent device is still connected just before 15 s', async () => {
   const { core, table } = await openTable();
   await joinTestClient(table);
