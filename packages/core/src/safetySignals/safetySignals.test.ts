@@ -94,6 +94,17 @@ test('the sender is told when the GM acknowledges', async () => {
   await expect.poll(player.readXCardIdStore.getState).toBe(xCardId);
 });
 
+test('a sender who was disconnected is told afterwards that the GM has acknowledged', async () => {
+  const { log, player, raiseXCard } = await openTableWithPlayer();
+  const xCardId = await raiseXCard();
+  await player.disconnect();
+  await log.acknowledgeSignals();
+
+  await player.reconnect();
+
+  expect(player.readXCardIdStore.getState()).toBe(xCardId);
+});
+
 test('a display cannot raise the X-card', async () => {
   const { log, joinDisplay } = await openTableWithPlayer();
   const display = await joinDisplay();

@@ -37,9 +37,9 @@ export function acceptClient(
     if (state.status === 'closed') return;
     if (typeof result === 'string') return channel.refuse(result);
 
+    channel.send({ t: 'welcome', deviceToken: result.deviceToken });
     const device = serveDevice(context, channel, result);
     state = { status: 'serving', device };
-    channel.send({ t: 'welcome', deviceToken: result.deviceToken });
     device.sendCurrentView();
   }
 

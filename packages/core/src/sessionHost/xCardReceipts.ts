@@ -8,11 +8,16 @@ export function sendXCardReceipts(
   channel: MessageChannel,
   deviceId: string,
 ): Unsubscribe {
-  return log.store.subscribe((signals, previousSignals) => {
-    const signal = signals.find((candidate) => candidate.deviceId === deviceId);
-    const previousSignal = previousSignals.find(({ id }) => id === signal?.id);
-    if (signal?.acknowledged && !previousSignal?.acknowledged) {
-      channel.send({ t: 'xcard.read', id: signal.id });
-    }
-  });
+  let reportedId: string | undefined;
+
+  function sendReceipt(): void {
+    const signal = log.store.getState().find((candidate) => candidate.deviceId === deviceId);
+    if (!signal?.acknowledged || signal.id === reportedId) return;
+    reportedId = signal.id;
+    channel.send({ t: 'xcard.read', id: signal.id });
+  }
+
+  // The GM may have acknowledged it while the device was disconnected.
+  sendReceipt();
+  return log.store.subscribe(sendReceipt);
 }
