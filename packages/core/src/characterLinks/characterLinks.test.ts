@@ -103,6 +103,16 @@ test('another player cannot answer the request', async () => {
   expect((await answerRequest(await joinPlayer('Player two'))).initiative).toBe(10);
 });
 
+test('saving an unchanged link keeps its pending request', async () => {
+  const { core, campaignId, getState, getCharacter } = await openFight();
+  await core.runCommand(requestInitiative, campaignId);
+  const [{ deviceId, characterId }] = getState().characterLinks;
+
+  await core.runCommand(linkCharacter, { campaignId, deviceId, characterId });
+
+  expect(getCharacter().initiativeRequestId).not.toBeNull();
+});
+
 test('ending the fight withdraws the request', async () => {
   const { core, campaignId, getCharacter } = await openFight();
   await core.runCommand(requestInitiative, campaignId);

@@ -1,4 +1,4 @@
-import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, ne, type SQL } from 'drizzle-orm';
 import { getCombatRevision, setInitiative } from '../combat/index.ts';
 import { defineCommand } from '../commands/index.ts';
 import { UserFacingError } from '../errors/index.ts';
@@ -31,16 +31,19 @@ export const linkCharacter = defineCommand({
       .select({ id: characterTable.id })
       .from(characterTable)
       .where(eq(characterTable.campaignId, campaignId));
-    await transaction
-      .delete(characterLinkTable)
-      .where(
-        and(
-          eq(characterLinkTable.deviceId, deviceId),
-          inArray(characterLinkTable.characterId, partyIds),
-        ),
-      );
+    await transaction.delete(characterLinkTable).where(
+      and(
+        eq(characterLinkTable.deviceId, deviceId),
+        inArray(characterLinkTable.characterId, partyIds),
+        // An unchanged link keeps its pending initiativeRequest.
+        characterId === null ? undefined : ne(characterLinkTable.characterId, characterId),
+      ),
+    );
     if (characterId !== null) {
-      await transaction.insert(characterLinkTable).values({ deviceId, characterId });
+      await transaction
+        .insert(characterLinkTable)
+        .values({ deviceId, characterId })
+        .onConflictDoNothing();
     }
   },
 });
