@@ -191,6 +191,18 @@ test('an image is shared with the chosen player alone', async () => {
   );
 });
 
+test('a private image is not offered to everyone when its only recipient leaves', async () => {
+  const { player } = await renderSession();
+  await pressControl('Share an image');
+  await pressControl('Choose photo');
+  await pressControl('Player one', 'switch');
+
+  player.leave();
+
+  await screen.findByText('Everyone you chose has left the table.');
+  expect(screen.queryByText('Show everyone')).toBeNull();
+});
+
 test('a linked phone is told its character', async () => {
   const { player } = await renderSession({
     seedData: (core, campaign) => addTestCharacter(core, campaign, 'Borin'),

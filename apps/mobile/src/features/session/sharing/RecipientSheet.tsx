@@ -4,7 +4,7 @@ import { formatDeviceName, type PairedDevice } from '@tableside/core/tableSessio
 import { formatCount } from '@tableside/core/text';
 import { SwitchRow } from '@tableside/ui/forms';
 import { Sheet, useToast } from '@tableside/ui/layout';
-import { Button, commonStyles, Section, Text } from '@tableside/ui/primitives';
+import { Button, commonStyles, Notice, Section, Text } from '@tableside/ui/primitives';
 import { useMutation } from '@tanstack/react-query';
 import Cast from 'lucide-react-native/icons/cast';
 import Lock from 'lucide-react-native/icons/lock';
@@ -43,6 +43,8 @@ export function RecipientSheet({
   const artHandout = extractArtHandout(fullHandout);
   const handout = isArtOnly && artHandout ? artHandout : fullHandout;
   const deviceIds = selectedIds.filter((id) => players.some((player) => player.id === id));
+  // The button must not become "Show everyone" because the only recipient has left.
+  const haveRecipientsLeft = selectedIds.length > 0 && deviceIds.length === 0;
 
   function setSelected({ id }: PairedDevice, isSelected: boolean): void {
     setSelectedIds(
@@ -71,7 +73,7 @@ export function RecipientSheet({
       subtitle={handout.kind === 'art' ? handout.name : handout.title}
       onClose={onClose}
       footer={
-        deviceIds.length === 0 ? (
+        selectedIds.length === 0 ? (
           <Button
             label="Show everyone"
             icon={Cast}
@@ -84,6 +86,7 @@ export function RecipientSheet({
             label={`Send to ${formatCount(deviceIds.length, 'player')}`}
             variant="primary"
             icon={Lock}
+            disabled={haveRecipientsLeft}
             isBusy={isPending}
             style={commonStyles.fill}
             onPress={() => mutate('selected')}
@@ -91,6 +94,9 @@ export function RecipientSheet({
         )
       }
     >
+      {haveRecipientsLeft && (
+        <Notice level="warning" message="Everyone you chose has left the table." />
+      )}
       {children}
       {artHandout && (
         <SwitchRow
