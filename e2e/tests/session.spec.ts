@@ -121,6 +121,20 @@ test('an unsent message survives a reload of the page', async ({ startTable }) =
   await expect(table.gm.getByText('I pocket the gem.')).toBeVisible();
 });
 
+test('a tab with a revoked token does not sign out a tab that has joined since', async ({
+  startTable,
+}) => {
+  const table = await openSessionTab(startTable);
+  const player = await table.joinPlayer('Player one');
+  const staleTab = await player.context().newPage();
+
+  await staleTab.goto(new URL('/#deviceToken=revoked', player.url()).href);
+  await staleTab.getByText(/no longer at the table/).waitFor();
+  await player.reload();
+
+  await expect(player.getByRole('button', { name: 'X-card' })).toBeVisible();
+});
+
 test('markup in a name, message, alert or handout title shows as text', async ({ startTable }) => {
   const { gm, joinPlayer } = await openSessionTab(startTable, async (core) => {
     const campaignId = (await createActiveCampaign(core)).id;

@@ -97,6 +97,7 @@ function createTestClient(clock: Clock, storage: DeviceStorage): TestClient {
     },
     storedPairing: storage.pairing,
     savePairing: (pairing) => (storage.pairing = pairing),
+    deletePairing: () => (storage.pairing = null),
   });
   addCleanup(client.stop);
   client.start();

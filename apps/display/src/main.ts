@@ -1,7 +1,7 @@
 import { systemClock } from '@tableside/core/services';
 import { createSessionClient } from '@tableside/core/sessionClient';
 import { loadOutboxStorage } from './outboxStorage.ts';
-import { loadPairing, savePairing } from './pairingStorage.ts';
+import { deletePairing, loadPairing, savePairing } from './pairingStorage.ts';
 import { createProbingSocketClient } from './probingSocketClient.ts';
 
 // The user interface is a separate chunk, so the snapshot arrives while that chunk is compiled.
@@ -14,6 +14,7 @@ const client = createSessionClient({
   outboxStorage: loadOutboxStorage(),
   storedPairing: loadPairing(),
   savePairing,
+  deletePairing,
 });
 client.start();
 document.addEventListener('visibilitychange', () => client.setVisible(!document.hidden));

@@ -15,7 +15,12 @@ export function loadPairing(): Pairing | null {
   return deviceToken === null ? null : { address: getPageAddress(), deviceToken };
 }
 
-export function savePairing(pairing: Pairing | null): void {
-  if (pairing) localStorage.setItem(DEVICE_TOKEN_KEY, pairing.deviceToken);
-  else localStorage.removeItem(DEVICE_TOKEN_KEY);
+export function savePairing({ deviceToken }: Pairing): void {
+  localStorage.setItem(DEVICE_TOKEN_KEY, deviceToken);
+}
+
+/** Does nothing if another tab has joined since, and has stored its own `deviceToken`. */
+export function deletePairing({ deviceToken }: Pairing): void {
+  if (localStorage.getItem(DEVICE_TOKEN_KEY) !== deviceToken) return;
+  localStorage.removeItem(DEVICE_TOKEN_KEY);
 }

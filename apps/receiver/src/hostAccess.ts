@@ -44,6 +44,7 @@ export function joinTable(
     outboxStorage: { storedEntries: [], saveEntry() {}, deleteEntry() {} },
     storedPairing: null,
     savePairing() {},
+    deletePairing() {},
   });
   client.join({ address: { host, port }, sessionCode, profile: DEFAULT_DISPLAY_PROFILE });
 

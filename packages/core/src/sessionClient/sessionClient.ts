@@ -31,7 +31,8 @@ export interface SessionClientOptions {
   random: RandomSource;
   outboxStorage: OutboxStorage;
   storedPairing: Pairing | null;
-  savePairing(pairing: Pairing | null): void;
+  savePairing(pairing: Pairing): void;
+  deletePairing(pairing: Pairing): void;
 }
 
 export interface SessionClient extends PlayerActions {
@@ -54,7 +55,7 @@ export interface SessionClient extends PlayerActions {
 
 /** The connection policy of a player's device or a display: pairing, reconnecting and leaving. */
 export function createSessionClient(options: SessionClientOptions): SessionClient {
-  const { socketClient, clock, storedPairing, savePairing } = options;
+  const { socketClient, clock, storedPairing, savePairing, deletePairing } = options;
   const store = createStore<SessionState>(() =>
     storedPairing
       ? { status: 'paired', pairing: storedPairing, isConnected: false, replica: null }
@@ -88,18 +89,28 @@ export function createSessionClient(options: SessionClientOptions): SessionClien
     updatePairedState({ isConnected: false });
   }
 
+  /** Unsent requests must not reach the next table that this device joins. */
+  function clearOutbox(): void {
+    for (const { request } of outbox.store.getState()) outbox.removeEntry(request.id);
+  }
+
   function unpair(failure: JoinFailure | null): void {
     stop();
-    savePairing(null);
-    // Unsent requests must not reach the next table that this device joins.
-    for (const { request } of outbox.store.getState()) outbox.removeEntry(request.id);
+    const state = store.getState();
+    // After a version mismatch, the updated client resumes with the stored pairing and outbox.
+    if (state.status === 'paired' && failure !== 'versionMismatch') {
+      deletePairing(state.pairing);
+      clearOutbox();
+    }
     store.setState({ status: 'unpaired', failure }, true);
   }
 
   function acceptPairing(pairing: Pairing): void {
+    const isResumed = store.getState().status === 'paired';
+    if (!isResumed) clearOutbox();
     outbox.setConnection((request) => connection?.send(request));
     reportReceipt = createReceiptReporter((receipt) => connection?.send(receipt));
-    if (store.getState().status === 'paired') return;
+    if (isResumed) return;
     savePairing(pairing);
     store.setState({ status: 'paired', pairing, isConnected: false, replica: null }, true);
   }

@@ -29,10 +29,10 @@ async function loadSessionClient({
     outboxStorage: await loadFileOutboxStorage(fileStore, errorReporter),
     storedPairing: storedJson === null ? null : (JSON.parse(storedJson) as Pairing),
     savePairing(pairing) {
-      const pendingWrite = pairing
-        ? secureStore.setItem(PAIRING_KEY, JSON.stringify(pairing))
-        : secureStore.deleteItem(PAIRING_KEY);
-      pendingWrite.catch(errorReporter.report);
+      secureStore.setItem(PAIRING_KEY, JSON.stringify(pairing)).catch(errorReporter.report);
+    },
+    deletePairing() {
+      secureStore.deleteItem(PAIRING_KEY).catch(errorReporter.report);
     },
   });
 }
