@@ -78,7 +78,7 @@ export function AlertsSegment(): ReactNode {
   const presets = useTopicQuery(['alerts'], ({ reader }) => listAlertPresets(reader));
   const activeAlert = useTableState((state) => state.alert);
   const { system } = useWorkspace();
-  const { isWide } = useWindowLayout();
+  const { isWide, isShort } = useWindowLayout();
   const guardUnlock = useUnlockGuard();
   const [isComposing, setIsComposing] = useState(false);
   const [editedPreset, setEditedPreset] = useState<AlertPreset | null>(null);
@@ -106,7 +106,8 @@ export function AlertsSegment(): ReactNode {
         </ScrollArea>
       )}
       <Column style={[styles.footer, isWide && styles.wideFooter]}>
-        {activeAlert && (
+        {/* A short window needs the height for the presets. The display bar shows the text. */}
+        {activeAlert && !isShort && (
           <Section title="Current alert">
             <DisplayScaleContext value={PHONE_ALERT_SCALE}>
               <LiveAlert alert={createPlayerAlert(activeAlert)} system={system} />
