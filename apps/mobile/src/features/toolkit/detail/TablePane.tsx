@@ -12,7 +12,7 @@ import { Pane } from '@tableside/ui/layout';
 import { commonStyles, Entrance, Text, Touchable } from '@tableside/ui/primitives';
 import { Parchment, RichText } from '@tableside/ui/richText';
 import { createStyleHook, SCREEN_PADDING } from '@tableside/ui/theme';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { AccessibilityInfo, ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 import { ItemList } from '../../../components/ItemList.tsx';
