@@ -25,7 +25,10 @@ export function createNodeFileStore(rootDirectory: string): FileStore {
   }
 
   return {
-    readFile: async (relativePath) => new Uint8Array(await readFile(resolvePath(relativePath))),
+    async readFile(relativePath) {
+      const { buffer, byteOffset, byteLength } = await readFile(resolvePath(relativePath));
+      return new Uint8Array(buffer, byteOffset, byteLength);
+    },
     async writeFile(relativePath, bytes) {
       const filePath = await resolveTargetPath(relativePath);
       // rename() is atomic, so a crash leaves either the previous file or the complete new one.

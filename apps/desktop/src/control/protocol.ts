@@ -21,6 +21,8 @@ export const ControlCloseCode = { invalidSecret: 4001, alreadyOpen: 4002 } as co
 export interface SqliteFunctions {
   openDatabase(databaseId: string, relativePath: string): Promise<void>;
   openContentPack(databaseId: string, systemId: GameSystemId): Promise<void>;
+  /** Begins a transaction and executes its first statement. */
+  beginTransaction: SqliteFunctions['executeSql'];
   executeSql(
     databaseId: string,
     sql: string,

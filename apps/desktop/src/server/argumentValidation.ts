@@ -14,6 +14,7 @@ const ARGUMENT_SCHEMAS: { [Name in FunctionName]: z.ZodType<Parameters<ProcessFu
   {
     openDatabase: z.tuple([id, text]),
     openContentPack: z.tuple([id, z.enum(GAME_SYSTEM_IDS)]),
+    beginTransaction: z.tuple([id, text, sqlValues]),
     executeSql: z.tuple([id, text, sqlValues]),
     closeDatabase: z.tuple([id]),
     listenTcp: z.tuple([id, z.int()]),

@@ -1,4 +1,4 @@
-import type { SqlExecutor, SqliteDriver } from '@tableside/core/services';
+import { BEGIN_STATEMENT, type SqlExecutor, type SqliteDriver } from '@tableside/core/services';
 import type { SqliteFunctions } from '../control/protocol.ts';
 import type { Relay } from './relay.ts';
 import { createResourceTable } from './resourceTable.ts';
@@ -13,6 +13,11 @@ export function createSqliteRelay(sqlite: SqliteDriver): Relay<SqliteFunctions> 
       },
       async openContentPack(databaseId, systemId) {
         await databases.open(databaseId, () => sqlite.openContentPack(systemId));
+      },
+      async beginTransaction(databaseId, sql, parameters) {
+        const database = await databases.get(databaseId);
+        await database.execute(BEGIN_STATEMENT, []);
+        return database.execute(sql, parameters);
       },
       async executeSql(databaseId, sql, parameters) {
         const database = await databases.get(databaseId);

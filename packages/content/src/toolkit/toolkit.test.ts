@@ -156,7 +156,7 @@ test('a generated pirate is a valid character', () => {
 test('a pirate rolled with only ones has the minimum statistics', () => {
   expect(generatePirate(getGenerator('pirateborg', 'character'), () => 1)).toMatchObject({
     class: 'Brute',
-    gear: 'Knife (d4). Rope, a bottle of rum and 2 days of hardtack. 20 silver.',
+    gear: 'Knife (d4). Rope, a bottle of rum and 2 days of hardtack. 20 silver.\nWent out for bread and met a press gang.',
     maxHp: 1,
     armorTier: 0,
     abilities: { strength: -2, agility: -3, presence: -3, toughness: -2, spirit: -3 },

@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
-import type { SqlExecutor, SqlValue } from '../services/index.ts';
+import { BEGIN_STATEMENT, type SqlExecutor, type SqlValue } from '../services/index.ts';
 
 /** Runs queries. Both `Database.reader` and a `Transaction` satisfy it. */
 export type Reader = Pick<SqliteRemoteDatabase, 'select' | 'selectDistinct' | 'values' | '$count'>;
@@ -41,7 +41,7 @@ export function createDatabase(executor: SqlExecutor): Database {
     ),
     runTransaction: (execute) =>
       mutex.runExclusive(async () => {
-        await executor.execute('BEGIN IMMEDIATE', []);
+        await executor.execute(BEGIN_STATEMENT, []);
         try {
           const result = await execute(transaction);
           await executor.execute('COMMIT', []);

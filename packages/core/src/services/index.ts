@@ -1,7 +1,7 @@
 export type * from './desktopInput.ts';
 export type * from './media.ts';
 export * from './network.ts';
-export type * from './storage.ts';
+export * from './storage.ts';
 export type * from './system.ts';
 export { systemClock } from './systemClock.ts';
 export { webSocketClient } from './webSocketClient.ts';

@@ -1,5 +1,7 @@
 import type { GameSystemId } from '../gameSystems/index.ts';
 
+export const BEGIN_STATEMENT = 'BEGIN IMMEDIATE';
+
 export type SqlValue = string | number | null;
 
 export interface SqlExecutor {

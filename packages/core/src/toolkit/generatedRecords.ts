@@ -82,7 +82,7 @@ export function convertToPirate(generator: Generator, result: GeneratorResult): 
     armorTier: ARMOR_TIERS.find((tier) => getText('Armor').includes(formatArmorTier(tier))) ?? 0,
     luck: getNumber('Luck'),
     luckDie: getText('Luck').includes('d4') ? 4 : 2,
-    gear: `${getText('Weapon')}. ${getText('Gear')}. ${getText('Silver')} silver.`,
+    gear: `${getText('Weapon')}. ${getText('Gear')}. ${getText('Silver')} silver.\n${getText('Background')}.`,
     abilities: {
       strength: getNumber('Strength'),
       agility: getNumber('Agility'),

@@ -80,5 +80,8 @@ export const PIRATE_BORG_CHARACTER_FORM: readonly FormSection[] = [
       { kind: 'modifier', path: 'abilities.spirit', label: 'Spirit' },
     ],
   },
-  { title: 'Belongings', fields: [{ kind: 'multilineText', path: 'gear', label: 'Gear' }] },
+  {
+    title: 'Belongings',
+    fields: [{ kind: 'multilineText', path: 'gear', label: 'Gear and background' }],
+  },
 ];

@@ -10,7 +10,7 @@ import {
   type Combatant,
 } from '@tableside/core/combat';
 import type { Hit, RolledDamage } from '@tableside/core/gameSystems';
-import { Sheet } from '@tableside/ui/layout';
+import { Sheet, useWindowLayout } from '@tableside/ui/layout';
 import { Button, Chip, Column, commonStyles, IconButton, Text } from '@tableside/ui/primitives';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Heart from 'lucide-react-native/icons/heart';
@@ -20,7 +20,6 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCombatCommand } from '../useCombatCommand.ts';
-import { useIsPhoneLandscape } from '../useIsPhoneLandscape.ts';
 import { formatTargets } from './formatTargets.ts';
 import { Keypad } from './Keypad.tsx';
 import { TargetActionsSheet } from './TargetActionsSheet.tsx';
@@ -69,7 +68,7 @@ export function DamageForm({
   const runDamage = useCombatCommand(applyDamage);
   const runHealing = useCombatCommand(applyHealing);
   const saveTempHp = useCombatCommand(setTempHp);
-  const isLandscape = useIsPhoneLandscape();
+  const isLandscape = useWindowLayout().isShort;
   const insets = useSafeAreaInsets();
   const freeHeight = useWindowDimensions().height - insets.top - insets.bottom - RESERVED_HEIGHT;
   const [targetIds, setTargetIds] = useState(initialTargetIds);

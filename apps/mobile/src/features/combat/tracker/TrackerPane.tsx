@@ -1,7 +1,7 @@
 import { endCombat, findCombatant, isCreature, type Combat } from '@tableside/core/combat';
 import type { GameSystem } from '@tableside/core/gameSystems';
 import { formatCount } from '@tableside/core/text';
-import { Pane } from '@tableside/ui/layout';
+import { Pane, useWindowLayout } from '@tableside/ui/layout';
 import { Button, commonStyles, EmptyState, IconButton } from '@tableside/ui/primitives';
 import { SCREEN_PADDING } from '@tableside/ui/theme';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -21,7 +21,6 @@ import { DamageSheet } from '../gameSystems/index.tsx';
 import { RollResults } from '../rolls/RollResults.tsx';
 import type { CombatState } from '../useCombat.ts';
 import { useCombatCommand } from '../useCombatCommand.ts';
-import { useIsPhoneLandscape } from '../useIsPhoneLandscape.ts';
 import { CombatantList } from './CombatantList.tsx';
 import { PromptCard } from './PromptCard.tsx';
 import { SetupChips } from './SetupChips.tsx';
@@ -59,7 +58,7 @@ export function TrackerPane({
 }): ReactNode {
   const gameSystem = useGameSystem();
   const navigation = useAppNavigation();
-  const isLandscape = useIsPhoneLandscape();
+  const isLandscape = useWindowLayout().isShort;
   const guardEditor = useUnlockGuard();
   const runEndCombat = useCombatCommand(endCombat);
   const [sheetName, setSheetName] = useState<'add' | 'menu' | 'initiative' | 'log' | null>(null);
