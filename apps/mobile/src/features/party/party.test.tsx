@@ -1,4 +1,9 @@
-import { addCombatants, createCharacterTemplate } from '@tableside/core/combat';
+import {
+  addCombatants,
+  applyDamage,
+  createCharacterTemplate,
+  getCombatRevision,
+} from '@tableside/core/combat';
 import { addTestCharacter } from '@tableside/test';
 import { screen } from '@testing-library/react-native';
 import { fillField, pressControl, renderApp } from '../../testing/index.ts';
@@ -83,8 +88,11 @@ test('a short rest heals the entered amount', async () => {
 test('a rest during a fight starts from the HP in the fight', async () => {
   await renderParty({
     async seedData(core, campaign) {
-      const templates = [createCharacterTemplate({ ...(await seedData(core, campaign)), hp: 2 })];
-      await core.runCommand(addCombatants, { campaignId: campaign.id, templates });
+      const campaignId = campaign.id;
+      const templates = [createCharacterTemplate(await seedData(core, campaign))];
+      await core.runCommand(addCombatants, { campaignId, templates });
+      const [{ id }] = (await getCombatRevision(core.reader, campaignId)).combat.combatants;
+      await core.runCommand(applyDamage, { campaignId, combatantIds: [id], amount: 8 });
     },
   });
   await screen.findByText('In combat');
