@@ -136,3 +136,17 @@ test('a first session is unchanged after a restart', async ({ startTable }) => {
   await expect(display.getByLabel('Goblin, Bloodied, active')).toBeVisible();
   await expectInkOnScene(display);
 });
+
+for (const chunkName of ['renderPage', 'documentRenderer']) {
+  test(`the display downloads ${chunkName} again after a failure`, async ({ startTable }) => {
+    const table = await startTable({ seedData: createActiveCampaign });
+    const display = await table.openDevice(VIEWPORTS.tv720);
+    const chunkUrl = `**/${chunkName}-*.js`;
+    await display.route(chunkUrl, (route) => route.abort(), { times: 1 });
+    const pendingResponse = display.waitForResponse(chunkUrl);
+
+    await display.goto(await table.getInvitationUrl(), { waitUntil: 'commit' });
+
+    expect((await pendingResponse).status()).toBe(200);
+  });
+}

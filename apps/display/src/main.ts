@@ -3,6 +3,7 @@ import { createSessionClient } from '@tableside/core/sessionClient';
 import { loadOutboxStorage } from './outboxStorage.ts';
 import { deletePairing, loadPairing, savePairing } from './pairingStorage.ts';
 import { createProbingSocketClient } from './probingSocketClient.ts';
+import { reloadWhenReachable } from './reloadWhenReachable.ts';
 
 // The user interface is a separate chunk, so the snapshot arrives while that chunk is compiled.
 const pendingPageModule = import('./renderPage.tsx');
@@ -21,4 +22,4 @@ document.addEventListener('visibilitychange', () => client.setVisible(!document.
 // Scanning a new code into an open tab changes only the fragment.
 window.addEventListener('hashchange', () => location.reload());
 
-void pendingPageModule.then(({ renderPage }) => renderPage(client));
+pendingPageModule.then(({ renderPage }) => renderPage(client), reloadWhenReachable);

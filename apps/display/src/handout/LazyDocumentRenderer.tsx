@@ -1,6 +1,7 @@
 import type { DocumentRendererProps } from '@tableside/ui/handout';
 import { useEffect, type ComponentType, type ReactNode } from 'react';
 import { createStore, useStore } from 'zustand';
+import { reloadWhenReachable } from '../reloadWhenReachable.ts';
 
 const PRELOAD_DELAY_MS = 3_000;
 
@@ -8,8 +9,9 @@ const PRELOAD_DELAY_MS = 3_000;
 const rendererStore = createStore<{ Renderer?: ComponentType<DocumentRendererProps> }>(() => ({}));
 
 function loadRenderer(): void {
-  void import('./documentRenderer.ts').then(({ DocumentRenderer }) =>
-    rendererStore.setState({ Renderer: DocumentRenderer }),
+  import('./documentRenderer.ts').then(
+    ({ DocumentRenderer }) => rendererStore.setState({ Renderer: DocumentRenderer }),
+    reloadWhenReachable,
   );
 }
 

@@ -4,6 +4,7 @@ import { getImageMimeType } from '../images/index.ts';
 import type { HttpRequest, HttpResponse } from '../lanServer/index.ts';
 import { memoizeByReference } from '../memoize/index.ts';
 import { listViewImagePaths } from '../playerView/index.ts';
+import type { FileStore } from '../services/index.ts';
 import { findDeviceByToken } from '../tableSession/index.ts';
 import { createPlayerView } from './createPlayerView.ts';
 import type { HostContext } from './hostContext.ts';
@@ -40,6 +41,17 @@ function createStatusResponse({ tableStore }: HostContext, deviceToken: string):
   };
 }
 
+/** Every device requests a newly shown image at once, so concurrent reads share one copy. */
+const getSharedReader = memoizeByReference((fileStore: FileStore): FileStore['readFile'] => {
+  const pendingReads = new Map<string, Promise<Uint8Array>>();
+  return (path) => {
+    const read =
+      pendingReads.get(path) ?? fileStore.readFile(path).finally(() => pendingReads.delete(path));
+    pendingReads.set(path, read);
+    return read;
+  };
+});
+
 function canDownloadImage(context: HostContext, deviceToken: string, imagePath: string): boolean {
   const state = context.tableStore.getState();
   const device = findDeviceByToken(state.devices, deviceToken);
@@ -69,6 +81,6 @@ export async function handleHttpRequest(
       'Content-Type': getImageMimeType(imagePath),
       'Cache-Control': 'private, max-age=86400',
     },
-    body: await fileStore.readFile(imagePath),
+    body: await getSharedReader(fileStore)(imagePath),
   };
 }
