@@ -10,10 +10,17 @@ type ConnectionState = 'open' | 'ending' | 'closing' | 'closed';
 // Hermes and Node define this global; the app compiles without the DOM type library.
 declare function btoa(latin1Text: string): string;
 
+// Each byte becomes a call argument, and longer argument lists cause long garbage collections.
+const DECODE_CHUNK_BYTES = 4096;
+
 /** Both steps are native code. An encoder written in JavaScript blocks an interpreter for milliseconds. */
 function encodeBase64(bytes: Uint8Array): string {
   const isLatin1 = true;
-  return btoa(strFromU8(bytes, isLatin1));
+  let latin1Text = '';
+  for (let offset = 0; offset < bytes.length; offset += DECODE_CHUNK_BYTES) {
+    latin1Text += strFromU8(bytes.subarray(offset, offset + DECODE_CHUNK_BYTES), isLatin1);
+  }
+  return btoa(latin1Text);
 }
 
 /** Wraps `socket` as a `TcpConnection` and passes it to `acceptConnection`. */
