@@ -47,15 +47,13 @@ export const sendPrivateHandout = defineCommand({
   async execute({ transaction, now, random }, input: PrivateHandoutInput): Promise<void> {
     const handoutId = createId(random);
     const handout = createPlayerHandout(input.handout);
-    await transaction
-      .insert(sharedHandoutTable)
-      .values({
-        id: handoutId,
-        campaignId: input.campaignId,
-        handout,
-        isPrivate: true,
-        sharedAt: now,
-      });
+    await transaction.insert(sharedHandoutTable).values({
+      id: handoutId,
+      campaignId: input.campaignId,
+      handout,
+      isPrivate: true,
+      sharedAt: now,
+    });
 
     for (const deviceId of input.deviceIds) {
       await transaction.insert(messageTable).values({
