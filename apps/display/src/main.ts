@@ -3,7 +3,7 @@ import { createSessionClient } from '@tableside/core/sessionClient';
 import { loadOutboxStorage } from './outboxStorage.ts';
 import { deletePairing, loadPairing, savePairing } from './pairingStorage.ts';
 import { createProbingSocketClient } from './probingSocketClient.ts';
-import { reloadWhenReachable } from './reloadWhenReachable.ts';
+import { reloadWhenReachable } from './hostReachability.ts';
 
 // The user interface is a separate chunk, so the snapshot arrives while that chunk is compiled.
 const pendingPageModule = import('./renderPage.tsx');

@@ -1,7 +1,7 @@
 import type { DocumentRendererProps } from '@tableside/ui/handout';
 import { useEffect, type ComponentType, type ReactNode } from 'react';
 import { createStore, useStore } from 'zustand';
-import { reloadWhenReachable } from '../reloadWhenReachable.ts';
+import { reloadWhenReachable, waitUntilReachable } from '../hostReachability.ts';
 
 const PRELOAD_DELAY_MS = 3_000;
 
@@ -17,7 +17,7 @@ function loadRenderer(): void {
 
 /** Downloads the renderer after the first picture, so that the first handout does not wait for it. */
 export function scheduleDocumentRendererLoad(): void {
-  setTimeout(loadRenderer, PRELOAD_DELAY_MS);
+  setTimeout(() => void waitUntilReachable().then(loadRenderer), PRELOAD_DELAY_MS);
 }
 
 export function LazyDocumentRenderer(props: DocumentRendererProps): ReactNode {

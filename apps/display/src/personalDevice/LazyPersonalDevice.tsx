@@ -1,7 +1,7 @@
 import type { PersonalDeviceProps } from '@tableside/ui/playerView';
 import { LoadingState } from '@tableside/ui/primitives';
 import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
-import { reloadWhenReachable } from '../reloadWhenReachable.ts';
+import { reloadWhenReachable } from '../hostReachability.ts';
 
 /** A table display never downloads the chat and the other pages of a personal device. */
 export function LazyPersonalDevice(props: PersonalDeviceProps): ReactNode {

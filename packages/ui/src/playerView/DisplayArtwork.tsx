@@ -1,5 +1,5 @@
 import type { Art } from '@tableside/core/art';
-import { useDeferredValue, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Illustration } from '../art/index.ts';
 import { createTitleStyle, Text } from '../primitives/index.ts';
@@ -18,8 +18,14 @@ const useStyles = createDisplayStyleHook((theme, scale) => ({
 /** An illustration that fills its part of the display, with a caption over its lower edge. */
 export function DisplayArtwork({ art, caption }: { art: Art; caption: string }): ReactNode {
   const styles = useStyles();
-  // Generating a backdrop takes longer than the rest of the frame, so it does not hold that up.
-  const deferredArt = useDeferredValue<Art | null>(art, null);
+  const [deferredArt, setDeferredArt] = useState<Art | null>(null);
+
+  // Generating a backdrop takes longer than the rest of the frame, so it starts after that frame.
+  useEffect(() => {
+    const frameId = requestAnimationFrame(() => setDeferredArt(art));
+    return () => cancelAnimationFrame(frameId);
+  }, [art]);
+
   return (
     <View style={styles.container}>
       {deferredArt && <Illustration art={deferredArt} hasScrim style={StyleSheet.absoluteFill} />}
