@@ -76,6 +76,7 @@ test('acceptance 4: a revealed goblin has a health band in place of HP', async (
 
   await pressControl(table.gm, 'Combat', 'tab');
   await pressControl(table.gm, /^Goblin, initiative/);
+  await expect(player.getByText('Goblin')).toHaveCount(0);
   await pressControl(table.gm, 'Reveal to players', 'switch');
 
   await expect(player.getByRole('listitem')).toHaveText(['GoblinHealthy']);
