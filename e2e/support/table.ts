@@ -29,8 +29,17 @@ export const VIEWPORTS = {
   tv4k: { width: 3840, height: 2160 },
 };
 
+/** The status bar, the camera cutout and the home bar of each phone, in points. */
+const SAFE_AREA_INSETS = new Map([
+  [VIEWPORTS.smallPhone, { top: 24, bottom: 24, left: 0, right: 0 }],
+  [VIEWPORTS.phone, { top: 47, bottom: 34, left: 0, right: 0 }],
+  [VIEWPORTS.phoneLandscape, { top: 0, bottom: 21, left: 47, right: 47 }],
+]);
+
 export interface TableOptions {
   viewport?: ViewportSize;
+  /** Gives each page with a phone's viewport that phone's safe-area insets. */
+  hasSafeAreas?: boolean;
   /** Stores data through the app's commands, on day 1, before the app starts. */
   seedData?: (core: TestCore) => Promise<unknown>;
   seed?: number;
@@ -100,7 +109,13 @@ export async function startTable(browser: Browser, options: TableOptions = {}): 
       await context.close();
       if (pageErrors[0]) throw pageErrors[0];
     });
-    return context.newPage();
+    const page = await context.newPage();
+    const insets = options.hasSafeAreas && SAFE_AREA_INSETS.get(viewport);
+    if (insets) {
+      const session = await context.newCDPSession(page);
+      await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    }
+    return page;
   }
 
   async function getInvitationUrl(): Promise<string> {
