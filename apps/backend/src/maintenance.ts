@@ -1,15 +1,10 @@
-import { startInterval } from '@tableside/core/timing';
 import { lte } from 'drizzle-orm';
 import type { BackendContext } from './context.ts';
 import { authSessionTable, rateLimitTable, signInCodeTable } from './database/tables.ts';
 import { HOUR_MS } from './durations.ts';
+import { startPeriodicJob, type PeriodicJob } from './periodicJob.ts';
 import { applyGoogleRefunds, retryGoogleAcknowledgements } from './purchases/googleJobs.ts';
 import { deleteExpiredResults, refundExpiredCharges } from './tokens/charges.ts';
-
-interface Job {
-  intervalMs: number;
-  run(context: BackendContext): Promise<void>;
-}
 
 async function deleteExpiredAuthRows({ database, clock }: BackendContext): Promise<void> {
   for (const table of [signInCodeTable, authSessionTable, rateLimitTable]) {
@@ -18,7 +13,7 @@ async function deleteExpiredAuthRows({ database, clock }: BackendContext): Promi
 }
 
 /** Every job is idempotent, so all instances run them without coordination. */
-const JOBS: readonly Job[] = [
+const JOBS = [
   { intervalMs: 5000, run: refundExpiredCharges },
   { intervalMs: HOUR_MS, run: deleteExpiredResults },
   { intervalMs: HOUR_MS, run: deleteExpiredAuthRows },
@@ -26,30 +21,8 @@ const JOBS: readonly Job[] = [
   { intervalMs: 6 * HOUR_MS, run: applyGoogleRefunds },
 ];
 
-type StopJob = () => Promise<void>;
-
-function startJob(context: BackendContext, job: Job): StopJob {
-  let currentRun: Promise<void> | null = null;
-
-  function runUnlessRunning(): void {
-    currentRun ??= job
-      .run(context)
-      .catch(context.reportError)
-      .finally(() => (currentRun = null));
-  }
-
-  runUnlessRunning();
-  const stopInterval = startInterval(context.clock, runUnlessRunning, job.intervalMs);
-  return async () => {
-    stopInterval();
-    await currentRun;
-  };
-}
-
-/** Runs each job now and then at its interval. The returned function waits for running jobs. */
-export function startMaintenance(context: BackendContext): StopJob {
-  const stopFunctions = JOBS.map((job) => startJob(context, job));
-  return async () => {
-    await Promise.all(stopFunctions.map((stopJob) => stopJob()));
-  };
+export function startMaintenanceJobs(context: BackendContext): PeriodicJob[] {
+  return JOBS.map(({ intervalMs, run }) =>
+    startPeriodicJob(context.clock, () => run(context).catch(context.reportError), intervalMs),
+  );
 }

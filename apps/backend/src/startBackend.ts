@@ -8,7 +8,7 @@ import type { Config } from './config.ts';
 import type { BackendContext } from './context.ts';
 import { openDatabase } from './database/database.ts';
 import { createServer, registerCommonRoutes, type LogStream } from './http/server.ts';
-import { startMaintenance } from './maintenance.ts';
+import { startMaintenanceJobs } from './maintenance.ts';
 import { summarizeError } from './monitoring/summarizeError.ts';
 import { registerPurchaseRoutes } from './purchases/routes.ts';
 import type { Stores } from './purchases/stores/stores.ts';
@@ -25,6 +25,8 @@ export interface BackendServices {
 export interface Backend {
   readonly url: string;
   reportError(error: unknown): void;
+  /** Resolves when the maintenance jobs that are due have finished. */
+  waitForJobs(): Promise<void>;
   /** Stops accepting requests, and resolves when those in progress have been answered. */
   close(): Promise<void>;
 }
@@ -53,14 +55,20 @@ export async function startBackend(config: Config, services: BackendServices): P
   await registerWebhookRoutes(server, context);
 
   const url = await server.listen({ host: config.HOST, port: config.PORT });
-  const stopMaintenance = startMaintenance(context);
+  const jobs = startMaintenanceJobs(context);
+
+  async function waitForJobs(): Promise<void> {
+    await Promise.all(jobs.map((job) => job.waitUntilIdle()));
+  }
 
   return {
     url,
     reportError,
+    waitForJobs,
     async close() {
       await server.close();
-      await stopMaintenance();
+      for (const job of jobs) job.stop();
+      await waitForJobs();
       await context.database.$client.end();
     },
   };

@@ -23,17 +23,17 @@ async function startWithCode() {
 }
 
 test('a code works just before it is 10 minutes old', async () => {
-  const { clock, verifyCode } = await startWithCode();
+  const { advanceClock, verifyCode } = await startWithCode();
 
-  clock.advance(599_999);
+  await advanceClock(599_999);
 
   expect(await verifyCode()).toMatchObject({ email: 'gm@example.test', tokenBalance: 25 });
 });
 
 test('a code expires after 10 minutes', async () => {
-  const { clock, verifyCode } = await startWithCode();
+  const { advanceClock, verifyCode } = await startWithCode();
 
-  clock.advance(600_000);
+  await advanceClock(600_000);
 
   expect(await getErrorCode(verifyCode())).toBe('wrongCode');
 });
@@ -71,10 +71,10 @@ test('subaddresses share the limit on codes of their mailbox', async () => {
 });
 
 test('the limit on codes resets after 15 minutes', async () => {
-  const { clock, requestCode } = await startWithCode();
+  const { advanceClock, requestCode } = await startWithCode();
   await Promise.allSettled([2, 3, 4, 5, 6].map(() => requestCode()));
 
-  clock.advance(15 * 60_000);
+  await advanceClock(15 * 60_000);
 
   expect(await requestCode()).toEqual({});
 });

@@ -56,13 +56,13 @@ test.each([
 });
 
 test('a failed acknowledgement is retried within an hour', async () => {
-  const { play, clock, redeemPurchase } = await startWithGoogle();
+  const { play, advanceClock, redeemPurchase } = await startWithGoogle();
   play.postStatus = 503;
   await redeemPurchase('unlock');
 
-  clock.advance(HOUR_MS);
+  await advanceClock(HOUR_MS);
 
-  await expect.poll(() => play.postedPaths).toHaveLength(2);
+  expect(play.postedPaths).toHaveLength(2);
 });
 
 test.each([
@@ -84,11 +84,11 @@ test.each([
 });
 
 test('a voided purchase is taken back at the next poll', async () => {
-  const { play, clock, redeemPurchase, getBalance } = await startWithGoogle();
+  const { play, advanceClock, redeemPurchase, getBalance } = await startWithGoogle();
   await redeemPurchase('tokens_50');
   play.voidedPurchases.push({ purchaseToken: 'abc', voidedTimeMillis: '1000' });
 
-  clock.advance(6 * HOUR_MS);
+  await advanceClock(6 * HOUR_MS);
 
-  await expect.poll(getBalance).toBe(25);
+  expect(await getBalance()).toBe(25);
 });

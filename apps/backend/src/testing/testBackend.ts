@@ -67,6 +67,8 @@ interface Instance extends TestEnvironment {
 
 export interface TestBackend extends Instance {
   clock: ManualClock;
+  /** Advances `clock` and waits for the maintenance jobs that become due. */
+  advanceClock(durationMs: number): Promise<void>;
   stripe: StripeServer;
   close(): Promise<void>;
 }
@@ -78,7 +80,7 @@ interface TestBackendOptions {
   stores?: Stores;
 }
 
-/** Starts an instance in this process, with a manual clock. */
+/** Starts an instance in this process, with a manual clock. No job runs until it advances. */
 export async function startTestBackend(options: TestBackendOptions = {}): Promise<TestBackend> {
   const environment = options.environment ?? (await startTestEnvironment(options.variables));
   const stripe = await startStripeServer();
@@ -95,10 +97,16 @@ export async function startTestBackend(options: TestBackendOptions = {}): Promis
   let pendingClose: Promise<void> | undefined;
   const close = (): Promise<void> => (pendingClose ??= backend.close());
   addCleanup(close);
+  await backend.waitForJobs();
+
+  function advanceClock(durationMs: number): Promise<void> {
+    clock.advance(durationMs);
+    return backend.waitForJobs();
+  }
 
   const { url } = backend;
   const callApi = createHttpApi(url, systemClock);
-  return { ...environment, url, callApi, readLog: () => log, clock, stripe, close };
+  return { ...environment, url, callApi, readLog: () => log, clock, advanceClock, stripe, close };
 }
 
 /** Starts an instance from the production entry point. */

@@ -127,7 +127,7 @@ async function runUntilTimeout(durationMs) {
   backend.model.holdResponses();
   const pendingErrorCode = getErrorCode(backend.runAi());
   await expect.poll(() => backend.model.requests).toHaveLength(1);
-  backend.clock.advance(durationMs);
+  await backend.advanceClock(durationMs);
   return { ...backend, errorCode: await pendingErrorCode };
 }
 
@@ -148,10 +148,10 @@ test('a charge that another instance has refunded is not refunded again', async 
   const other = await startTestBackend({ environment: backend });
   const releaseResponses = backend.model.holdResponses();
   const pendingErrorCode = getErrorCode(backend.runAi());
-  await expect.poll(backend.getBalance).toBe(24);
-  other.clock.setTime(other.clock.now() + 40_000);
-  other.clock.advance(5000);
-  await expect.poll(backend.getBalance).toBe(25);
+  await expect.poll(() => backend.model.requests).toHaveLength(1);
+  other.clock.setTime(backend.clock.now());
+  await other.advanceClock(40_000);
+  expect(await backend.getBalance()).toBe(25);
 
   releaseResponses();
 
@@ -187,17 +187,16 @@ test('the surviving instance refunds the request of a killed one', async () => {
   childProcess.kill('SIGKILL');
   expect([await pendingErrorCode, await survivor.getBalance()]).toEqual(['unreachable', 24]);
   survivor.clock.setTime(Date.now() + 40_000);
-  survivor.clock.advance(5000);
+  await survivor.advanceClock(5000);
 
-  await expect.poll(survivor.getBalance).toBe(25);
+  expect(await survivor.getBalance()).toBe(25);
 });
 
 test('a stored result is deleted after a day', async () => {
-  const { clock, database, runAi } = await startSignedIn();
+  const { advanceClock, database, runAi } = await startSignedIn();
   await runAi();
 
-  clock.setTime(clock.now() + 24 * 3_600_000);
-  clock.advance(3_600_000);
+  await advanceClock(24 * 3_600_000);
 
-  await expect.poll(() => database.queryRows('select * from ai_charges')).toEqual([]);
+  expect(await database.queryRows('select * from ai_charges')).toEqual([]);
 });
