@@ -1,18 +1,14 @@
-import { getStroke } from 'perfect-freehand';
 import { memoizeByReference } from '../memoize/index.ts';
 import type { DrawnElement } from './elements.ts';
 import type { Rectangle, Vertex } from './geometry.ts';
 import { inflateRectangle, listCorners } from './rectangles.ts';
+import { createStrokeOutline } from './strokeOutline.ts';
 
 export const FOG_COLOR = '#08070a';
 /** The longest edge of the bitmap on which fog is drawn. Feathering hides its low resolution. */
 export const FOG_BITMAP_EDGE_PX = 480;
 
 const HIGHLIGHTER_ALPHA_HEX = '66';
-// Both are relative to a stroke's width. Drawing time is proportional to the number of vertices,
-// and the curve through the remaining ones looks the same.
-const MIN_POINT_SPACING = 0.75;
-const MIN_VERTEX_SPACING = 0.3;
 /** The standard deviation of the fog's blur, relative to the longest edge of the view. */
 const FOG_BLUR_RATIO = 1 / 230;
 /** At this many standard deviations inside its edge, a blurred shape is 98% opaque. */
@@ -24,7 +20,7 @@ export interface DrawCommand {
   color: string;
   /** The width of a line with round caps and joins, or null to fill the contours. */
   width: number | null;
-  /** Uses the inner vertices as the control points of a curve. */
+  /** Uses the vertices of each contour as the control points of a closed curve. */
   isSmooth?: boolean;
   /** The standard deviation of a Gaussian blur. */
   blur?: number;
@@ -39,49 +35,41 @@ export interface PathBuilder {
   quadraticCurveTo(controlX: number, controlY: number, x: number, y: number): void;
 }
 
-export function tracePath({ contours, isSmooth }: PathGeometry, builder: PathBuilder): void {
-  for (const contour of contours) {
-    contour.forEach((vertex, index) => {
-      const x = vertex[0];
-      const y = vertex[1];
-      const next = contour[index + 1];
-      if (index === 0) builder.moveTo(x, y);
-      else if (!isSmooth || !next) builder.lineTo(x, y);
-      else builder.quadraticCurveTo(x, y, (x + next[0]) / 2, (y + next[1]) / 2);
-    });
-  }
-}
-
-/** Keeps the first and the last vertex. */
-function dropCloseVertices<Item extends Vertex>(
-  vertices: readonly Item[],
-  minDistance: number,
-): Item[] {
-  let previous: Vertex = [Infinity, Infinity];
-  return vertices.filter((vertex, index) => {
-    const squaredDistance = (vertex[0] - previous[0]) ** 2 + (vertex[1] - previous[1]) ** 2;
-    if (squaredDistance < minDistance ** 2 && index < vertices.length - 1) return false;
-    previous = vertex;
-    return true;
+function tracePolyline(contour: readonly Vertex[], builder: PathBuilder): void {
+  contour.forEach((vertex, index) => {
+    if (index === 0) builder.moveTo(vertex[0], vertex[1]);
+    else builder.lineTo(vertex[0], vertex[1]);
   });
 }
 
+/** The curve passes through the midpoint of each pair of consecutive vertices. */
+function traceClosedCurve(contour: readonly Vertex[], builder: PathBuilder): void {
+  const first = contour[0];
+  const last = contour[contour.length - 1];
+  if (!first || !last) return;
+
+  builder.moveTo((last[0] + first[0]) / 2, (last[1] + first[1]) / 2);
+  contour.forEach((vertex, index) => {
+    const x = vertex[0];
+    const y = vertex[1];
+    const next = contour[index + 1] ?? first;
+    builder.quadraticCurveTo(x, y, (x + next[0]) / 2, (y + next[1]) / 2);
+  });
+}
+
+export function tracePath({ contours, isSmooth }: PathGeometry, builder: PathBuilder): void {
+  const traceContour = isSmooth ? traceClosedCurve : tracePolyline;
+  for (const contour of contours) traceContour(contour, builder);
+}
+
+/** `element` must come from `simplifyElement`. */
 export const createDrawCommand = memoizeByReference((element: DrawnElement): DrawCommand => {
   const { color } = element;
   if (element.type === 'path') return { contours: element.contours, color, width: element.width };
 
-  const isHighlighter = element.tool === 'highlighter';
-  const points = dropCloseVertices(element.points, element.width * MIN_POINT_SPACING);
-  const outline = getStroke(points, {
-    size: element.width,
-    thinning: isHighlighter ? 0 : 0.7,
-    streamline: 0.2,
-    simulatePressure: false,
-    last: true,
-  });
   return {
-    contours: [dropCloseVertices(outline, element.width * MIN_VERTEX_SPACING)],
-    color: isHighlighter ? color + HIGHLIGHTER_ALPHA_HEX : color,
+    contours: createStrokeOutline(element),
+    color: element.tool === 'highlighter' ? color + HIGHLIGHTER_ALPHA_HEX : color,
     width: null,
     isSmooth: true,
   };

@@ -59,13 +59,21 @@ export function listSegments<Item extends Vertex>(vertices: readonly Item[]): [I
   return starts.map((start, index) => [start, vertices[index + 1] ?? start]);
 }
 
-function getVertexDistance([x, y]: Vertex, [[startX, startY], [endX, endY]]: Segment): number {
-  const deltaX = endX - startX;
-  const deltaY = endY - startY;
+// The next two run for every point of every stroke, so they avoid destructuring and Math.hypot.
+
+export function getSegmentLength(start: Vertex, end: Vertex): number {
+  return Math.sqrt((end[0] - start[0]) ** 2 + (end[1] - start[1]) ** 2);
+}
+
+export function getVertexDistance(vertex: Vertex, segment: Segment): number {
+  const start = segment[0];
+  const x = vertex[0] - start[0];
+  const y = vertex[1] - start[1];
+  const deltaX = segment[1][0] - start[0];
+  const deltaY = segment[1][1] - start[1];
   const squaredLength = deltaX ** 2 + deltaY ** 2;
-  const dotProduct = (x - startX) * deltaX + (y - startY) * deltaY;
-  const ratio = squaredLength === 0 ? 0 : clamp(dotProduct / squaredLength, 0, 1);
-  return Math.hypot(startX + ratio * deltaX - x, startY + ratio * deltaY - y);
+  const ratio = squaredLength === 0 ? 0 : clamp((x * deltaX + y * deltaY) / squaredLength, 0, 1);
+  return Math.sqrt((ratio * deltaX - x) ** 2 + (ratio * deltaY - y) ** 2);
 }
 
 function getCrossProduct([[startX, startY], [endX, endY]]: Segment, [x, y]: Vertex): number {

@@ -7,5 +7,6 @@ export * from './grid.ts';
 export * from './mapTiles.ts';
 export * from './rectangles.ts';
 export * from './shapes.ts';
+export * from './simplifyStroke.ts';
 export * from './text.ts';
 export * from './viewTransform.ts';

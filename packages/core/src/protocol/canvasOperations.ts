@@ -3,7 +3,7 @@ import type { DrawnElement, Stroke, StrokePoint } from '../drawing/index.ts';
 import type { PlayerSceneContent } from '../playerView/index.ts';
 
 /** Limits the size of one `canvas.delta`, so that Blank never waits behind a whole scene. */
-export const MAX_INSERTED_ELEMENT_COUNT = 40;
+export const MAX_INSERTED_ELEMENT_COUNT = 100;
 
 export type CanvasOperation =
   | { op: 'remove'; ids: string[] }

@@ -4,6 +4,7 @@ import {
   createGridCommands,
   FOG_COLOR,
   SCENE_BACKGROUNDS,
+  simplifyElement,
   type Size,
   type ViewTransform,
 } from '@tableside/core/drawing';
@@ -48,7 +49,7 @@ export function ScenePicture({
     [gridCommands, content.elements],
   );
   const activeStroke = useMemo(
-    () => (content.activeStroke ? [createDrawCommand(content.activeStroke)] : []),
+    () => (content.activeStroke ? [createDrawCommand(simplifyElement(content.activeStroke))] : []),
     [content.activeStroke],
   );
   const fog = useMemo(() => createFogCommands(coveredAreas, viewport), [coveredAreas, viewport]);

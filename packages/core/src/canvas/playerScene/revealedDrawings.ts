@@ -1,6 +1,7 @@
 import {
   areOverlapping,
   listDrawnElements,
+  simplifyElement,
   type DrawnElement,
   type Rectangle,
   type Shape,
@@ -28,10 +29,6 @@ function copyStroke({ tool, color, width }: Stroke, id: string, points: StrokePo
   return { type: 'stroke', id, tool, color, width, points };
 }
 
-const copyWholeStroke = memoizeByReference((stroke: Stroke) =>
-  copyStroke(stroke, stroke.id, stroke.points),
-);
-
 function clipElement(element: DrawnElement, areas: readonly Rectangle[]): DrawnElement[] {
   if (element.type === 'stroke') {
     return clipPolyline(element.points, areas).map((run) =>
@@ -52,17 +49,18 @@ function clipElement(element: DrawnElement, areas: readonly Rectangle[]): DrawnE
 
 function listRevealedParts(drawing: Stroke | Shape, mask: FogMask): DrawnElement[] {
   const bounds = getElementBounds(drawing);
-  if (isWhollyRevealed(mask, bounds)) {
-    return drawing.type === 'stroke' ? [copyWholeStroke(drawing)] : listDrawnElements(drawing);
-  }
+  if (isWhollyRevealed(mask, bounds)) return listDrawnElements(drawing);
 
   const areas = mask.revealedAreas.filter((area) => areOverlapping(area, bounds));
   if (areas.length === 0) return [];
   return listDrawnElements(drawing).flatMap((element) => clipElement(element, areas));
 }
 
+/** A stroke is simplified after it is cut, so that no covered point affects a revealed one. */
 const getPartCache = memoizeByReference((mask: FogMask) =>
-  memoizeByReference((drawing: Stroke | Shape) => listRevealedParts(drawing, mask)),
+  memoizeByReference((drawing: Stroke | Shape) =>
+    listRevealedParts(drawing, mask).map(simplifyElement),
+  ),
 );
 
 /** Two parts can start at the same vertex, and the protocol requires unique ids. */
@@ -92,7 +90,7 @@ export const createRevealedContent = memoizeLastCall(
     const growingPart = activeParts.at(-1);
     const finishedParts = activeParts
       .slice(0, -1)
-      .map((part, index) => ({ ...part, id: `active ${index}` }));
+      .map((part, index) => ({ ...simplifyElement(part), id: `active ${index}` }));
 
     return {
       elements: finishedParts.length > 0 ? [...elements, ...finishedParts] : elements,

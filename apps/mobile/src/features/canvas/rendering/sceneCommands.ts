@@ -3,6 +3,7 @@ import {
   createDrawCommand,
   createFogCommands,
   listDrawnElements,
+  simplifyElement,
   type DrawCommand,
   type Rectangle,
 } from '@tableside/core/drawing';
@@ -11,7 +12,7 @@ import {
 export const GM_FOG_OPACITY = 0.62;
 
 export function createDrawingCommands(drawings: SceneLayers['drawings']): DrawCommand[] {
-  return drawings.flatMap(listDrawnElements).map(createDrawCommand);
+  return drawings.flatMap(listDrawnElements).map(simplifyElement).map(createDrawCommand);
 }
 
 export function createViewFogCommands(fog: SceneLayers['fog'], view: Rectangle): DrawCommand[] {

@@ -1,0 +1,80 @@
+import type { Stroke, StrokePoint } from './elements.ts';
+import { getSegmentLength, type Point, type Vertex } from './geometry.ts';
+
+/** The part of a pen's diameter that depends on its pressure. */
+const PRESSURE_SENSITIVITY = 0.7;
+/** A turn of more than 70° is a corner. */
+const MIN_CURVE_COSINE = 0.34;
+
+/** A unit vector along a segment, with the segment's length. */
+interface Direction extends Point {
+  length: number;
+}
+
+function getDirection(start: StrokePoint, end: StrokePoint): Direction {
+  const length = getSegmentLength(start, end);
+  if (length === 0) return { x: 1, y: 0, length };
+  return { x: (end[0] - start[0]) / length, y: (end[1] - start[1]) / length, length };
+}
+
+function getRadius({ tool, width }: Stroke, point: StrokePoint): number {
+  const sensitivity = tool === 'pen' ? PRESSURE_SENSITIVITY : 0;
+  return width * (0.5 + sensitivity * (point[2] - 0.5));
+}
+
+/** Returns the control points of a round cap: the corners of the square around it, tip in the middle. */
+function createCap(point: StrokePoint, direction: Point, signedRadius: number): Vertex[] {
+  const x = direction.x * signedRadius;
+  const y = direction.y * signedRadius;
+  return [
+    [point[0] - x - y, point[1] - y + x],
+    [point[0] + x - y, point[1] + y + x],
+    [point[0] + x + y, point[1] + y - x],
+    [point[0] - x + y, point[1] - y - x],
+  ];
+}
+
+/** Returns the offset of the outline from a joint, or null if the joint is a corner. */
+function getMiterOffset(incoming: Direction, outgoing: Direction, radius: number): Point | null {
+  const cosine = incoming.x * outgoing.x + incoming.y * outgoing.y;
+  if (cosine < MIN_CURVE_COSINE) return null;
+
+  const scale = radius / (1 + cosine);
+  const insetLength = scale * Math.abs(incoming.x * outgoing.y - incoming.y * outgoing.x);
+  // The inner edge of a tighter turn would cross itself, and leave a hole in the fill.
+  if (2 * insetLength > Math.min(incoming.length, outgoing.length)) return null;
+  return { x: -(incoming.y + outgoing.y) * scale, y: (incoming.x + outgoing.x) * scale };
+}
+
+/**
+ * Returns the control points of closed curves whose union is the stroke. Each runs from one corner
+ * to the next, where their round caps overlap.
+ */
+export function createStrokeOutline(stroke: Stroke): Vertex[][] {
+  const { points } = stroke;
+  const [firstPoint] = points;
+  if (!firstPoint) return [];
+
+  let incoming = getDirection(firstPoint, points[1] ?? firstPoint);
+  let forwardEdge = createCap(firstPoint, incoming, -getRadius(stroke, firstPoint));
+  if (points.length === 1) return [forwardEdge];
+
+  const contours: Vertex[][] = [];
+  let returnEdge: Vertex[] = [];
+  points.slice(1).forEach((point, previousIndex) => {
+    const radius = getRadius(stroke, point);
+    const next = points[previousIndex + 2];
+    const outgoing = next ? getDirection(point, next) : incoming;
+    const offset = next && getMiterOffset(incoming, outgoing, radius);
+    if (offset) {
+      forwardEdge.push([point[0] + offset.x, point[1] + offset.y]);
+      returnEdge.push([point[0] - offset.x, point[1] - offset.y]);
+    } else {
+      contours.push(forwardEdge.concat(createCap(point, incoming, radius), returnEdge.reverse()));
+      forwardEdge = createCap(point, outgoing, -radius);
+      returnEdge = [];
+    }
+    incoming = outgoing;
+  });
+  return contours;
+}
