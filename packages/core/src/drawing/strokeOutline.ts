@@ -3,8 +3,10 @@ import { getSegmentLength, type Point, type Vertex } from './geometry.ts';
 
 /** The part of a pen's diameter that depends on its pressure. */
 const PRESSURE_SENSITIVITY = 0.7;
-/** A turn of more than 70° is a corner. */
-const MIN_CURVE_COSINE = 0.34;
+/** A turn of more than 80° is a corner. */
+const MIN_CURVE_COSINE = 0.17;
+/** Half the side of a regular hexagon around a circle of radius 1. */
+const HEXAGON_HALF_SIDE = Math.tan(Math.PI / 6);
 
 /** A unit vector along a segment, with the segment's length. */
 interface Direction extends Point {
@@ -22,15 +24,18 @@ function getRadius({ tool, width }: Stroke, point: StrokePoint): number {
   return width * (0.5 + sensitivity * (point[2] - 0.5));
 }
 
-/** Returns the control points of a round cap: the corners of the square around it, tip in the middle. */
+/** Returns the control points of a round cap: five corners of the hexagon around it. */
 function createCap(point: StrokePoint, direction: Point, signedRadius: number): Vertex[] {
   const x = direction.x * signedRadius;
   const y = direction.y * signedRadius;
+  const stepX = x * HEXAGON_HALF_SIDE;
+  const stepY = y * HEXAGON_HALF_SIDE;
   return [
-    [point[0] - x - y, point[1] - y + x],
-    [point[0] + x - y, point[1] + y + x],
-    [point[0] + x + y, point[1] + y - x],
-    [point[0] - x + y, point[1] - y - x],
+    [point[0] - stepX - y, point[1] - stepY + x],
+    [point[0] + stepX - y, point[1] + stepY + x],
+    [point[0] + 2 * stepX, point[1] + 2 * stepY],
+    [point[0] + stepX + y, point[1] + stepY - x],
+    [point[0] - stepX + y, point[1] - stepY - x],
   ];
 }
 
@@ -51,14 +56,13 @@ function getMiterOffset(incoming: Direction, outgoing: Direction, radius: number
  * to the next, where their round caps overlap.
  */
 export function createStrokeOutline(stroke: Stroke): Vertex[][] {
-  const { points } = stroke;
-  const [firstPoint] = points;
-  if (!firstPoint) return [];
+  // A dot is a segment of length 0.
+  const points = stroke.points.length === 1 ? [...stroke.points, ...stroke.points] : stroke.points;
+  const [firstPoint, secondPoint] = points;
+  if (!firstPoint || !secondPoint) return [];
 
-  let incoming = getDirection(firstPoint, points[1] ?? firstPoint);
+  let incoming = getDirection(firstPoint, secondPoint);
   let forwardEdge = createCap(firstPoint, incoming, -getRadius(stroke, firstPoint));
-  if (points.length === 1) return [forwardEdge];
-
   const contours: Vertex[][] = [];
   let returnEdge: Vertex[] = [];
   points.slice(1).forEach((point, previousIndex) => {
