@@ -16,7 +16,9 @@ import { applyView, createPath, drawFramedImage, renderImage } from './skiaDrawi
 
 const TILE_SIZE = { width: TILE_EDGE_PX, height: TILE_EDGE_PX };
 const JPEG_QUALITY = 85;
-/** Cutting yields after this long, so that Blank and touches wait for one more tile at most. */
+/** Long enough to cut a revealed room before the GM's canvas repaints, and too short for another tap. */
+const FIRST_TIME_SLICE_MS = 70;
+/** Further cutting yields after this long, so that Blank and touches wait for one more tile at most. */
 const TIME_SLICE_MS = 14;
 const BYTES_PER_PIXEL = 4;
 const ALPHA_OFFSET = 3;
@@ -46,7 +48,7 @@ function drawTile(
 
 /** Reads the tile rather than its source, whose transparent pixels could all be covered. */
 function isOpaque(tile: SkImage): boolean {
-  const pixelFormat = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
+  const pixelFormat = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Premul };
   const pixels = tile.readPixels(0, 0, { ...TILE_SIZE, ...pixelFormat }) ?? [];
   for (let index = ALPHA_OFFSET; index < pixels.length; index += BYTES_PER_PIXEL) {
     if ((pixels[index] ?? 0) < MIN_OPAQUE_ALPHA) return false;
@@ -55,12 +57,17 @@ function isOpaque(tile: SkImage): boolean {
 }
 
 export function createSkiaTileCutter(fileStore: FileStore): TileCutter {
-  let timeSlice: { startTime: number; nextTask: Promise<void> } | null = null;
+  let timeSlice: { endTime: number; nextTask: Promise<void> } | null = null;
 
   async function yieldAfterTimeSlice(): Promise<void> {
-    if (timeSlice && systemClock.now() - timeSlice.startTime >= TIME_SLICE_MS)
-      await timeSlice.nextTask;
-    timeSlice ??= { startTime: systemClock.now(), nextTask: endTimeSliceInNextTask() };
+    if (timeSlice === null) return startTimeSlice(FIRST_TIME_SLICE_MS);
+    if (systemClock.now() < timeSlice.endTime) return;
+    await timeSlice.nextTask;
+    startTimeSlice(TIME_SLICE_MS);
+  }
+
+  function startTimeSlice(durationMs: number): void {
+    timeSlice ??= { endTime: systemClock.now() + durationMs, nextTask: endTimeSliceInNextTask() };
   }
 
   async function endTimeSliceInNextTask(): Promise<void> {
