@@ -24,9 +24,20 @@
         flex-direction: column;
       }
       #loading {
-        margin: auto;
+        display: none;
+        position: absolute;
+        top: 45%;
+        left: 10%;
+        right: 10%;
+        text-align: center;
         color: #aaa2b0;
-        font: 16px Inter_600SemiBold;
+        font: 16px/1.5 Inter_600SemiBold;
+      }
+      #root:empty + #loading {
+        display: block;
+      }
+      #requirements {
+        animation: slide-up 200ms 8s backwards;
       }
       [aria-label='Display menu'] {
         cursor: none !important;
@@ -54,7 +65,14 @@
     </style>
   </head>
   <body>
-    <div id="root"><p id="loading">Loading Tableside…</p></div>
+    <div id="root"></div>
+    <div id="loading">
+      Loading Tableside…
+      <p id="requirements">
+        Stuck here? Reload the page. It needs a browser from 2022 or later; for an older TV, plug in
+        a laptop or a streaming stick.
+      </p>
+    </div>
     <script type="module" src="/src/main.ts"></script>
   </body>
 </html>

@@ -10,8 +10,8 @@ export default defineConfig({
     extensions: ['.web.js', '.mjs', '.js'],
   },
   build: {
-    // The browsers in TVs are several years old.
-    target: ['chrome87', 'safari15'],
+    // The browsers in TVs are several years old. These are the first with Object.hasOwn.
+    target: ['chrome93', 'safari15.4'],
     modulePreload: false,
     chunkSizeWarningLimit: 700,
     rolldownOptions: {
