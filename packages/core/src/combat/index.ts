@@ -11,7 +11,7 @@ export {
 export * from './hitPoints.ts';
 export { createPlayerCombat } from './playerCombat.ts';
 export * from './rollResults.ts';
-export type { Addition } from './rules/adding.ts';
+export { MAX_COMBATANT_COUNT, type Addition } from './rules/adding.ts';
 export { formatCondition, MAX_ROUND_COUNT, type Duration } from './rules/conditions.ts';
 export { MAX_AMOUNT, predictHp } from './rules/damage.ts';
 export { initiativeSchema, rollInitiative } from './rules/order.ts';
