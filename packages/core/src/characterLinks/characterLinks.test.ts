@@ -13,7 +13,7 @@ import {
   setInitiative,
   setRevealed,
 } from '../combat/index.ts';
-import { createPlayerView } from '../sessionHost/index.ts';
+import { createPlayerView, reattachDevice } from '../sessionHost/index.ts';
 import { linkCharacter, requestInitiative } from './index.ts';
 
 const INITIATIVES = { Goblin: 20, Assassin: 15, Cleric: 10, Orc: 5 };
@@ -120,4 +120,16 @@ test('ending the fight withdraws the request', async () => {
   await core.runCommand(endCombat, { campaignId });
 
   expect(getCharacter().initiativeRequestId).toBeNull();
+});
+
+test('reattaching keeps the character that was linked to the new device', async () => {
+  const { core, player, joinPlayer, getCharacter } = await openFight();
+  const unlinkedPlayer = await joinPlayer('Player two');
+
+  await core.runCommand(reattachDevice, {
+    newDeviceId: player.deviceId,
+    previousDeviceId: unlinkedPlayer.deviceId,
+  });
+
+  expect(getCharacter().name).toBe('Cleric');
 });

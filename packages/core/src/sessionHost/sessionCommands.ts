@@ -1,10 +1,12 @@
 import { and, eq, inArray, isNull } from 'drizzle-orm';
 import { activeAlertTable } from '../alerts/index.ts';
 import { breakTable } from '../breaks/index.ts';
-import { defineCommand } from '../commands/index.ts';
+import { characterLinkTable, linkCharacter } from '../characterLinks/index.ts';
+import { defineCommand, type CommandContext } from '../commands/index.ts';
 import { UserFacingError } from '../errors/index.ts';
 import { messageTable } from '../messages/index.ts';
 import { createSessionCode } from '../pairing/index.ts';
+import { characterTable } from '../party/index.ts';
 import { DEVICE_TOPICS, pairedDeviceTable, tableSessionTable } from '../tableSession/index.ts';
 
 export interface Reattachment {
@@ -13,11 +15,26 @@ export interface Reattachment {
   previousDeviceId: string;
 }
 
+async function copyCharacterLinks(
+  context: CommandContext,
+  { newDeviceId, previousDeviceId }: Reattachment,
+): Promise<void> {
+  const links = await context.transaction
+    .select({ characterId: characterTable.id, campaignId: characterTable.campaignId })
+    .from(characterLinkTable)
+    .innerJoin(characterTable, eq(characterTable.id, characterLinkTable.characterId))
+    .where(eq(characterLinkTable.deviceId, newDeviceId));
+  for (const link of links) {
+    await linkCharacter.execute(context, { ...link, deviceId: previousDeviceId });
+  }
+}
+
 /** Gives the previous row, with its name, thread and character, to the new device's token. */
 export const reattachDevice = defineCommand({
   topics: DEVICE_TOPICS,
   isAllowedWhenLocked: true,
-  async execute({ transaction }, { newDeviceId, previousDeviceId }: Reattachment): Promise<void> {
+  async execute(context, { newDeviceId, previousDeviceId }: Reattachment): Promise<void> {
+    const { transaction } = context;
     const { id, removedAt } = pairedDeviceTable;
     const devices = await transaction
       .select()
@@ -33,6 +50,7 @@ export const reattachDevice = defineCommand({
       .update(messageTable)
       .set({ deviceId: previousDeviceId })
       .where(eq(messageTable.deviceId, newDeviceId));
+    await copyCharacterLinks(context, { newDeviceId, previousDeviceId });
     await transaction.delete(pairedDeviceTable).where(eq(id, newDeviceId));
     await transaction
       .update(pairedDeviceTable)
