@@ -2,11 +2,16 @@ import { LegendList } from '@legendapp/list/react-native';
 import { commonStyles } from '@tableside/ui/primitives';
 import { SCREEN_PADDING } from '@tableside/ui/theme';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 const ITEM_GAP = 6;
 const LIST_PADDING = SCREEN_PADDING - ITEM_GAP / 2;
 const ESTIMATED_ITEM_HEIGHT = 70;
+
+// On the web, Legend List would pass these to a DOM element.
+const KEYBOARD_PROPS = Platform.select({
+  native: { keyboardDismissMode: 'on-drag', keyboardShouldPersistTaps: 'handled' } as const,
+});
 
 const styles = StyleSheet.create({
   // On the web, Legend List applies this style as CSS, which has no paddingHorizontal.
@@ -45,7 +50,7 @@ export function ItemList<Item extends { id: string }>({
       recycleItems={false}
       estimatedItemSize={estimatedItemHeight}
       estimatedListSize={{ width, height }}
-      keyboardShouldPersistTaps="handled"
+      {...KEYBOARD_PROPS}
       ListHeaderComponent={header && <View style={styles.item}>{header}</View>}
       renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
       style={commonStyles.fill}

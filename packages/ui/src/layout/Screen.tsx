@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonStyles, Header, IconButton, Row } from '../primitives/index.ts';
 import { createStyleHook, SCREEN_PADDING } from '../theme/index.ts';
+import { useHasRoomForHeader, useWindowLayout } from './deviceHooks.ts';
 import { QuickActionsContext } from './quickActions.ts';
 
 /** The widest that a single column of rows or fields becomes. */
@@ -35,6 +36,8 @@ export interface PaneProps {
   /** The main action, within thumb reach. */
   footer?: ReactNode;
   maxWidth?: number;
+  /** Set on a screen for writing, whose `actions` hold no text field. */
+  canHideHeader?: boolean;
   /** Set on a pushed screen. It adds the back button and the quick actions. */
   onBack?: () => void;
   children: ReactNode;
@@ -47,22 +50,28 @@ export function Pane({
   actions,
   footer,
   maxWidth,
+  canHideHeader,
   onBack,
   children,
 }: PaneProps): ReactNode {
   const styles = useStyles();
   const quickActions = use(QuickActionsContext);
+  const { isShort } = useWindowLayout();
+  const hasHeader = useHasRoomForHeader() || !canHideHeader;
 
   return (
     <View style={[styles.column, { maxWidth }]}>
-      <Header
-        title={title}
-        subtitle={subtitle}
-        leading={onBack && <IconButton label="Back" icon={ChevronLeft} onPress={onBack} />}
-      >
-        {onBack && quickActions}
-        {actions}
-      </Header>
+      {hasHeader && (
+        <Header
+          isCompact={isShort}
+          title={title}
+          subtitle={subtitle}
+          leading={onBack && <IconButton label="Back" icon={ChevronLeft} onPress={onBack} />}
+        >
+          {onBack && quickActions}
+          {actions}
+        </Header>
+      )}
       <View style={commonStyles.fill}>{children}</View>
       {footer ? <Row style={styles.footer}>{footer}</Row> : null}
     </View>

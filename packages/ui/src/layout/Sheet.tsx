@@ -1,7 +1,14 @@
 import X from 'lucide-react-native/icons/x';
 import { useLayoutEffect, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
-import { commonStyles, IconButton, ItemColorContext, Row, Text } from '../primitives/index.ts';
+import {
+  commonStyles,
+  IconButton,
+  ItemColorContext,
+  MAX_HEADER_FONT_SCALE,
+  Row,
+  Text,
+} from '../primitives/index.ts';
 import { useBackHandler } from './backAction.ts';
 import { Portal } from './Portal.tsx';
 import { SheetFrame } from './SheetFrame.tsx';
@@ -46,11 +53,21 @@ export function Sheet({
     <Row gap={10} style={styles.header}>
       {leading}
       <View style={commonStyles.fill}>
-        <Text role="heading" variant="heading" numberOfLines={3} maxFontSizeMultiplier={1.4}>
+        <Text
+          role="heading"
+          variant="heading"
+          numberOfLines={3}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        >
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="caption" color="textMuted">
+          <Text
+            variant="caption"
+            color="textMuted"
+            numberOfLines={3}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         )}

@@ -5,9 +5,9 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
-import { commonStyles, Entrance, Row } from '../primitives/index.ts';
+import { Column, commonStyles, Entrance, Row } from '../primitives/index.ts';
 import { applyOpacity, createStyleHook, MOTION_DURATION_MS } from '../theme/index.ts';
-import { useWindowLayout } from './deviceHooks.ts';
+import { useHasRoomForHeader, useWindowLayout } from './deviceHooks.ts';
 import { QuickActionsContext } from './quickActions.ts';
 
 const ENTER_DISTANCE = 96;
@@ -25,6 +25,8 @@ const useStyles = createStyleHook(({ colors, borderRadius }) => ({
   wideContainer: { justifyContent: 'center' },
   column: { flexShrink: 1, width: '100%', maxWidth: 560, pointerEvents: 'box-none' },
   wideColumn: { maxHeight: 860, marginBottom: 24 },
+  shortColumn: { marginTop: 8 },
+  sideActions: { position: 'absolute', top: 8, right: 6 },
   quickActions: { alignSelf: 'flex-end', paddingHorizontal: 12, paddingVertical: 8 },
   panel: {
     flexShrink: 1,
@@ -68,7 +70,8 @@ export function SheetFrame({
 }: SheetFrameProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { isWide } = useWindowLayout();
+  const { isWide, isShort } = useWindowLayout();
+  const hasRoomForHeader = useHasRoomForHeader();
   const quickActions = use(QuickActionsContext);
 
   const offsetY = useSharedValue(ENTER_DISTANCE);
@@ -98,11 +101,12 @@ export function SheetFrame({
           style={[
             styles.column,
             isWide && styles.wideColumn,
+            isShort && styles.shortColumn,
             isFullHeight && commonStyles.fill,
             offsetStyle,
           ]}
         >
-          <Row style={styles.quickActions}>{quickActions}</Row>
+          {!isShort && <Row style={styles.quickActions}>{quickActions}</Row>}
           <View
             role="dialog"
             aria-label={label}
@@ -117,13 +121,18 @@ export function SheetFrame({
             <GestureDetector gesture={dragGesture}>
               <View>
                 {!isWide && <View style={styles.handle} />}
-                {header}
+                {hasRoomForHeader && header}
               </View>
             </GestureDetector>
             {children}
           </View>
         </Animated.View>
       </KeyboardAvoidingView>
+      {isShort && (
+        <Column style={[styles.sideActions, { marginTop: insets.top, marginRight: insets.right }]}>
+          {quickActions}
+        </Column>
+      )}
     </>
   );
 }

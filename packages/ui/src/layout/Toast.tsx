@@ -4,6 +4,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonStyles, Icon, Row, Text, Touchable } from '../primitives/index.ts';
 import { applyOpacity, createStyleHook, MIN_TOUCH_SIZE } from '../theme/index.ts';
+import { useWindowLayout } from './deviceHooks.ts';
 
 const SHORT_DURATION_MS = 3_000;
 const LONG_DURATION_MS = 8_000;
@@ -55,7 +56,9 @@ function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { message, isError, action } = toast;
-  const position = isError ? { top: insets.top + 8 } : { bottom: insets.bottom + BOTTOM_OFFSET };
+  const { isShort } = useWindowLayout();
+  const position =
+    isError || isShort ? { top: insets.top + 8 } : { bottom: insets.bottom + BOTTOM_OFFSET };
 
   return (
     <View style={[styles.container, position]}>

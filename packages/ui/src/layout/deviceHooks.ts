@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { AppState, useWindowDimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 // The height excludes the largest phones in landscape.
 const WIDE_LAYOUT_MIN_SIZE = { width: 900, height: 480 };
@@ -18,6 +19,12 @@ export function useWindowLayout(): WindowLayout {
   const isWide = width >= WIDE_LAYOUT_MIN_SIZE.width && height >= WIDE_LAYOUT_MIN_SIZE.height;
   const isShort = !isWide && width > height;
   return { isWide, hasRail: isWide || isShort, isShort };
+}
+
+/** In landscape, the keyboard leaves a phone room for the focused field but not for a header. */
+export function useHasRoomForHeader(): boolean {
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
+  return !useWindowLayout().isShort || !isKeyboardVisible;
 }
 
 /** Calls `onChange` when the app enters the background or returns from it. */
