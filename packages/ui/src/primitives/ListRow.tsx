@@ -2,8 +2,11 @@ import { createContext, use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStyleHook, useTheme, type ThemeColor } from '../theme/index.ts';
 import { commonStyles } from './Stack.tsx';
-import { Text } from './Text.tsx';
+import { MaxFontScaleContext, Text } from './Text.tsx';
 import { Touchable } from './Touchable.tsx';
+
+/** Larger text at the end of a row would leave its title one word a line. */
+const MAX_TRAILING_FONT_SCALE = 1.25;
 
 /** The background of rows and fields. A sheet raises it, because the sheet itself is `surface`. */
 export const ItemColorContext = createContext<ThemeColor>('surface');
@@ -61,7 +64,7 @@ export function ListRow({
           </Text>
         )}
       </View>
-      {trailing}
+      <MaxFontScaleContext value={MAX_TRAILING_FONT_SCALE}>{trailing}</MaxFontScaleContext>
     </>
   );
 
@@ -74,7 +77,11 @@ export function ListRow({
       ) : (
         <View style={styles.content}>{content}</View>
       )}
-      {actions !== undefined && <View style={styles.actions}>{actions}</View>}
+      {actions !== undefined && (
+        <View style={styles.actions}>
+          <MaxFontScaleContext value={MAX_TRAILING_FONT_SCALE}>{actions}</MaxFontScaleContext>
+        </View>
+      )}
     </View>
   );
 }
