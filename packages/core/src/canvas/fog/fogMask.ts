@@ -34,8 +34,9 @@ export interface FogMask {
 }
 
 /** Includes a border of one cell, which erosion removes. */
-function createLattice({ x, y, width, height }: Rectangle): Lattice {
-  const cellSize = 2 ** Math.ceil(Math.log2(Math.max(width, height, 1) / MAX_CELLS_PER_EDGE));
+function createLattice({ x, y, width, height }: Rectangle, minCellSize: number): Lattice {
+  const viewCellSize = Math.max(width, height, 1) / MAX_CELLS_PER_EDGE;
+  const cellSize = 2 ** Math.ceil(Math.log2(Math.max(viewCellSize, minCellSize)));
   return {
     cellSize,
     startColumn: Math.floor(x / cellSize) - 1,
@@ -47,7 +48,7 @@ function createLattice({ x, y, width, height }: Rectangle): Lattice {
 
 /** Caches each element's raster for as long as `bounds` is in use. */
 const getRasterizer = memoizeByReference((bounds: Rectangle) => {
-  const lattice = createLattice(bounds);
+  const lattice = createLattice(bounds, 0);
   return memoizeByReference((element: FogElement) => rasterizeFogElement(element, lattice));
 });
 
@@ -100,18 +101,21 @@ function listAreas(rows: readonly Spans[], lattice: Lattice, bounds: Rectangle):
   return areas;
 }
 
-export function createFogMask(fog: readonly FogElement[], bounds: Rectangle): FogMask {
-  const lattice = createLattice(bounds);
+export function createFogMask(
+  fog: readonly FogElement[],
+  bounds: Rectangle,
+  minCellSize = 0,
+): FogMask {
+  const lattice = createLattice(bounds, minCellSize);
   const { cellSize, startRow, endRow } = lattice;
   if (fog.length === 0) return { bounds, cellSize, revealedAreas: [bounds], coveredAreas: [] };
 
   const fullRow = [lattice.startColumn, lattice.endColumn];
   const stripsByRow = Array.from({ length: endRow - startRow }, (): FogStrip[] => []);
-  const rasterize = getRasterizer(bounds);
   for (const element of fog) {
-    for (const strip of rasterize(element)) {
-      stripsByRow[Math.floor(strip.top) - startRow]?.push(strip);
-    }
+    const strips =
+      minCellSize === 0 ? getRasterizer(bounds)(element) : rasterizeFogElement(element, lattice);
+    for (const strip of strips) stripsByRow[Math.floor(strip.top) - startRow]?.push(strip);
   }
   const rows = stripsByRow.map((strips, index) =>
     listClearCells(strips, startRow + index, fullRow),

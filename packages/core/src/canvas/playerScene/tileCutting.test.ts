@@ -1,8 +1,14 @@
 import { addCleanup, joinTestClient, recordPlayerMessages, startTestHost } from '@tableside/test';
-import { expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 import { parseHostMessage } from '../../protocol/index.ts';
 import { getImageUrl } from '../../sessionClient/index.ts';
-import { DEFAULT_VIEWPORT, setImagesShown, startTileCutting } from '../index.ts';
+import {
+  DEFAULT_SCENE_SETTINGS,
+  DEFAULT_VIEWPORT,
+  getTilePlans,
+  setImagesShown,
+  startTileCutting,
+} from '../index.ts';
 import {
   COVER_ALL,
   createFog,
@@ -23,11 +29,9 @@ async function openCutScene(elements) {
     startTileCutting(scene.core.host.tableStore, cutter, scene.core.services.errorReporter.report),
   );
 
-  function waitUntilCut() {
-    return vi.waitFor(() => {
-      const { tiles, properties } = scene.getPlayerScene();
-      expect(Object.keys(tiles)).toEqual(properties.tileKeys);
-    });
+  async function waitUntilCut() {
+    const { tileKeys } = scene.getPlayerScene().properties;
+    await expect.poll(() => Object.keys(scene.getPlayerScene().tiles)).toEqual(tileKeys);
   }
 
   await waitUntilCut();
@@ -108,4 +112,20 @@ test('no tile is sent during Blank', async () => {
   await core.host.setBlanked(true);
 
   expect(listTileKeys(recordPlayerMessages(core))).toEqual([]);
+});
+
+test('a zoomed view of a downscaled map ends four stored pixels before the fog', () => {
+  const map = createImage(createRectangle(0, 0, 4096));
+  const settings = { ...DEFAULT_SCENE_SETTINGS, viewport: createRectangle(0, 0, 512) };
+
+  const plans = getTilePlans([
+    settings,
+    map,
+    COVER_ALL,
+    createFog('reveal', createRectangle(8, 8, 40)),
+  ]);
+
+  expect([...plans.values()].flatMap(({ revealedAreas }) => revealedAreas)).toEqual([
+    { x: 12, y: 12, width: 32, height: 32 },
+  ]);
 });

@@ -6,16 +6,20 @@ import {
   intersectRectangles,
   listFrameCorners,
   TILE_EDGE_PX,
+  type FogElement,
   type ImageElement,
   type Rectangle,
 } from '../../drawing/index.ts';
+import { MAX_IMAGE_EDGE_PX } from '../../images/index.ts';
 import { memoizeLastCall } from '../../memoize/index.ts';
-import { createFogMask, type FogMask } from '../fog/fogMask.ts';
+import { createFogMask, isWhollyRevealed, type FogMask } from '../fog/fogMask.ts';
 import { getSceneLayers, type Elements } from '../sceneLayers.ts';
 import { clipPolygon } from './clipping.ts';
 
 /** Tile pixels along a mask cell: about 4K across the view for a detailed map, otherwise 1080p. */
 const PIXELS_PER_CELL = { fine: 8, coarse: 4 };
+/** How far a source pixel spreads when a map is downscaled on import and then drawn, in stored pixels. */
+const DOWNSCALING_SPREAD_PX = 4;
 
 export interface TileImage extends Pick<ImageElement, 'imagePath' | 'frame'> {
   /** False if the image's pixels are so large that a linear filter would read covered ones. */
@@ -42,14 +46,24 @@ function isVisibleIn({ frame }: ImageElement, areas: readonly Rectangle[]): bool
   );
 }
 
-function createTileImage(image: ImageElement, tileBounds: Rectangle, mask: FogMask): TileImage {
+function createTileImage(
+  image: ImageElement,
+  tileBounds: Rectangle,
+  mask: FogMask,
+  hasFog: boolean,
+): TileImage {
   const { imagePath, frame, pixelSize } = image;
   const filterRadius = (Math.SQRT1_2 * frame.width) / pixelSize.width;
   const filteredBounds = inflateRectangle(tileBounds, filterRadius);
   const canInterpolate =
-    filterRadius <= mask.cellSize / 2 ||
-    !mask.coveredAreas.some((area) => areOverlapping(area, filteredBounds));
+    !hasFog || filterRadius <= mask.cellSize / 2 || isWhollyRevealed(mask, filteredBounds);
   return { imagePath, frame, canInterpolate };
+}
+
+/** Returns the distance, in scene units, over which the stored pixels of `image` mix source pixels. */
+function getSourceSpread({ frame, pixelSize }: ImageElement): number {
+  const mayBeDownscaled = Math.max(pixelSize.width, pixelSize.height) >= MAX_IMAGE_EDGE_PX.map;
+  return mayBeDownscaled ? (DOWNSCALING_SPREAD_PX * frame.width) / pixelSize.width : 0;
 }
 
 function getTileSize(images: readonly ImageElement[], cellSize: number): number {
@@ -70,20 +84,23 @@ function listTileBounds(view: Rectangle, size: number): Rectangle[] {
 }
 
 const planTiles = memoizeLastCall(
-  (allImages: readonly ImageElement[], mask: FogMask): TilePlans => {
+  (allImages: readonly ImageElement[], fog: readonly FogElement[], mask: FogMask): TilePlans => {
     const plans = new Map<string, TilePlan>();
     const visibleImages = allImages.filter(
       (image) => image.isShown && isVisibleIn(image, mask.revealedAreas),
     );
     if (visibleImages.length === 0) return plans;
 
+    const spread = Math.max(...visibleImages.map(getSourceSpread));
+    const imageMask = spread > mask.cellSize ? createFogMask(fog, mask.bounds, spread) : mask;
+
     for (const bounds of listTileBounds(mask.bounds, getTileSize(visibleImages, mask.cellSize))) {
       const revealedAreas = mergeStackedAreas(
-        mask.revealedAreas.flatMap((area) => intersectRectangles(area, bounds) ?? []),
+        imageMask.revealedAreas.flatMap((area) => intersectRectangles(area, bounds) ?? []),
       );
       const images = visibleImages
         .filter((image) => isVisibleIn(image, revealedAreas))
-        .map((image) => createTileImage(image, bounds, mask));
+        .map((image) => createTileImage(image, bounds, imageMask, fog.length > 0));
       if (images.length === 0) continue;
       plans.set(formatTileKey(bounds), { bounds, images, revealedAreas });
     }
@@ -114,5 +131,6 @@ export function getDisplayFogMask(elements: Elements): FogMask {
 
 /** Returns a plan, by tile key, for each tile in which players may see part of an image. */
 export function getTilePlans(elements: Elements): TilePlans {
-  return planTiles(getSceneLayers(elements).images, getDisplayFogMask(elements));
+  const { images, fog } = getSceneLayers(elements);
+  return planTiles(images, fog, getDisplayFogMask(elements));
 }

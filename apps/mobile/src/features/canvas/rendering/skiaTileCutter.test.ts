@@ -1,5 +1,5 @@
 import { AlphaType, ColorType, ImageFormat, Skia } from '@shopify/react-native-skia';
-import { getTilePlans } from '@tableside/core/canvas';
+import { DEFAULT_SCENE_SETTINGS, getTilePlans } from '@tableside/core/canvas';
 import { createFrame, fromFrameOffset } from '@tableside/core/drawing';
 import { decodeImage } from './skiaDrawing.ts';
 import { createSkiaTileCutter } from './skiaTileCutter.ts';
@@ -77,6 +77,17 @@ test.each([
   const otherTiles = await cutTiles({ ...map, secretColor: TRANSPARENT });
 
   expect(tiles).not.toEqual([]);
+  expect(toHex(tiles)).toEqual(toHex(otherTiles));
+});
+
+test('a covered pixel just outside a zoomed view does not change the tiles', async () => {
+  // The room ends at x = 162 and the first wholly covered pixel starts at x = 170.7.
+  const viewport = { x: 129, y: 122, width: 32, height: 10 };
+  const map = { edgePx: 6, fog: [COVER_ALL, REVEAL_ROOM, { ...DEFAULT_SCENE_SETTINGS, viewport }] };
+
+  const tiles = await cutTiles({ ...map, secretColor: RED });
+  const otherTiles = await cutTiles({ ...map, secretColor: GREEN });
+
   expect(toHex(tiles)).toEqual(toHex(otherTiles));
 });
 
