@@ -19,7 +19,7 @@ import {
 import { memoizeByReference } from '@tableside/core/memoize';
 import { useMemo, type ReactNode } from 'react';
 import { PixelRatio } from 'react-native';
-import { applyView, createSurface, executeCommands } from './skiaDrawing.ts';
+import { applyView, createSurface, executeCommands, releaseSurface } from './skiaDrawing.ts';
 import { useDisposal } from './useDisposal.ts';
 
 /** A denser bitmap takes more than twice the memory and looks the same at arm's length. */
@@ -69,7 +69,7 @@ function createCommandSurface(view: Rectangle, pixelScale: number): CommandSurfa
       drawnCommands = commands;
       return surface.makeImageSnapshot();
     },
-    dispose: () => surface.dispose(),
+    dispose: () => releaseSurface(surface),
   };
 }
 

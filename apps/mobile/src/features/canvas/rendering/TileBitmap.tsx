@@ -9,7 +9,7 @@ import {
 import { useMemo, type ReactNode } from 'react';
 import { createViewSurface, type RasterView } from './CommandLayers.tsx';
 import { createMapBitmap } from './mapBitmaps.ts';
-import { decodeImage, drawScaledImage } from './skiaDrawing.ts';
+import { decodeImage, drawScaledImage, releaseSurface } from './skiaDrawing.ts';
 import { useDisposal } from './useDisposal.ts';
 
 function paintTile(canvas: SkCanvas, bounds: Rectangle, content: TileContent): void {
@@ -47,7 +47,7 @@ function createTileSurface(view: Rectangle, pixelScale: number): TileSurface {
       }
       return surface.makeImageSnapshot();
     },
-    dispose: () => surface.dispose(),
+    dispose: () => releaseSurface(surface),
   };
 }
 

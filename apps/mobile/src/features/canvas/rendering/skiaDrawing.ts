@@ -21,12 +21,21 @@ import {
   type Rectangle,
   type Size,
 } from '@tableside/core/drawing';
+import { Platform } from 'react-native';
 
 /** Creates a surface in main memory. Repeated GPU surfaces would destroy the desktop's WebGL context. */
 export function createSurface({ width, height }: Size): SkSurface {
   const surface = Skia.Surface.Make(width, height);
   if (!surface) throw new Error(`Skia cannot allocate a surface of size ${width} × ${height}`);
   return surface;
+}
+
+/**
+ * On a device, a surface's canvas keeps the pixels alive until it is collected, and `dispose` would
+ * only hide their size from the garbage collector.
+ */
+export function releaseSurface(surface: SkSurface): void {
+  if (Platform.OS === 'web') surface.dispose();
 }
 
 /** Returns the image that `draw` paints on a temporary surface. The caller disposes of it. */
@@ -36,13 +45,15 @@ export function renderImage(size: Size, draw: (canvas: SkCanvas) => void): SkIma
     draw(surface.getCanvas());
     return surface.makeImageSnapshot();
   } finally {
-    surface.dispose();
+    releaseSurface(surface);
   }
 }
 
 /** Returns null if `bytes` is not an image. */
 export function decodeImage(bytes: Uint8Array): SkImage | null {
-  const data = Skia.Data.fromBytes(bytes);
+  // On a device, fromBytes reads the whole buffer behind a view.
+  const isWholeBuffer = bytes.byteLength === bytes.buffer.byteLength;
+  const data = Skia.Data.fromBytes(isWholeBuffer ? bytes : Uint8Array.from(bytes));
   const image = Skia.Image.MakeImageFromEncoded(data);
   data.dispose();
   return image;
