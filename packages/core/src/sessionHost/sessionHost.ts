@@ -25,8 +25,8 @@ export interface SessionHost {
   readonly listenerStore: StoreApi<ListenerState>;
   readonly presenceStore: Presence['store'];
   readonly safetySignalLog: SafetySignalLog;
-  /** Listens on the stored port, replacing any listener: the OS may close one in the background. */
-  start(): Promise<void>;
+  /** Listens on the stored port. It replaces an open listener unless `keepsListener` is set. */
+  start(options?: { keepsListener: boolean }): Promise<void>;
   stop(): Promise<void>;
   /** Takes effect before it returns. The promise tracks only the write to the database. */
   setBlanked(isBlanked: boolean): Promise<void>;
@@ -85,7 +85,7 @@ export function createSessionHost(options: SessionHostOptions): SessionHost {
     listenerStore,
     safetySignalLog,
     presenceStore: context.presence.store,
-    start: () =>
+    start: (startOptions) =>
       mutex.runExclusive(async () => {
         // Timers stall in the background, so the watchers compare their deadlines again.
         stopWatchers();
@@ -94,6 +94,8 @@ export function createSessionHost(options: SessionHostOptions): SessionHost {
           watchBreak(context),
           watchShownHandout(context),
         ];
+        if (listener && startOptions?.keepsListener) return;
+
         await closeListener();
         try {
           listenerStore.setState({ status: 'listening', port: await openListener() }, true);
