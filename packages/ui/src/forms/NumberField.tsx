@@ -6,9 +6,15 @@ import { TextField, type TextFieldProps } from '../primitives/index.ts';
 // The iOS number pads have no minus key.
 const SIGNED_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
+/** Some decimal keypads have only a comma. Before three digits, it could also group thousands. */
+const DECIMAL_COMMA_PATTERN = /,(?=\d{1,2}$)/;
+
 /** Returns null for blank `text`, and NaN if it is not a number. */
 function parseNumber(text: string): number | null {
-  const normalizedText = text.replace(/\s/g, '').replace(/^[−–]/, '-');
+  const normalizedText = text
+    .replace(/\s/g, '')
+    .replace(/^[−–]/, '-')
+    .replace(DECIMAL_COMMA_PATTERN, '.');
   if (normalizedText === '') return null;
   return /^[+-]?\d+(\.\d+)?$/.test(normalizedText) ? Number(normalizedText) : NaN;
 }

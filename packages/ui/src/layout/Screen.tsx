@@ -2,7 +2,14 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { commonStyles, Header, IconButton, Row } from '../primitives/index.ts';
+import {
+  commonStyles,
+  Header,
+  IconButton,
+  MAX_HEADER_FONT_SCALE,
+  MaxFontScaleContext,
+  Row,
+} from '../primitives/index.ts';
 import { createStyleHook, SCREEN_PADDING } from '../theme/index.ts';
 import { useHasRoomForHeader, useWindowLayout } from './deviceHooks.ts';
 import { QuickActionsContext } from './quickActions.ts';
@@ -73,7 +80,11 @@ export function Pane({
         </Header>
       )}
       <View style={commonStyles.fill}>{children}</View>
-      {footer ? <Row style={styles.footer}>{footer}</Row> : null}
+      {footer ? (
+        <Row style={styles.footer}>
+          <MaxFontScaleContext value={MAX_HEADER_FONT_SCALE}>{footer}</MaxFontScaleContext>
+        </Row>
+      ) : null}
     </View>
   );
 }

@@ -6,6 +6,7 @@ import {
   IconButton,
   ItemColorContext,
   MAX_HEADER_FONT_SCALE,
+  MaxFontScaleContext,
   Row,
   Text,
 } from '../primitives/index.ts';
@@ -88,7 +89,11 @@ export function Sheet({
               {children}
             </ScrollView>
           )}
-          {footer ? <Row style={styles.footer}>{footer}</Row> : null}
+          {footer ? (
+            <Row style={styles.footer}>
+              <MaxFontScaleContext value={MAX_HEADER_FONT_SCALE}>{footer}</MaxFontScaleContext>
+            </Row>
+          ) : null}
         </SheetFrame>
       </ItemColorContext>
     </Portal>

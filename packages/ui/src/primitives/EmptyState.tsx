@@ -7,6 +7,8 @@ import { commonStyles, Row } from './Stack.tsx';
 import { Text } from './Text.tsx';
 
 const MAX_RING_SIZE = 150;
+/** In a shorter window, the figure would push the buttons out of view. */
+const FIGURE_MIN_WINDOW_HEIGHT = 480;
 
 const useStyles = createStyleHook(({ colors }) => ({
   content: { flexGrow: 1, gap: 12, padding: 20 },
@@ -33,16 +35,19 @@ export interface EmptyStateProps {
 export function EmptyState({ figure, title, message, children }: EmptyStateProps): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
-  const ringSize = Math.min(MAX_RING_SIZE, useWindowDimensions().height / 5);
+  const windowHeight = useWindowDimensions().height;
+  const ringSize = Math.min(MAX_RING_SIZE, windowHeight / 5);
 
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[commonStyles.center, styles.content]}
     >
-      <View style={[commonStyles.center, styles.ring, { width: ringSize, height: ringSize }]}>
-        <Figure name={figure} size={ringSize * 0.58} color={colors.accent} />
-      </View>
+      {windowHeight >= FIGURE_MIN_WINDOW_HEIGHT && (
+        <View style={[commonStyles.center, styles.ring, { width: ringSize, height: ringSize }]}>
+          <Figure name={figure} size={ringSize * 0.58} color={colors.accent} />
+        </View>
+      )}
       <Text role="heading" variant="heading" isCentered style={styles.text}>
         {title}
       </Text>

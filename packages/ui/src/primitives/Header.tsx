@@ -5,7 +5,7 @@ import { useTheme } from '../theme/index.ts';
 import { commonStyles, Row } from './Stack.tsx';
 import { createTitleStyle, Text } from './Text.tsx';
 
-/** A header does not scroll, so larger text would take the content's height. */
+/** A header or footer does not scroll, so larger text would take the content's height. */
 export const MAX_HEADER_FONT_SCALE = 1.3;
 
 const TITLE_FONT_SIZE = { min: 16, compactMax: 21, max: 25 };

@@ -86,6 +86,7 @@ function MapToken({ item, isConcealed }: ItemProps<MapTokenView>): ReactNode {
 
   return (
     <View
+      accessible
       aria-label={`${name} token`}
       style={[
         createPlacementStyle(frame, LAYOUT_TOKEN_SIZE, LAYOUT_TOKEN_SIZE, scale),

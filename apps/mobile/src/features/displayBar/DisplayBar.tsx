@@ -55,7 +55,8 @@ export function DisplayBar(): ReactNode {
   const liveSceneName = useTableState((state) => state.liveScene?.name);
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
   const title = formatDisplayTitle(view, liveSceneName);
-  const status = view.scene ? `Live · ${formatAudience(devices)}` : formatAudience(devices);
+  const isLive = view.scene !== null && devices.length > 0;
+  const status = isLive ? `Live · ${formatAudience(devices)}` : formatAudience(devices);
 
   return (
     <Row style={styles.bar}>
