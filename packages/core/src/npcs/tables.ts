@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import type { Art } from '../art/index.ts';
 import { createCampaignIdColumn } from '../campaign/tables.ts';
@@ -12,5 +13,7 @@ export const npcTable = sqliteTable(
     art: text({ mode: 'json' }).$type<Art>().notNull(),
     notes: text().notNull(),
   },
-  (table) => [index('npcs_campaign_id').on(table.campaignId)],
+  (table) => [
+    index('npcs_campaign_id_name').on(table.campaignId, sql`${table.name} COLLATE NOCASE`),
+  ],
 );
