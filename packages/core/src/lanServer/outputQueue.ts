@@ -37,14 +37,14 @@ export function createOutputQueue(connection: TcpConnection, clock: Clock): Outp
     return state === 'open' && inFlightBytes + queuedBytes < MAX_IN_FLIGHT_BYTES;
   }
 
-  function dispose(): void {
+  function disposeQueue(): void {
     state = 'closed';
     chunks = [];
     cancelTimeout?.();
   }
 
-  function destroy(): void {
-    dispose();
+  function destroyConnection(): void {
+    disposeQueue();
     connection.destroy();
   }
 
@@ -68,11 +68,11 @@ export function createOutputQueue(connection: TcpConnection, clock: Clock): Outp
     }
 
     if (state === 'ending' && inFlightBytes === 0) {
-      dispose();
-      cancelTimeout = clock.setTimer(destroy, CLOSE_TIMEOUT_MS);
+      disposeQueue();
+      cancelTimeout = clock.setTimer(destroyConnection, CLOSE_TIMEOUT_MS);
       connection.end(finalChunk);
     } else if (state !== 'closed' && !isWritable()) {
-      cancelTimeout ??= clock.setTimer(destroy, STALL_TIMEOUT_MS);
+      cancelTimeout ??= clock.setTimer(destroyConnection, STALL_TIMEOUT_MS);
     }
   }
 
@@ -94,7 +94,7 @@ export function createOutputQueue(connection: TcpConnection, clock: Clock): Outp
     },
     write(bytes) {
       if (state !== 'open' || bytes.length === 0) return;
-      if (queuedBytes > MAX_QUEUED_BYTES) return destroy();
+      if (queuedBytes > MAX_QUEUED_BYTES) return destroyConnection();
       chunks.push(bytes);
       queuedBytes += bytes.length;
       flushChunks();
@@ -105,7 +105,7 @@ export function createOutputQueue(connection: TcpConnection, clock: Clock): Outp
       finalChunk = finalBytes;
       flushChunks();
     },
-    destroy,
-    dispose,
+    destroy: destroyConnection,
+    dispose: disposeQueue,
   };
 }

@@ -48,18 +48,22 @@ export function openHostConnection(options: HostConnectionOptions): HostConnecti
 
       if (message.t === 'welcome') {
         isAuthenticated = true;
-        stopHeartbeat = startInterval(clock, () => send({ t: 'ping' }), HEARTBEAT_INTERVAL_MS);
+        stopHeartbeat = startInterval(
+          clock,
+          () => sendMessage({ t: 'ping' }),
+          HEARTBEAT_INTERVAL_MS,
+        );
       }
       options.onMessage(message);
     },
   });
   timeoutTimer.start(CONNECT_TIMEOUT_MS);
 
-  function send(message: DeviceMessage): void {
+  function sendMessage(message: DeviceMessage): void {
     if (isAuthenticated) socket.send(JSON.stringify(message));
   }
 
-  function close(): void {
+  function closeSocket(): void {
     isAuthenticated = false;
     timeoutTimer.cancel();
     stopHeartbeat?.();
@@ -67,9 +71,9 @@ export function openHostConnection(options: HostConnectionOptions): HostConnecti
   }
 
   function handleLoss(): void {
-    close();
+    closeSocket();
     options.onLost();
   }
 
-  return { send, close };
+  return { send: sendMessage, close: closeSocket };
 }

@@ -62,7 +62,7 @@ export function createSessionClient(options: SessionClientOptions): SessionClien
       : { status: 'unpaired', failure: null },
   );
   const readXCardIdStore = createStore<string | null>(() => null);
-  const retryTimer = createRestartableTimer(clock, resume);
+  const retryTimer = createRestartableTimer(clock, resumeSession);
   const outbox = createOutbox(clock, options.outboxStorage);
   let connection: HostConnection | undefined;
   let reportReceipt: ReportReceipt | undefined;
@@ -80,7 +80,7 @@ export function createSessionClient(options: SessionClientOptions): SessionClien
     reportReceipt?.(state.replica.view.messages, isVisible && isThreadOpen);
   }
 
-  function stop(): void {
+  function closeConnection(): void {
     retryTimer.cancel();
     outbox.setConnection(null);
     reportReceipt = undefined;
@@ -94,8 +94,8 @@ export function createSessionClient(options: SessionClientOptions): SessionClien
     for (const { request } of outbox.store.getState()) outbox.removeEntry(request.id);
   }
 
-  function unpair(failure: JoinFailure | null): void {
-    stop();
+  function unpairDevice(failure: JoinFailure | null): void {
+    closeConnection();
     const state = store.getState();
     // After a version mismatch, the updated client resumes with the stored pairing and outbox.
     if (state.status === 'paired' && failure !== 'versionMismatch') {
@@ -116,8 +116,8 @@ export function createSessionClient(options: SessionClientOptions): SessionClien
   }
 
   function handleLoss(): void {
-    if (store.getState().status !== 'paired') return unpair('unreachable');
-    stop();
+    if (store.getState().status !== 'paired') return unpairDevice('unreachable');
+    closeConnection();
     retryTimer.start(isVisible ? RETRY_DELAY_MS : HIDDEN_RETRY_DELAY_MS);
   }
 
@@ -130,8 +130,8 @@ export function createSessionClient(options: SessionClientOptions): SessionClien
     sendReceipt();
   }
 
-  function connect(address: HostAddress, handshake: HandshakeMessage): void {
-    stop();
+  function openConnection(address: HostAddress, handshake: HandshakeMessage): void {
+    closeConnection();
     let replica: ViewReplica | null = null;
     let isSynced = false;
 
@@ -146,7 +146,7 @@ export function createSessionClient(options: SessionClientOptions): SessionClien
         case 'welcome':
           return acceptPairing({ address, deviceToken: message.deviceToken });
         case 'refused':
-          return unpair(message.reason);
+          return unpairDevice(message.reason);
         case 'synced':
           isSynced = true;
           return publishReplica(replica, true);
@@ -171,26 +171,26 @@ export function createSessionClient(options: SessionClientOptions): SessionClien
     });
   }
 
-  function resume(): void {
+  function resumeSession(): void {
     const state = store.getState();
     if (state.status !== 'paired') return;
     const { address, deviceToken } = state.pairing;
-    connect(address, { t: 'resume', v: PROTOCOL_VERSION, deviceToken });
+    openConnection(address, { t: 'resume', v: PROTOCOL_VERSION, deviceToken });
   }
 
   return {
     ...createPlayerActions(outbox, options.random),
     store,
     readXCardIdStore,
-    start: resume,
-    stop,
+    start: resumeSession,
+    stop: closeConnection,
     join({ address, sessionCode, profile }) {
       store.setState({ status: 'joining' }, true);
-      connect(address, { t: 'join', v: PROTOCOL_VERSION, sessionCode, ...profile });
+      openConnection(address, { t: 'join', v: PROTOCOL_VERSION, sessionCode, ...profile });
     },
     leave() {
       connection?.send({ t: 'leave' });
-      unpair(null);
+      unpairDevice(null);
     },
     changeAddress(address) {
       const state = store.getState();
@@ -198,7 +198,7 @@ export function createSessionClient(options: SessionClientOptions): SessionClien
       const pairing = { ...state.pairing, address };
       savePairing(pairing);
       updatePairedState({ pairing });
-      resume();
+      resumeSession();
     },
     setThreadOpen(nextIsThreadOpen) {
       isThreadOpen = nextIsThreadOpen;
@@ -208,7 +208,7 @@ export function createSessionClient(options: SessionClientOptions): SessionClien
       const hasWoken = nextIsVisible && !isVisible;
       isVisible = nextIsVisible;
       // A socket that was open during sleep can be dead without having reported it.
-      if (hasWoken) resume();
+      if (hasWoken) resumeSession();
     },
   };
 }

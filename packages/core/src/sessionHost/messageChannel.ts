@@ -17,17 +17,17 @@ export function createMessageChannel(
 ): MessageChannel {
   let seq = 0;
 
-  function send(message: HostMessage): void {
+  function sendMessage(message: HostMessage): void {
     seq += 1;
     connection.send(serializeHostMessage({ ...message, seq }, clock.now()));
   }
 
   return {
     isWritable: () => connection.isWritable(),
-    send,
+    send: sendMessage,
     close: (closeCode) => connection.close(closeCode),
     refuse(reason) {
-      send({ t: 'refused', reason });
+      sendMessage({ t: 'refused', reason });
       connection.close(CloseCode.policyViolation);
     },
   };
