@@ -7,6 +7,9 @@ type UpdateLayers = (update: (layers: Layers) => Layers) => void;
 
 const PortalContext = createContext<UpdateLayers | null>(null);
 
+/** False in a layer that another one covers. */
+export const IsFrontLayerContext = createContext(true);
+
 /**
  * Renders each `Portal` above `children`. Unlike a native modal, this lets toasts and banners stay
  * on top, and lets sheets stack on iOS. Screen readers reach only the top layer.
@@ -26,7 +29,7 @@ export function PortalHost({ children }: { children: ReactNode }): ReactNode {
           collapsable={false}
           style={StyleSheet.absoluteFill}
         >
-          {content}
+          <IsFrontLayerContext value={index === layers.size - 1}>{content}</IsFrontLayerContext>
         </View>
       ))}
     </PortalContext>

@@ -13,6 +13,7 @@ import {
 import { useBackHandler } from './backAction.ts';
 import { Portal } from './Portal.tsx';
 import { SheetFrame } from './SheetFrame.tsx';
+import { useToastsAtTop } from './Toast.tsx';
 
 const styles = StyleSheet.create({
   header: { minHeight: 56, paddingLeft: 16, paddingRight: 8, paddingTop: 6, paddingBottom: 10 },
@@ -47,6 +48,7 @@ export function Sheet({
   children,
 }: SheetProps): ReactNode {
   useBackHandler(onClose);
+  useToastsAtTop();
   // A field under the sheet must not keep the keyboard. This runs before the content mounts.
   useLayoutEffect(() => Keyboard.dismiss(), []);
 

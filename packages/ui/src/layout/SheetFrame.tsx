@@ -8,6 +8,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { Column, commonStyles, Entrance, Row } from '../primitives/index.ts';
 import { applyOpacity, createStyleHook, MOTION_DURATION_MS } from '../theme/index.ts';
 import { useHasRoomForHeader, useWindowLayout } from './deviceHooks.ts';
+import { IsFrontLayerContext } from './Portal.tsx';
 import { QuickActionsContext } from './quickActions.ts';
 
 const ENTER_DISTANCE = 96;
@@ -27,7 +28,7 @@ const useStyles = createStyleHook(({ colors, borderRadius }) => ({
   wideColumn: { maxHeight: 860, marginBottom: 24 },
   shortColumn: { marginTop: 8 },
   sideActions: { position: 'absolute', top: 8, right: 6 },
-  quickActions: { alignSelf: 'flex-end', paddingHorizontal: 12, paddingVertical: 8 },
+  quickActions: { alignSelf: 'flex-end', height: 60, paddingHorizontal: 12 },
   panel: {
     flexShrink: 1,
     overflow: 'hidden',
@@ -72,7 +73,7 @@ export function SheetFrame({
   const insets = useSafeAreaInsets();
   const { isWide, isShort } = useWindowLayout();
   const hasRoomForHeader = useHasRoomForHeader();
-  const quickActions = use(QuickActionsContext);
+  const quickActions = use(IsFrontLayerContext) ? use(QuickActionsContext) : null;
 
   const offsetY = useSharedValue(ENTER_DISTANCE);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));

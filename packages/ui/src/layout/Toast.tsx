@@ -28,6 +28,17 @@ export function useToast(): ShowToast {
   return showToast;
 }
 
+const TopRequestContext = createContext<(update: (count: number) => number) => void>(() => {});
+
+/** Moves toasts to the top while the caller is mounted, so that they do not cover its controls. */
+export function useToastsAtTop(): void {
+  const updateRequestCount = use(TopRequestContext);
+  useEffect(() => {
+    updateRequestCount((count) => count + 1);
+    return () => updateRequestCount((count) => count - 1);
+  }, [updateRequestCount]);
+}
+
 const useStyles = createStyleHook(({ colors, borderRadius }) => ({
   container: {
     position: 'absolute',
@@ -52,13 +63,19 @@ const useStyles = createStyleHook(({ colors, borderRadius }) => ({
   action: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE },
 }));
 
-function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }): ReactNode {
+interface ToastViewProps {
+  toast: Toast;
+  isTopRequested: boolean;
+  onDismiss: () => void;
+}
+
+function ToastView({ toast, isTopRequested, onDismiss }: ToastViewProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { message, isError, action } = toast;
   const { isShort } = useWindowLayout();
-  const position =
-    isError || isShort ? { top: insets.top + 8 } : { bottom: insets.bottom + BOTTOM_OFFSET };
+  const isAtTop = isError || isShort || isTopRequested;
+  const position = isAtTop ? { top: insets.top + 8 } : { bottom: insets.bottom + BOTTOM_OFFSET };
 
   return (
     <View style={[styles.container, position]}>
@@ -91,6 +108,7 @@ function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }
 /** Shows one toast at a time above `children`. */
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const [toast, setToast] = useState<Toast | null>(null);
+  const [topRequestCount, setTopRequestCount] = useState(0);
 
   useEffect(() => {
     if (toast === null) return;
@@ -102,8 +120,14 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
 
   return (
     <ToastContext value={setToast}>
-      {children}
-      {toast && <ToastView toast={toast} onDismiss={() => setToast(null)} />}
+      <TopRequestContext value={setTopRequestCount}>{children}</TopRequestContext>
+      {toast && (
+        <ToastView
+          toast={toast}
+          isTopRequested={topRequestCount > 0}
+          onDismiss={() => setToast(null)}
+        />
+      )}
     </ToastContext>
   );
 }
