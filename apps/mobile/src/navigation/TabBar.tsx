@@ -48,7 +48,7 @@ function TabButtons({
 }: BottomTabBarProps & Pick<ViewProps, 'style'>): ReactNode {
   const styles = useStyles();
   const unreadCount = useUnreadCount();
-  return state.routes.map(({ key, name }, index) => {
+  return state.routes.map(({ key, name, params }, index) => {
     const badgeCount = name === 'Session' ? unreadCount : 0;
     const color = index === state.index ? 'accent' : 'textMuted';
     return (
@@ -59,7 +59,7 @@ function TabButtons({
         accessibilityHint={badgeCount > 0 ? `${badgeCount} unread` : undefined}
         aria-selected={index === state.index}
         style={[commonStyles.center, style]}
-        onPress={() => navigation.navigate(name)}
+        onPress={() => navigation.navigate(name, params)}
       >
         <View>
           <Icon icon={TAB_ICONS[name as keyof TabRoutes]} size={23} color={color} />
