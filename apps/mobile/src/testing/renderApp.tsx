@@ -39,7 +39,11 @@ const user = userEvent.setup();
 
 /** A virtualised list ignores presses until its first layout. */
 function getPressableControl(name: string | RegExp, role: string): TestInstance {
-  const control = screen.getByRole(role, { name });
+  // A failing getByRole formats the whole element tree, which is too slow to do on every poll.
+  const [control, ...otherControls] = screen.queryAllByRole(role, { name });
+  if (!control || otherControls.length > 0) {
+    throw new Error(`expected one element with role ${role} and name ${String(name)}`);
+  }
   for (let view = control.parent; view; view = view.parent) {
     if (view.props.pointerEvents === 'none') {
       throw new Error(`${String(name)} is inside a view with pointerEvents "none"`);
@@ -50,7 +54,14 @@ function getPressableControl(name: string | RegExp, role: string): TestInstance 
 
 /** Waits for the control with `role` and `name`, then presses it. */
 export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
-  await user.press(await waitFor(() => getPressableControl(name, role)));
+  const control = await waitFor(() => getPressableControl(name, role), {
+    onTimeout(error) {
+      // If the control is missing, this throws an error that includes the element tree.
+      screen.getByRole(role, { name });
+      return error;
+    },
+  });
+  await user.press(control);
 }
 
 /** Waits for the input with `label`, then replaces its text. */
