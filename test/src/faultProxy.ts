@@ -3,7 +3,7 @@ import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 import { pipeline } from 'node:stream/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { addCleanup } from './cleanup.ts';
-import { LOOPBACK_HOST } from './testCore.ts';
+import { LOOPBACK_HOST } from './loopbackTcpServer.ts';
 
 export interface FaultProxy {
   readonly port: number;

@@ -2,6 +2,7 @@ export * from './cleanup.ts';
 export * from './faultProxy.ts';
 export * from './fixtures.ts';
 export * from './importSamples/index.ts';
+export * from './loopbackTcpServer.ts';
 export * from './manualClock.ts';
 export * from './memorySecureStore.ts';
 export * from './playerMessages.ts';

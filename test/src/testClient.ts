@@ -15,7 +15,7 @@ import { nodeRandom } from '@tableside/node';
 import { WebSocket } from 'ws';
 import { addCleanup } from './cleanup.ts';
 import { createManualClock } from './manualClock.ts';
-import { LOOPBACK_HOST } from './testCore.ts';
+import { LOOPBACK_HOST } from './loopbackTcpServer.ts';
 
 export type TableAddress = Omit<JoinRequest, 'profile'>;
 
