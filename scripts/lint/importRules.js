@@ -31,6 +31,11 @@ const displayExclusions = {
   allowTypeImports: true,
   message: 'The display page must stay within its size budget.',
 };
+const coreBarrels = {
+  regex: '^@tableside/core/(?!services$)[^/]+$',
+  allowTypeImports: true,
+  message: 'A domain loads hundreds of modules, which delays the start. Import a single module.',
+};
 
 function restrictImports(files, patterns) {
   return {
@@ -43,6 +48,7 @@ function restrictImports(files, patterns) {
 // For a file that matches several entries, the last entry applies.
 export const importRules = [
   restrictImports(['{apps,packages}/**/*.{ts,tsx}'], [development, iconBarrel]),
+  restrictImports(['apps/desktop/src/{server,control}/**/*.ts'], [development, coreBarrels]),
   restrictImports(['packages/**/*.ts'], [development, apps]),
   restrictImports(['packages/core/src/**/*.ts'], [development, apps, node, userInterface]),
   restrictImports(

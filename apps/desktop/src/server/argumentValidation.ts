@@ -1,4 +1,4 @@
-import { GAME_SYSTEM_IDS } from '@tableside/core/gameSystems';
+import { GAME_SYSTEM_IDS } from '@tableside/core/gameSystems/gameSystemId';
 import { z } from 'zod';
 import type { ProcessFunctions } from '../control/protocol.ts';
 

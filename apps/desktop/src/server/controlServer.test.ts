@@ -49,7 +49,7 @@ test("a control socket with another launch's secret closes with code 4001", asyn
 });
 
 test('a second window closes with code 4002', async () => {
-  const { openWindow } = await startDesktop();
+  const { openWindow } = await startDesktop({ reloadTimeoutMs: 0 });
   await openWindow();
 
   const [closeCode] = await (await openWindow()).closed;
@@ -109,6 +109,6 @@ test('a taken port is an error that names the flag', async () => {
 
 test('a missing build is an error that names the command', async () => {
   await expect(startDesktop({ webDirectory: import.meta.dirname })).rejects.toThrow(
-    'Run "npm run build" first.',
+    'Run "npm run build:desktop" first.',
   );
 });

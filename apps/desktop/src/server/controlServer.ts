@@ -31,6 +31,8 @@ export interface ControlServerOptions {
   /** Accepts the connections of displays and players. */
   tcpServer: TcpServer;
   networkInterfaces: NetworkInterfaces;
+  /** How long a new window waits for the open one to close before it is refused. */
+  reloadTimeoutMs?: number;
 }
 
 /** Serves the window's page and bundle, on every path that the control server does not use. */
@@ -56,7 +58,10 @@ export async function startControlServer(
   const releaseLock = await lockDataDirectory(options.dataDirectory);
   const secret = randomBytes(SECRET_BYTES).toString('hex');
   const services = createProcessServices(options);
-  const windowGuard = createSingleWindowGuard((socket) => serveWindow(socket, services));
+  const windowGuard = createSingleWindowGuard(
+    (socket) => serveWindow(socket, services),
+    options.reloadTimeoutMs,
+  );
   const socketServer = new WebSocketServer({
     noServer: true,
     maxPayload: MAX_CONTROL_MESSAGE_BYTES,

@@ -1,7 +1,6 @@
 import path from 'node:path';
 import type { NetworkAddress, NetworkInterfaces } from '@tableside/core/services';
 import { createNodeTcpServer, nodeNetworkInterfaces } from '@tableside/node';
-import open from 'open';
 import {
   ALL_INTERFACES,
   formatUsage,
@@ -28,6 +27,16 @@ async function listBoundAddresses(lanAddress: string): Promise<NetworkAddress[]>
   return addresses.filter(({ address }) => lanAddress === ALL_INTERFACES || address === lanAddress);
 }
 
+async function openBrowser(url: string): Promise<void> {
+  try {
+    // Loaded on demand, so that it does not delay the start of the server.
+    const { default: open } = await import('open');
+    await open(url);
+  } catch {
+    console.error('No browser could be opened. Use the link above.');
+  }
+}
+
 async function serveUntilStopped(options: DesktopCommandOptions): Promise<void> {
   const commandLine = parseCommandLine(process.argv.slice(2), options);
   if (commandLine.shouldPrintUsage) return console.log(formatUsage(options));
@@ -51,9 +60,7 @@ Tableside is running. Press Ctrl-C to stop it.
   Open on this computer:  ${server.url}
   Campaigns are saved in: ${dataDirectory}
 `);
-  if (commandLine.shouldOpenBrowser) {
-    open(server.url).catch(() => console.error('No browser could be opened. Use the link above.'));
-  }
+  if (commandLine.shouldOpenBrowser) void openBrowser(server.url);
 
   await stopSignal;
   await server.close();

@@ -1,6 +1,9 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { parseBuildSettings, type BuildSettings } from '@tableside/core/backendClients';
+import {
+  parseBuildSettings,
+  type BuildSettings,
+} from '@tableside/core/backendClients/buildSettings';
 import { BUILD_SETTINGS_PATH } from '../control/protocol.ts';
 import {
   startControlServer,
@@ -31,7 +34,9 @@ function createContentSecurityPolicy({ backend, sentryDsn }: BuildSettings): str
 export async function startDesktopServer(options: DesktopServerOptions): Promise<DesktopServer> {
   const { webDirectory, buildSettings = parseBuildSettings({}) } = options;
   if (!existsSync(path.join(webDirectory, 'index.html'))) {
-    throw new Error(`webDirectory "${webDirectory}" has no index.html. Run "npm run build" first.`);
+    throw new Error(
+      `webDirectory "${webDirectory}" has no index.html. Run "npm run build:desktop" first.`,
+    );
   }
 
   const serveFile = createStaticFileHandler(webDirectory);

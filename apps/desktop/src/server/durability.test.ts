@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -24,6 +24,15 @@ const MAX_KILL_DELAY_MS = 40;
 const TEST_TIMEOUT_MS = 300_000;
 const MAIN_PATH = path.join(import.meta.dirname, 'main.ts');
 
+function createEnvironment(dataDirectory) {
+  return { ...process.env, NODE_COMPILE_CACHE: path.join(dataDirectory, 'compile-cache') };
+}
+
+/** Node writes its compile cache on exit, so a killed process never does. */
+function fillCompileCache(dataDirectory) {
+  execFileSync(process.execPath, [MAIN_PATH, '--help'], { env: createEnvironment(dataDirectory) });
+}
+
 /** Starts the real desktop process, and opens the app's core over its control socket. */
 async function startDesktopProcess(dataDirectory, services) {
   const options = [
@@ -35,7 +44,7 @@ async function startDesktopProcess(dataDirectory, services) {
     LOOPBACK_HOST,
   ];
   const child = spawn(process.execPath, [MAIN_PATH, ...options, '--no-open'], {
-    env: { ...process.env, NODE_COMPILE_CACHE: path.join(dataDirectory, 'compile-cache') },
+    env: createEnvironment(dataDirectory),
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exit = once(child, 'exit');
@@ -89,6 +98,7 @@ test(
     const dataDirectory = createTemporaryDirectory();
     const services = createTestCoreServices(dataDirectory, Number(process.env.TEST_SEED ?? 1));
     const acknowledgedTexts = new Map();
+    fillCompileCache(dataDirectory);
     let desktop = await startDesktopProcess(dataDirectory, services);
     const campaign = await createActiveCampaign(desktop.core);
 

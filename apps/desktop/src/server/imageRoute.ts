@@ -1,5 +1,5 @@
 import type { ServerResponse } from 'node:http';
-import { getImageMimeType, imagePathSchema } from '@tableside/core/images';
+import { getImageMimeType, imagePathSchema } from '@tableside/core/images/imagePath';
 import type { FileStore } from '@tableside/core/services';
 
 /** Serves an imported image. Any other `relativePath`, such as the database's, gets a 404. */

@@ -1,4 +1,4 @@
-import { parseBuildSettings } from '@tableside/core/backendClients';
+import { parseBuildSettings } from '@tableside/core/backendClients/buildSettings';
 import envPaths from 'env-paths';
 import { runDesktopCommand } from './desktopCommand.ts';
 import { startDesktopServer } from './desktopServer.ts';

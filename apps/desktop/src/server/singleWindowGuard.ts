@@ -8,28 +8,32 @@ export interface SingleWindowGuard {
   waitUntilIdle(): Promise<void>;
 }
 
-/** A reloaded page can connect before the previous page's resources are released. */
+/** A reloaded page can connect before the previous page's socket has closed. */
 const RELOAD_TIMEOUT_MS = 1000;
 
 /** `serveWindow` resolves when its socket has closed and its resources are released. */
 export function createSingleWindowGuard(
   serveWindow: (socket: WebSocket) => Promise<void>,
+  reloadTimeoutMs = RELOAD_TIMEOUT_MS,
 ): SingleWindowGuard {
-  let activeWindow: Promise<void> | null = null;
+  let activeWindow: { socket: WebSocket; released: Promise<void> } | null = null;
 
   async function waitUntilIdle(): Promise<void> {
-    await activeWindow;
+    await activeWindow?.released;
   }
 
   return {
     async acceptWindow(socket) {
-      await Promise.race([waitUntilIdle(), delay(RELOAD_TIMEOUT_MS, undefined, { ref: false })]);
+      await Promise.race([waitUntilIdle(), delay(reloadTimeoutMs, undefined, { ref: false })]);
+      // Closing the previous page's databases can take longer than reloadTimeoutMs.
+      if (activeWindow?.socket.readyState !== socket.OPEN) await waitUntilIdle();
       if (socket.readyState !== socket.OPEN) return;
       if (activeWindow) return socket.close(ControlCloseCode.alreadyOpen);
 
-      activeWindow = serveWindow(socket).finally(() => {
+      const released = serveWindow(socket).finally(() => {
         activeWindow = null;
       });
+      activeWindow = { socket, released };
     },
     waitUntilIdle,
   };

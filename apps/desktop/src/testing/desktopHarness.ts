@@ -32,6 +32,8 @@ export async function startDesktop(
     webDirectory: PUBLIC_DIRECTORY,
     dataDirectory,
     port: 0,
+    // Exceeds the test timeout, so that a slow machine cannot turn a reload into a refusal.
+    reloadTimeoutMs: 600_000,
     tcpServer: createNodeTcpServer('127.0.0.1'),
     networkInterfaces: {
       listAddresses: async () => [{ interfaceName: 'en0', address: '192.0.2.1' }],
