@@ -6,7 +6,11 @@ import typescriptEslint from 'typescript-eslint';
 import { importRules } from './scripts/lint/importRules.js';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/*.spec.ts', '**/testing/**/*.{ts,tsx}'];
-const HERMES_FILES = ['{packages/core,packages/ui,apps/mobile}/src/**/*.{ts,tsx}'];
+const HERMES_FILES = [
+  '{packages/core,packages/ui,apps/mobile}/src/**/*.{ts,tsx}',
+  'dev/{fakes,sampleCampaign}/**/*.{ts,tsx}',
+];
+const GLOBALS_MISSING_IN_HERMES = ['Buffer', 'crypto', 'document', 'localStorage', 'WebAssembly'];
 const METHODS_MISSING_IN_HERMES = ['toSorted', 'randomUUID'];
 
 export default defineConfig(
@@ -53,6 +57,7 @@ export default defineConfig(
     rules: {
       'no-restricted-globals': [
         'error',
+        ...GLOBALS_MISSING_IN_HERMES.map((name) => ({ name, message: 'Hermes lacks it.' })),
         { name: 'Intl', message: 'Hermes implements only part of Intl.' },
         { name: '__DEV__', message: 'Entry points pass development services in.' },
       ],

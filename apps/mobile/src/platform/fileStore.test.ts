@@ -1,11 +1,12 @@
 import { File, Paths } from 'expo-file-system';
 import { fileStore } from './fileStore.ts';
+import { createTemporaryFile, deleteTemporaryFiles } from './files.ts';
 import { clearFileSystem } from './testing/fileSystem.ts';
 
 function interruptNextWrite() {
-  jest.spyOn(File.prototype, 'write').mockImplementationOnce(async function () {
+  jest.spyOn(File.prototype, 'open').mockImplementationOnce(function () {
     this.writeSync(Uint8Array.of(0));
-    throw new Error('No space left on device');
+    return { writeBytes: () => Promise.reject(new Error('No space left on device')), close() {} };
   });
 }
 
@@ -93,4 +94,21 @@ test('listFiles lists the root directory for an empty path', async () => {
   await fileStore.writeFile('a.sqlite', Uint8Array.of(1));
 
   expect(await fileStore.listFiles('')).toEqual(['a.sqlite']);
+});
+
+test('appendFile rejects on a full disk', async () => {
+  interruptNextWrite();
+
+  await expect(fileStore.appendFile('a.tableside', Uint8Array.of(1))).rejects.toThrow('No space');
+});
+
+test('deleteTemporaryFiles keeps only the content packs', () => {
+  createTemporaryFile('.png').create();
+  for (const directoryName of ['DocumentPicker', 'ImagePicker', 'packs']) {
+    new File(Paths.cache, directoryName, 'a').create({ intermediates: true });
+  }
+
+  deleteTemporaryFiles();
+
+  expect(Paths.cache.list().map((entry) => entry.name)).toEqual(['packs']);
 });

@@ -1,6 +1,6 @@
 import type { FileStore } from '@tableside/core/services';
 import { Directory, File, Paths } from 'expo-file-system';
-import { moveFile, replaceFile } from './files.ts';
+import { appendBytes, moveFile, replaceFile } from './files.ts';
 
 function getUri(relativePath: string): string {
   if (relativePath.split('/').includes('..')) {
@@ -14,13 +14,9 @@ export const fileStore: FileStore = {
   readFile: async (relativePath) => new File(getUri(relativePath)).bytes(),
   async writeFile(relativePath, bytes) {
     const file = new File(getUri(relativePath));
-    await replaceFile(file, (temporaryFile) => temporaryFile.write(bytes));
+    await replaceFile(file, (temporaryFile) => appendBytes(temporaryFile, bytes));
   },
-  async appendFile(relativePath, bytes) {
-    const file = new File(getUri(relativePath));
-    if (!file.exists) file.create({ intermediates: true });
-    await file.write(bytes, { append: true });
-  },
+  appendFile: async (relativePath, bytes) => appendBytes(new File(getUri(relativePath)), bytes),
   moveFile: async (sourcePath, targetPath) =>
     moveFile(new File(getUri(sourcePath)), new File(getUri(targetPath))),
   async deleteFile(relativePath) {

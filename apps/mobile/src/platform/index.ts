@@ -7,6 +7,7 @@ import TcpSockets from 'react-native-tcp-socket';
 import type { DeviceServices } from '../services/services.ts';
 import { documentPicker } from './documentPicker.ts';
 import { startErrorReporter } from './errorReporter.ts';
+import { deleteTemporaryFiles } from './files.ts';
 import { fileStore } from './fileStore.ts';
 import { createHaptics } from './haptics.ts';
 import { imageCodec } from './imageCodec.ts';
@@ -23,6 +24,12 @@ import { createTcpServer } from './tcpServer.ts';
 
 export function createDeviceServices(sentryDsn: string | null = null): DeviceServices {
   const errorReporter = startErrorReporter(sentryDsn);
+  try {
+    deleteTemporaryFiles();
+  } catch (error) {
+    errorReporter.report(error);
+  }
+
   return {
     clock: systemClock,
     displayAssets,

@@ -43,6 +43,12 @@ test('an order resolves to the purchase that the listener receives', async () =>
   expect(order).toMatchObject({ status: 'ordered', proof: { purchaseToken: 'abc' } });
 });
 
+test('an order resolves to a purchase that is returned without an event', async () => {
+  const order = await orderTokens(createPurchaseStore(), () => PURCHASE);
+
+  expect(order).toMatchObject({ status: 'ordered', proof: { purchaseToken: 'abc' } });
+});
+
 test('an order names the account for both stores', async () => {
   await orderTokens(createPurchaseStore(), () => emitPurchase(PURCHASE));
 

@@ -58,7 +58,10 @@ export function createPurchaseStore(): PurchaseStore {
     return purchases.flat().flatMap((purchase) => createProof(purchase) ?? []);
   }
 
-  /** The outcome of requestPurchase arrives at the listeners, not as its result. */
+  /**
+   * The outcome arrives at the listeners. iOS emits no event for a transaction that it has already
+   * reported, and only returns it.
+   */
   function requestPurchase(productId: ProductId, accountId?: string): Promise<iap.Purchase> {
     const request = {
       apple: { sku: productId, appAccountToken: accountId },
@@ -66,7 +69,10 @@ export function createPurchaseStore(): PurchaseStore {
     };
     return new Promise<iap.Purchase>((resolve, reject) => {
       activeOrder = { productId, resolve, reject };
-      iap.requestPurchase({ type: 'in-app', request }).catch(reject);
+      iap.requestPurchase({ type: 'in-app', request }).then((result) => {
+        const purchase = [result].flat().find((candidate) => candidate?.productId === productId);
+        if (purchase) resolve(purchase);
+      }, reject);
     }).finally(() => (activeOrder = null));
   }
 
@@ -114,8 +120,9 @@ export function createPurchaseStore(): PurchaseStore {
     },
     async finishPurchase({ productId, purchaseToken }) {
       const purchase = purchasesByToken.get(purchaseToken);
-      if (purchase === undefined)
-        throw new Error(`No purchase of productId "${productId}" is known`);
+      if (purchase === undefined) {
+        throw new Error(`the purchaseToken of productId "${productId}" is unknown`);
+      }
       try {
         await iap.finishTransaction({ purchase, isConsumable: productId !== UNLOCK_PRODUCT_ID });
       } catch (error) {

@@ -23,7 +23,8 @@ export const webSocketClient: SocketClient = {
     return {
       send: (data) => socket.send(data),
       close() {
-        socket.onopen = null;
+        // Android ignores close() while the socket is connecting, and opens it all the same.
+        socket.onopen = (): void => socket.close();
         socket.onclose = null;
         socket.onmessage = null;
         socket.close();
