@@ -13,7 +13,7 @@ import { CombatScreen } from '../features/combat/CombatScreen.tsx';
 import { DisplayBar } from '../features/displayBar/DisplayBar.tsx';
 import { SessionScreen } from '../features/session/SessionScreen.tsx';
 import { ToolkitScreen } from '../features/toolkit/ToolkitScreen.tsx';
-import { useActiveCampaign, useCommand, useServices } from '../hooks/index.ts';
+import { useActiveCampaign, useAppCore, useCommand, useServices } from '../hooks/index.ts';
 import type { TabRoutes } from './routes.ts';
 import { BottomPanel, TabBar, TabRail } from './TabBar.tsx';
 
@@ -38,9 +38,17 @@ function TabScreenFrame({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
+/** A GM who left this campaign in the middle of a fight returns to it. */
+function useInitialTabName(): keyof TabRoutes {
+  const { id, lastPlayedAt } = useActiveCampaign();
+  const { campaign, combat } = useAppCore().host.tableStore.getState();
+  return lastPlayedAt !== null && campaign?.id === id && combat.round > 0 ? 'Combat' : 'Campaign';
+}
+
 export function TabNavigator(): ReactNode {
   const { hasRail } = useWindowLayout();
   const campaignId = useActiveCampaign().id;
+  const initialTabName = useInitialTabName();
   const markPlayed = useCommand(markCampaignPlayed);
   const { clock } = useServices();
   useEffect(
@@ -51,7 +59,7 @@ export function TabNavigator(): ReactNode {
   return (
     <View style={commonStyles.fill}>
       <Tab.Navigator
-        initialRouteName="Campaign"
+        initialRouteName={initialTabName}
         backBehavior="history"
         screenOptions={{ headerShown: false, tabBarPosition: hasRail ? 'left' : 'bottom' }}
         screenLayout={({ children }) => <TabScreenFrame>{children}</TabScreenFrame>}

@@ -1,0 +1,27 @@
+import { markCampaignPlayed } from '@tableside/core/campaign';
+import { advanceTurn } from '@tableside/core/combat';
+import { addTestMonsters } from '@tableside/test';
+import { screen } from '@testing-library/react-native';
+import { pressControl, renderApp } from '../testing/index.ts';
+
+test('a tab keeps its segment while another tab is selected', async () => {
+  await renderApp();
+  await pressControl('NPCs', 'tab');
+  await pressControl('Combat', 'tab');
+
+  await pressControl('Campaign', 'tab');
+
+  expect(await screen.findByRole('tab', { name: 'NPCs' })).toBeSelected();
+});
+
+test('a campaign that was left during a fight opens on Combat', async () => {
+  await renderApp({
+    async seedData(core, campaign) {
+      await addTestMonsters(core, campaign, ['dnd5e:goblin']);
+      await core.runCommand(advanceTurn, { campaignId: campaign.id });
+      await core.runCommand(markCampaignPlayed, campaign.id);
+    },
+  });
+
+  expect(await screen.findByRole('tab', { name: 'Combat' })).toBeSelected();
+});
