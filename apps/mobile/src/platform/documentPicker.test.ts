@@ -1,7 +1,9 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { Platform } from 'react-native';
 import { documentPicker } from './documentPicker.ts';
 import { writeCacheFile } from './testing/fileSystem.ts';
 
+jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
 beforeEach(() => {
@@ -19,6 +21,12 @@ test('readBytes returns the content of a picked file', async () => {
   const [file] = await documentPicker.pickDocuments({ allowsMultiple: false });
 
   expect(await file.readBytes()).toEqual(Uint8Array.of(123, 125));
+});
+
+test('the picker copies the file itself only on iOS', async () => {
+  await documentPicker.pickDocuments({ allowsMultiple: false });
+
+  expect(getDocumentAsync.mock.lastCall[0].copyToCacheDirectory).toBe(Platform.OS === 'ios');
 });
 
 test('allowsMultiple enables multiple selection', async () => {

@@ -1,14 +1,23 @@
 import type { DocumentPicker } from '@tableside/core/services';
 import { getDocumentAsync } from 'expo-document-picker';
-import { createExternalFile } from './files.ts';
+import { Platform } from 'react-native';
+import { copyExternalFile, createExternalFile } from './files.ts';
+
+// Access to a document provider's own URI is temporary, so each file is copied. On Android the
+// picker would copy it on the main thread, which freezes the app while a large file downloads.
+const IS_COPIED_BY_PICKER = Platform.OS !== 'android';
 
 export const documentPicker: DocumentPicker = {
   async pickDocuments({ allowsMultiple }) {
-    // Access to a document provider's own URI can end when the picker closes.
-    const result = await getDocumentAsync({ multiple: allowsMultiple, copyToCacheDirectory: true });
+    const result = await getDocumentAsync({
+      multiple: allowsMultiple,
+      copyToCacheDirectory: IS_COPIED_BY_PICKER,
+    });
     if (result.canceled) return [];
-    return result.assets.map(({ uri, name, mimeType }) =>
-      createExternalFile(uri, name, mimeType ?? null),
+
+    const openFile = IS_COPIED_BY_PICKER ? createExternalFile : copyExternalFile;
+    return Promise.all(
+      result.assets.map(async ({ uri, name, mimeType }) => openFile(uri, name, mimeType ?? null)),
     );
   },
 };

@@ -33,6 +33,16 @@ export async function appendBytes(file: File, bytes: Uint8Array): Promise<void> 
   }
 }
 
+export async function copyExternalFile(
+  uri: string,
+  name: string,
+  mimeType: string | null,
+): Promise<ExternalFile> {
+  const copiedFile = createTemporaryFile(Paths.extname(name));
+  await new File(uri).copy(copiedFile);
+  return createExternalFile(copiedFile.uri, name, mimeType);
+}
+
 export async function moveFile(sourceFile: File, targetFile: File): Promise<void> {
   targetFile.parentDirectory.create({ intermediates: true, idempotent: true });
   await sourceFile.move(targetFile, { overwrite: true });

@@ -1,5 +1,5 @@
 import type { ErrorReporter, ExternalFile, IncomingShares } from '@tableside/core/services';
-import { File } from 'expo-file-system';
+import { Paths } from 'expo-file-system';
 import {
   clearSharedPayloads,
   getResolvedSharedPayloadsAsync,
@@ -8,15 +8,13 @@ import {
   type SharePayload,
 } from 'expo-sharing';
 import { AppState, Linking } from 'react-native';
-import { createExternalFile, createTemporaryFile } from './files.ts';
+import { copyExternalFile } from './files.ts';
 
 /** clearSharedPayloads() deletes the library's files, so listeners receive copies. */
 async function copySharedFile(payload: ResolvedSharePayload): Promise<ExternalFile> {
-  const sharedFile = new File(payload.contentUri ?? payload.value);
-  const copiedFile = createTemporaryFile(sharedFile.extension);
-  await sharedFile.copy(copiedFile);
-  const name = payload.originalName ?? sharedFile.name;
-  return createExternalFile(copiedFile.uri, name, payload.contentMimeType);
+  const uri = payload.contentUri ?? payload.value;
+  const name = payload.originalName ?? Paths.basename(uri);
+  return copyExternalFile(uri, name, payload.contentMimeType);
 }
 
 function isFilePayload({ shareType }: SharePayload): boolean {
