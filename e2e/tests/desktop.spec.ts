@@ -65,6 +65,7 @@ test('Escape closes only the front sheet', async ({ startTable }) => {
   await pressControl(gm, 'New campaign');
   await gm.getByLabel('Name').fill('Unsaved');
   await pressControl(gm, 'Close');
+  await gm.getByRole('dialog', { name: 'Discard changes?' }).waitFor();
 
   await gm.keyboard.press('Escape');
 

@@ -22,7 +22,7 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
-import { Dimensions } from 'react-native';
+import { Dimensions, type AccessibilityState } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { TestInstance } from 'test-renderer';
 import { App } from '../App.tsx';
@@ -37,12 +37,15 @@ afterEach(runCleanups);
 
 const user = userEvent.setup();
 
-/** A virtualised list ignores presses until its first layout. */
+/** Throws while the control would ignore a press, as a virtualised list does until its layout. */
 function getPressableControl(name: string | RegExp, role: string): TestInstance {
   // A failing getByRole formats the whole element tree, which is too slow to do on every poll.
   const [control, ...otherControls] = screen.queryAllByRole(role, { name });
   if (!control || otherControls.length > 0) {
     throw new Error(`expected one element with role ${role} and name ${String(name)}`);
+  }
+  if ((control.props.accessibilityState as AccessibilityState | undefined)?.disabled) {
+    throw new Error(`${String(name)} is disabled`);
   }
   for (let view = control.parent; view; view = view.parent) {
     if (view.props.pointerEvents === 'none') {
@@ -52,7 +55,7 @@ function getPressableControl(name: string | RegExp, role: string): TestInstance 
   return control;
 }
 
-/** Waits for the control with `role` and `name`, then presses it. */
+/** Waits until the control with `role` and `name` is enabled, then presses it. */
 export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
   const control = await waitFor(() => getPressableControl(name, role), {
     onTimeout(error) {
