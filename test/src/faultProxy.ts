@@ -37,7 +37,7 @@ export async function startFaultProxy(targetPort: number): Promise<FaultProxy> {
     pipeline(source, applyFaults, destination).catch(() => destination.destroy());
   }
 
-  function cutConnections(): void {
+  function destroyConnections(): void {
     sockets.forEach((socket) => socket.destroy());
   }
 
@@ -50,14 +50,14 @@ export async function startFaultProxy(targetPort: number): Promise<FaultProxy> {
   await once(server.listen(0, LOOPBACK_HOST), 'listening');
   addCleanup(() => {
     server.close();
-    cutConnections();
+    destroyConnections();
   });
 
   return {
     port: (server.address() as AddressInfo).port,
     setOnline(nextIsOnline) {
       isOnline = nextIsOnline;
-      if (!isOnline) cutConnections();
+      if (!isOnline) destroyConnections();
     },
     setDelay(nextDelayMs) {
       delayMs = nextDelayMs;

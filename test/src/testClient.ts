@@ -37,8 +37,9 @@ export function createRecordingSocketClient(receivedData: SocketData[] = []): So
       return {
         send: (data) => socket.send(data),
         close() {
-          for (const eventName of ['open', 'close', 'message'])
+          for (const eventName of ['open', 'close', 'message']) {
             socket.removeAllListeners(eventName);
+          }
           socket.close();
         },
       };

@@ -14,8 +14,9 @@ export function createTestSqliteDriver(driver: SqliteDriver): TestSqliteDriver {
       return {
         ...executor,
         async execute(sql, parameters) {
-          if (testDriver.isDiskFull && sql === 'COMMIT')
+          if (testDriver.isDiskFull && sql === 'COMMIT') {
             throw new Error('database or disk is full');
+          }
           return executor.execute(sql, parameters);
         },
       };

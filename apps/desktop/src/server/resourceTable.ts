@@ -15,7 +15,7 @@ export function createResourceTable<Resource extends Closeable>(): ResourceTable
   const resources = new Map<string, Promise<Resource>>();
   let isClosed = false;
 
-  async function close(resourceId: string): Promise<void> {
+  async function closeResource(resourceId: string): Promise<void> {
     const resource = resources.get(resourceId);
     resources.delete(resourceId);
     await (await resource)?.close();
@@ -34,10 +34,10 @@ export function createResourceTable<Resource extends Closeable>(): ResourceTable
       if (!resource) throw new RangeError(`resourceId ${resourceId} is not open`);
       return resource;
     },
-    close,
+    close: closeResource,
     async closeAll() {
       isClosed = true;
-      await Promise.allSettled([...resources.keys()].map(close));
+      await Promise.allSettled([...resources.keys()].map(closeResource));
     },
   };
 }

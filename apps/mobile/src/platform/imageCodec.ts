@@ -1,6 +1,11 @@
 import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
 import { limitImageSize } from '@tableside/core/images';
-import type { ImageCodec, ImageFormat, ImageSize } from '@tableside/core/services';
+import {
+  hasTransparentPixel,
+  type ImageCodec,
+  type ImageFormat,
+  type ImageSize,
+} from '@tableside/core/services';
 import { File } from 'expo-file-system';
 import {
   ImageManipulator,
@@ -12,8 +17,6 @@ import {
 /** A larger image is downsampled during decoding: a 200-megapixel bitmap would take 800 MB. */
 const MAX_DECODED_EDGE_PX = 8192;
 const ALPHA_SAMPLE_EDGE_PX = 512;
-/** Allows for rounding errors when an opaque image is resampled. */
-const MIN_OPAQUE_ALPHA = 250;
 const SAVE_FORMATS: Record<ImageFormat, SaveFormat> = {
   jpeg: SaveFormat.JPEG,
   png: SaveFormat.PNG,
@@ -57,7 +60,7 @@ async function detectTransparency(bitmap: ImageRef): Promise<boolean> {
   image?.dispose();
   if (!pixels) throw new Error(`cannot read the pixels of a ${size.width}x${size.height} PNG`);
 
-  return pixels.some((value, index) => index % 4 === 3 && value < MIN_OPAQUE_ALPHA);
+  return hasTransparentPixel(pixels);
 }
 
 export const imageCodec: ImageCodec = {

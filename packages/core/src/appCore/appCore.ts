@@ -45,11 +45,13 @@ async function startAppCore(services: CoreServices, failureCleanups: Cleanup[]):
   const database = await openUserDatabase(sqlite, (version) => prepareMigration(services, version));
   failureCleanups.push(database.close);
   const dnd5ePack = createDatabase(await sqlite.openContentPack('dnd5e'));
+  failureCleanups.push(dnd5ePack.close);
   const pirateBorgPack = createDatabase(await sqlite.openContentPack('pirateborg'));
+  failureCleanups.push(pirateBorgPack.close);
   const { reader } = database;
 
   const entitlement = await startEntitlementMonitor(database, clock, errorReporter);
-  failureCleanups.push(entitlement.stop, dnd5ePack.close, pirateBorgPack.close);
+  failureCleanups.push(entitlement.stop);
   const { isLocked } = entitlement;
   const changeBus = createChangeBus(errorReporter);
   const runCommand = createCommandRunner({ database, changeBus, clock, random, isLocked });

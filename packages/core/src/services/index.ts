@@ -1,6 +1,7 @@
 export type * from './desktopInput.ts';
 export type * from './media.ts';
 export * from './network.ts';
+export * from './pixels.ts';
 export * from './storage.ts';
 export type * from './system.ts';
 export { systemClock } from './systemClock.ts';

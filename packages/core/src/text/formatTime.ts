@@ -25,8 +25,9 @@ export function formatTimeAgo(time: number, now: number): string {
 /** Like `formatTimeAgo`, but it keeps the minutes after the first hour. */
 export function formatElapsedTime(time: number, now: number): string {
   const minuteCount = differenceInMinutes(now, time);
-  if (minuteCount < MINUTES_PER_HOUR || minuteCount >= MINUTES_PER_DAY)
+  if (minuteCount < MINUTES_PER_HOUR || minuteCount >= MINUTES_PER_DAY) {
     return formatTimeAgo(time, now);
+  }
   return `${Math.floor(minuteCount / MINUTES_PER_HOUR)} h ${minuteCount % MINUTES_PER_HOUR} min ago`;
 }
 
