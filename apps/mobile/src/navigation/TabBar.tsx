@@ -23,6 +23,8 @@ import type { TabRoutes } from './routes.ts';
 // Five labels share a 360 pt width.
 const MAX_BAR_FONT_SCALE = 1.25;
 
+const UNREAD_PARAMS: TabRoutes['Session'] = { segment: 'messages' };
+
 const TAB_ICONS: Record<keyof TabRoutes, IconComponent> = {
   Canvas: PenTool,
   Combat: Swords,
@@ -59,7 +61,7 @@ function TabButtons({
         accessibilityHint={badgeCount > 0 ? `${badgeCount} unread` : undefined}
         aria-selected={index === state.index}
         style={[commonStyles.center, style]}
-        onPress={() => navigation.navigate(name, params)}
+        onPress={() => navigation.navigate(name, badgeCount > 0 ? UNREAD_PARAMS : params)}
       >
         <View>
           <Icon icon={TAB_ICONS[name as keyof TabRoutes]} size={23} color={color} />

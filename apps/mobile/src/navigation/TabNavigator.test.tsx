@@ -15,13 +15,15 @@ test('a tab keeps its segment while another tab is selected', async () => {
 });
 
 test('a campaign that was left during a fight opens on Combat', async () => {
-  await renderApp({
+  const { services } = await renderApp({
     async seedData(core, campaign) {
       await addTestMonsters(core, campaign, ['dnd5e:goblin']);
       await core.runCommand(advanceTurn, { campaignId: campaign.id });
       await core.runCommand(markCampaignPlayed, campaign.id);
     },
   });
+
+  await restartApp(services);
 
   expect(await screen.findByRole('tab', { name: 'Combat' })).toBeSelected();
 });
