@@ -70,7 +70,11 @@ test('an invalid record fails the build with its id', async () => {
 test('a failed build leaves only the previous outputs', async () => {
   await Promise.allSettled([buildContent(INVALID_SOURCES, outputDirectory)]);
 
-  expect(await readdir(outputDirectory)).toEqual(['dnd5e.db', 'figures.json', 'pirateborg.db']);
+  expect((await readdir(outputDirectory)).sort()).toEqual([
+    'dnd5e.db',
+    'figures.json',
+    'pirateborg.db',
+  ]);
 });
 
 test.each([

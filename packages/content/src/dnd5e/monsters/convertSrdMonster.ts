@@ -8,6 +8,7 @@ import {
   type Dnd5eFeature,
   type Dnd5eStatblock,
 } from '@tableside/core/gameSystems';
+import { capitalizeText } from '@tableside/core/text';
 import type { SrdMonster } from './srdMonsters.ts';
 
 const SKILL_PREFIX = 'Skill: ';
@@ -17,7 +18,7 @@ const VARIANT_FEATURE_PATTERN = /^Variant:|\bCoven\b/;
 
 function convertType({ type, subtype }: SrdMonster): Pick<Dnd5eStatblock, 'type' | 'subtype'> {
   if (type.startsWith('swarm')) return { type: 'Beast', subtype: 'swarm' };
-  return { type: type.charAt(0).toUpperCase() + type.slice(1), subtype: subtype ?? '' };
+  return { type: capitalizeText(type), subtype: subtype ?? '' };
 }
 
 function convertChallenge({ name, challenge_rating: value }: SrdMonster): string {

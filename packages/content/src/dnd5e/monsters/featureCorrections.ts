@@ -29,6 +29,7 @@ export const FEATURE_CORRECTIONS: Readonly<Record<string, FeatureCorrection>> = 
     replacedText: { 'DC 22 Dexterity': 'DC 21 Dexterity' },
     added: { actions: [CHANGE_SHAPE] },
   },
+  'Ancient Black Dragon': { replacedText: { 'Attack:+ 15': 'Attack: +15' } },
   'Ancient Blue Dragon': {
     added: {
       traits: [

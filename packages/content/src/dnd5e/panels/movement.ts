@@ -30,7 +30,7 @@ export const MOVEMENT_PANELS = definePanels('Movement', [
       | Large | 10 ft. | 2 by 2 |
       | Huge | 15 ft. | 3 by 3 |
       | Gargantuan | 20 ft. or more | 4 by 4 |
-      **Passing through.** Another creature’s space is difficult terrain, and you cannot stop in it. A hostile creature must differ from you by two sizes.
+      **Passing through.** Another creature’s space is difficult terrain, and you cannot stop in it. A hostile creature must differ from you by at least two sizes.
       **Squeezing.** You fit a space made for one size smaller, at double cost. Your attacks and Dexterity saves have disadvantage, and attacks on you have advantage.`,
   },
   {

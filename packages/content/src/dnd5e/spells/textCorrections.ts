@@ -100,7 +100,10 @@ export const TEXT_CORRECTIONS: Readonly<Record<string, readonly TextCorrection[]
     ["Shapechangers aren't", "Shapechangers and creatures at 0 hit points aren't"],
   ],
   'Unseen Servant': [['pouring wind', 'pouring wine']],
-  'Wall of Fire': [['The other side o f the wall deals no damage.\n', '']],
+  'Wall of Fire': [
+    ['The other side o f the wall deals no damage.\n', ''],
+    ['feet o f', 'feet of'],
+  ],
   Weird: [['At the start of each', 'At the end of each']],
   'Zone of Truth': [
     [
