@@ -3,6 +3,7 @@ import type { AppCore } from '../appCore/index.ts';
 import { findPackMonster, listPackMonsters, type MonsterSummary } from '../content/index.ts';
 import type { Reader } from '../database/index.ts';
 import { GAME_SYSTEM_IDS, type GameSystemId } from '../gameSystems/index.ts';
+import { foldText } from '../search/index.ts';
 import type { BestiaryEntry, BestiaryMonster } from './monster.ts';
 import { customMonsterTable, monsterPictureTable } from './tables.ts';
 
@@ -20,13 +21,6 @@ function createPackEntry<PackMonster extends MonsterSummary>(
 ): PackMonster & BestiaryEntry {
   const art = { ...monster.art, imagePath: picturePaths.get(monster.id) ?? null };
   return { ...monster, art, system, isCustom: false };
-}
-
-function createSortKey(name: string): string {
-  return name
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
 }
 
 /** Lists the bundled and custom monsters of `system` by name. */
@@ -49,7 +43,7 @@ export async function listMonsters(
   ];
   // localeCompare calls into the platform for each comparison on Hermes.
   return entries
-    .map((entry) => ({ entry, sortKey: createSortKey(entry.name) }))
+    .map((entry) => ({ entry, sortKey: foldText(entry.name) }))
     .sort(
       (left, right) => Number(left.sortKey > right.sortKey) - Number(left.sortKey < right.sortKey),
     )

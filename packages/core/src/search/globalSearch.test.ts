@@ -38,3 +38,7 @@ test('getExcerpt starts at a word shortly before the match', () => {
 
   expect(getExcerpt(text, 'Crown')).toBe('…uneventful walk they found the crown.');
 });
+
+test('getExcerpt finds a match without its accents', () => {
+  expect(getExcerpt('First line\nThey met Éowen.', 'eowen')).toBe('They met Éowen.');
+});

@@ -1,3 +1,4 @@
 export * from './excerpt.ts';
+export * from './foldText.ts';
 export * from './globalSearch.ts';
 export * from './searchIndex.ts';

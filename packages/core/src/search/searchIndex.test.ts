@@ -2,12 +2,15 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { createSearchIndex } from './index.ts';
 
-const NAMES = ['Hobgoblin', 'Goblin', 'Adult Red Dragon', 'Will-o’-Wisp', 'Éowen', 'Борис'];
+const NAMES = ['Hobgoblin', 'Goblin', 'Adult Red Dragon', 'Will-o’-Wisp', 'Éowen', 'Борис', 'Ogre'];
 const searchNames = createSearchIndex(NAMES, (name) => name);
 
 test.each([
   ['GOBLIN', 'Goblin'],
   ['gobiln', 'Goblin'],
+  ['koblin', 'Goblin'],
+  ['ogte', 'Ogre'],
+  ['oge', 'Ogre'],
   ['dragon red', 'Adult Red Dragon'],
   ["will o' wisp", 'Will-o’-Wisp'],
   ['eowen', 'Éowen'],

@@ -1,4 +1,5 @@
 import uFuzzy from '@leeoniya/ufuzzy';
+import { foldText } from './foldText.ts';
 
 const MAX_QUERY_LENGTH = 80;
 /** One or two letters match only at the start of a word. */
@@ -8,16 +9,32 @@ const WORD_SEPARATOR_PATTERN = /[\s.,;:!?()[\]“”/·–—]+/g;
 /** Exceeds any item count or text length, so that two such numbers fit in one sort key. */
 const KEY_BASE = 2 ** 24;
 
-// intraMode 1 allows one inserted, substituted, transposed or deleted character in each term.
-const matcher = new uFuzzy({ intraMode: 1 });
+const MIN_MISTYPED_TERM_LENGTH = 3;
+
+/**
+ * intraMode 1 allows one inserted, substituted, transposed or deleted character in each term. It
+ * requires the first character, and allows only some of those typos in a term of under five.
+ */
+const strictMatcher = new uFuzzy({ intraMode: 1 });
+
+/** Allows any one typo. interLft 2 anchors each term at the start of a word. */
+const lenientMatcher = new uFuzzy({
+  intraMode: 1,
+  interLft: 2,
+  intraRules(term) {
+    const typoCount = term.length >= MIN_MISTYPED_TERM_LENGTH ? 1 : 0;
+    return {
+      intraSlice: [0, Infinity],
+      intraIns: typoCount,
+      intraSub: typoCount,
+      intraTrn: typoCount,
+      intraDel: typoCount,
+    };
+  },
+});
 
 function normalizeText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'’"]/g, '')
-    .replaceAll('-', ' ')
-    .toLowerCase()
-    .trim();
+  return foldText(text).replace(/['’"]/g, '').replaceAll('-', ' ').trim();
 }
 
 /** Sorts numeric keys natively, because a comparator is too slow without a JIT compiler. */
@@ -71,7 +88,7 @@ export function createSearchIndex<Item>(
     return sortByRank(indexes, (index) => fullTexts[index]?.length ?? 0);
   }
 
-  function findFuzzyIndexes(query: string): number[] {
+  function findFuzzyIndexes(query: string, matcher: uFuzzy): number[] {
     const terms = matcher.split(query);
     if (terms.length === 0) return [];
     const indexes = terms.reduce(
@@ -81,14 +98,20 @@ export function createSearchIndex<Item>(
     return sortByRank(indexes, (index) => texts[index]?.length ?? 0);
   }
 
+  function findIndexes(query: string): number[] {
+    const wordIndexes = findWordIndexes(query);
+    if (SHORT_QUERY_PATTERN.test(query)) {
+      return findExactIndexes(query, wordIndexes).concat(wordIndexes);
+    }
+    const fuzzyIndexes = findFuzzyIndexes(query, strictMatcher);
+    const indexes = findExactIndexes(query, allIndexes).concat(wordIndexes, fuzzyIndexes);
+    // lenientMatcher is slower, and would add unrelated names to a query that has no typo.
+    return indexes.length > 0 ? indexes : findFuzzyIndexes(query, lenientMatcher);
+  }
+
   return (rawQuery) => {
     const query = normalizeText(rawQuery.slice(0, MAX_QUERY_LENGTH));
     if (query === '') return items;
-
-    const wordIndexes = findWordIndexes(query);
-    const indexes = SHORT_QUERY_PATTERN.test(query)
-      ? findExactIndexes(query, wordIndexes).concat(wordIndexes)
-      : findExactIndexes(query, allIndexes).concat(wordIndexes, findFuzzyIndexes(query));
-    return [...new Set(indexes)].map((index) => items[index] as Item);
+    return [...new Set(findIndexes(query))].map((index) => items[index] as Item);
   };
 }
