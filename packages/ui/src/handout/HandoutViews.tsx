@@ -9,7 +9,7 @@ import { DocumentRendererContext } from './documentRendererContext.ts';
 import { HandoutPicture } from './HandoutPicture.tsx';
 
 const useStyles = createDisplayStyleHook((theme, scale) => ({
-  backdrop: { flex: 1, backgroundColor: applyOpacity(theme.colors.displayBackground, 0.93) },
+  backdrop: { flex: 1, backgroundColor: applyOpacity(theme.colors.displayBackground, 0.97) },
   picture: { flex: 1, backgroundColor: theme.colors.displayBackground },
   displayCaption: {
     ...createTitleStyle(theme, 56 * scale),
@@ -62,10 +62,10 @@ function DisplayContent({ handout }: HandoutProps): ReactNode {
   return <CaptionedPicture isOnDisplay handout={handout} />;
 }
 
-/** Covers the table display. */
+/** Covers the table display. A replacement does not fade in, which would flash the scene behind. */
 export function DisplayHandout({ handout }: HandoutProps): ReactNode {
   return (
-    <Entrance key={handout.title} effect="fade" style={StyleSheet.absoluteFill}>
+    <Entrance effect="fade" style={StyleSheet.absoluteFill}>
       <DisplayContent handout={handout} />
     </Entrance>
   );
