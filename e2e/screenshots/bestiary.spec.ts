@@ -63,6 +63,18 @@ defineScenario('bestiaryEmpty', async ({ system, startTable, capturePage }) => {
   await pressControl(gm, 'Close');
   await pressControl(gm, 'Mine', 'checkbox');
   await capturePage(gm, 'noCustomMonsters');
+
+  await pressControl(gm, 'New monster');
+  await fillField(gm, 'HP', '0');
+  await pressControl(gm, 'Save monster');
+  await capturePage(gm, 'formError');
+  await fillField(gm, 'Name', 'Her Unspeakable Magnificence, the Dowager of Drowned Spires');
+  await fillField(gm, 'HP', '9999');
+  await pressControl(gm, 'Save monster');
+  await pressControl(gm, 'Show art');
+  await capturePage(gm, 'longName');
+  await pressControl(gm, 'Monster options');
+  await capturePage(gm, 'customMenu');
 });
 
 defineScenario(

@@ -25,7 +25,8 @@ defineScenario('toolkit', async ({ system, viewport, startTable, capturePage }) 
   const { gm } = await startTable({ seedData: (core) => createSampleCampaign(core, system) });
   const names = ENTRY_NAMES[system];
   const closeEntry = async () => viewport.width < 900 && (await pressControl(gm, 'Back'));
-  const searchFor = (query) => gm.getByRole('searchbox', { name: /^Search rules/ }).fill(query);
+  const fillSearchField = (query) =>
+    gm.getByRole('searchbox', { name: /^Search rules/ }).fill(query);
 
   await pressControl(gm, 'Toolkit', 'tab');
   await capturePage(gm, '01pinned');
@@ -54,21 +55,21 @@ defineScenario('toolkit', async ({ system, viewport, startTable, capturePage }) 
   await capturePage(gm, '08treasure');
   await closeEntry();
 
-  await searchFor('drown');
+  await fillSearchField('drown');
   await capturePage(gm, '09search');
-  await searchFor('xyzzy');
+  await fillSearchField('xyzzy');
   await capturePage(gm, '10noMatch');
-  await searchFor(names.document);
+  await fillSearchField(names.document);
   await pressControl(gm, new RegExp(`^${names.document}`));
   await capturePage(gm, '11document');
   await closeEntry();
-  await searchFor('Conditions');
+  await fillSearchField('Conditions');
   await pressControl(gm, /^Conditions/);
   await pressControl(gm, 'Blinded', 'link');
   await capturePage(gm, '12reference');
   await pressControl(gm, 'Close');
   await closeEntry();
-  await searchFor('');
+  await fillSearchField('');
 
   await pressControl(gm, 'Tables', 'tab');
   await capturePage(gm, '13tables');
@@ -112,6 +113,8 @@ defineScenario(
     for (const [kind, name] of Object.entries(ENTRY_NAMES[system])) {
       await table.gm.getByRole('searchbox', { name: /^Search rules/ }).fill(name);
       await pressControl(table.gm, new RegExp(`^Send (a result of )?${name} to display`));
+      const shownText = kind === 'generator' ? /^(Ancestry|Class):$/ : name;
+      await display.getByText(shownText, { exact: true }).waitFor();
       await capturePage(display, kind);
     }
   },

@@ -12,6 +12,7 @@ import {
   filterMonsters,
   findMonster,
   listMonsters,
+  listStatblockRolls,
   MONSTER_ART_OPTIONS,
   monsterFormSchema,
   parseChallenge,
@@ -117,6 +118,31 @@ test('a statblock handout starts with the statistics in book order', async () =>
     'Hit Points 7 (2d6)',
     'Skills Stealth +6',
   ]);
+});
+
+test.each([
+  ['dnd5e:goblin', ['Scimitar +4', 'Shortbow +4', 'Hit points 2d6', 'Stealth check +6']],
+  ['dnd5e:guard', ['Spear +3', 'Spear 1d8 + 1', 'Hit points 2d8 + 2', 'Perception check +2']],
+  [
+    'dnd5e:hell-hound',
+    [
+      'Bite +5',
+      'Fire Breath Recharge 5-6',
+      'Fire Breath 6d6',
+      'Hit points 7d8 + 14',
+      'Perception check +5',
+    ],
+  ],
+  [
+    'pirateborg:bridal-jelly',
+    ['Trailing veil d4', 'To have and to hold DR12', 'To have and to hold d6'],
+  ],
+])('listStatblockRolls lists each separate roll of %s', async (monsterId, expected) => {
+  const { statblock } = await findMonster(await openTestCore(), monsterId);
+
+  const rolls = listStatblockRolls(statblock);
+
+  expect(rolls.map(({ roll, text }) => `${roll.label} ${text}`)).toEqual(expected);
 });
 
 test('completeStatblock derives XP from the challenge', () => {

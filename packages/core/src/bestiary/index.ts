@@ -4,4 +4,5 @@ export * from './monster.ts';
 export * from './monsterFilter.ts';
 export * from './monsterHandouts.ts';
 export * from './queries.ts';
+export * from './statblockRolls.ts';
 export * from './tables.ts';

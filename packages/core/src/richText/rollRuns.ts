@@ -4,7 +4,7 @@ import type { TextRun } from './blocks.ts';
 const ATTACK_BONUS_PARTS_PATTERN = /^(Attack Roll: ?)?([-−–+] ?\d+)( to hit)?$/i;
 
 /** Moves the brackets of "7 (2d6)" into the roll's run, whose chip replaces them. */
-function absorbBrackets(runs: TextRun[]): void {
+function mergeBrackets(runs: TextRun[]): void {
   for (const [index, run] of runs.entries()) {
     const previousRun = runs[index - 1];
     const nextRun = runs[index + 1];
@@ -14,6 +14,10 @@ function absorbBrackets(runs: TextRun[]): void {
       nextRun.text = nextRun.text.slice(1);
     }
   }
+}
+
+export function removeBrackets(rollText: string): string {
+  return rollText.replace(/^\((.*)\)$/, '$1');
 }
 
 /** Gives each dice expression and attack bonus in `run` a run of its own, whose roll has `label`. */
@@ -31,6 +35,6 @@ export function splitRollRuns(run: TextRun, label: string): TextRun[] {
       { ...run, text: suffix },
     ].filter(({ text }) => text !== '');
   });
-  absorbBrackets(runs);
+  mergeBrackets(runs);
   return runs;
 }

@@ -2,6 +2,7 @@ import type { DocumentHandout } from '../handouts/index.ts';
 import { convertTextToHtml, escapeHtml } from '../richText/index.ts';
 import type { DocumentEntry, GeneratorEntry, TableEntry } from './entry.ts';
 import { getPartText, type GeneratorResult, type RolledPart } from './generator.ts';
+import { groupParts } from './partGroups.ts';
 import type { TableRoll } from './rollTable.ts';
 
 const STAT_LABEL_LENGTH = 3;
@@ -10,28 +11,9 @@ export function createEntryHandout({ name, content }: DocumentEntry): DocumentHa
   return { kind: 'document', title: name, html: content };
 }
 
-/** Holds the rolled row alone. */
+/** Holds the table's name and the rolled row, and no other row. */
 export function createTableHandout({ name }: TableEntry, { row }: TableRoll): DocumentHandout {
   return { kind: 'document', title: name, html: convertTextToHtml(row.text) };
-}
-
-/** The parts of a result, by where they are shown. Each part is in one group. */
-export interface PartGroups {
-  namePart: RolledPart | undefined;
-  numericParts: RolledPart[];
-  textParts: RolledPart[];
-  secretParts: RolledPart[];
-}
-
-export function groupParts({ parts }: GeneratorResult): PartGroups {
-  const publicParts = parts.filter(({ isSecret }) => !isSecret);
-  const namePart = publicParts.find(({ label }) => label === 'Name');
-  return {
-    namePart,
-    numericParts: publicParts.filter(({ isNumeric }) => isNumeric),
-    textParts: publicParts.filter((part) => part !== namePart && !part.isNumeric),
-    secretParts: parts.filter(({ isSecret }) => isSecret),
-  };
 }
 
 function formatField(label: string, text: string): string {

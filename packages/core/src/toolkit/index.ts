@@ -7,6 +7,7 @@ export * from './generator.ts';
 export * from './packQueries.ts';
 export * from './packTables.ts';
 export * from './parseTableText.ts';
+export * from './partGroups.ts';
 export * from './pins.ts';
 export * from './rollTable.ts';
 export * from './tables.ts';

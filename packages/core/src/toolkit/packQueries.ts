@@ -1,5 +1,6 @@
-import { eq, isNotNull } from 'drizzle-orm';
+import { eq, inArray, isNotNull } from 'drizzle-orm';
 import type { Reader } from '../database/index.ts';
+import type { TextLink } from '../richText/index.ts';
 import type { Entry, EntryKind, EntrySummary } from './entry.ts';
 import { packConditionTable, packEntryTable } from './packTables.ts';
 
@@ -17,6 +18,16 @@ export function listPackEntries(pack: Reader, entryKind?: EntryKind): Promise<En
     .from(packEntryTable)
     .where(entryKind && eq(kind, entryKind))
     .orderBy(sortIndex);
+}
+
+/** Lists the entries whose names become links in a document. */
+export async function listTextLinks(pack: Reader): Promise<TextLink[]> {
+  const { id, kind, name } = packEntryTable;
+  const entries = await pack
+    .select({ id, kind, name })
+    .from(packEntryTable)
+    .where(inArray(kind, ['spell', 'condition']));
+  return entries as TextLink[];
 }
 
 export async function findPackEntry(pack: Reader, entryId: string): Promise<Entry | null> {

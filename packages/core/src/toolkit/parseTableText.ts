@@ -71,7 +71,7 @@ function groupLines(
   return { heading: headingLines.join(' '), rows };
 }
 
-function createEvenTable(rows: readonly { text: string }[]): RollTable {
+function createUniformTable(rows: readonly { text: string }[]): RollTable {
   return {
     dice: `d${rows.length}`,
     rows: rows.map(({ text }, index) => ({ min: index + 1, max: index + 1, text })),
@@ -102,7 +102,7 @@ function parseNumberedList(lines: readonly TableLine[]): ParsedTable {
 
   // Markdown allows "1." on every line, and a d66 has 36 equally likely rows.
   if (isD66(rows) || rows.every(({ max }) => max === 1))
-    return { heading, table: createEvenTable(rows) };
+    return { heading, table: createUniformTable(rows) };
 
   rows.forEach((row, index) => assertRowIsValid(row, rows[index - 1]));
   const min = rows[0]?.min ?? 0;
@@ -119,13 +119,13 @@ function parseNumberedList(lines: readonly TableLine[]): ParsedTable {
 function parseUnnumberedList(lines: readonly TableLine[]): ParsedTable {
   if (lines.filter((line) => line.isBulleted).length > 1) {
     const { heading, rows } = groupLines(lines, (line) => line.isBulleted);
-    return { heading, table: createEvenTable(rows) };
+    return { heading, table: createUniformTable(rows) };
   }
   // "d6 Rumours" above six lines is a heading, whereas "1d6 goblins" is a result.
   const heading = lines[0]?.text ?? '';
   return /^d/i.test(heading) && findHeadingDice(heading, 1, lines.length - 1) !== null
-    ? { heading, table: createEvenTable(lines.slice(1)) }
-    : { heading: '', table: createEvenTable(lines) };
+    ? { heading, table: createUniformTable(lines.slice(1)) }
+    : { heading: '', table: createUniformTable(lines) };
 }
 
 /** Reads a plain, bulleted, numbered or ranged list. Throws a `UserFacingError` that names a fault. */

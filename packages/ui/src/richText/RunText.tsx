@@ -1,4 +1,4 @@
-import type { TextRun } from '@tableside/core/richText';
+import { removeBrackets, type TextRun } from '@tableside/core/richText';
 import { use, type ReactNode } from 'react';
 import { Text as NativeText } from 'react-native';
 import { Text, type TextProps } from '../primitives/index.ts';
@@ -30,7 +30,7 @@ function Run({ run }: { run: TextRun }): ReactNode {
   const fontStyle = { fontFamily: getFontFamily(run) };
 
   if (roll && onRoll) {
-    const label = text.replace(/^\((.*)\)$/, '$1');
+    const label = removeBrackets(text);
     return (
       <NativeText
         role="button"

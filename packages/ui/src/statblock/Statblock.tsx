@@ -16,7 +16,7 @@ const styles = StyleSheet.create({
   page: { flexGrow: 1, paddingHorizontal: 18, paddingTop: 14, paddingBottom: 24 },
 });
 
-export interface StatblockProps extends RichTextActions, Pick<ViewProps, 'style' | 'children'> {
+export interface StatblockProps extends RichTextActions, Pick<ViewProps, 'style'> {
   statblock: StatblockData;
   /** Shown as a portrait beside the name. */
   art?: Art;
@@ -24,20 +24,13 @@ export interface StatblockProps extends RichTextActions, Pick<ViewProps, 'style'
 }
 
 /** A statblock on parchment, in its own system's theme. The caller supplies the scroll view. */
-export function Statblock({
-  statblock,
-  art,
-  style,
-  children,
-  ...textProps
-}: StatblockProps): ReactNode {
+export function Statblock({ statblock, art, style, ...textProps }: StatblockProps): ReactNode {
   const blocks = useMemo(() => describeStatblock(statblock), [statblock]);
   return (
     <ThemeProvider systemId={statblock.system}>
       <Parchment style={[styles.page, style]}>
         <DocumentTitle title={statblock.name} art={art} />
         <RichTextBlocks blocks={blocks} {...textProps} />
-        {children}
       </Parchment>
     </ThemeProvider>
   );

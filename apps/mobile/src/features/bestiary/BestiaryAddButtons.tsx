@@ -1,9 +1,8 @@
 import type { BestiaryMonster } from '@tableside/core/bestiary';
 import type { GameSystemId } from '@tableside/core/gameSystems';
-import { Button, commonStyles } from '@tableside/ui/primitives';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { useUnlockGuard } from '../../hooks/index.ts';
+import { GuardedButton } from '../campaigns/records/GuardedButton.tsx';
 import { BestiaryImportButtons } from '../imports/BestiaryImportButtons.tsx';
 import { useOpenMonsterEditor } from './monsterEditor.tsx';
 
@@ -14,19 +13,15 @@ interface BestiaryAddButtonsProps {
 
 /** One button for each way to add a monster. They share a row that wraps. */
 export function BestiaryAddButtons({ systemId, onSaved }: BestiaryAddButtonsProps): ReactNode {
-  const guardEditor = useUnlockGuard();
   const openEditor = useOpenMonsterEditor();
 
   return (
     <>
-      <Button
+      <GuardedButton
         label="New monster"
         variant="primary"
         icon={Plus}
-        style={commonStyles.grow}
-        onPress={() =>
-          guardEditor(() => openEditor({ kind: 'create', draft: { system: systemId }, onSaved }))
-        }
+        onPress={() => openEditor({ kind: 'create', draft: { system: systemId }, onSaved })}
       />
       <BestiaryImportButtons systemId={systemId} onSaved={onSaved} />
     </>

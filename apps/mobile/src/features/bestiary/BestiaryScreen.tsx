@@ -1,11 +1,12 @@
 import { getGameSystem, type GameSystemId } from '@tableside/core/gameSystems';
 import { formatCount } from '@tableside/core/text';
 import { Pane, SafeArea, useWindowLayout } from '@tableside/ui/layout';
-import { commonStyles, Row } from '@tableside/ui/primitives';
+import { commonStyles, MaxFontScaleContext, Row } from '@tableside/ui/primitives';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useWorkspace } from '../../hooks/index.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
+import { ACTION_BAR_MAX_FONT_SCALE } from '../toolkit/ActionBar.tsx';
 import { BestiaryAddButtons } from './BestiaryAddButtons.tsx';
 import { MonsterBrowser } from './MonsterBrowser.tsx';
 import { MonsterEditorProvider } from './monsterEditor.tsx';
@@ -53,7 +54,9 @@ export function BestiaryPanes({ initialMonsterId }: { initialMonsterId?: string 
             }
             footer={
               <Row wraps style={commonStyles.fill}>
-                <BestiaryAddButtons systemId={systemId} onSaved={openMonster} />
+                <MaxFontScaleContext value={ACTION_BAR_MAX_FONT_SCALE}>
+                  <BestiaryAddButtons systemId={systemId} onSaved={openMonster} />
+                </MaxFontScaleContext>
               </Row>
             }
             onBack={navigation.goBack}

@@ -8,7 +8,8 @@ import {
 import type { GameSystemId } from '@tableside/core/gameSystems';
 import { createSearchIndex } from '@tableside/core/search';
 import { SearchField } from '@tableside/ui/forms';
-import { Button, Chip, EmptyState, LoadingState } from '@tableside/ui/primitives';
+import { useWindowLayout } from '@tableside/ui/layout';
+import { Button, Chip, commonStyles, EmptyState, LoadingState } from '@tableside/ui/primitives';
 import { SCREEN_PADDING } from '@tableside/ui/theme';
 import { useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -20,6 +21,8 @@ import { useMonsters } from './useMonster.ts';
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: SCREEN_PADDING },
+  singleRow: { flexDirection: 'row', alignItems: 'center', paddingBottom: 4 },
+  inlineSearch: { flex: 1, minWidth: 220, paddingLeft: SCREEN_PADDING },
   filterBar: { flexGrow: 0, flexShrink: 0 },
   filters: { gap: 6, paddingHorizontal: SCREEN_PADDING, paddingVertical: 4 },
 });
@@ -43,6 +46,7 @@ export function MonsterBrowser({
   onSelect,
 }: MonsterBrowserProps): ReactNode {
   const { system: activeSystemId } = useWorkspace();
+  const { isShort } = useWindowLayout();
   const monsters = useMonsters(systemId ?? activeSystemId);
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState(EMPTY_MONSTER_FILTER);
@@ -56,7 +60,7 @@ export function MonsterBrowser({
   );
   if (monsters === undefined) return <LoadingState />;
 
-  const lacksCustomMonsters = filter.isCustomOnly && !monsters.some(({ isCustom }) => isCustom);
+  const hasNoCustomMonsters = filter.isCustomOnly && !monsters.some(({ isCustom }) => isCustom);
 
   function showAllMonsters(): void {
     setQuery('');
@@ -65,45 +69,47 @@ export function MonsterBrowser({
 
   return (
     <>
-      <View style={styles.search}>
-        <SearchField label="Search monsters" query={query} onChangeQuery={setQuery} />
+      <View style={isShort && styles.singleRow}>
+        <View style={isShort ? styles.inlineSearch : styles.search}>
+          <SearchField label="Search monsters" query={query} onChangeQuery={setQuery} />
+        </View>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          style={[styles.filterBar, isShort && commonStyles.shrink]}
+          contentContainerStyle={styles.filters}
+        >
+          {systemChip}
+          <FilterChip
+            label="Type"
+            options={listMonsterTypes(monsters)}
+            values={filter.types}
+            matchCount={matches.length}
+            onChange={(types) => setFilter({ ...filter, types })}
+          />
+          <FilterChip
+            label="Challenge"
+            options={listMonsterChallenges(monsters)}
+            values={filter.challenges}
+            matchCount={matches.length}
+            onChange={(challenges) => setFilter({ ...filter, challenges })}
+          />
+          <Chip
+            role="checkbox"
+            label="Mine"
+            aria-checked={filter.isCustomOnly}
+            isSelected={filter.isCustomOnly}
+            onPress={() => setFilter({ ...filter, isCustomOnly: !filter.isCustomOnly })}
+          />
+        </ScrollView>
       </View>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.filterBar}
-        contentContainerStyle={styles.filters}
-      >
-        {systemChip}
-        <FilterChip
-          label="Type"
-          options={listMonsterTypes(monsters)}
-          values={filter.types}
-          matchCount={matches.length}
-          onChange={(types) => setFilter({ ...filter, types })}
-        />
-        <FilterChip
-          label="Challenge"
-          options={listMonsterChallenges(monsters)}
-          values={filter.challenges}
-          matchCount={matches.length}
-          onChange={(challenges) => setFilter({ ...filter, challenges })}
-        />
-        <Chip
-          role="checkbox"
-          label="Mine"
-          aria-checked={filter.isCustomOnly}
-          isSelected={filter.isCustomOnly}
-          onPress={() => setFilter({ ...filter, isCustomOnly: !filter.isCustomOnly })}
-        />
-      </ScrollView>
       {matches.length === 0 ? (
         <EmptyState
-          figure={lacksCustomMonsters ? 'quill-ink' : 'spyglass'}
-          title={lacksCustomMonsters ? 'No monsters of your own yet' : 'No monster matches'}
+          figure={hasNoCustomMonsters ? 'quill-ink' : 'spyglass'}
+          title={hasNoCustomMonsters ? 'No monsters of your own yet' : 'No monster matches'}
           message={
-            lacksCustomMonsters
+            hasNoCustomMonsters
               ? 'Make one with New monster in the Bestiary, or copy and edit any other.'
               : 'Try another spelling or fewer filters.'
           }

@@ -1,11 +1,11 @@
-import { Illustration } from '@tableside/ui/art';
-import { commonStyles, LoadingState, Row } from '@tableside/ui/primitives';
+import { commonStyles, LoadingState } from '@tableside/ui/primitives';
 import { createStyleHook, SCREEN_PADDING } from '@tableside/ui/theme';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { MissingMonster } from './MissingMonster.tsx';
-import { MonsterFooter, ShowArtButton } from './MonsterActions.tsx';
-import { MonsterMenu, type MonsterMenuEvents } from './MonsterMenu.tsx';
+import { MonsterArt } from './MonsterArt.tsx';
+import { MonsterFooter } from './MonsterFooter.tsx';
+import type { MonsterMenuEvents } from './MonsterMenu.tsx';
 import { MonsterStatblock } from './MonsterStatblock.tsx';
 import { useMonster } from './useMonster.ts';
 
@@ -22,7 +22,6 @@ const useStyles = createStyleHook(({ borderRadius }) => ({
     borderRadius,
   },
   statblock: { flex: 3, maxWidth: 760 },
-  artButtons: { justifyContent: 'flex-end', padding: SCREEN_PADDING },
   sideArt: { flex: 2 },
   topArt: { height: 220 },
 }));
@@ -38,33 +37,16 @@ export function MonsterPane({
   if (monster === undefined) return <LoadingState />;
   if (monster === null) return <MissingMonster />;
 
-  const art = (
-    <View style={hasSideArt ? styles.sideArt : styles.topArt}>
-      <View
-        accessible
-        role="img"
-        aria-label={`Art of ${monster.name}`}
-        style={StyleSheet.absoluteFill}
-      >
-        <Illustration art={monster.art} style={commonStyles.fill} />
-      </View>
-      <Row wraps style={styles.artButtons}>
-        <ShowArtButton monster={monster} />
-        <MonsterMenu monster={monster} {...menuEvents} />
-      </Row>
-    </View>
-  );
-
   return (
     <View style={commonStyles.fill}>
       <View style={styles.card}>
         <View style={styles.statblock}>
           <ScrollView contentContainerStyle={commonStyles.grow}>
-            {!hasSideArt && art}
+            {!hasSideArt && <MonsterArt monster={monster} style={styles.topArt} {...menuEvents} />}
             <MonsterStatblock statblock={monster.statblock} />
           </ScrollView>
         </View>
-        {hasSideArt && art}
+        {hasSideArt && <MonsterArt monster={monster} style={styles.sideArt} {...menuEvents} />}
       </View>
       <MonsterFooter monster={monster} />
     </View>

@@ -1,31 +1,19 @@
-import type { Reader } from '@tableside/core/database';
-import { createLinkSplitter, type TextLink } from '@tableside/core/richText';
-import { listPackEntries } from '@tableside/core/toolkit';
+import { createLinkSplitter } from '@tableside/core/richText';
 import { Statblock, type StatblockProps } from '@tableside/ui/statblock';
 import { memo, useMemo, type ReactNode } from 'react';
-import { useTopicQuery } from '../../hooks/index.ts';
 import { useRollDice } from '../dice/useRollDice.ts';
+import { useTextLinks } from '../toolkit/packHooks.ts';
 import { useOpenReference } from '../toolkit/referenceSheet.tsx';
 
-type MonsterStatblockProps = Pick<StatblockProps, 'statblock' | 'art' | 'style' | 'children'>;
-
-async function listTextLinks(pack: Reader): Promise<TextLink[]> {
-  const entries = await listPackEntries(pack);
-  return entries.flatMap(({ id, kind, name }) =>
-    kind === 'spell' || kind === 'condition' ? { id, kind, name } : [],
-  );
-}
+type MonsterStatblockProps = Pick<StatblockProps, 'statblock' | 'art' | 'style'>;
 
 /** A `Statblock` whose dice roll on tap, and whose spell and condition names open their entries. */
 export const MonsterStatblock = memo(function MonsterStatblock(
   props: MonsterStatblockProps,
 ): ReactNode {
-  const { system } = props.statblock;
   const rollDice = useRollDice();
   const openReference = useOpenReference();
-  const links = useTopicQuery(['contentPack', system, 'textLinks'], ({ contentPacks }) =>
-    listTextLinks(contentPacks[system]),
-  );
+  const links = useTextLinks(props.statblock.system);
   const splitLinkRuns = useMemo(() => links && createLinkSplitter(links), [links]);
 
   return (

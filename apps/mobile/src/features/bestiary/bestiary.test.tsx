@@ -93,11 +93,14 @@ test('a change of system closes the other system’s statblock', async () => {
   await waitFor(() => expect(screen.queryByLabelText('AC 15')).toBeNull());
 });
 
-test('one tap rolls an attack with its damage', async () => {
+test.each([
+  ['in the text', 'Roll Scimitar +4'],
+  ['on its chip', 'Scimitar +4'],
+])('one tap %s rolls an attack with its damage', async (_description, controlName) => {
   const random = { getBytes: (byteCount) => new Uint8Array(byteCount).fill(2, -1) };
   await openMonster('Goblin', { services: { ...createTestServices(), random } });
 
-  await pressControl('Roll Scimitar +4');
+  await pressControl(controlName);
 
   expect(await screen.findByLabelText('Scimitar: 7 to hit, 5 slashing')).toBeOnTheScreen();
 });

@@ -1,3 +1,4 @@
+import { useWindowLayout } from '@tableside/ui/layout';
 import { Entrance, MaxFontScaleContext } from '@tableside/ui/primitives';
 import { applyOpacity, createStyleHook, SCREEN_PADDING } from '@tableside/ui/theme';
 import { useEffect, type ReactNode } from 'react';
@@ -14,6 +15,8 @@ const SINGLE_PAGE_DURATION_MS = 5_000;
 const PAGED_DURATION_MS = 12_000;
 // Clears the tabs, the display bar and a screen's footer.
 const BOTTOM_OFFSET = 180;
+// In landscape, the tabs are in a rail.
+const SHORT_WINDOW_BOTTOM_OFFSET = 72;
 const MAX_FONT_SCALE = 1.3;
 
 const useStyles = createStyleHook(({ colors, borderRadius }) => ({
@@ -42,6 +45,7 @@ export function HandoutBanner(): ReactNode {
   const styles = useStyles();
   const { clock } = useServices();
   const insets = useSafeAreaInsets();
+  const bottomOffset = useWindowLayout().isShort ? SHORT_WINDOW_BOTTOM_OFFSET : BOTTOM_OFFSET;
   const store = useHandoutBannerStore();
   const { isOpen } = useStore(store);
   const handout = useTableState((state) => state.handout);
@@ -56,7 +60,7 @@ export function HandoutBanner(): ReactNode {
   if (!isOpen || handout === null) return null;
 
   return (
-    <View style={[styles.layer, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <View style={[styles.layer, { bottom: insets.bottom + bottomOffset }]}>
       <Entrance effect="slideUp" style={styles.card}>
         <MaxFontScaleContext value={MAX_FONT_SCALE}>
           <HandoutStatus handout={handout} />

@@ -1,14 +1,18 @@
 import { closeHandout, turnHandoutPage, type PlayerHandout } from '@tableside/core/handouts';
+import { sanitizeHtml } from '@tableside/core/richText';
 import { Button, commonStyles, IconButton, Row, Text } from '@tableside/ui/primitives';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
 import { useLayoutEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useActiveCampaign, useCommand } from '../../hooks/index.ts';
 import { useTableState } from '../displayBar/tableHooks.ts';
 import { useHandoutBannerStore } from './handoutBannerContext.tsx';
 import { HandoutStatus } from './HandoutStatus.tsx';
+
+const styles = StyleSheet.create({ status: { flexGrow: 100, flexBasis: 300 } });
 
 export function HandoutButtons({ handout }: { handout: PlayerHandout }): ReactNode {
   const campaignId = useActiveCampaign().id;
@@ -66,14 +70,26 @@ export function HandoutControls(): ReactNode {
   return handout && <HandoutButtons handout={handout} />;
 }
 
-/** The status and the buttons of the shown handout, if it has `title`. */
-export function MatchingHandoutControls({ title }: { title: string }): ReactNode {
+interface MatchingHandoutControlsProps {
+  title: string;
+  /** Distinguishes the results of one table or generator, which can have the same title. */
+  html?: string;
+}
+
+/** The status and the buttons of the shown handout, if it matches. They share a row if they fit. */
+export function MatchingHandoutControls({ title, html }: MatchingHandoutControlsProps): ReactNode {
   const handout = useTableState((state) => state.handout);
   if (handout?.title !== title) return null;
+  if (html !== undefined && handout.html !== sanitizeHtml(html)) return null;
+
   return (
-    <>
-      <HandoutStatus handout={handout} />
-      <HandoutControls />
-    </>
+    <Row wraps>
+      <View style={styles.status}>
+        <HandoutStatus handout={handout} />
+      </View>
+      <View style={[commonStyles.grow, commonStyles.shrink]}>
+        <HandoutControls />
+      </View>
+    </Row>
   );
 }

@@ -15,7 +15,9 @@ export function LicencesScreen({ navigation }: RootScreenProps<'Licences'>): Rea
           <Section key={sectionTitle} title={sectionTitle}>
             {notices.map(({ title, text }) => (
               <Card key={title} style={styles.card}>
-                <Text variant="label">{title}</Text>
+                <Text role="heading" variant="label">
+                  {title}
+                </Text>
                 <Text selectable color="textMuted">
                   {text}
                 </Text>

@@ -1,5 +1,6 @@
-import { Pane, SafeArea, useWindowLayout } from '@tableside/ui/layout';
+import { useIsFocused } from '@react-navigation/native';
 import { SearchField } from '@tableside/ui/forms';
+import { Pane, SafeArea, useBackHandler, useWindowLayout } from '@tableside/ui/layout';
 import { commonStyles, EmptyState, LoadingState } from '@tableside/ui/primitives';
 import { createStyleHook, SCREEN_PADDING } from '@tableside/ui/theme';
 import { useMemo, useState, type ReactNode } from 'react';
@@ -12,31 +13,32 @@ import { SearchResults } from './browser/SearchResults.tsx';
 import { EntryPane } from './detail/EntryPane.tsx';
 import { useEntries, usePinnedIds, useSendEntry } from './entryHooks.ts';
 
-const LIST_PANE_SHARE = 0.42;
-const MIN_CARD_WIDTH = 150;
-const PREFERRED_CARD_WIDTH = 200;
+const LIST_PANE_RATIO = 0.42;
 
 const useStyles = createStyleHook(({ colors }) => ({
   panes: { flex: 1, flexDirection: 'row' },
   search: { paddingHorizontal: SCREEN_PADDING, paddingBottom: 8 },
+  headerSearch: { width: '58%' },
   results: { backgroundColor: colors.background },
 }));
 
-function getColumnCount(listWidth: number, fontScale: number): number {
-  const maxCount = Math.floor(listWidth / (MIN_CARD_WIDTH * fontScale));
-  return Math.max(1, Math.min(maxCount, Math.round(listWidth / PREFERRED_CARD_WIDTH)));
+function BackActionHandler({ onBack }: { onBack: () => void }): null {
+  useBackHandler(onBack);
+  return null;
 }
 
 export function ToolkitScreen(): ReactNode {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const campaign = useActiveCampaign();
-  const { isWide } = useWindowLayout();
-  const { width, fontScale } = useWindowDimensions();
-  const listWidth = isWide ? width * LIST_PANE_SHARE : width;
+  const { isWide, isShort } = useWindowLayout();
+  const { width } = useWindowDimensions();
+  const listWidth = isWide ? width * LIST_PANE_RATIO : width;
   const [query, setQuery] = useState('');
   const [openedId, setOpenedId] = useState<string>();
   const isSearching = query.trim() !== '';
+  const isFocused = useIsFocused();
+  const clearQuery = (): void => setQuery('');
 
   const entries = useEntries();
   const pinnedIds = usePinnedIds();
@@ -57,6 +59,16 @@ export function ToolkitScreen(): ReactNode {
   }
   const listProps = { selectedId, onOpen: openEntry, onSend: useSendEntry(openEntry) };
 
+  const searchField = (
+    <View style={isShort ? styles.headerSearch : styles.search}>
+      <SearchField
+        label={`Search rules, monsters, ${hasSpells ? 'spells' : 'gear'}, notes`}
+        query={query}
+        onChangeQuery={setQuery}
+      />
+    </View>
+  );
+
   // The browser stays mounted under the results, which keeps its segment, filters and position.
   const lists = entries && pinnedEntries && (
     <View style={commonStyles.fill}>
@@ -64,18 +76,14 @@ export function ToolkitScreen(): ReactNode {
         <EntryBrowser
           entries={entries}
           pinnedEntries={pinnedEntries}
-          columnCount={getColumnCount(listWidth, fontScale)}
+          width={listWidth}
           {...listProps}
         />
       </View>
       {isSearching && (
         <View style={[StyleSheet.absoluteFill, styles.results]}>
-          <SearchResults
-            entries={entries}
-            query={query}
-            onClear={() => setQuery('')}
-            {...listProps}
-          />
+          {isFocused && <BackActionHandler onBack={clearQuery} />}
+          <SearchResults entries={entries} query={query} onClear={clearQuery} {...listProps} />
         </View>
       )}
     </View>
@@ -85,14 +93,17 @@ export function ToolkitScreen(): ReactNode {
     <SafeArea>
       <View style={styles.panes}>
         <View style={isWide ? { width: listWidth } : commonStyles.fill}>
-          <Pane title="Toolkit" subtitle={campaign.name} actions={<AssistantButton />}>
-            <View style={styles.search}>
-              <SearchField
-                label={`Search rules, monsters, ${hasSpells ? 'spells' : 'gear'}, notes`}
-                query={query}
-                onChangeQuery={setQuery}
-              />
-            </View>
+          <Pane
+            title="Toolkit"
+            subtitle={isShort ? undefined : campaign.name}
+            actions={
+              <>
+                {isShort && searchField}
+                <AssistantButton />
+              </>
+            }
+          >
+            {!isShort && searchField}
             {lists ?? <LoadingState />}
           </Pane>
         </View>

@@ -1,9 +1,11 @@
+import type { GameSystemId } from '@tableside/core/gameSystems';
+import type { TextLink } from '@tableside/core/richText';
 import {
   findPackGenerator,
   listPackConditions,
   listPackEntries,
+  listTextLinks,
   type ConditionRules,
-  type EntryKind,
   type EntrySummary,
   type Generator,
   type RecordGeneratorKey,
@@ -17,11 +19,16 @@ export function useConditions(): ConditionRules[] | undefined {
   );
 }
 
-/** Lists the active system's bundled entries of `kind`, or of every kind if it is omitted. */
-export function usePackEntries(kind?: EntryKind): EntrySummary[] | undefined {
+export function usePackEntries(): EntrySummary[] | undefined {
   const { system } = useWorkspace();
-  return useTopicQuery(['contentPack', system, 'entries', kind], ({ contentPacks }) =>
-    listPackEntries(contentPacks[system], kind),
+  return useTopicQuery(['contentPack', system, 'entries'], ({ contentPacks }) =>
+    listPackEntries(contentPacks[system]),
+  );
+}
+
+export function useTextLinks(system: GameSystemId): TextLink[] | undefined {
+  return useTopicQuery(['contentPack', system, 'textLinks'], ({ contentPacks }) =>
+    listTextLinks(contentPacks[system]),
   );
 }
 

@@ -26,7 +26,7 @@ function ReferenceSheet({ entryId }: { entryId: string }): ReactNode {
       title={entry.name}
       subtitle={entry.summary}
       leading={<EntryBadge icon={entry.icon} />}
-      footer={<EntryFooter entryId={entry.id} handout={createEntryHandout(entry)} />}
+      footer={<EntryFooter entry={entry} handout={createEntryHandout(entry)} />}
       onClose={() => store.setState({ referenceId: null })}
     >
       <DocumentBody entry={entry} onOpenLink={openReference} />

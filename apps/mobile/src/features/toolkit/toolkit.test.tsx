@@ -3,9 +3,11 @@ import { addLoot, createLootDrafts } from '@tableside/core/loot';
 import { addNpc } from '@tableside/core/npcs';
 import { parseTableText, saveCustomTable } from '@tableside/core/toolkit';
 import { screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import {
   fillField,
   pressControl,
+  pressHardwareBack,
   renderApp,
   restartApp,
   rotateDevice,
@@ -66,6 +68,18 @@ test('a chosen table row is sent alone, as text', async () => {
   expect((await waitForHandout(display)).html).toBe('<p>&lt;b&gt;Rain&lt;/b&gt;</p>');
 });
 
+test('a row that has not been sent is not reported as shown', async () => {
+  await renderToolkit();
+  await openCustomTable();
+  await pressControl('1–3: <b>Rain</b>');
+  await pressControl('Send to display');
+  await findButton('Close handout');
+
+  await pressControl('4: Sun');
+
+  await waitFor(() => expect(screen.queryByText(/^Shows when a display connects/)).toBeNull());
+});
+
 test('rolling a table selects a row', async () => {
   await renderToolkit();
   await openCustomTable();
@@ -75,12 +89,15 @@ test('rolling a table selects a row', async () => {
   expect(await screen.findByRole('button', { name: /Rain|Sun/, selected: true })).toBeOnTheScreen();
 });
 
-test('dice in a spell roll on tap', async () => {
+test.each([
+  ['in the text', 'Roll Fireball 8d6'],
+  ['on their chip', '8d6'],
+])('the dice of a spell roll on a tap %s', async (_description, controlName) => {
   await renderToolkit();
   await fillField(SEARCH_LABEL, 'firebal');
   await pressControl(/^Fireball/);
 
-  await pressControl('Roll Fireball 8d6');
+  await pressControl(controlName);
 
   expect(await findButton('Show players')).toBeOnTheScreen();
 });
@@ -120,6 +137,15 @@ test.each([
   expect(await findButton(expected)).toBeOnTheScreen();
 });
 
+test('leaving a search returns to the pins', async () => {
+  await renderToolkit();
+  await fillField(SEARCH_LABEL, 'zircon');
+
+  await (Platform.OS === 'android' ? pressHardwareBack() : pressControl('Clear search'));
+
+  expect(await findButton('Cover')).toBeOnTheScreen();
+});
+
 test.each(['Bestiary', 'Encounters'])('the %s card opens its screen', async (name) => {
   await renderToolkit();
 
@@ -145,9 +171,8 @@ test('a default pin can be removed', async () => {
   await pressControl('Cover');
 
   await pressControl('Unpin');
-  await findButton('Pin');
 
-  expect(screen.queryByRole('button', { name: 'Cover' })).toBeNull();
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Cover' })).toBeNull());
 });
 
 test('pasted lines become a table', async () => {

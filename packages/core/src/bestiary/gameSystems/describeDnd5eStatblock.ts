@@ -8,13 +8,19 @@ import {
   type Dnd5eStatblock,
 } from '../../gameSystems/index.ts';
 import {
+  removeBrackets,
   splitRollRuns,
   type RichTextBlock,
   type Stat,
   type TextRun,
 } from '../../richText/index.ts';
 import { capitalizeText, formatCount } from '../../text/index.ts';
-import { createCheckRoll, describeProperties, splitAtPattern } from './statblockParts.ts';
+import {
+  createCheckRoll,
+  describeProperties,
+  punctuateName,
+  splitAtPattern,
+} from './statblockParts.ts';
 
 // Matches a sub-heading at the start of a line ("Fire Breath."), or a label in an attack.
 const ITALIC_PATTERN =
@@ -37,14 +43,10 @@ function createAttackRoll(feature: Dnd5eFeature, label: string): RollRequest | u
 
 function describeFeature(feature: Dnd5eFeature): RichTextBlock[] {
   const label = feature.name.replace(/ \(.*/, '');
-  const nameRuns = splitAtPattern(
-    feature.name.replace(/[^.!?:]$/, '$&.'),
-    RECHARGE_PATTERN,
-    (text) => ({
-      text,
-      roll: { label: feature.name, expression: '1d6' },
-    }),
-  ).map((run) => ({ ...run, isBold: true }));
+  const nameRuns = splitAtPattern(punctuateName(feature.name), RECHARGE_PATTERN, (text) => ({
+    text,
+    roll: { label, expression: '1d6', caption: `for ${removeBrackets(text)}` },
+  })).map((run) => ({ ...run, isBold: true }));
 
   const [firstLine = [], ...otherLines] = feature.text
     .split(/\s*\n\s*/)

@@ -15,6 +15,7 @@ import {
 import {
   createCheckRoll,
   describeProperties,
+  punctuateName,
   splitAtPattern,
   type Property,
 } from './statblockParts.ts';
@@ -100,7 +101,7 @@ export function describePirateBorgStatblock(statblock: PirateBorgStatblock): Ric
     blocks.push(...describeProperties([describeAction(action)]));
   }
   for (const { name, text } of specialRules) {
-    const nameRun = { text: `${name.replace(/[^.!?:]$/, '$&.')} `, isBold: true };
+    const nameRun = { text: `${punctuateName(name)} `, isBold: true };
     blocks.push({ kind: 'paragraph', runs: [nameRun, ...describeRuleText(text, name)] });
   }
   if (description !== '') {

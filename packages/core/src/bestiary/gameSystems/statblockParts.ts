@@ -5,6 +5,11 @@ export function createCheckRoll(label: string, modifier: number): RollRequest {
   return { label, expression: `1d20 ${formatModifier(modifier)}` };
 }
 
+/** Ends the run-in heading `name` with a full stop, unless it has other punctuation. */
+export function punctuateName(name: string): string {
+  return name.replace(/[^.!?:]$/, '$&.');
+}
+
 /** Splits `text` at `pattern`, which has one capturing group, and styles the captured parts. */
 export function splitAtPattern(
   text: string,

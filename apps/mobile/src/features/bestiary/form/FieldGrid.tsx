@@ -1,4 +1,3 @@
-import { Text } from '@tableside/ui/primitives';
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -7,7 +6,6 @@ const MIN_CELL_WIDTH = 88;
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
   cell: { flexBasis: '30%', flexGrow: 1 },
-  heading: { paddingTop: 8 },
 });
 
 /** Puts up to three fields side by side. */
@@ -19,13 +17,5 @@ export function FieldGrid({ children }: { children: ReactNode }): ReactNode {
         <View style={[styles.cell, { minWidth }]}>{field}</View>
       ))}
     </View>
-  );
-}
-
-export function FormHeading({ title }: { title: string }): ReactNode {
-  return (
-    <Text role="heading" variant="overline" color="accent" style={styles.heading}>
-      {title}
-    </Text>
   );
 }

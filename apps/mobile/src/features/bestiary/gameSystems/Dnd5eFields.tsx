@@ -13,7 +13,8 @@ import { FormChoiceField, FormNumberField, FormTextField } from '@tableside/ui/f
 import { useEffect, type ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { EntryListField } from '../form/EntryListField.tsx';
-import { FieldGrid, FormHeading } from '../form/FieldGrid.tsx';
+import { FieldGrid } from '../form/FieldGrid.tsx';
+import { FormHeading } from '../form/FormHeading.tsx';
 
 const SIZE_OPTIONS = DND5E_SIZES.map((size) => ({ value: size, label: size }));
 

@@ -9,7 +9,8 @@ import { FormChoiceField, FormNumberField, FormTextField, SwitchRow } from '@tab
 import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { EntryListField } from '../form/EntryListField.tsx';
-import { FieldGrid, FormHeading } from '../form/FieldGrid.tsx';
+import { FieldGrid } from '../form/FieldGrid.tsx';
+import { FormHeading } from '../form/FormHeading.tsx';
 
 const THREAT_OPTIONS = PIRATE_BORG_THREAT_BANDS.map((band) => ({ value: band, label: band }));
 const ARMOR_OPTIONS = ARMOR_TIERS.map((tier) => ({ value: tier, label: formatArmorTier(tier) }));

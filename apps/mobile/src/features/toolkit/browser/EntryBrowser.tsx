@@ -5,6 +5,7 @@ import {
   type EntrySummary,
   type Facets,
 } from '@tableside/core/toolkit';
+import { useWindowLayout } from '@tableside/ui/layout';
 import {
   Button,
   Column,
@@ -16,12 +17,12 @@ import {
 } from '@tableside/ui/primitives';
 import { SCREEN_PADDING } from '@tableside/ui/theme';
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ItemList } from '../../../components/ItemList.tsx';
 import { FilterChip } from '../../bestiary/FilterChip.tsx';
 import { NewTableChip } from '../customTables/CustomTableButtons.tsx';
 import { EntryCard, EntryRow, type EntryListProps } from './EntryCard.tsx';
-import { arrangeGridRows, type GridRow } from './gridRows.ts';
+import { arrangeGridRows, getColumnCount, type CellKind, type GridRow } from './gridRows.ts';
 import { Shortcuts } from './Shortcuts.tsx';
 
 const SEGMENTS = [
@@ -38,42 +39,48 @@ const styles = StyleSheet.create({
   // The bar scrolls to the edges of the screen and brings its own bottom padding.
   segmentBar: { marginHorizontal: -SCREEN_PADDING, marginBottom: -12 },
   filters: { rowGap: 0 },
-  cards: { flexDirection: 'row', gap: 6 },
+  cells: { flexDirection: 'row', gap: 6 },
 });
 
 interface EntryBrowserProps extends EntryListProps {
   entries: readonly EntrySummary[];
   pinnedEntries: readonly EntrySummary[];
+  width: number;
+}
+
+interface CellRowProps extends EntryListProps {
+  row: GridRow;
+  cellKind: CellKind;
   columnCount: number;
 }
 
-function CardRow({
-  row,
-  columnCount,
-  ...listProps
-}: EntryListProps & { row: GridRow; columnCount: number }): ReactNode {
-  const cards = (
-    <View style={styles.cards}>
-      {Array.from({ length: columnCount }, (_, index) => {
-        const entry = row.entries[index];
-        if (entry === undefined) return <View key={index} style={commonStyles.fill} />;
-        return <EntryCard key={entry.id} entry={entry} {...listProps} />;
-      })}
+function CellRow({ row, cellKind, columnCount, ...listProps }: CellRowProps): ReactNode {
+  const Cell = cellKind === 'card' ? EntryCard : EntryRow;
+  const cells = (
+    <View style={styles.cells}>
+      {Array.from({ length: columnCount }, (_, index) => row.entries[index]).map((entry, index) => (
+        <View key={entry?.id ?? index} style={commonStyles.fill}>
+          {entry && <Cell entry={entry} {...listProps} />}
+        </View>
+      ))}
     </View>
   );
-  return row.heading === undefined ? cards : <Section title={row.heading}>{cards}</Section>;
+  return row.heading === undefined ? cells : <Section title={row.heading}>{cells}</Section>;
 }
 
 /** The shortcuts, segments and filters scroll away with the entries. */
 export function EntryBrowser({
   entries,
   pinnedEntries,
-  columnCount,
+  width,
   ...listProps
 }: EntryBrowserProps): ReactNode {
   const [segment, setSegment] = useState<Segment>(SEGMENTS[0]);
   const [selection, setSelection] = useState<Facets>({});
+  const { isShort } = useWindowLayout();
   const isPinned = segment.label === 'Pinned';
+  const cellKind = segment.hasCards && !isShort ? 'card' : 'row';
+  const columnCount = getColumnCount(cellKind, width, useWindowDimensions().fontScale);
 
   const segmentOptions = useMemo(() => {
     const labels = new Set(['Pinned', ...entries.map(({ kind }) => ENTRY_CATEGORIES[kind])]);
@@ -91,7 +98,7 @@ export function EntryBrowser({
     return {
       facets: isPinned ? {} : collectFacets(candidates),
       matchCount: matches.length,
-      rows: arrangeGridRows(matches, segment.hasCards ? columnCount : 1, (entry) =>
+      rows: arrangeGridRows(matches, columnCount, (entry) =>
         isPinned ? undefined : entry.facets.Topic?.[0],
       ),
     };
@@ -144,13 +151,9 @@ export function EntryBrowser({
     <ItemList
       items={rows}
       header={header}
-      renderItem={(row) =>
-        segment.hasCards ? (
-          <CardRow row={row} columnCount={columnCount} {...listProps} />
-        ) : (
-          row.entries.map((entry) => <EntryRow key={entry.id} entry={entry} {...listProps} />)
-        )
-      }
+      renderItem={(row) => (
+        <CellRow row={row} cellKind={cellKind} columnCount={columnCount} {...listProps} />
+      )}
     />
   );
 }

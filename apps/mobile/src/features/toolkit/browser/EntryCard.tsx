@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { EntryBadge } from '../EntryBadge.tsx';
 
 const useStyles = createStyleHook(({ colors, borderRadius }) => ({
-  card: { flex: 1, borderRadius, backgroundColor: colors.surface },
+  card: { flexGrow: 1, borderRadius, backgroundColor: colors.surface },
   selected: { backgroundColor: colors.activeSurface },
   content: { flexGrow: 1, padding: 12 },
   name: { marginTop: 10 },
@@ -24,7 +24,7 @@ export interface EntryListProps {
 
 type EntryProps = EntryListProps & { entry: EntrySummary };
 
-function SendIcon({ entry: { id, kind, name }, onSend }: EntryProps): ReactNode {
+function SendButton({ entry: { id, kind, name }, onSend }: EntryProps): ReactNode {
   const styles = useStyles();
   const isRolled = kind === 'table' || kind === 'generator';
   return (
@@ -61,7 +61,7 @@ export function EntryCard(props: EntryProps): ReactNode {
         </Text>
       </Touchable>
       <View style={styles.corner}>
-        <SendIcon {...props} />
+        <SendButton {...props} />
       </View>
     </View>
   );
@@ -74,7 +74,7 @@ export function EntryRow(props: EntryProps): ReactNode {
       title={name}
       subtitle={summary}
       leading={<EntryBadge icon={icon} />}
-      actions={<SendIcon {...props} />}
+      actions={<SendButton {...props} />}
       isSelected={id === props.selectedId}
       onPress={() => props.onOpen(id)}
     />

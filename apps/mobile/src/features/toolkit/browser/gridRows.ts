@@ -1,5 +1,18 @@
 import type { EntrySummary } from '@tableside/core/toolkit';
 
+const CELL_WIDTHS = {
+  card: { min: 150, preferred: 200 },
+  row: { min: 280, preferred: 400 },
+};
+
+export type CellKind = keyof typeof CELL_WIDTHS;
+
+export function getColumnCount(cellKind: CellKind, listWidth: number, fontScale: number): number {
+  const { min, preferred } = CELL_WIDTHS[cellKind];
+  const maxCount = Math.floor(listWidth / (min * fontScale));
+  return Math.max(1, Math.min(maxCount, Math.round(listWidth / preferred)));
+}
+
 /** One row of the browser. `heading` is set on the first row of a section. */
 export interface GridRow {
   id: string;

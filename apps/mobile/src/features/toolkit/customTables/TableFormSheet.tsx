@@ -11,11 +11,12 @@ import {
   type TableEntry,
 } from '@tableside/core/toolkit';
 import { FormTextField } from '@tableside/ui/forms';
+import { useToast, useWindowLayout } from '@tableside/ui/layout';
 import { Column, Notice, Text } from '@tableside/ui/primitives';
 import Dices from 'lucide-react-native/icons/dices';
 import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useWindowDimensions } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { FormSheet } from '../../../components/FormSheet.tsx';
 import { useActiveCampaign, useAppCore } from '../../../hooks/index.ts';
@@ -24,7 +25,7 @@ import { useToolkitStore } from '../toolkitContext.tsx';
 const PREVIEW_ROW_COUNT = 3;
 const PLACEHOLDER = '1-3 A lost pilgrim\n4-5 Fresh wolf tracks\n6 The dragon';
 const MAX_RESULTS_HEIGHT = 190;
-/** The window height that the rest of the sheet needs, so that the field's error stays in view. */
+/** The window height that the rest of the sheet needs. */
 const RESERVED_HEIGHT = 330;
 const MIN_RESULTS_HEIGHT = 60;
 
@@ -60,6 +61,8 @@ interface TableFormSheetProps {
 export function TableFormSheet({ entry, onSaved, onClose }: TableFormSheetProps): ReactNode {
   const { runCommand } = useAppCore();
   const campaignId = useActiveCampaign().id;
+  const { isShort } = useWindowLayout();
+  const showToast = useToast();
   const form = useForm({
     resolver: zodResolver(tableFormSchema),
     defaultValues: {
@@ -70,6 +73,12 @@ export function TableFormSheet({ entry, onSaved, onClose }: TableFormSheetProps)
   const { height: windowHeight } = useWindowDimensions();
   const height = clamp(windowHeight - RESERVED_HEIGHT, MIN_RESULTS_HEIGHT, MAX_RESULTS_HEIGHT);
   const previewText = useDeferredValue(form.watch('results'));
+
+  /** The error is below the field, where a short window or the keyboard hides it. */
+  function reportResultsError(): void {
+    const message = tableTextSchema.safeParse(form.getValues('results')).error?.issues[0]?.message;
+    if (message && (isShort || Keyboard.isVisible())) showToast({ message, isError: true });
+  }
 
   async function saveTable({
     name,
@@ -90,6 +99,7 @@ export function TableFormSheet({ entry, onSaved, onClose }: TableFormSheetProps)
       form={form}
       submitLabel="Save table"
       onSubmit={saveTable}
+      onInvalid={reportResultsError}
       onClose={onClose}
     >
       <FormTextField name="name" label="Name" autoCapitalize="sentences" />

@@ -1,10 +1,11 @@
-import { createLinkSplitter, type SplitLinkRuns, type TextLink } from '@tableside/core/richText';
-import type { DocumentEntry } from '@tableside/core/toolkit';
+import { createLinkSplitter, type SplitLinkRuns } from '@tableside/core/richText';
+import { getEntrySystemId, type DocumentEntry } from '@tableside/core/toolkit';
 import { DocumentTitle, Parchment, RichText, TaperedRule } from '@tableside/ui/richText';
 import { createStyleHook } from '@tableside/ui/theme';
 import { useMemo, type ReactNode } from 'react';
+import { useWorkspace } from '../../../hooks/index.ts';
 import { useRollDice } from '../../dice/useRollDice.ts';
-import { usePackEntries } from '../packHooks.ts';
+import { useTextLinks } from '../packHooks.ts';
 
 const useStyles = createStyleHook(({ borderRadius }) => ({
   page: { flexGrow: 1, gap: 8, padding: 16, borderRadius },
@@ -12,18 +13,17 @@ const useStyles = createStyleHook(({ borderRadius }) => ({
 
 /** Links conditions wherever they are named, and spells where the source sets them in italics. */
 function useLinkSplitter(ownEntryId: string): SplitLinkRuns {
-  const entries = usePackEntries();
+  const { system } = useWorkspace();
+  const allLinks = useTextLinks(getEntrySystemId(ownEntryId) ?? system);
   return useMemo(() => {
-    const links = (entries ?? []).flatMap(({ id, kind, name }): TextLink[] =>
-      (kind === 'spell' || kind === 'condition') && id !== ownEntryId ? [{ id, kind, name }] : [],
-    );
+    const links = (allLinks ?? []).filter(({ id }) => id !== ownEntryId);
     const splitConditions = createLinkSplitter(links.filter(({ kind }) => kind === 'condition'));
     return (run) => {
       const link =
         run.isItalic && links.find(({ name }) => name.toLowerCase() === run.text.toLowerCase());
       return link ? [{ ...run, link }] : splitConditions(run);
     };
-  }, [entries, ownEntryId]);
+  }, [allLinks, ownEntryId]);
 }
 
 interface DocumentBodyProps {

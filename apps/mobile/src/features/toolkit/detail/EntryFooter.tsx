@@ -1,28 +1,24 @@
 import type { DocumentHandout } from '@tableside/core/handouts';
-import { setPin } from '@tableside/core/toolkit';
+import { listHtmlRolls } from '@tableside/core/richText';
+import { setPin, type EntrySummary } from '@tableside/core/toolkit';
 import {
   Button,
   Column,
   commonStyles,
   IconButton,
   MaxFontScaleContext,
-  Row,
 } from '@tableside/ui/primitives';
 import Cast from 'lucide-react-native/icons/cast';
 import Dices from 'lucide-react-native/icons/dices';
 import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useMemo, type ReactNode } from 'react';
 import { useCommand, useWorkspace } from '../../../hooks/index.ts';
 import { MatchingHandoutControls } from '../../handouts/HandoutControls.tsx';
 import { useShowHandout } from '../../handouts/useShowHandout.ts';
 import { ShareHandoutButton } from '../../session/sharing/ShareHandoutButton.tsx';
+import { ACTION_BAR_MAX_FONT_SCALE, ActionBar, actionBarStyles } from '../ActionBar.tsx';
 import { usePinnedIds } from '../entryHooks.ts';
-
-const MAX_FONT_SCALE = 1.3;
-
-const styles = StyleSheet.create({ button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 8 } });
 
 function PinButton({ entryId }: { entryId: string }): ReactNode {
   const { system } = useWorkspace();
@@ -41,35 +37,38 @@ function PinButton({ entryId }: { entryId: string }): ReactNode {
 }
 
 interface EntryFooterProps {
-  entryId: string;
+  entry: EntrySummary;
   /** Null disables "Send to display". */
   handout: DocumentHandout | null;
   rollAction?: { label: string; onPress: () => void };
 }
 
-/** An entry's main actions, and the buttons of its handout for as long as that is shown. */
-export function EntryFooter({ entryId, handout, rollAction }: EntryFooterProps): ReactNode {
+/** An entry's rolls and main actions, and the buttons of `handout` while that is shown. */
+export function EntryFooter({ entry, handout, rollAction }: EntryFooterProps): ReactNode {
   const showHandout = useShowHandout();
+  // A generator has already rolled its dice.
+  const rollableHtml = entry.kind === 'generator' ? '' : (handout?.html ?? '');
+  const rolls = useMemo(() => listHtmlRolls(rollableHtml, entry.name), [rollableHtml, entry.name]);
 
   return (
-    <MaxFontScaleContext value={MAX_FONT_SCALE}>
-      <Column style={commonStyles.fill}>
-        {handout && <MatchingHandoutControls title={handout.title} />}
-        <Row gap={6}>
-          <PinButton entryId={entryId} />
+    <MaxFontScaleContext value={ACTION_BAR_MAX_FONT_SCALE}>
+      <Column gap={6} style={commonStyles.fill}>
+        {handout && <MatchingHandoutControls title={handout.title} html={handout.html} />}
+        <ActionBar rolls={rolls}>
+          <PinButton entryId={entry.id} />
           {handout && <ShareHandoutButton createHandout={() => handout} />}
           <Button
             label="Send to display"
             icon={Cast}
             variant={rollAction ? 'secondary' : 'primary'}
             disabled={handout === null}
-            style={styles.button}
+            style={actionBarStyles.button}
             onPress={() => handout && showHandout(handout)}
           />
           {rollAction && (
-            <Button {...rollAction} icon={Dices} variant="primary" style={styles.button} />
+            <Button {...rollAction} icon={Dices} variant="primary" style={actionBarStyles.button} />
           )}
-        </Row>
+        </ActionBar>
       </Column>
     </MaxFontScaleContext>
   );

@@ -16,7 +16,7 @@ function DocumentPane({ entry, onBack }: { entry: DocumentEntry; onBack?: () => 
     <Pane
       title={ENTRY_CATEGORIES[entry.kind]}
       subtitle={entry.facets.Topic?.join(', ')}
-      footer={<EntryFooter entryId={entry.id} handout={createEntryHandout(entry)} />}
+      footer={<EntryFooter entry={entry} handout={createEntryHandout(entry)} />}
       onBack={onBack}
     >
       <ScrollArea>

@@ -45,7 +45,7 @@ export function GeneratorPane({ entry, onBack }: GeneratorPaneProps): ReactNode 
       subtitle="Tap any part to reroll it"
       footer={
         <EntryFooter
-          entryId={entryId}
+          entry={entry}
           handout={createGeneratorHandout(entry, result)}
           rollAction={{
             label: 'Reroll all',

@@ -79,7 +79,9 @@ function SaveButton({
     if (savedResults.includes(result)) return;
     store.setState({ savedResults: [...savedResults, result] });
     addRecord().catch((error: unknown) => {
-      store.setState({ savedResults });
+      store.setState((state) => ({
+        savedResults: state.savedResults.filter((item) => item !== result),
+      }));
       handleError(error);
     });
   }

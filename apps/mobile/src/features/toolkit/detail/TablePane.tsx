@@ -8,10 +8,10 @@ import {
   type TableEntry,
   type TableRoll,
 } from '@tableside/core/toolkit';
-import { Pane } from '@tableside/ui/layout';
+import { Pane, useWindowLayout } from '@tableside/ui/layout';
 import { commonStyles, Entrance, Text, Touchable } from '@tableside/ui/primitives';
 import { Parchment, RichText } from '@tableside/ui/richText';
-import { createStyleHook, SCREEN_PADDING } from '@tableside/ui/theme';
+import { createStyleHook, MIN_TOUCH_SIZE, SCREEN_PADDING } from '@tableside/ui/theme';
 import { useMemo, type ReactNode } from 'react';
 import { AccessibilityInfo, ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -25,16 +25,14 @@ import { EntryFooter } from './EntryFooter.tsx';
 const PROMPT_HTML = '<p><i>Roll, or tap a row to choose it.</i></p>';
 
 const useStyles = createStyleHook(({ colors, borderRadius }) => ({
-  resultCard: {
-    maxHeight: '45%',
-    marginHorizontal: SCREEN_PADDING,
-    marginBottom: 10,
-    borderRadius,
-  },
+  columns: { flex: 1, flexDirection: 'row' },
+  topCard: { maxHeight: '45%', marginHorizontal: SCREEN_PADDING, marginBottom: 10, borderRadius },
+  sideCard: { width: '42%', marginLeft: SCREEN_PADDING, borderRadius },
+  resultContent: { flexGrow: 1, justifyContent: 'center' },
   result: { minHeight: 116, flexDirection: 'row', alignItems: 'center', gap: 12, padding: 14 },
   total: { minWidth: 52, fontSize: 36 },
   row: {
-    minHeight: 44,
+    minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
@@ -50,12 +48,13 @@ const useStyles = createStyleHook(({ colors, borderRadius }) => ({
 
 function ResultCard({ entry, roll }: { entry: TableEntry; roll: TableRoll | null }): ReactNode {
   const styles = useStyles();
+  const { isShort } = useWindowLayout();
   const rollDice = useRollDice();
   const html = roll ? createTableHandout(entry, roll).html : PROMPT_HTML;
 
   return (
-    <Parchment style={styles.resultCard}>
-      <ScrollView alwaysBounceVertical={false}>
+    <Parchment style={isShort ? styles.sideCard : styles.topCard}>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.resultContent}>
         <Entrance key={roll?.total} effect="fade" style={styles.result}>
           <Text
             isCentered
@@ -83,6 +82,7 @@ export function TablePane({
   onBack?: () => void;
 }): ReactNode {
   const styles = useStyles();
+  const { isShort } = useWindowLayout();
   const { random } = useServices();
   const { tableTotals, setTableTotal } = useStore(useToolkitStore());
   const { id: entryId, content: table } = entry;
@@ -103,31 +103,33 @@ export function TablePane({
       subtitle={entry.summary}
       footer={
         <EntryFooter
-          entryId={entryId}
+          entry={entry}
           handout={roll && createTableHandout(entry, roll)}
           rollAction={{ label: `Roll ${table.dice}`, onPress: rollTable }}
         />
       }
       onBack={onBack}
     >
-      <ResultCard entry={entry} roll={roll} />
-      <ItemList
-        items={rows}
-        header={isCustom ? <CustomTableButtons entry={entry} onDeleted={onBack} /> : undefined}
-        renderItem={(row) => (
-          <Touchable
-            aria-label={`${formatRowRange(row)}: ${row.text}`}
-            aria-selected={row.min === roll?.row.min}
-            style={[styles.row, row.min === roll?.row.min && styles.selectedRow]}
-            onPress={() => setTableTotal(entryId, row.min)}
-          >
-            <Text isCentered variant="control" color="accent" style={styles.range}>
-              {formatRowRange(row)}
-            </Text>
-            <Text style={commonStyles.fill}>{row.text}</Text>
-          </Touchable>
-        )}
-      />
+      <View style={isShort ? styles.columns : commonStyles.fill}>
+        <ResultCard entry={entry} roll={roll} />
+        <ItemList
+          items={rows}
+          header={isCustom ? <CustomTableButtons entry={entry} onDeleted={onBack} /> : undefined}
+          renderItem={(row) => (
+            <Touchable
+              aria-label={`${formatRowRange(row)}: ${row.text}`}
+              aria-selected={row.min === roll?.row.min}
+              style={[styles.row, row.min === roll?.row.min && styles.selectedRow]}
+              onPress={() => setTableTotal(entryId, row.min)}
+            >
+              <Text isCentered variant="control" color="accent" style={styles.range}>
+                {formatRowRange(row)}
+              </Text>
+              <Text style={commonStyles.fill}>{row.text}</Text>
+            </Touchable>
+          )}
+        />
+      </View>
     </Pane>
   );
 }

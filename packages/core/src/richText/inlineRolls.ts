@@ -1,0 +1,28 @@
+import type { RollRequest } from '../dice/index.ts';
+import { splitBlockRuns, type RichTextBlock, type TextRun } from './blocks.ts';
+import { parseRichText } from './parseRichText.ts';
+import { removeBrackets, splitRollRuns } from './rollRuns.ts';
+
+export interface InlineRoll {
+  /** The roll as the document prints it: "+4", "2d6 + 3" or "DR12". */
+  text: string;
+  roll: RollRequest;
+}
+
+function listBlockRuns(block: RichTextBlock): TextRun[] {
+  if (block.kind === 'stats') return [];
+  return block.kind === 'table' ? block.rows.flatMap(({ cells }) => cells.flat()) : block.runs;
+}
+
+/** Lists the distinct rolls in the text of `blocks`, in reading order. */
+export function listInlineRolls(blocks: readonly RichTextBlock[]): InlineRoll[] {
+  const rolls = blocks
+    .flatMap(listBlockRuns)
+    .flatMap(({ text, roll }) => (roll ? { text: removeBrackets(text), roll } : []));
+  return [...new Map(rolls.map((item) => [`${item.roll.label} ${item.text}`, item])).values()];
+}
+
+/** Lists the distinct dice expressions in `html` as rolls with `label`. */
+export function listHtmlRolls(html: string, label: string): InlineRoll[] {
+  return listInlineRolls(splitBlockRuns(parseRichText(html), (run) => splitRollRuns(run, label)));
+}
