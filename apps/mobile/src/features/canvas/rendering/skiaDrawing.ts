@@ -23,6 +23,8 @@ import {
 } from '@tableside/core/drawing';
 import { Platform } from 'react-native';
 
+const IS_WEB = Platform.OS === 'web';
+
 /** Creates a surface in main memory. Repeated GPU surfaces would destroy the desktop's WebGL context. */
 export function createSurface({ width, height }: Size): SkSurface {
   const surface = Skia.Surface.Make(width, height);
@@ -35,7 +37,7 @@ export function createSurface({ width, height }: Size): SkSurface {
  * only hide their size from the garbage collector.
  */
 export function releaseSurface(surface: SkSurface): void {
-  if (Platform.OS === 'web') surface.dispose();
+  if (IS_WEB) surface.dispose();
 }
 
 /** Returns the image that `draw` paints on a temporary surface. The caller disposes of it. */
