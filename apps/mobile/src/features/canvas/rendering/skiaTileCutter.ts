@@ -10,7 +10,7 @@ import {
 } from '@shopify/react-native-skia';
 import type { TileCutter, TileImage, TilePlan } from '@tableside/core/canvas';
 import { FOG_COLOR, listCorners, TILE_EDGE_PX } from '@tableside/core/drawing';
-import { systemClock, type FileStore } from '@tableside/core/services';
+import { hasTransparentPixel, systemClock, type FileStore } from '@tableside/core/services';
 import { withMapBitmaps, type MapBitmap } from './mapBitmaps.ts';
 import { applyView, createPath, drawFramedImage, renderImage } from './skiaDrawing.ts';
 
@@ -20,10 +20,6 @@ const JPEG_QUALITY = 85;
 const FIRST_TIME_SLICE_MS = 70;
 /** Further cutting yields after this long, so that Blank and touches wait for one more tile at most. */
 const TIME_SLICE_MS = 14;
-const BYTES_PER_PIXEL = 4;
-const ALPHA_OFFSET = 3;
-/** Allows for rounding errors when an opaque image is resampled. */
-const MIN_OPAQUE_ALPHA = 250;
 
 function drawTile(
   canvas: SkCanvas,
@@ -50,10 +46,7 @@ function drawTile(
 function isOpaque(tile: SkImage): boolean {
   const pixelFormat = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Premul };
   const pixels = tile.readPixels(0, 0, { ...TILE_SIZE, ...pixelFormat }) ?? [];
-  for (let index = ALPHA_OFFSET; index < pixels.length; index += BYTES_PER_PIXEL) {
-    if ((pixels[index] ?? 0) < MIN_OPAQUE_ALPHA) return false;
-  }
-  return true;
+  return !hasTransparentPixel(pixels);
 }
 
 export function createSkiaTileCutter(fileStore: FileStore): TileCutter {
