@@ -29,6 +29,15 @@ test('the picker copies the file itself only on iOS', async () => {
   expect(getDocumentAsync.mock.lastCall[0].copyToCacheDirectory).toBe(Platform.OS === 'ios');
 });
 
+test('pickDocuments accepts a name that resembles a malformed URL', async () => {
+  const { uri } = writeCacheFile('copy.png', [1]);
+  getDocumentAsync.mockResolvedValue({ assets: [{ uri, name: 'Cave: 50%.png' }] });
+
+  const [file] = await documentPicker.pickDocuments({ allowsMultiple: false });
+
+  expect(file.name).toBe('Cave: 50%.png');
+});
+
 test('allowsMultiple enables multiple selection', async () => {
   await documentPicker.pickDocuments({ allowsMultiple: true });
 

@@ -38,7 +38,8 @@ export async function copyExternalFile(
   name: string,
   mimeType: string | null,
 ): Promise<ExternalFile> {
-  const copiedFile = createTemporaryFile(Paths.extname(name));
+  // Paths.extname() parses a name that contains a colon as a URL, and can throw.
+  const copiedFile = createTemporaryFile(/\.\w+$/.exec(name)?.[0] ?? '');
   await new File(uri).copy(copiedFile);
   return createExternalFile(copiedFile.uri, name, mimeType);
 }
