@@ -1,6 +1,7 @@
 import { addTestCharacter, addTestMonsters, recordPlayerMessages } from '@tableside/test';
 import { expect, test } from 'vitest';
 import { DAY_MS } from '../entitlement/index.ts';
+import { DEFAULT_DND5E_HIT } from '../gameSystems/index.ts';
 import { getCharacter } from '../party/index.ts';
 import {
   addCombatants,
@@ -54,7 +55,7 @@ async function openWoundedFight() {
 async function dealAreaDamage() {
   const fight = await openFight(Array(5).fill(createTemplate('Orc', { hp: 50 })));
   const combatantIds = fight.listIds('Orc');
-  const hit = { type: 'fire', save: 'saved', defenseOverride: null };
+  const hit = { ...DEFAULT_DND5E_HIT, save: 'saved' };
   const hits = { [combatantIds[3]]: hit, [combatantIds[4]]: hit };
   await fight.runCommand(applyDamage, { combatantIds, amount: 27, hits });
   return { ...fight, listHp: () => fight.getCombat().combatants.map(({ hp }) => hp) };

@@ -12,6 +12,7 @@ export * from './hitPoints.ts';
 export { createPlayerCombat } from './playerCombat.ts';
 export * from './rollResults.ts';
 export { MAX_COMBATANT_COUNT, type Addition } from './rules/adding.ts';
+export { listLastingConditions } from './rules/characterState.ts';
 export { formatCondition, MAX_ROUND_COUNT, type Duration } from './rules/conditions.ts';
 export { MAX_AMOUNT, predictHp } from './rules/damage.ts';
 export { initiativeSchema, rollInitiative } from './rules/order.ts';

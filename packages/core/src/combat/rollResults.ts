@@ -1,6 +1,6 @@
 import type { ChangeBus } from '../commands/index.ts';
 import type { RollLog, RollResult } from '../dice/index.ts';
-import type { CombatRoll } from './combat.ts';
+import { findCombatant, formatCombatantName, type Combat, type CombatRoll } from './combat.ts';
 
 /**
  * Converts a roll for the dice history, or returns null if the app rolled no dice for it. `label`
@@ -13,12 +13,18 @@ export function createRollResult({ title, parts }: CombatRoll): RollResult | nul
   return rolledParts.length > 0 ? { label: title, parts: rolledParts } : null;
 }
 
-/** Adds the dice of each combat action to `rollLog`. */
+function listRollResults(combat: Combat): RollResult[] {
+  return combat.rolls.flatMap((roll) => {
+    const result = createRollResult(roll);
+    const combatant = findCombatant(combat, roll.combatantId);
+    return result && combatant ? { ...result, combatantName: formatCombatantName(combatant) } : [];
+  });
+}
+
+/** Adds the dice of each combat action to `rollLog`. Undo and Redo write no `fight`. */
 export function logCombatRolls(changeBus: ChangeBus, rollLog: RollLog): void {
-  changeBus.subscribe((_topics, { combatRolls = [] }) => {
-    for (const result of combatRolls.map(createRollResult)) {
-      if (result) rollLog.addRoll(result);
-    }
+  changeBus.subscribe((_topics, { fight }) => {
+    for (const result of fight ? listRollResults(fight.combat) : []) rollLog.addRoll(result);
     return Promise.resolve();
   });
 }

@@ -8,11 +8,6 @@ export interface CombatSummary {
   defeatedEnemies: Combatant[];
 }
 
-/** Lists the conditions that outlast the fight: all but those that end within a round. */
-export function listLastingConditions({ conditions }: Combatant): string[] {
-  return conditions.filter(({ expiry }) => !expiry || expiry.turnCount > 1).map(({ name }) => name);
-}
-
 export function summarizeCombat({ round, combatants }: Combat): CombatSummary {
   const characters = combatants.filter(({ refType }) => refType === 'pc');
   const enemies = combatants.filter((row) => row.side === 'enemies' && isCreature(row));

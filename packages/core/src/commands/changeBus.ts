@@ -1,4 +1,4 @@
-import type { Combat, CombatRoll } from '../combat/index.ts';
+import type { Combat } from '../combat/index.ts';
 import type { ErrorReporter, Unsubscribe } from '../services/index.ts';
 
 /** Names a group of tables. A query key starts with the topic that invalidates it. */
@@ -28,7 +28,6 @@ export type ChangeTopic =
 /** Records that a command has committed, which a listener can use in place of reading them. */
 export interface WrittenRecords {
   fight?: { campaignId: string; combat: Combat };
-  combatRolls?: readonly CombatRoll[];
 }
 
 export type ChangeListener = (

@@ -1,6 +1,6 @@
 import { UserFacingError } from '../errors/index.ts';
 import type { DiceExpression, KeepRule } from './diceExpression.ts';
-import { tokenize, type Token } from './tokenize.ts';
+import { tokenizeExpression, type Token } from './tokenize.ts';
 
 export const MAX_DICE_EXPRESSION_LENGTH = 200;
 const MAX_DIE_COUNT = 1000;
@@ -85,7 +85,7 @@ export function parseDiceExpression(text: string): DiceExpression {
   if (text.length > MAX_DICE_EXPRESSION_LENGTH) {
     throw new UserFacingError(`Use ${MAX_DICE_EXPRESSION_LENGTH} characters or fewer.`);
   }
-  const tokens = tokenize(text.replace(ADVANTAGE_PATTERN, ' '));
+  const tokens = tokenizeExpression(text.replace(ADVANTAGE_PATTERN, ' '));
   if (tokens.length === 0) throw new UserFacingError('Enter a roll, such as 2d6 + 3.');
 
   const expression = parseSum(tokens);

@@ -18,14 +18,16 @@ export interface RollRequest extends CaptionedExpression {
   damage?: readonly CaptionedExpression[];
 }
 
-export interface RollPart {
+export interface CaptionedRoll {
   roll: DiceRoll;
   caption?: string;
 }
 
 export interface RollResult {
   label: string;
-  parts: readonly RollPart[];
+  /** Who rolled. Only the GM sees it, since the combatant may be hidden. */
+  combatantName?: string;
+  parts: readonly CaptionedRoll[];
 }
 
 /** Returns the face of the d20 if `roll` keeps exactly one, and otherwise null. */
@@ -50,10 +52,17 @@ export function resolveRollRequest(request: RollRequest, rollDie: RollDie): Roll
   };
 }
 
-/** Returns the expression with its faces: "1d20 (14) + 4". */
-export function formatRollDetail({ expression, dice, modifier }: DiceRoll): string {
-  if (dice.length === 0 || dice.length > MAX_LISTED_FACE_COUNT) return expression;
+/** Returns the expression of `roll` with `faces` after its dice: "1d20 (14) + 4". */
+export function formatRollFaces({ expression, modifier }: DiceRoll, faces: number[]): string {
+  if (faces.length === 0) return expression;
   const modifierText = modifier === 0 ? '' : formatModifier(modifier).replace(/^./, ' $& ');
   const diceText = expression.slice(0, expression.length - modifierText.length);
-  return `${diceText} (${dice.map(({ face }) => face).join(', ')})${modifierText}`;
+  return `${diceText} (${faces.join(', ')})${modifierText}`;
+}
+
+/** Returns the expression of `roll`, with its faces unless there are too many to list. */
+export function formatRollDetail(roll: DiceRoll): string {
+  if (roll.dice.length > MAX_LISTED_FACE_COUNT) return roll.expression;
+  const faces = roll.dice.map(({ face }) => face);
+  return formatRollFaces(roll, faces);
 }

@@ -54,7 +54,7 @@ function parseOperand(match: RegExpMatchArray): DiceExpression | null {
 }
 
 /** Splits `text` into tokens. A minus sign becomes "-", a times sign "x" and "keep highest" "kh". */
-export function tokenize(text: string): Token[] {
+export function tokenizeExpression(text: string): Token[] {
   const normalizedText = text
     .toLowerCase()
     .replace(/\s+/g, ' ')

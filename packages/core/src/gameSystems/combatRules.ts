@@ -1,6 +1,7 @@
-import type { Combatant, Side } from '../combat/index.ts';
+import type { Combatant, CombatantStatus, Side } from '../combat/index.ts';
 import type { DiceRoll } from '../dice/index.ts';
 import type { RollDie } from '../random/index.ts';
+import type { TypedDamage } from './typedDamage.ts';
 
 export interface LabelledValue {
   label: string;
@@ -34,9 +35,7 @@ export interface RollPart {
   roll?: DiceRoll;
 }
 
-export interface RolledDamage {
-  amount: number;
-  type: string | null;
+export interface RolledDamage extends TypedDamage {
   isCritical: boolean;
   /** The saving throw that reduces it. */
   save?: { ability: string; dc: number; isHalfOnSuccess: boolean };
@@ -74,6 +73,15 @@ export interface CombatantTag {
 export interface ConditionDefinition {
   name: string;
   rules: readonly string[];
+}
+
+/** A state at 0 HP that outlasts a fight. The party stores `name` among a character's conditions. */
+export interface ZeroHpCondition<Stats> {
+  name: string;
+  appliesTo(combatant: Combatant<Stats>): boolean;
+  /** With `stats`, what the character has when it joins the next fight. */
+  status?: CombatantStatus;
+  stats: Partial<Stats>;
 }
 
 export interface SideInitiativeRule {
@@ -118,8 +126,8 @@ export interface CombatRules<Sheet, Statblock, Stats, Action, Hit> {
     previousCombatants: readonly Combatant<Stats>[],
     combatants: readonly Combatant<Stats>[],
   ): readonly Combatant<Stats>[];
-  /** Clears what the system tracks at 0 HP. */
-  reviveStats(stats: Stats): Stats;
+  clearZeroHpStats(stats: Stats): Stats;
+  readonly zeroHpConditions: readonly ZeroHpCondition<Stats>[];
 
   startTurn(combatant: Combatant<Stats>, rollDie: RollDie): CombatantChanges<Stats, Action>;
   performAction(

@@ -32,12 +32,3 @@ export interface EncounterRating {
 export function getDifficulty(score: number, thresholds: readonly number[]): Difficulty {
   return DIFFICULTIES[thresholds.filter((threshold) => score >= threshold).length] ?? 'deadly';
 }
-
-export function sumValues(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
-}
-
-/** Returns "12,500". */
-export function formatInteger(value: number): string {
-  return String(value).replace(/\B(?=(\d{3})+$)/g, ',');
-}

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { artSchema } from '../art/index.ts';
-import { characterSheetSchema } from '../gameSystems/index.ts';
+import { characterSheetSchema, isZeroHpCondition } from '../gameSystems/index.ts';
 import { createIntegerSchema } from '../validation/index.ts';
 
 export const hpSchema = createIntegerSchema(0, 9999);
@@ -24,10 +24,7 @@ export interface PlayerCharacter extends CharacterDraft {
   createdAt: number;
 }
 
-/** A fight writes these among the conditions of a character that it leaves at 0 HP. */
-const ZERO_HP_CONDITIONS = ['Dead', 'Stable'];
-
 /** Returns the `conditions` that still apply at `hp`. */
 export function selectConditionsAtHp(conditions: readonly string[], hp: number): string[] {
-  return conditions.filter((name) => hp === 0 || !ZERO_HP_CONDITIONS.includes(name));
+  return conditions.filter((name) => hp === 0 || !isZeroHpCondition(name));
 }

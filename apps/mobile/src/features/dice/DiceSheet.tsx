@@ -19,10 +19,11 @@ const TRAY_FIRST_MIN_HEIGHT = 600;
 
 function HistoryRow({ result }: { result: LoggedRoll }): ReactNode {
   const title = `${result.label}: ${formatRollTotals(result)}`;
+  const details = result.parts.map(({ roll }) => formatRollDetail(roll));
   return (
     <ListRow
       title={title}
-      subtitle={result.parts.map(({ roll }) => formatRollDetail(roll)).join(' · ')}
+      subtitle={[result.combatantName, ...details].filter(Boolean).join(' · ')}
       leading={
         <DieShape sideCount={result.parts[0]?.roll.dice[0]?.sideCount ?? 0} label="" size={32} />
       }

@@ -46,7 +46,6 @@ export function defineCombatCommand<Input = object>(
         combat,
       });
       written.fight = { campaignId, combat };
-      written.combatRolls = combat.rolls;
     },
   });
 }

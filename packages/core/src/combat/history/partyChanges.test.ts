@@ -7,6 +7,7 @@ import {
   applyHealing,
   createCharacterTemplate,
   endCombat,
+  performAction,
   runEncounter,
 } from '../index.ts';
 import { openFight } from '../testing/fixtures.ts';
@@ -30,6 +31,18 @@ async function openCharacterFight(system) {
   }
   return { ...fight, getMara, editMara, replaceFight };
 }
+
+/** Drops Mara to 0 HP, performs `action` for her and ends the fight. */
+async function endFightAtZeroHp(action, system) {
+  const fight = await openCharacterFight(system);
+  const combatantIds = fight.listIds('Mara');
+  await fight.runCommand(applyDamage, { combatantIds, amount: fight.findRow('Mara').hp });
+  await fight.runCommand(performAction, { combatantIds, action });
+  await fight.runCommand(endCombat);
+  return fight;
+}
+
+const TWO_FAILURES = { type: 'setDeathSaves', successCount: 1, failureCount: 2 };
 
 test('ending a fight keeps an armor tier that was edited in the party', async () => {
   const fight = await openCharacterFight('pirateborg');
@@ -67,4 +80,58 @@ test('healing in a replacing fight is written to the party', async () => {
   await fight.runCommand(endCombat);
 
   expect((await fight.getMara()).hp).toBe(10);
+});
+
+test.each([
+  [1, 2, { status: null, stats: { deathSuccesses: 1, deathFailures: 2 } }],
+  [3, 1, { status: 'stable', stats: { deathSuccesses: 3, deathFailures: 0 } }],
+  [1, 3, { status: 'dead', stats: { deathSuccesses: 0, deathFailures: 3 } }],
+])(
+  '%i passed with %i failed death saves start the next fight as %j',
+  async (successCount, failureCount, expected) => {
+    const fight = await endFightAtZeroHp({ type: 'setDeathSaves', successCount, failureCount });
+
+    await fight.replaceFight();
+
+    expect(fight.findRow('Mara')).toMatchObject({ ...expected, conditions: [] });
+  },
+);
+
+test('the party lists the death saves of a dying character', async () => {
+  const fight = await endFightAtZeroHp(TWO_FAILURES);
+
+  expect((await fight.getMara()).conditions).toEqual([
+    '1 passed death save',
+    '2 failed death saves',
+  ]);
+});
+
+test('healing in the next fight removes the death saves from the party', async () => {
+  const fight = await endFightAtZeroHp(TWO_FAILURES);
+  await fight.replaceFight();
+  await fight.runCommand(applyHealing, { combatantIds: fight.listIds('Mara'), amount: 3 });
+
+  await fight.runCommand(endCombat);
+
+  expect((await fight.getMara()).conditions).toEqual([]);
+});
+
+test('healing between fights removes the death saves from the party', async () => {
+  const fight = await endFightAtZeroHp(TWO_FAILURES);
+
+  await fight.editMara({ hp: 4, conditions: (await fight.getMara()).conditions });
+
+  expect((await fight.getMara()).conditions).toEqual([]);
+});
+
+test.each([
+  [1, { status: 'dead' }],
+  [2, { status: null, stats: { broken: { face: 2, roundCount: null } } }],
+  [5, { status: null, stats: { broken: { face: 5, roundCount: 0 } } }],
+])('a pirate with a Broken roll of %i starts the next fight as %j', async (face, expected) => {
+  const fight = await endFightAtZeroHp({ type: 'rollBroken', face }, 'pirateborg');
+
+  await fight.replaceFight();
+
+  expect(fight.findRow('Mara')).toMatchObject(expected);
 });

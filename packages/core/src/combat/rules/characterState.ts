@@ -1,28 +1,38 @@
 import { dequal } from 'dequal/lite';
+import type { CombatantStats } from '../../gameSystems/index.ts';
 import { selectConditionsAtHp } from '../../party/index.ts';
-import { capitalizeText } from '../../text/index.ts';
 import type { CharacterState, Combatant } from '../combat.ts';
-import { listLastingConditions } from '../summary.ts';
-
-/** The statuses that the party stores, capitalised, among a character's conditions. */
-const LASTING_STATUSES = ['dead', 'stable'] as const;
+import { getCombatRules } from './updateCombatants.ts';
 
 type CharacterFields = Pick<Combatant, 'hp' | 'stats' | 'status' | 'conditions' | 'initialState'>;
 
 /** Returns the fields of a character that joins a fight in `state`. */
 export function createCharacterFields(state: CharacterState): CharacterFields {
-  const { hp, stats, conditions } = state;
-  const statusNames = LASTING_STATUSES.map(capitalizeText);
-  const status = LASTING_STATUSES.find((name) => conditions.includes(capitalizeText(name)));
+  const { hp, conditions } = state;
+  const { zeroHpConditions } = getCombatRules(state);
+  const restoredConditions = zeroHpConditions.filter(
+    ({ name }) => hp === 0 && conditions.includes(name),
+  );
+  const stats: CombatantStats = { ...state.stats };
+  for (const condition of restoredConditions) Object.assign(stats, condition.stats);
+
   return {
     hp,
     stats,
-    status: hp === 0 && status ? status : null,
+    status: restoredConditions.find(({ status }) => status)?.status ?? null,
     conditions: conditions
-      .filter((name) => !statusNames.includes(name))
+      .filter((name) => zeroHpConditions.every((condition) => condition.name !== name))
       .map((name) => ({ name, expiry: null })),
     initialState: state,
   };
+}
+
+/** Lists what outlasts the fight: the state at 0 HP, and conditions with more than a round left. */
+export function listLastingConditions(row: Combatant): string[] {
+  return [
+    ...getCombatRules(row).zeroHpConditions.filter((condition) => condition.appliesTo(row)),
+    ...row.conditions.filter(({ expiry }) => !expiry || expiry.turnCount > 1),
+  ].map(({ name }) => name);
 }
 
 /** Returns the fields of `final` whose values differ in `initial`. */
@@ -37,8 +47,8 @@ function selectChangedFields<Fields extends object>(initial: Fields, final: Fiel
  * the GM may have edited the character during the fight.
  */
 export function mergeCharacterState(row: Combatant, partyState: CharacterState): CharacterState {
-  const { initialState = partyState, hp, stats, status } = row;
-  const conditions = [...(status ? [capitalizeText(status)] : []), ...listLastingConditions(row)];
+  const { initialState = partyState, hp, stats } = row;
+  const conditions = listLastingConditions(row);
   const merged = { ...partyState, ...selectChangedFields(initialState, { hp, conditions, stats }) };
   return {
     hp: merged.hp,

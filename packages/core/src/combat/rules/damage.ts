@@ -56,7 +56,8 @@ export function healCombatants(combat: Combat, healing: HitPointChange): Combat 
   return updateCombatants(combat, listTargetIds(combat, healing), (target) => {
     const hitPoints = restoreHitPoints(target, healing.amount);
     if (target.hp > 0 || hitPoints.hp === 0) return hitPoints;
-    return { ...hitPoints, status: null, stats: getCombatRules(target).reviveStats(target.stats) };
+    const stats = getCombatRules(target).clearZeroHpStats(target.stats);
+    return { ...hitPoints, status: null, stats };
   });
 }
 

@@ -1,13 +1,12 @@
 import { capitalizeText, formatCount } from '../../text/index.ts';
 import {
   DIFFICULTIES,
-  formatInteger,
   getDifficulty,
-  sumValues,
   type DifficultyReading,
   type EncounterRating,
   type MonsterGroup,
 } from '../encounterRating.ts';
+import { sumValues } from '../sumValues.ts';
 import type { Dnd5eCharacter } from './character.ts';
 import type { Dnd5eStatblock } from './statblock.ts';
 import { XP_BUDGETS, XP_THRESHOLDS } from './xpTables.ts';
@@ -30,10 +29,10 @@ function sumByLevel(table: readonly number[][], party: readonly Dnd5eCharacter[]
 }
 
 function formatXp(xp: number): string {
-  return `${formatInteger(xp)} XP`;
+  return `${xp.toLocaleString('en-US')} XP`;
 }
 
-function readBudget(xp: number, party: readonly Dnd5eCharacter[]): DifficultyReading {
+function createBudgetReading(xp: number, party: readonly Dnd5eCharacter[]): DifficultyReading {
   const budgets = sumByLevel(XP_BUDGETS, party);
   return {
     title: '2024 budget',
@@ -48,7 +47,7 @@ function readBudget(xp: number, party: readonly Dnd5eCharacter[]): DifficultyRea
   };
 }
 
-function readPartySize(
+function listPartySizeReadings(
   xp: number,
   monsterCount: number,
   partySize: number,
@@ -95,9 +94,9 @@ export function rateEncounter(
   ];
   const readings = [
     { title: 'Adjusted XP', result: capitalizeText(difficulty), steps },
-    ...readPartySize(xp, monsterCount, party.length, thresholds),
-    readBudget(xp, party),
+    ...listPartySizeReadings(xp, monsterCount, party.length, thresholds),
+    createBudgetReading(xp, party),
   ];
-  const scoreLabel = `${formatInteger(score)} adjusted XP`;
+  const scoreLabel = `${score.toLocaleString('en-US')} adjusted XP`;
   return { difficulty, score, scoreLabel, thresholds, readings };
 }

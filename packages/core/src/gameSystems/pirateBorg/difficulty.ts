@@ -2,10 +2,10 @@ import { capitalizeText, formatCount } from '../../text/index.ts';
 import {
   DIFFICULTIES,
   getDifficulty,
-  sumValues,
   type EncounterRating,
   type MonsterGroup,
 } from '../encounterRating.ts';
+import { sumValues } from '../sumValues.ts';
 import type { PirateBorgCharacter } from './character.ts';
 import type { PirateBorgStatblock } from './statblock.ts';
 

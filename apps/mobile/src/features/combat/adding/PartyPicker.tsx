@@ -6,9 +6,10 @@ import { Button, EmptyState, Icon, ListRow, LoadingState, Tag } from '@tableside
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
-import { useActiveCampaign, useCommand, useGameSystem } from '../../../hooks/index.ts';
+import { useGameSystem } from '../../../hooks/index.ts';
 import { AddCharacterSheet } from '../../party/AddCharacterSheet.tsx';
 import { useParty } from '../../party/useParty.ts';
+import { useCombatCommand } from '../useCombatCommand.ts';
 
 export function PartyPicker({
   combat,
@@ -17,19 +18,18 @@ export function PartyPicker({
   combat: Combat;
   onAddAll: () => void;
 }): ReactNode {
-  const campaignId = useActiveCampaign().id;
   const gameSystem = useGameSystem();
   const party = useParty();
-  const runAdd = useCommand(addCombatants);
+  const runAdd = useCombatCommand(addCombatants);
   const [isCreating, setIsCreating] = useState(false);
   if (party === undefined) return <LoadingState />;
 
-  const absentCharacters = party.filter(
+  const availableCharacters = party.filter(
     ({ id }) => !combat.combatants.some(({ refId }) => refId === id),
   );
 
   function addCharacters(characters: PlayerCharacter[], onSuccess?: () => void): void {
-    runAdd({ campaignId, templates: characters.map(createCharacterTemplate) }, onSuccess);
+    runAdd({ templates: characters.map(createCharacterTemplate) }, onSuccess);
   }
 
   return (
@@ -46,7 +46,7 @@ export function PartyPicker({
       ) : (
         <ScrollArea gap={6}>
           {party.map((character) => {
-            const isAbsent = absentCharacters.includes(character);
+            const isAvailable = availableCharacters.includes(character);
             return (
               <ListRow
                 key={character.id}
@@ -54,22 +54,22 @@ export function PartyPicker({
                 subtitle={gameSystem.describeCharacter(character.sheet)}
                 leading={<Portrait art={character.art} size={44} />}
                 trailing={
-                  isAbsent ? (
+                  isAvailable ? (
                     <Icon icon={Plus} color="accent" />
                   ) : (
                     <Tag label="In the fight" color="success" />
                   )
                 }
-                onPress={isAbsent ? () => addCharacters([character]) : undefined}
+                onPress={isAvailable ? () => addCharacters([character]) : undefined}
               />
             );
           })}
-          {absentCharacters.length > 0 && (
+          {availableCharacters.length > 0 && (
             <Button
               label="Add whole party"
               variant="primary"
               icon={Users}
-              onPress={() => addCharacters(absentCharacters, onAddAll)}
+              onPress={() => addCharacters(availableCharacters, onAddAll)}
             />
           )}
           <Button label="New character" icon={Plus} onPress={() => setIsCreating(true)} />

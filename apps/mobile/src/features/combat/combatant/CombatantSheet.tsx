@@ -24,6 +24,7 @@ import { ConditionSection } from '../conditions/ConditionSection.tsx';
 import { SystemSections } from '../gameSystems/index.tsx';
 import { ActionChips } from '../rolls/ActionChips.tsx';
 import { RollResults } from '../rolls/RollResults.tsx';
+import { useShownRolls } from '../rolls/useShownRolls.ts';
 import { StatblockSheet } from '../statblock/StatblockSheet.tsx';
 import { useCombatantMonster } from '../statblock/useCombatantMonster.ts';
 import type { CombatState } from '../useCombat.ts';
@@ -39,7 +40,7 @@ interface CombatantSheetProps {
 }
 
 export function CombatantSheet({
-  state: { combat, revision },
+  state,
   combatant,
   onOpenDamage,
   onClose,
@@ -48,6 +49,8 @@ export function CombatantSheet({
   const monster = useCombatantMonster(combatant);
   const runRemove = useCombatCommand(removeCombatants);
   const [isStatblockOpen, setIsStatblockOpen] = useState(false);
+  const shownRolls = useShownRolls(state, combatant.id);
+  const { combat } = state;
   const { id, art, number, hp, maxHp, tempHp } = combatant;
 
   return (
@@ -67,7 +70,7 @@ export function CombatantSheet({
       }
       footer={
         <Column style={commonStyles.fill}>
-          <RollResults key={revision} combat={combat} combatantId={id} />
+          <RollResults state={state} {...shownRolls} />
         </Column>
       }
       onClose={onClose}

@@ -25,9 +25,9 @@ function describeExpiry(combat: Combat, expiry: ConditionExpiry | null): string 
   const combatant = expiry && findCombatant(combat, expiry.combatantId);
   if (!expiry || !combatant) return 'Until removed';
   const { boundary, turnCount } = expiry;
-  const moment = `the ${boundary} of ${formatCombatantName(combatant)}’s`;
-  if (turnCount > 1) return `${turnCount} rounds, ending at ${moment} turn`;
-  return `Until ${moment} ${turnCount === 0 ? 'turn' : 'next turn'}`;
+  const boundaryText = `the ${boundary} of ${formatCombatantName(combatant)}’s`;
+  if (turnCount > 1) return `${turnCount} rounds, ending at ${boundaryText} turn`;
+  return `Until ${boundaryText} ${turnCount === 0 ? 'turn' : 'next turn'}`;
 }
 
 export function ConditionSection({

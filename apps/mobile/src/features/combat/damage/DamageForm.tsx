@@ -11,7 +11,7 @@ import {
 } from '@tableside/core/combat';
 import type { Hit, RolledDamage } from '@tableside/core/gameSystems';
 import { Sheet, useWindowLayout } from '@tableside/ui/layout';
-import { Button, Chip, Column, commonStyles, IconButton, Text } from '@tableside/ui/primitives';
+import { Button, Chip, Column, commonStyles, IconButton } from '@tableside/ui/primitives';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Heart from 'lucide-react-native/icons/heart';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -20,22 +20,25 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCombatCommand } from '../useCombatCommand.ts';
+import { AmountRow } from './AmountRow.tsx';
 import { formatTargets } from './formatTargets.ts';
 import { Keypad } from './Keypad.tsx';
 import { TargetActionsSheet } from './TargetActionsSheet.tsx';
 import { TargetRow, type TargetDetails } from './TargetRow.tsx';
+import type { DamageDraft } from './useDamageDraft.ts';
 
 /** The height of everything in the sheet but the target list, which scrolls on its own. */
 const RESERVED_HEIGHT = 548;
-const MIN_LIST_HEIGHT = 150;
+const MIN_LIST_HEIGHT = 120;
 
 const styles = StyleSheet.create({
   // The bar scrolls to the sheet's edges.
-  optionBar: { marginHorizontal: -16 },
+  optionBar: { flexGrow: 0, marginHorizontal: -16 },
+  landscapeOptionBar: { marginRight: 0 },
   options: { gap: 6, paddingHorizontal: 16 },
   rows: { gap: 4 },
-  columns: { flexDirection: 'row', gap: 20 },
-  amount: { fontSize: 52, lineHeight: 60 },
+  columns: { flexDirection: 'row', gap: 16 },
+  landscapeKeypad: { flex: 0.75 },
   damageButton: { flex: 2 },
 });
 
@@ -46,11 +49,15 @@ export interface DamageSheetProps {
   onClose: () => void;
 }
 
-interface DamageFormProps extends DamageSheetProps {
+interface DamageFormProps extends Omit<DamageSheetProps, 'initialTargetIds'> {
+  draft: DamageDraft;
+  /** A button beside the amount. */
+  amountAction?: ReactNode;
   getHit: (target: Combatant) => Hit;
   getTargetDetails: (target: Combatant) => TargetDetails;
   /** Called when the amount is taken from the latest roll. */
   onUseRoll: (damage: RolledDamage) => void;
+  onAddTarget?: (target: Combatant) => void;
   /** The chips that apply to every target. */
   children: ReactNode;
 }
@@ -58,10 +65,12 @@ interface DamageFormProps extends DamageSheetProps {
 /** The damage sheet, to which each game system adds its own options. */
 export function DamageForm({
   combat,
-  initialTargetIds,
+  draft: { targets, toggleTarget, damage, setDamage },
+  amountAction,
   getHit,
   getTargetDetails,
   onUseRoll,
+  onAddTarget,
   onClose,
   children,
 }: DamageFormProps): ReactNode {
@@ -71,21 +80,20 @@ export function DamageForm({
   const isLandscape = useWindowLayout().isShort;
   const insets = useSafeAreaInsets();
   const freeHeight = useWindowDimensions().height - insets.top - insets.bottom - RESERVED_HEIGHT;
-  const [targetIds, setTargetIds] = useState(initialTargetIds);
-  const [isSelecting, setIsSelecting] = useState(initialTargetIds.length === 0);
+  const [isSelecting, setIsSelecting] = useState(targets.length === 0);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const [amount, setAmount] = useState(0);
 
-  const isTarget = ({ id }: Combatant): boolean => targetIds.includes(id);
-  const targets = combat.combatants.filter(isTarget);
+  const { amount } = damage;
+  const isTarget = (row: Combatant): boolean => targets.includes(row);
   const candidates = combat.combatants.filter(
     (row) => isTarget(row) || (isCreature(row) && !isDefeated(row)),
   );
   const change = { combatantIds: listCombatantIds(targets), amount };
   const isIncomplete = amount === 0 || targets.length === 0;
 
-  function toggleTarget({ id }: Combatant): void {
-    setTargetIds((ids) => (ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]));
+  function toggleRow(row: Combatant): void {
+    if (!isTarget(row)) onAddTarget?.(row);
+    toggleTarget(row);
   }
 
   function dealDamage(): void {
@@ -93,9 +101,9 @@ export function DamageForm({
     runDamage({ ...change, hits }, onClose);
   }
 
-  function enterRoll(damage: RolledDamage): void {
-    setAmount(damage.amount);
-    onUseRoll(damage);
+  function enterRoll(rolledDamage: RolledDamage): void {
+    setDamage(rolledDamage);
+    onUseRoll(rolledDamage);
   }
 
   return (
@@ -146,17 +154,17 @@ export function DamageForm({
           <ScrollView
             horizontal
             showsHorizontalScrollIndicator={false}
-            style={styles.optionBar}
+            style={[styles.optionBar, isLandscape && styles.landscapeOptionBar]}
             contentContainerStyle={styles.options}
           >
             {combat.rolls.map(
-              ({ title, damage }, index) =>
-                damage && (
+              ({ title, damage: rolledDamage }, index) =>
+                rolledDamage && (
                   <Chip
                     key={index}
                     label={title}
-                    detail={String(damage.amount)}
-                    onPress={() => enterRoll(damage)}
+                    detail={String(rolledDamage.amount)}
+                    onPress={() => enterRoll(rolledDamage)}
                   />
                 ),
             )}
@@ -171,27 +179,19 @@ export function DamageForm({
                 key={row.id}
                 combatant={row}
                 hpRange={isTarget(row) ? predictHp(row, amount, getHit(row)) : null}
-                onToggle={isSelecting ? () => toggleTarget(row) : undefined}
+                onToggle={isSelecting ? () => toggleRow(row) : undefined}
                 {...(isTarget(row) && getTargetDetails(row))}
               />
             ))}
           </ScrollView>
-          <Text
-            aria-live="polite"
-            variant="numeral"
-            color={amount === 0 ? 'textMuted' : 'text'}
-            isCentered
-            maxFontSizeMultiplier={1}
-            style={styles.amount}
-          >
-            {amount}
-          </Text>
+          <AmountRow damage={damage} action={amountAction} />
         </Column>
-        <View style={isLandscape && commonStyles.fill}>
+        <View style={isLandscape && styles.landscapeKeypad}>
           <Keypad
             isCompact={isLandscape}
-            amount={amount}
-            onChangeAmount={setAmount}
+            damage={damage}
+            hasTargets={targets.length > 0}
+            onChange={setDamage}
             onSetTempHp={() => saveTempHp(change, onClose)}
           />
         </View>

@@ -1,8 +1,10 @@
 import { MAX_AMOUNT } from '@tableside/core/combat';
+import type { TypedDamage } from '@tableside/core/gameSystems';
 import { Column, commonStyles, Icon, Row, Text, Touchable } from '@tableside/ui/primitives';
 import { createStyleHook, MIN_TOUCH_SIZE } from '@tableside/ui/theme';
 import Delete from 'lucide-react-native/icons/delete';
 import type { ReactNode } from 'react';
+import { appendDigit, deleteDigit, multiplyDamage } from './keypadInput.ts';
 
 const DIGIT_ROWS = [[7, 8, 9], [4, 5, 6], [1, 2, 3], [0]];
 
@@ -16,30 +18,38 @@ const useStyles = createStyleHook(({ colors, borderRadius }) => ({
 
 interface KeyProps {
   label: string;
+  disabled?: boolean;
   onPress: () => void;
   children?: ReactNode;
 }
 
-function Key({ label, onPress, children }: KeyProps): ReactNode {
+function Key({ label, children, ...props }: KeyProps): ReactNode {
   return (
-    <Touchable aria-label={label} style={[commonStyles.center, useStyles().key]} onPress={onPress}>
+    <Touchable aria-label={label} style={[commonStyles.center, useStyles().key]} {...props}>
       {children ?? <Text variant="numeral">{label}</Text>}
     </Touchable>
   );
 }
 
 interface KeypadProps {
-  amount: number;
+  damage: TypedDamage;
   isCompact: boolean;
-  onChangeAmount: (amount: number) => void;
+  hasTargets: boolean;
+  onChange: (damage: TypedDamage) => void;
   onSetTempHp: () => void;
 }
 
-export function Keypad({ amount, isCompact, onChangeAmount, onSetTempHp }: KeypadProps): ReactNode {
+export function Keypad({
+  damage,
+  isCompact,
+  hasTargets,
+  onChange,
+  onSetTempHp,
+}: KeypadProps): ReactNode {
   const styles = useStyles();
 
-  function changeAmount(nextAmount: number): void {
-    if (nextAmount <= MAX_AMOUNT) onChangeAmount(Math.floor(nextAmount));
+  function changeDamage(nextDamage: TypedDamage): void {
+    if (nextDamage.amount <= MAX_AMOUNT) onChange(nextDamage);
   }
 
   return (
@@ -51,24 +61,26 @@ export function Keypad({ amount, isCompact, onChangeAmount, onSetTempHp }: Keypa
               <Key
                 key={digit}
                 label={String(digit)}
-                onPress={() => changeAmount(amount * 10 + digit)}
+                onPress={() => changeDamage(appendDigit(damage, digit))}
               />
             ))}
           </Row>
         ))}
       </Column>
       <Column gap={6} style={commonStyles.fill}>
-        <Key label="Delete digit" onPress={() => changeAmount(amount / 10)}>
+        <Key label="Delete digit" onPress={() => changeDamage(deleteDigit(damage))}>
           <Icon icon={Delete} />
         </Key>
-        <Key label="Double" onPress={() => changeAmount(amount * 2)}>
+        <Key label="Double" onPress={() => changeDamage(multiplyDamage(damage, 2))}>
           <Text variant="numeral">×2</Text>
         </Key>
-        <Key label="Half" onPress={() => changeAmount(amount / 2)}>
+        <Key label="Half" onPress={() => changeDamage(multiplyDamage(damage, 0.5))}>
           <Text variant="numeral">½</Text>
         </Key>
-        <Key label="Temporary HP" onPress={onSetTempHp}>
-          <Text variant="control">Temp</Text>
+        <Key label="Temporary HP" disabled={!hasTargets} onPress={onSetTempHp}>
+          <Text variant="control" maxFontSizeMultiplier={1.4}>
+            Temp
+          </Text>
         </Key>
       </Column>
     </Row>

@@ -7,7 +7,18 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 const styles = StyleSheet.create({
-  identity: { flex: 1, minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  row: { rowGap: 0 },
+  // The result moves to a second line before the name gets less than flexBasis.
+  identity: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 124,
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+  },
+  result: { marginLeft: 'auto' },
   hitPoints: { minWidth: 64, textAlign: 'right', fontVariant: ['tabular-nums'] },
 });
 
@@ -66,7 +77,7 @@ export function TargetRow({
 
   return (
     <View>
-      <Row gap={6}>
+      <Row wraps gap={6} style={styles.row}>
         {onToggle ? (
           <Touchable
             role="checkbox"
@@ -84,10 +95,12 @@ export function TargetRow({
         ) : (
           <View style={styles.identity}>{identity}</View>
         )}
-        {control}
-        <Text variant="control" color={color} style={styles.hitPoints}>
-          {formatHitPoints(hp, hpRange)}
-        </Text>
+        <Row gap={6} style={styles.result}>
+          {control}
+          <Text variant="control" color={color} style={styles.hitPoints}>
+            {formatHitPoints(hp, hpRange)}
+          </Text>
+        </Row>
       </Row>
       {extraControls}
     </View>

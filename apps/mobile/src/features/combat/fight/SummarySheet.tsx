@@ -5,7 +5,6 @@ import {
   type Combat,
   type Combatant,
 } from '@tableside/core/combat';
-import { capitalizeText } from '@tableside/core/text';
 import { Portrait } from '@tableside/ui/art';
 import { Sheet } from '@tableside/ui/layout';
 import { Button, commonStyles, ListRow, Row, Section, Text } from '@tableside/ui/primitives';
@@ -23,11 +22,6 @@ const useStyles = createStyleHook(({ colors, borderRadius }) => ({
   figure: { flexGrow: 1, padding: 10, borderRadius, backgroundColor: colors.background },
   value: { fontSize: 24 },
 }));
-
-function describeState(character: Combatant): string {
-  const names = [character.status ?? '', ...listLastingConditions(character)];
-  return capitalizeText(names.filter(Boolean).join(', ')) || 'No conditions';
-}
 
 /** Returns "2 × Goblin, Ogre". */
 function formatNames(combatants: readonly Combatant[]): string {
@@ -96,7 +90,7 @@ export function SummarySheet({
             <ListRow
               key={character.id}
               title={character.name}
-              subtitle={describeState(character)}
+              subtitle={listLastingConditions(character).join(', ') || 'No conditions'}
               leading={<Portrait art={character.art} size={44} />}
               trailing={<HitPointMeter hp={character.hp} maxHp={character.maxHp} />}
             />

@@ -10,12 +10,14 @@ import type { RollPart } from '@tableside/core/gameSystems';
 import { Column, commonStyles, Entrance, IconButton, Row, Text } from '@tableside/ui/primitives';
 import { createStyleHook, MIN_TOUCH_SIZE } from '@tableside/ui/theme';
 import X from 'lucide-react-native/icons/x';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { ShowPlayersButton } from '../../dice/ShowPlayersButton.tsx';
+import type { CombatState } from '../useCombat.ts';
 import { ActionChips } from './ActionChips.tsx';
+import type { ShownRolls } from './useShownRolls.ts';
 
-const MAX_HEIGHT_SHARE = 0.28;
+const MAX_HEIGHT_RATIO = 0.28;
 const ONE_ROLL_HEIGHT = 164;
 
 const useStyles = createStyleHook(({ colors, borderRadius }) => ({
@@ -41,9 +43,14 @@ function RollPartView({
 }): ReactNode {
   return (
     <View style={commonStyles.shrink}>
-      <Text variant="numeral" color={isDamage ? 'accent' : 'text'} style={useStyles().total}>
+      <Text
+        variant="numeral"
+        color={isDamage ? 'accent' : 'text'}
+        maxFontSizeMultiplier={1.3}
+        style={useStyles().total}
+      >
         {total}
-        <Text variant="caption">{`  ${label}`}</Text>
+        <Text variant="caption" maxFontSizeMultiplier={1.3}>{`  ${label}`}</Text>
       </Text>
       <Text variant="caption" color="textMuted">
         {formula}
@@ -95,24 +102,17 @@ function RollView({ roll, combat }: { roll: CombatRoll; combat: Combat }): React
   );
 }
 
-/** Shows the latest action's rolls, or only those of `combatantId`. A new `key` ends a dismissal. */
 export function RollResults({
-  combat,
-  combatantId,
-}: {
-  combat: Combat;
-  combatantId?: string;
-}): ReactNode {
+  state: { combat, revision },
+  rolls,
+  onDismiss,
+}: ShownRolls & { state: CombatState }): ReactNode {
   const styles = useStyles();
-  const maxHeight = Math.max(ONE_ROLL_HEIGHT, useWindowDimensions().height * MAX_HEIGHT_SHARE);
-  const [isDismissed, setIsDismissed] = useState(false);
-  const rolls = combat.rolls.filter(
-    (roll) => !roll.isLogOnly && (combatantId === undefined || roll.combatantId === combatantId),
-  );
-  if (isDismissed || rolls.length === 0) return null;
+  const maxHeight = Math.max(ONE_ROLL_HEIGHT, useWindowDimensions().height * MAX_HEIGHT_RATIO);
+  if (rolls.length === 0) return null;
 
   return (
-    <Entrance effect="fade" style={styles.card}>
+    <Entrance key={revision} effect="fade" style={styles.card}>
       <ScrollView nestedScrollEnabled style={{ maxHeight }} contentContainerStyle={styles.rolls}>
         {rolls.map((roll, index) => (
           <RollView key={index} roll={roll} combat={combat} />
@@ -122,7 +122,7 @@ export function RollResults({
         label="Dismiss result"
         icon={X}
         style={styles.dismissButton}
-        onPress={() => setIsDismissed(true)}
+        onPress={onDismiss}
       />
     </Entrance>
   );

@@ -1,19 +1,19 @@
 import { isDefeated, type Combat, type Combatant } from '@tableside/core/combat';
 import { commonStyles, LoadingState } from '@tableside/ui/primitives';
-import { createStyleHook } from '@tableside/ui/theme';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { MissingMonster } from '../../bestiary/MissingMonster.tsx';
 import { MonsterStatblock } from '../../bestiary/MonsterStatblock.tsx';
 import { RollResults } from '../rolls/RollResults.tsx';
+import { useShownRolls } from '../rolls/useShownRolls.ts';
 import type { CombatState } from '../useCombat.ts';
 import { useCombatantMonster } from './useCombatantMonster.ts';
 
-const useStyles = createStyleHook(() => ({
+const styles = StyleSheet.create({
   // The end of a long statblock can be scrolled clear of the roll result.
   statblock: { paddingBottom: 190 },
   rolls: { position: 'absolute', left: 12, right: 12, bottom: 12 },
-}));
+});
 
 /** Returns the active monster, or else the next one that has a statblock. */
 export function findFeaturedMonster({
@@ -37,8 +37,8 @@ export function StatblockPane({
   state: CombatState;
   combatant: Combatant;
 }): ReactNode {
-  const styles = useStyles();
   const monster = useCombatantMonster(combatant);
+  const shownRolls = useShownRolls(state);
 
   return (
     <>
@@ -54,7 +54,7 @@ export function StatblockPane({
         </ScrollView>
       )}
       <View style={styles.rolls}>
-        <RollResults key={state.revision} combat={state.combat} />
+        <RollResults state={state} {...shownRolls} />
       </View>
     </>
   );

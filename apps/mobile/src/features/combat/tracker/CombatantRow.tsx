@@ -5,7 +5,14 @@ import {
   type Combatant,
 } from '@tableside/core/combat';
 import { Portrait } from '@tableside/ui/art';
-import { commonStyles, Icon, Row, Text, Touchable } from '@tableside/ui/primitives';
+import {
+  commonStyles,
+  Icon,
+  MaxFontScaleContext,
+  Row,
+  Text,
+  Touchable,
+} from '@tableside/ui/primitives';
 import { createStyleHook } from '@tableside/ui/theme';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { memo, type ReactNode } from 'react';
@@ -18,6 +25,8 @@ import { TurnGlow } from './TurnGlow.tsx';
 
 // A press that lasts long enough to start a drag must not also count as a tap.
 const LONG_PRESS_PROPS = { delayLongPress: DRAG_DELAY_MS, onLongPress: (): void => {} };
+// Larger numerals would leave no width for the name.
+const MAX_NUMERAL_FONT_SCALE = 1.2;
 
 const useStyles = createStyleHook(({ colors, borderRadius }) => ({
   row: { borderRadius, backgroundColor: colors.surface },
@@ -56,7 +65,7 @@ export const CombatantRow = memo(function CombatantRow({
   const styles = useStyles();
   const { id, refType, art, number, initiative, revealed, hp, maxHp, tempHp } = combatant;
   const name = formatCombatantName(combatant);
-  const isOut = isDefeated(combatant);
+  const isRowDefeated = isDefeated(combatant);
   const initiativeLabels = showsInitiative ? [`initiative ${initiative}`] : [];
 
   return (
@@ -75,18 +84,19 @@ export const CombatantRow = memo(function CombatantRow({
               variant="label"
               color={isActive ? 'accent' : 'textMuted'}
               isCentered
+              maxFontSizeMultiplier={MAX_NUMERAL_FONT_SCALE}
               style={styles.initiative}
             >
               {initiative}
             </Text>
           )}
-          <Portrait art={art} number={number} size={44} isDimmed={!revealed || isOut} />
+          <Portrait art={art} number={number} size={44} isDimmed={!revealed || isRowDefeated} />
           <View style={commonStyles.fill}>
             <Row gap={6}>
               <Text
                 variant="label"
-                color={isOut ? 'textMuted' : 'text'}
-                style={[commonStyles.shrink, isOut && styles.defeatedName]}
+                color={isRowDefeated ? 'textMuted' : 'text'}
+                style={[commonStyles.shrink, isRowDefeated && styles.defeatedName]}
               >
                 {name}
               </Text>
@@ -102,11 +112,15 @@ export const CombatantRow = memo(function CombatantRow({
             style={styles.hitPoints}
             onPress={() => onOpenDamage([id])}
           >
-            <HitPointMeter hp={hp} maxHp={maxHp} tempHp={tempHp} />
+            <MaxFontScaleContext value={MAX_NUMERAL_FONT_SCALE}>
+              <HitPointMeter hp={hp} maxHp={maxHp} tempHp={tempHp} />
+            </MaxFontScaleContext>
           </Touchable>
         )}
       </View>
-      {refType === 'monster' && !isOut && <RowChips combatant={combatant} isActive={isActive} />}
+      {refType === 'monster' && !isRowDefeated && (
+        <RowChips combatant={combatant} isActive={isActive} />
+      )}
     </View>
   );
 });

@@ -1,9 +1,4 @@
-import {
-  formatCombatantName,
-  listCombatantIds,
-  listPrompts,
-  type Combat,
-} from '@tableside/core/combat';
+import { formatCombatantName, listCombatantIds, type CombatPrompt } from '@tableside/core/combat';
 import { Portrait } from '@tableside/ui/art';
 import { commonStyles, Entrance, Row, Tag, Text } from '@tableside/ui/primitives';
 import { applyOpacity, createStyleHook } from '@tableside/ui/theme';
@@ -24,9 +19,9 @@ const useStyles = createStyleHook(({ colors, borderRadius }) => ({
 }));
 
 /** Asks the first of the questions that the rules have for the GM. It never blocks the tracker. */
-export function PromptCard({ combat }: { combat: Combat }): ReactNode {
+export function PromptCard({ prompts }: { prompts: readonly CombatPrompt[] }): ReactNode {
   const styles = useStyles();
-  const [prompt, ...laterPrompts] = listPrompts(combat);
+  const [prompt, ...laterPrompts] = prompts;
   if (!prompt?.combatants[0]) return null;
   const { title, combatants, choices } = prompt;
 

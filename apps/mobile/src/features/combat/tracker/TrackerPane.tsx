@@ -3,12 +3,11 @@ import type { GameSystem } from '@tableside/core/gameSystems';
 import { formatCount } from '@tableside/core/text';
 import { Pane, useWindowLayout } from '@tableside/ui/layout';
 import { Button, commonStyles, EmptyState, IconButton } from '@tableside/ui/primitives';
-import { SCREEN_PADDING } from '@tableside/ui/theme';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import Swords from 'lucide-react-native/icons/swords';
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useGameSystem, useUnlockGuard } from '../../../hooks/index.ts';
 import { useAppNavigation } from '../../../navigation/routes.ts';
 import { AddCombatantsSheet } from '../adding/AddCombatantsSheet.tsx';
@@ -18,21 +17,15 @@ import { InitiativeSheet } from '../fight/InitiativeSheet.tsx';
 import { LogSheet } from '../fight/LogSheet.tsx';
 import { SummarySheet } from '../fight/SummarySheet.tsx';
 import { DamageSheet } from '../gameSystems/index.tsx';
-import { RollResults } from '../rolls/RollResults.tsx';
+import { useRollAnnouncement } from '../rolls/useRollAnnouncement.ts';
 import type { CombatState } from '../useCombat.ts';
 import { useCombatCommand } from '../useCombatCommand.ts';
 import { CombatantList } from './CombatantList.tsx';
-import { PromptCard } from './PromptCard.tsx';
 import { SetupChips } from './SetupChips.tsx';
+import { TrackerCards } from './TrackerCards.tsx';
 import { TurnControls } from './TurnControls.tsx';
 
-const styles = StyleSheet.create({
-  cards: { flexGrow: 0, flexShrink: 0 },
-  bottomCards: { maxHeight: '60%' },
-  sideCards: { maxWidth: '50%' },
-  columns: { flexDirection: 'row' },
-  cardList: { gap: 6, paddingHorizontal: SCREEN_PADDING, paddingTop: 4 },
-});
+const styles = StyleSheet.create({ columns: { flexDirection: 'row' } });
 
 function formatSubtitle(
   { name, combatants, sideInitiative }: Combat,
@@ -65,8 +58,9 @@ export function TrackerPane({
   const [openedId, setOpenedId] = useState<string | null>(null);
   const [targetIds, setTargetIds] = useState<string[] | null>(null);
   const [endedCombat, setEndedCombat] = useState<Combat | null>(null);
+  useRollAnnouncement();
 
-  const { combat, revision, canUndo, canRedo } = state;
+  const { combat, canUndo, canRedo } = state;
   const openedCombatant = findCombatant(combat, openedId);
   const hasCombatants = combat.combatants.length > 0;
   const closeSheet = (): void => setSheetName(null);
@@ -104,13 +98,7 @@ export function TrackerPane({
           <CombatantList combat={combat} onOpenCombatant={setOpenedId} onOpenDamage={setTargetIds}>
             <SetupChips combat={combat} onOpenInitiative={() => setSheetName('initiative')} />
           </CombatantList>
-          <ScrollView
-            style={[styles.cards, isLandscape ? styles.sideCards : styles.bottomCards]}
-            contentContainerStyle={styles.cardList}
-          >
-            {showsRolls && <RollResults key={revision} combat={combat} />}
-            <PromptCard combat={combat} />
-          </ScrollView>
+          <TrackerCards state={state} showsRolls={showsRolls} />
         </View>
       ) : (
         <EmptyState figure="crossed-swords" title="Who is looking for a fight?">

@@ -59,7 +59,7 @@ export function TurnControls({
         />
       ) : (
         <Button
-          label="Log of the last fight"
+          label="Last fight’s log"
           icon={ScrollText}
           style={commonStyles.fill}
           onPress={onOpenLog}

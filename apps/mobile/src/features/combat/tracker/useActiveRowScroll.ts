@@ -1,9 +1,12 @@
+import { useWindowLayout } from '@tableside/ui/layout';
 import { useEffect, useRef, type ComponentRef, type RefObject } from 'react';
 import type { ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 // Keeps the previous row visible above the active one.
 const ACTIVE_ROW_OFFSET = 80;
+// A phone in landscape has no height to spare for it.
+const LANDSCAPE_ACTIVE_ROW_OFFSET = 6;
 // On the first render, the rows' chips have yet to load.
 const LAYOUT_DELAY_MS = 80;
 
@@ -21,16 +24,17 @@ export function useActiveRowScroll(activeCombatantId: string | null): ActiveRowR
   const listRef: ViewRef = useRef(null);
   const activeRowRef: ViewRef = useRef(null);
   const isMotionReduced = useReducedMotion();
+  const offset = useWindowLayout().isShort ? LANDSCAPE_ACTIVE_ROW_OFFSET : ACTIVE_ROW_OFFSET;
 
   useEffect(() => {
     const timerId = setTimeout(() => {
       if (!listRef.current) return;
       activeRowRef.current?.measureLayout(listRef.current, (_x, y) => {
-        scrollViewRef.current?.scrollTo({ y: y - ACTIVE_ROW_OFFSET, animated: !isMotionReduced });
+        scrollViewRef.current?.scrollTo({ y: y - offset, animated: !isMotionReduced });
       });
     }, LAYOUT_DELAY_MS);
     return () => clearTimeout(timerId);
-  }, [activeCombatantId, isMotionReduced, scrollViewRef]);
+  }, [activeCombatantId, isMotionReduced, offset]);
 
   return { scrollViewRef, listRef, activeRowRef };
 }

@@ -1,5 +1,6 @@
 import type { RollDie } from '../../../random/index.ts';
 import type { ActionChip, Prompt } from '../../combatRules.ts';
+import { resolveDie } from '../../rollParts.ts';
 import { isConcentrating, resolveConcentration } from './concentration.ts';
 import { addDeathSave, applyDeathSaveRoll, isDying, setDeathSaves } from './deathSaves.ts';
 import { updateResource } from './resources.ts';
@@ -39,7 +40,8 @@ export function performAction(
     case 'rollSave':
       return { rolls: [rollSave(stats, action, rollDie)] };
     case 'rollDeathSave':
-      return isDying(combatant) ? applyDeathSaveRoll(stats, action.face ?? rollDie(20)) : {};
+      if (!isDying(combatant)) return {};
+      return applyDeathSaveRoll(stats, resolveDie(20, action.face, rollDie));
     case 'addDeathSave':
       return isDying(combatant) ? addDeathSave(stats, action.isSuccess) : {};
     case 'setDeathSaves':

@@ -48,7 +48,10 @@ export function interruptConcentration(
 }
 
 /** Queues a save for `amount`, which `target` has not lost yet. Dropping to 0 HP needs no save. */
-export function disturbConcentration(target: Dnd5eCombatant, amount: number): ConcentrationFields {
+export function queueConcentrationSave(
+  target: Dnd5eCombatant,
+  amount: number,
+): ConcentrationFields {
   const { conditions, stats, hp, tempHp } = target;
   if (amount === 0) return { conditions, stats };
   if (!isConcentrating(target) || amount >= hp + tempHp) return endConcentration(target);

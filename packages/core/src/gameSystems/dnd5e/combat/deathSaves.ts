@@ -1,3 +1,6 @@
+import { formatCount } from '../../../text/index.ts';
+import type { ZeroHpCondition } from '../../combatRules.ts';
+import type { DieResult } from '../../rollParts.ts';
 import type { Dnd5eChanges, Dnd5eCombatant, Dnd5eStats } from './types.ts';
 
 export const DEATH_SAVE_COUNT = 3;
@@ -6,6 +9,34 @@ const DEATH_SAVE_DC = 10;
 export function isDying({ refType, hp, status }: Dnd5eCombatant): boolean {
   return refType === 'pc' && hp === 0 && status === null;
 }
+
+function listCounterConditions(
+  counter: 'deathSuccesses' | 'deathFailures',
+  label: string,
+): ZeroHpCondition<Dnd5eStats>[] {
+  return [1, 2].map((count) => ({
+    name: formatCount(count, label),
+    appliesTo: (combatant) => isDying(combatant) && combatant.stats[counter] === count,
+    stats: { [counter]: count },
+  }));
+}
+
+export const DEATH_SAVE_CONDITIONS: readonly ZeroHpCondition<Dnd5eStats>[] = [
+  {
+    name: 'Dead',
+    appliesTo: ({ status }) => status === 'dead',
+    status: 'dead',
+    stats: { deathFailures: DEATH_SAVE_COUNT },
+  },
+  {
+    name: 'Stable',
+    appliesTo: ({ status }) => status === 'stable',
+    status: 'stable',
+    stats: { deathSuccesses: DEATH_SAVE_COUNT },
+  },
+  ...listCounterConditions('deathSuccesses', 'passed death save'),
+  ...listCounterConditions('deathFailures', 'failed death save'),
+];
 
 export function clearDeathSaves(stats: Dnd5eStats): Dnd5eStats {
   return { ...stats, deathSuccesses: 0, deathFailures: 0, isDeathSaveDue: false };
@@ -35,12 +66,12 @@ export function addDeathSave(stats: Dnd5eStats, isSuccess: boolean): Dnd5eChange
 }
 
 /** A natural 20 restores 1 HP, and a natural 1 counts as two failures. */
-export function applyDeathSaveRoll(stats: Dnd5eStats, face: number): Dnd5eChanges {
+export function applyDeathSaveRoll(stats: Dnd5eStats, die: DieResult): Dnd5eChanges {
   function addRoll(changes: Dnd5eChanges, label: string): Dnd5eChanges {
-    const parts = [{ formula: 'd20', total: face, label }];
-    return { ...changes, rolls: [{ title: 'Death save', parts }] };
+    return { ...changes, rolls: [{ title: 'Death save', parts: [{ ...die, label }] }] };
   }
 
+  const face = die.total;
   if (face === 20) return addRoll({ hp: 1, stats: clearDeathSaves(stats) }, 'back up with 1 HP');
   if (face === 1) {
     const changes = setDeathSaves(stats, stats.deathSuccesses, stats.deathFailures + 2);

@@ -37,9 +37,11 @@ export function parseDefenses(
 
 export function getDefenseLevel(
   defenses: readonly Dnd5eDefense[],
-  { type, isMagical, defenseOverride }: Dnd5eHit,
+  type: Dnd5eDamageType | null,
+  { isMagical, defenseOverrides }: Dnd5eHit,
 ): Dnd5eDefenseLevel {
-  if (defenseOverride !== null) return defenseOverride;
+  const overriddenLevel = defenseOverrides[type ?? 'untyped'];
+  if (overriddenLevel) return overriddenLevel;
   if (type === null) return 'normal';
   const defense = defenses.find(
     ({ types, scope }) =>

@@ -1,14 +1,21 @@
-import { doubleDice, parseDiceExpression, rollDice, type DiceRoll } from '../../../dice/index.ts';
+import {
+  doubleDice,
+  getNaturalD20,
+  parseDiceExpression,
+  rollDice,
+  type DiceRoll,
+  type RollResult,
+} from '../../../dice/index.ts';
 import type { RollDie } from '../../../random/index.ts';
 import { capitalizeText } from '../../../text/index.ts';
 import type { ActionChip, Roll } from '../../combatRules.ts';
-import { sumValues } from '../../encounterRating.ts';
 import { createDamagePart, createRollPart } from '../../rollParts.ts';
+import { combineDamageParts } from '../../typedDamage.ts';
+import type { Dnd5eAbility } from '../abilities.ts';
 import type { Dnd5eDamageRoll } from '../quickRolls.ts';
 import type {
   Dnd5eAction,
   Dnd5eAreaSave,
-  Dnd5eCombatant,
   Dnd5eFeatureAction,
   Dnd5eHit,
   Dnd5eRollMode,
@@ -61,7 +68,7 @@ export function rollFeature(action: Dnd5eFeatureAction, rollDie: RollDie): Roll<
     rolls.attackBonus === null || mode === 'critical'
       ? null
       : rollD20(rolls.attackBonus, mode, rollDie);
-  const face = attack && attack.total - attack.modifier;
+  const face = attack && getNaturalD20(attack);
   const isCritical = face === 20 || mode === 'critical';
 
   const damage = rolls.damage.map((damageRoll) => {
@@ -90,11 +97,11 @@ export function rollFeature(action: Dnd5eFeatureAction, rollDie: RollDie): Roll<
   const outcome = notes.filter(Boolean).join(' · ');
   if (outcome !== '' || result.parts.length === 0) result.outcome = outcome || 'Used';
 
-  const hitDamage = damage.filter(isDealtOnHit);
-  if (hitDamage[0]) {
-    const amount = sumValues(hitDamage.map(({ part }) => part.total));
-    const isOneType = new Set(hitDamage.map(({ type }) => type)).size === 1;
-    result.damage = { amount, type: isOneType ? hitDamage[0].type : null, isCritical };
+  const hitParts = damage
+    .filter(isDealtOnHit)
+    .map(({ part, type }) => ({ amount: part.total, type }));
+  if (hitParts.length > 0) {
+    result.damage = { ...combineDamageParts(hitParts), isCritical };
     const [save] = rolls.attackBonus === null ? rolls.savingThrows : [];
     if (save) result.damage.save = { ...save, isHalfOnSuccess: rolls.isHalfDamageOnSave };
   }
@@ -105,6 +112,10 @@ export function rollFeature(action: Dnd5eFeatureAction, rollDie: RollDie): Roll<
   return result;
 }
 
+function formatSaveName(ability: Dnd5eAbility): string {
+  return `${ability.toUpperCase()} save`;
+}
+
 export function rollSave(
   { saves }: Dnd5eStats,
   action: Dnd5eSaveAction,
@@ -112,19 +123,21 @@ export function rollSave(
 ): Roll<Dnd5eAction> {
   const { ability, mode } = action;
   return {
-    title: formatTitle(`${ability.toUpperCase()} save`, mode),
+    title: formatTitle(formatSaveName(ability), mode),
     parts: [createRollPart(rollD20(saves[ability], mode, rollDie), 'to save')],
     rerolls: listRerolls(action, ['advantage', 'disadvantage']),
   };
 }
 
-/** Rolls for a monster. A character counts as failed until the GM enters its player's result. */
+/** Rolls one target's save against an area effect, and returns what it changes about its hit. */
 export function rollAreaSave(
-  { refType, stats }: Dnd5eCombatant,
+  { saves }: Dnd5eStats,
   { ability, dc, success }: Dnd5eAreaSave,
   rollDie: RollDie,
-): Partial<Dnd5eHit> {
-  if (refType !== 'monster') return { save: 'failed' };
-  const saveTotal = rollD20(stats.saves[ability], 'normal', rollDie).total;
-  return { save: saveTotal >= dc ? success : 'failed', saveTotal, usesLegendaryResistance: false };
+): { hit: Partial<Dnd5eHit>; result: RollResult } {
+  const roll = rollD20(saves[ability], 'normal', rollDie);
+  return {
+    hit: { save: roll.total >= dc ? success : 'failed', saveTotal: roll.total },
+    result: { label: formatSaveName(ability), parts: [{ roll, caption: `against DC ${dc}` }] },
+  };
 }

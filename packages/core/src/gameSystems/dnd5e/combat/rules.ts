@@ -1,12 +1,12 @@
 import type { CombatantTag, CombatRules, LabelledValue } from '../../combatRules.ts';
-import { formatInteger, sumValues } from '../../encounterRating.ts';
+import { sumValues } from '../../sumValues.ts';
 import type { Dnd5eCharacter } from '../character.ts';
 import type { Dnd5eStatblock } from '../statblock.ts';
 import { findPrompt, performAction } from './actions.ts';
 import { listChips, listLegendaryChips } from './chips.ts';
 import { CONCENTRATING, interruptConcentration } from './concentration.ts';
 import { adjustDamage, DEFAULT_DND5E_HIT, takeDamage } from './damage.ts';
-import { clearDeathSaves, isDying } from './deathSaves.ts';
+import { clearDeathSaves, DEATH_SAVE_CONDITIONS, isDying } from './deathSaves.ts';
 import { findLegendaryResistance, LEGENDARY_ACTIONS, rechargeResources } from './resources.ts';
 import type { Dnd5eAction, Dnd5eCombatant, Dnd5eHit, Dnd5eStats } from './types.ts';
 
@@ -27,9 +27,10 @@ function listTags(combatant: Dnd5eCombatant): CombatantTag[] {
 
 function listRewards(enemies: readonly Dnd5eCombatant[], characterCount: number): LabelledValue[] {
   const xp = sumValues(enemies.map(({ stats }) => stats.xp));
-  const total = { label: 'XP', value: formatInteger(xp) };
+  const total = { label: 'XP', value: xp.toLocaleString('en-US') };
   if (characterCount < 2) return [total];
-  return [total, { label: 'XP each', value: formatInteger(Math.floor(xp / characterCount)) }];
+  const xpPerCharacter = Math.floor(xp / characterCount);
+  return [total, { label: 'XP each', value: xpPerCharacter.toLocaleString('en-US') }];
 }
 
 export const DND5E_COMBAT_RULES: CombatRules<
@@ -53,7 +54,8 @@ export const DND5E_COMBAT_RULES: CombatRules<
   adjustDamage,
   takeDamage,
   reactToLosses: (_previousCombatants, combatants) => combatants,
-  reviveStats: clearDeathSaves,
+  clearZeroHpStats: clearDeathSaves,
+  zeroHpConditions: DEATH_SAVE_CONDITIONS,
 
   startTurn(combatant, rollDie) {
     const { resources, rolls } = rechargeResources(combatant.stats, rollDie);

@@ -1,5 +1,6 @@
 import type { Combatant } from '../../../combat/index.ts';
 import type { CombatantChanges } from '../../combatRules.ts';
+import type { TypedDamage } from '../../typedDamage.ts';
 import type { Dnd5eAbility } from '../abilities.ts';
 import type { Dnd5eDamageType, Dnd5eQuickRolls, Dnd5eSavingThrow } from '../quickRolls.ts';
 
@@ -40,8 +41,7 @@ export interface Dnd5eStats {
   concentrationDcs: readonly number[];
 }
 
-export interface Dnd5eHit {
-  type: Dnd5eDamageType | null;
+export interface Dnd5eHit extends Omit<TypedDamage, 'amount'> {
   isMagical: boolean;
   /** It counts as two failed death saves at 0 HP. The amount already includes the extra dice. */
   isCritical: boolean;
@@ -51,8 +51,8 @@ export interface Dnd5eHit {
   saveTotal?: number;
   /** The save succeeded by spending a Legendary Resistance. */
   usesLegendaryResistance: boolean;
-  /** Replaces the level that the target's defences give. */
-  defenseOverride: Dnd5eDefenseLevel | null;
+  /** Replaces the level that the target's defences give against a type. */
+  defenseOverrides: Partial<Record<Dnd5eDamageType | 'untyped', Dnd5eDefenseLevel>>;
 }
 
 /** A save that every target of an effect makes. `success` is what passing it gives. */

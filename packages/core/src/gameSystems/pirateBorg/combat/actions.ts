@@ -1,5 +1,6 @@
 import type { RollDie } from '../../../random/index.ts';
 import type { ActionChip, Prompt } from '../../combatRules.ts';
+import { resolveDie } from '../../rollParts.ts';
 import { armorTierSchema } from '../armor.ts';
 import { pirateBorgCharacterSchema } from '../character.ts';
 import { applyBrokenRoll, isBrokenRollDue } from './broken.ts';
@@ -62,7 +63,7 @@ export function performAction(
       return { rolls: [rollReaction(rollDie)] };
     case 'rollBroken':
       if (!isBrokenRollDue(combatant)) return {};
-      return applyBrokenRoll(combatant, action.face ?? rollDie(6), rollDie);
+      return applyBrokenRoll(combatant, resolveDie(6, action.face, rollDie), rollDie);
     case 'setLuck':
       return { stats: { ...stats, luck: pirateBorgCharacterSchema.shape.luck.parse(action.luck) } };
     case 'setArmorTier':

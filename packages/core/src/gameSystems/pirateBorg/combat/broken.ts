@@ -1,8 +1,13 @@
 import { rollDice } from '../../../dice/index.ts';
 import type { RollDie } from '../../../random/index.ts';
-import type { RollPart } from '../../combatRules.ts';
-import { createRollPart } from '../../rollParts.ts';
-import type { BrokenState, PirateBorgChanges, PirateBorgCombatant } from './types.ts';
+import type { RollPart, ZeroHpCondition } from '../../combatRules.ts';
+import { createRollPart, type DieResult } from '../../rollParts.ts';
+import type {
+  BrokenState,
+  PirateBorgChanges,
+  PirateBorgCombatant,
+  PirateBorgStats,
+} from './types.ts';
 
 interface BrokenResult {
   label: string;
@@ -12,6 +17,8 @@ interface BrokenResult {
   /** The dice expressions for the rounds that it misses, and for what it returns with. */
   recovery?: { rounds: string; hp: string; luck?: string };
 }
+
+const FATAL_FACE = 1;
 
 const BROKEN_RESULTS: readonly BrokenResult[] = [
   { label: 'Dead', text: 'This pirate’s story is over.' },
@@ -43,6 +50,20 @@ const BROKEN_RESULTS: readonly BrokenResult[] = [
   },
 ];
 
+/** Missed rounds pass between fights, so a pirate who can recover does so on its first turn. */
+export const BROKEN_CONDITIONS = BROKEN_RESULTS.map(
+  ({ label, recovery }, index): ZeroHpCondition<PirateBorgStats> => {
+    const face = index + 1;
+    const isFatal = face === FATAL_FACE;
+    return {
+      name: isFatal ? label : `Broken: ${label.toLowerCase()}`,
+      appliesTo: ({ status, stats }) => (isFatal ? status === 'dead' : stats.broken?.face === face),
+      status: isFatal ? 'dead' : undefined,
+      stats: { broken: { face, roundCount: recovery ? 0 : null } },
+    };
+  },
+);
+
 export function getBrokenResult(face: number): BrokenResult {
   const result = BROKEN_RESULTS[face - 1];
   if (!result) throw new RangeError(`face ${face} is not between 1 and ${BROKEN_RESULTS.length}`);
@@ -61,11 +82,12 @@ export function describeBrokenState({ face, roundCount }: BrokenState): string {
 
 export function applyBrokenRoll(
   { stats }: PirateBorgCombatant,
-  face: number,
+  die: DieResult,
   rollDie: RollDie,
 ): PirateBorgChanges {
+  const face = die.total;
   const { label, text, detail, recovery } = getBrokenResult(face);
-  const parts: RollPart[] = [{ formula: 'd6', total: face, label: label.toLowerCase() }];
+  const parts: RollPart[] = [{ ...die, label: label.toLowerCase() }];
   if (detail) {
     const roll = rollDice(detail.dice, rollDie);
     parts.push(createRollPart(roll, detail.formatLabel(roll.total)));
@@ -74,7 +96,7 @@ export function applyBrokenRoll(
   if (rounds) parts.push(createRollPart(rounds, rounds.total === 1 ? 'round out' : 'rounds out'));
 
   return {
-    status: face === 1 ? 'dead' : null,
+    status: face === FATAL_FACE ? 'dead' : null,
     stats: { ...stats, broken: { face, roundCount: rounds?.total ?? null } },
     rolls: [{ title: 'Broken', parts, outcome: text }],
   };

@@ -1,4 +1,9 @@
-import { parseDiceExpression, rollDice, type DiceRoll } from '../../../dice/index.ts';
+import {
+  getNaturalD20,
+  parseDiceExpression,
+  rollDice,
+  type DiceRoll,
+} from '../../../dice/index.ts';
 import type { RollDie } from '../../../random/index.ts';
 import type { Roll } from '../../combatRules.ts';
 import { createDamagePart, createRollPart } from '../../rollParts.ts';
@@ -22,9 +27,8 @@ const REACTIONS = [
   { maxTotal: 10, label: 'open to talk' },
 ];
 
-function rollTest(modifier: number, rollDie: RollDie): DiceRoll & { face: number } {
-  const roll = rollDice({ ...parseDiceExpression('d20'), modifier }, rollDie);
-  return { ...roll, face: roll.total - modifier };
+function rollTest(modifier: number, rollDie: RollDie): DiceRoll {
+  return rollDice({ ...parseDiceExpression('d20'), modifier }, rollDie);
 }
 
 export function rollDamage(title: string, dice: string, rollDie: RollDie): PirateBorgRoll {
@@ -49,8 +53,9 @@ export function rollDefence(stats: PirateBorgStats, rollDie: RollDie): PirateBor
   const test = rollTest(stats.agility, rollDie);
   const parts = [createRollPart(test, test.total >= dr ? 'dodges' : 'is hit')];
   const roll = { title: `Defence DR${dr}`, parts };
-  if (test.face === 20) return { ...roll, outcome: 'Natural 20: a counterattack' };
-  if (test.face === 1) return { ...roll, outcome: 'Fumble: double damage, one armor tier lost' };
+  if (getNaturalD20(test) === 20) return { ...roll, outcome: 'Natural 20: a counterattack' };
+  if (getNaturalD20(test) === 1)
+    return { ...roll, outcome: 'Fumble: double damage, one armor tier lost' };
   return roll;
 }
 
@@ -68,11 +73,11 @@ export function rollShot(
 ): PirateBorgRoll {
   const test = rollTest(crewSkill, rollDie);
   const testPart = createRollPart(test, `against DR${STANDARD_DR}`);
-  if (test.face === 1) {
+  if (getNaturalD20(test) === 1) {
     return { title, parts: [testPart], outcome: 'Fumble: these guns are out until repaired' };
   }
   const damagePart = createDamagePart(rollDice(dice, rollDie), 'damage');
-  const isCritical = test.face === 20;
+  const isCritical = getNaturalD20(test) === 20;
   const damage = { amount: damagePart.total, type: null, isCritical };
   const roll = { title, parts: [testPart, damagePart], damage };
   return isCritical ? { ...roll, outcome: 'Critical: double damage, one hull tier lost' } : roll;

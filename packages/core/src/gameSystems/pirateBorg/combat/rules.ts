@@ -3,7 +3,12 @@ import type { CombatantTag, CombatRules } from '../../combatRules.ts';
 import type { PirateBorgCharacter } from '../character.ts';
 import type { PirateBorgStatblock } from '../statblock.ts';
 import { findPrompt, performAction } from './actions.ts';
-import { advanceRecovery, describeBrokenState, isBrokenRollDue } from './broken.ts';
+import {
+  advanceRecovery,
+  BROKEN_CONDITIONS,
+  describeBrokenState,
+  isBrokenRollDue,
+} from './broken.ts';
 import { listChips } from './chips.ts';
 import { adjustDamage, DEFAULT_PIRATE_BORG_HIT, takeDamage } from './damage.ts';
 import { triggerMorale } from './morale.ts';
@@ -52,7 +57,8 @@ export const PIRATE_BORG_COMBAT_RULES: CombatRules<
   adjustDamage,
   takeDamage,
   reactToLosses: triggerMorale,
-  reviveStats: (stats) => ({ ...stats, broken: null, moraleTrigger: null }),
+  clearZeroHpStats: (stats) => ({ ...stats, broken: null, moraleTrigger: null }),
+  zeroHpConditions: BROKEN_CONDITIONS,
 
   startTurn: advanceRecovery,
   performAction,

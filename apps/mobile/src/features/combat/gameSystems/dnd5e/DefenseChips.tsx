@@ -4,6 +4,7 @@ import {
   findLegendaryResistance,
   getDefenseLevel,
   type Dnd5eCombatant,
+  type Dnd5eDamageType,
   type Dnd5eHit,
 } from '@tableside/core/gameSystems';
 import { Chip } from '@tableside/ui/primitives';
@@ -24,6 +25,8 @@ const styles = StyleSheet.create({ chips: { justifyContent: 'flex-end' } });
 interface DefenseChipsProps {
   target: Dnd5eCombatant;
   hit: Dnd5eHit;
+  /** The type of each part of the damage. */
+  types: readonly (Dnd5eDamageType | null)[];
   /** Offers the override also for a target to which no defence applies. */
   isOverrideOffered: boolean;
   onChange: (changes: Partial<Dnd5eHit>) => void;
@@ -34,25 +37,40 @@ interface DefenseChipsProps {
 export function DefenseChips({
   target,
   hit,
+  types,
   isOverrideOffered,
   onChange,
   onUseLegendaryResistance,
 }: DefenseChipsProps): ReactNode {
   const { refType, hp, stats } = target;
-  const level = getDefenseLevel(stats.defenses, hit);
-  const nextLevel = DND5E_DEFENSE_LEVELS.at(DND5E_DEFENSE_LEVELS.indexOf(level) + 1) ?? 'normal';
   const resistanceCount = findLegendaryResistance(stats)?.remainingCount ?? 0;
+  const distinctTypes = [...new Set(types)];
+
+  function renderLevelChip(type: Dnd5eDamageType | null): ReactNode {
+    const typeName = type ?? 'untyped';
+    const level = getDefenseLevel(stats.defenses, type, hit);
+    if (!isOverrideOffered && level === 'normal' && !hit.defenseOverrides[typeName]) return null;
+
+    const { label, detail } = LEVEL_LABELS[level];
+    const suffix = distinctTypes.length > 1 ? ` to ${typeName}` : '';
+    const nextLevel = DND5E_DEFENSE_LEVELS[DND5E_DEFENSE_LEVELS.indexOf(level) + 1] ?? 'normal';
+    return (
+      <Chip
+        key={typeName}
+        label={label + suffix}
+        detail={detail}
+        aria-label={`Defence of ${formatCombatantName(target)}: ${level}${suffix}`}
+        icon={Shield}
+        onPress={() =>
+          onChange({ defenseOverrides: { ...hit.defenseOverrides, [typeName]: nextLevel } })
+        }
+      />
+    );
+  }
 
   return (
     <ChipRow style={styles.chips}>
-      {(isOverrideOffered || level !== 'normal' || hit.defenseOverride !== null) && (
-        <Chip
-          {...LEVEL_LABELS[level]}
-          aria-label={`Defence of ${formatCombatantName(target)}: ${level}`}
-          icon={Shield}
-          onPress={() => onChange({ defenseOverride: nextLevel })}
-        />
-      )}
+      {distinctTypes.map(renderLevelChip)}
       {resistanceCount > 0 && (hit.save === 'failed' || hit.usesLegendaryResistance) && (
         <ToggleChip
           label="Legendary Resistance"

@@ -3,56 +3,60 @@ import {
   DEFAULT_DND5E_HIT,
   describeDefense,
   DND5E_ABILITIES,
-  DND5E_DAMAGE_TYPES,
-  rollAreaSave,
-  type Dnd5eAreaSave,
+  listDamageParts,
   type Dnd5eHit,
   type RolledDamage,
+  type TypedDamage,
 } from '@tableside/core/gameSystems';
-import { createDieRoller } from '@tableside/core/random';
 import { Text } from '@tableside/ui/primitives';
 import Shield from 'lucide-react-native/icons/shield';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useServices } from '../../../../hooks/index.ts';
 import { DamageForm, type DamageSheetProps } from '../../damage/DamageForm.tsx';
 import type { TargetDetails } from '../../damage/TargetRow.tsx';
+import { useDamageDraft } from '../../damage/useDamageDraft.ts';
 import { useHits } from '../../damage/useHits.ts';
 import { ToggleChip } from '../../rolls/ChipRow.tsx';
-import { DamageTypeChip } from './DamageTypeChip.tsx';
+import { AddDamagePartButton, DamageTypeChip } from './DamageTypeControls.tsx';
 import { DefenseChips } from './DefenseChips.tsx';
 import { SaveResultChip } from './SaveResultChip.tsx';
 import { SavingThrowChip } from './SavingThrowChip.tsx';
+import { useAreaSave } from './useAreaSave.ts';
 
 const styles = StyleSheet.create({ defenses: { textAlign: 'right' } });
 
-function hasNonmagicalDefense({ stats }: Combatant, { type }: Dnd5eHit): boolean {
-  if (stats.system !== 'dnd5e' || type === null) return false;
-  return stats.defenses.some(({ scope, types }) => scope === 'nonmagical' && types.includes(type));
+function hasNonmagicalDefense({ stats }: Combatant, damage: TypedDamage): boolean {
+  if (stats.system !== 'dnd5e') return false;
+  const types = stats.defenses.flatMap((defense) =>
+    defense.scope === 'nonmagical' ? defense.types : [],
+  );
+  return listDamageParts(damage).some(({ type }) => type !== null && types.includes(type));
 }
 
-export function Dnd5eDamageSheet(props: DamageSheetProps): ReactNode {
-  const rollDie = createDieRoller(useServices().random);
-  const { sharedHit, getHit, changeSharedHit, changeHit } = useHits(DEFAULT_DND5E_HIT);
-  const [areaSave, setAreaSave] = useState<Dnd5eAreaSave | null>(null);
+export function Dnd5eDamageSheet({
+  combat,
+  initialTargetIds,
+  onClose,
+}: DamageSheetProps): ReactNode {
+  const draft = useDamageDraft(combat, initialTargetIds);
+  const hits = useHits(DEFAULT_DND5E_HIT);
+  const { areaSave, rollSaves, rollMissingSave } = useAreaSave(combat, hits);
   const [isOverrideOffered, setIsOverrideOffered] = useState(false);
-  const { combatants } = props.combat;
+  const { targets, damage, setDamage } = draft;
+  const { sharedHit, changeSharedHit, changeHit } = hits;
 
-  /** Every monster rolls, so that a target that is selected afterwards already has its result. */
-  function rollSaves(save: Dnd5eAreaSave): void {
-    setAreaSave(save);
-    for (const combatant of combatants) {
-      const { stats } = combatant;
-      if (stats.system === 'dnd5e')
-        changeHit(combatant, rollAreaSave({ ...combatant, stats }, save, rollDie));
-    }
+  function getHit(target: Combatant): Dnd5eHit {
+    return { ...hits.getHit(target), type: damage.type, earlierParts: damage.earlierParts };
   }
 
-  function applyRoll({ type, isCritical, save }: RolledDamage): void {
-    changeSharedHit({ type: DND5E_DAMAGE_TYPES.find((name) => name === type) ?? null, isCritical });
+  function applyRoll({ isCritical, save }: RolledDamage): void {
+    changeSharedHit({ isCritical });
     const ability = DND5E_ABILITIES.find((name) => name === save?.ability);
     if (!save || !ability) return;
-    rollSaves({ ability, dc: save.dc, success: save.isHalfOnSuccess ? 'saved' : 'evaded' });
+    rollSaves(
+      { ability, dc: save.dc, success: save.isHalfOnSuccess ? 'saved' : 'evaded' },
+      targets,
+    );
   }
 
   function getSave(hasSaved: boolean): Dnd5eHit['save'] {
@@ -85,6 +89,7 @@ export function Dnd5eDamageSheet(props: DamageSheetProps): ReactNode {
           <DefenseChips
             target={{ ...target, stats }}
             hit={hit}
+            types={listDamageParts(damage).map(({ type }) => type)}
             isOverrideOffered={isOverrideOffered}
             onChange={(changes) => changeHit(target, changes)}
             onUseLegendaryResistance={(isUsed) =>
@@ -98,20 +103,24 @@ export function Dnd5eDamageSheet(props: DamageSheetProps): ReactNode {
 
   return (
     <DamageForm
-      {...props}
+      combat={combat}
+      draft={draft}
+      amountAction={<AddDamagePartButton damage={damage} onChange={setDamage} />}
       getHit={getHit}
       getTargetDetails={getTargetDetails}
       onUseRoll={applyRoll}
+      onAddTarget={rollMissingSave}
+      onClose={onClose}
     >
-      <DamageTypeChip type={sharedHit.type} onChange={(type) => changeSharedHit({ type })} />
-      {combatants.some((row) => hasNonmagicalDefense(row, sharedHit)) && (
+      <DamageTypeChip damage={damage} onChange={setDamage} />
+      {targets.some((target) => hasNonmagicalDefense(target, damage)) && (
         <ToggleChip
           label="Magical"
           isOn={sharedHit.isMagical}
           onChange={(isMagical) => changeSharedHit({ isMagical })}
         />
       )}
-      <SavingThrowChip save={areaSave} onRoll={rollSaves} />
+      <SavingThrowChip save={areaSave} onRoll={(save) => rollSaves(save, targets)} />
       <ToggleChip
         label="Resist"
         aria-label="Override resistances"

@@ -4,14 +4,20 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { DamageForm, type DamageSheetProps } from '../../damage/DamageForm.tsx';
 import type { TargetDetails } from '../../damage/TargetRow.tsx';
+import { useDamageDraft } from '../../damage/useDamageDraft.ts';
 import { useHits } from '../../damage/useHits.ts';
 import { ChipRow, ToggleChip } from '../../rolls/ChipRow.tsx';
 
 const styles = StyleSheet.create({ scaleChips: { justifyContent: 'flex-end' } });
 
-export function PirateBorgDamageSheet(props: DamageSheetProps): ReactNode {
+export function PirateBorgDamageSheet({
+  combat,
+  initialTargetIds,
+  onClose,
+}: DamageSheetProps): ReactNode {
+  const draft = useDamageDraft(combat, initialTargetIds);
   const { sharedHit, getHit, changeSharedHit, changeHit } = useHits(DEFAULT_PIRATE_BORG_HIT);
-  const hasShips = props.combat.combatants.some(
+  const hasShips = combat.combatants.some(
     ({ stats }) => stats.system === 'pirateborg' && stats.isShip,
   );
 
@@ -46,10 +52,12 @@ export function PirateBorgDamageSheet(props: DamageSheetProps): ReactNode {
 
   return (
     <DamageForm
-      {...props}
+      combat={combat}
+      draft={draft}
       getHit={getHit}
       getTargetDetails={getTargetDetails}
       onUseRoll={({ isCritical }) => changeSharedHit({ isCritical })}
+      onClose={onClose}
     >
       <ToggleChip
         label="Crit or fumble"

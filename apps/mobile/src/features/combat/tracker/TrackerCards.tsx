@@ -1,0 +1,41 @@
+import { listPrompts } from '@tableside/core/combat';
+import { useWindowLayout } from '@tableside/ui/layout';
+import { SCREEN_PADDING } from '@tableside/ui/theme';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { RollResults } from '../rolls/RollResults.tsx';
+import { useShownRolls } from '../rolls/useShownRolls.ts';
+import type { CombatState } from '../useCombat.ts';
+import { PromptCard } from './PromptCard.tsx';
+
+const styles = StyleSheet.create({
+  belowRows: { flexGrow: 0, flexShrink: 0, maxHeight: '60%' },
+  besideRows: { flexGrow: 0, flexShrink: 0, width: '46%' },
+  cards: { gap: 6, paddingHorizontal: SCREEN_PADDING, paddingTop: 4 },
+  cardsBesideRows: { paddingLeft: 0 },
+});
+
+interface TrackerCardsProps {
+  state: CombatState;
+  showsRolls: boolean;
+}
+
+/** The latest rolls and the first prompt. With neither, it leaves all of the space to the rows. */
+export function TrackerCards({ state, showsRolls }: TrackerCardsProps): ReactNode {
+  const isLandscape = useWindowLayout().isShort;
+  const shownRolls = useShownRolls(state);
+  const prompts = listPrompts(state.combat);
+  const hasRolls = showsRolls && shownRolls.rolls.length > 0;
+  if (!hasRolls && prompts.length === 0) return null;
+
+  return (
+    <ScrollView
+      aria-label="Rolls and prompts"
+      style={isLandscape ? styles.besideRows : styles.belowRows}
+      contentContainerStyle={[styles.cards, isLandscape && styles.cardsBesideRows]}
+    >
+      {hasRolls && <RollResults state={state} {...shownRolls} />}
+      <PromptCard prompts={prompts} />
+    </ScrollView>
+  );
+}
