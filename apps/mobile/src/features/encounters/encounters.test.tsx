@@ -6,8 +6,15 @@ import { screen } from '@testing-library/react-native';
 import { fillField, pressControl, renderApp } from '../../testing/index.ts';
 import { pressControls } from '../combat/testing/renderFight.ts';
 
+const SIX_GOBLINS = [{ monsterId: 'dnd5e:goblin', count: 6 }];
+
 /** Opens the list of a campaign with the encounter "Ambush" and a party of level 3. */
-async function renderEncounters({ partySize = 4, fightMonsterIds = [], trialDay = 1 } = {}) {
+async function renderEncounters({
+  entries = SIX_GOBLINS,
+  partySize = 4,
+  fightMonsterIds = [],
+  trialDay = 1,
+} = {}) {
   await renderApp({
     initialTab: 'Combat',
     trialDay,
@@ -20,7 +27,6 @@ async function renderEncounters({ partySize = 4, fightMonsterIds = [], trialDay 
           draft: { sheet, art: campaign.cover, source: 'manual' },
         });
       }
-      const entries = [{ monsterId: 'dnd5e:goblin', count: 6 }];
       await core.runCommand(saveEncounter, { campaignId, draft: { name: 'Ambush', entries } });
       await addTestMonsters(core, campaign, fightMonsterIds);
     },
@@ -67,6 +73,26 @@ test('Run leaves an absent character out of the fight', async () => {
 test('a new name is kept without Save', async () => {
   await renderEncounters();
   await pressControl(/^Ambush/);
+
+  await fillField('Name', 'Toll bridge');
+  await pressControl('Back');
+
+  expect(await screen.findByRole('button', { name: 'Run Toll bridge' })).toBeOnTheScreen();
+});
+
+test('the builder says that a deleted monster is left out', async () => {
+  await renderEncounters({ entries: [{ monsterId: 'deleted', count: 1 }] });
+
+  await pressControl(/^Ambush/);
+
+  expect(await screen.findByText(/^Left out: 1 monster that you deleted/)).toBeOnTheScreen();
+});
+
+test('a refused 51st kind of monster does not block later changes', async () => {
+  const entries = Array.from({ length: 50 }, (_, index) => ({ monsterId: `${index}`, count: 1 }));
+  await renderEncounters({ entries });
+  await pressControls(/^Ambush/, 'Add monsters', /^Aboleth/, 'Done');
+  await screen.findByText('An encounter holds up to 50 kinds of monster.');
 
   await fillField('Name', 'Toll bridge');
   await pressControl('Back');

@@ -4,8 +4,12 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useAppCore } from '../../hooks/index.ts';
 import { useParty } from '../party/useParty.ts';
 
+export interface LoadedRoster extends Roster {
+  deletedMonsterCount: number;
+}
+
 /** Returns undefined until it has first loaded. A monster that is added appears when it has loaded. */
-export function useRoster(draft: EncounterDraft): Roster | undefined {
+export function useRoster(draft: EncounterDraft): LoadedRoster | undefined {
   const core = useAppCore();
   const party = useParty();
   const monsterIds = draft.entries.map(({ monsterId }) => monsterId);
@@ -15,9 +19,7 @@ export function useRoster(draft: EncounterDraft): Roster | undefined {
     placeholderData: keepPreviousData,
   });
   if (!party || !monsters) return undefined;
-  return createRoster(
-    draft,
-    monsters.filter((monster) => monster !== null),
-    party,
-  );
+  const foundMonsters = monsters.filter((monster) => monster !== null);
+  const deletedMonsterCount = monsters.length - foundMonsters.length;
+  return { ...createRoster(draft, foundMonsters, party), deletedMonsterCount };
 }

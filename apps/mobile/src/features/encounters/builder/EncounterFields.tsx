@@ -2,22 +2,23 @@ import {
   changeMonsterCount,
   MAX_ENTRY_MONSTER_COUNT,
   type EncounterDraft,
-  type Roster,
 } from '@tableside/core/encounters';
+import { formatCount } from '@tableside/core/text';
 import { MAX_NAME_LENGTH } from '@tableside/core/validation';
 import { Portrait } from '@tableside/ui/art';
 import { SwitchRow } from '@tableside/ui/forms';
-import { ListRow, Section, TextField } from '@tableside/ui/primitives';
+import { ListRow, Notice, Section, TextField } from '@tableside/ui/primitives';
 import type { ReactNode } from 'react';
 import { CountStepper } from '../../../components/CountStepper.tsx';
 import { useGameSystem } from '../../../hooks/index.ts';
 import { RollOptionFields } from '../../combat/adding/RollOptionFields.tsx';
 import { useParty } from '../../party/useParty.ts';
+import type { LoadedRoster } from '../useRoster.ts';
 import { DEFAULT_ENCOUNTER_NAME, type ChangeDraft } from './useEncounterDraft.ts';
 
 interface EncounterFieldsProps {
   draft: EncounterDraft;
-  roster: Roster;
+  roster: LoadedRoster;
   /** Follows the monsters, and says how to add one. */
   addControl: ReactNode;
   onChange: ChangeDraft;
@@ -65,6 +66,12 @@ export function EncounterFields({
             }
           />
         ))}
+        {roster.deletedMonsterCount > 0 && (
+          <Notice
+            level="warning"
+            message={`Left out: ${formatCount(roster.deletedMonsterCount, 'monster')} that you deleted from the Bestiary.`}
+          />
+        )}
         {addControl}
       </Section>
       {party.length > 0 && (

@@ -38,8 +38,10 @@ export function useEncounterDraft(encounter: Encounter | undefined): [EncounterD
   const changeDraft: ChangeDraft = (changes, onSaved) =>
     guardEditor(() => {
       const nextDraft = { ...draft, ...changes };
-      setDraft(nextDraft);
-      runSave({ campaignId, encounterId, draft: applyDefaultName(nextDraft) }, onSaved);
+      const namedDraft = applyDefaultName(nextDraft);
+      // saveEncounter reports an invalid change. Keeping it would make every later save fail too.
+      if (encounterDraftSchema.safeParse(namedDraft).success) setDraft(nextDraft);
+      runSave({ campaignId, encounterId, draft: namedDraft }, onSaved);
     });
 
   return [draft, changeDraft];

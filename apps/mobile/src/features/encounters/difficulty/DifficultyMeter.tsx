@@ -7,18 +7,18 @@ import { View } from 'react-native';
 import { DIFFICULTY_COLORS } from './DifficultyBadge.tsx';
 
 /** A band whose threshold has only just been reached still shows this much. */
-const MIN_FILL_SHARE = 0.12;
+const MIN_FILL_RATIO = 0.12;
 
 const useStyles = createStyleHook(({ colors }) => ({
   track: { height: 6, overflow: 'hidden', borderRadius: 3, backgroundColor: colors.border },
 }));
 
 /** Returns how far `score` reaches into the band at `bandIndex`, from 0 to 1. */
-function getFillShare({ score, thresholds }: EncounterRating, bandIndex: number): number {
+function getFillRatio({ score, thresholds }: EncounterRating, bandIndex: number): number {
   const start = thresholds[bandIndex - 1] ?? 0;
   const end = thresholds[bandIndex] ?? start * 2;
   if (score === 0 || score < start) return 0;
-  return Math.min(1, Math.max(MIN_FILL_SHARE, (score - start) / (end - start)));
+  return Math.min(1, Math.max(MIN_FILL_RATIO, (score - start) / (end - start)));
 }
 
 export function DifficultyMeter({ rating }: { rating: EncounterRating }): ReactNode {
@@ -33,7 +33,7 @@ export function DifficultyMeter({ rating }: { rating: EncounterRating }): ReactN
             <View
               style={[
                 commonStyles.fill,
-                { backgroundColor, width: `${getFillShare(rating, index) * 100}%` },
+                { backgroundColor, width: `${getFillRatio(rating, index) * 100}%` },
               ]}
             />
           </View>
