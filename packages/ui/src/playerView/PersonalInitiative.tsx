@@ -1,12 +1,13 @@
 import type { PlayerCombat } from '@tableside/core/playerView';
 import { memo, type ReactNode } from 'react';
 import { Portrait } from '../art/index.ts';
-import { ActiveGlow, Column, commonStyles, Row, Section, Text } from '../primitives/index.ts';
+import { ActiveGlow, Column, commonStyles, Row, Text } from '../primitives/index.ts';
 import { createStyleHook } from '../theme/index.ts';
 import { formatRowLabel } from './combatRows.ts';
 import { HealthBandLabel } from './HealthBandLabel.tsx';
 
 const useStyles = createStyleHook(({ colors, borderRadius }) => ({
+  title: { paddingHorizontal: 4, paddingVertical: 4 },
   row: {
     paddingHorizontal: 12,
     paddingVertical: 10,
@@ -29,7 +30,15 @@ export const PersonalInitiative = memo(function PersonalInitiative({
   // The next turn and the player's own turn have a banner instead.
   const isWaiting = turnsUntilActive !== null && turnsUntilActive > 1;
   return (
-    <Section title={isWaiting ? `You are up in ${turnsUntilActive} turns` : 'Turn order'}>
+    <Column gap={6}>
+      <Text
+        role="heading"
+        variant="overline"
+        color={isWaiting ? 'accent' : 'textMuted'}
+        style={styles.title}
+      >
+        {isWaiting ? `You are up in ${turnsUntilActive} turns` : 'Turn order'}
+      </Text>
       <Column role="list" aria-label="Initiative" gap={6}>
         {combat.rows.map((row) => (
           <Row
@@ -54,6 +63,6 @@ export const PersonalInitiative = memo(function PersonalInitiative({
           </Row>
         ))}
       </Column>
-    </Section>
+    </Column>
   );
 });
