@@ -1,5 +1,3 @@
-import { addCustomMonster, completeStatblock, deleteCustomMonster } from '@tableside/core/bestiary';
-import { addCombatants, createMonsterTemplate } from '@tableside/core/combat';
 import { createSampleCampaign } from '@tableside/dev/sampleCampaign';
 import { createActiveCampaign } from '@tableside/test';
 import { fillField, pressControl, VIEWPORTS } from '../support/index.ts';
@@ -75,43 +73,6 @@ defineScenario('bestiaryEmpty', async ({ system, startTable, capturePage }) => {
   await capturePage(gm, 'longName');
   await pressControl(gm, 'Monster options');
   await capturePage(gm, 'customMenu');
-});
-
-defineScenario(
-  'deletedMonster',
-  async ({ system, startTable, capturePage }) => {
-    const { gm } = await startTable({
-      async seedData(core) {
-        const { id: campaignId, cover: art } = await createActiveCampaign(core, system);
-        const statblock = completeStatblock({ system, name: 'Bog Lurker' });
-        const monster = await core.runCommand(addCustomMonster, { statblock, art });
-        const templates = [createMonsterTemplate(monster)];
-        await core.runCommand(addCombatants, { campaignId, templates });
-        await core.runCommand(deleteCustomMonster, monster.id);
-      },
-    });
-    await pressControl(gm, 'Combat', 'tab');
-    await gm.getByText('This monster was deleted').waitFor();
-    await capturePage(gm, 'statblock');
-  },
-  ['tablet'],
-);
-
-defineScenario('dice', async ({ system, startTable, capturePage }) => {
-  const { gm } = await startTable({ seedData: (core) => createSampleCampaign(core, system) });
-  await pressControl(gm, 'Dice');
-  await capturePage(gm, 'empty');
-  await pressControl(gm, 'Advantage', 'switch');
-  await pressControl(gm, 'Raise modifier');
-  await pressControl(gm, 'Roll d20');
-  await capturePage(gm, 'advantage');
-  await fillField(gm, 'Dice expression', '2d4 + 2d6 + d8 + d10 + d12 + 3');
-  await pressControl(gm, 'Roll');
-  await fillField(gm, 'Dice expression', '2d');
-  await pressControl(gm, 'Roll');
-  await capturePage(gm, 'error');
-  await pressControl(gm, 'History');
-  await capturePage(gm, 'history');
 });
 
 defineScenario('licences', async ({ system, startTable, capturePage }) => {

@@ -1,9 +1,19 @@
-import { advanceTurn, listCombatantIds, setRevealed } from '@tableside/core/combat';
+import { addCustomMonster, completeStatblock, deleteCustomMonster } from '@tableside/core/bestiary';
+import {
+  addCombatants,
+  advanceTurn,
+  createMonsterTemplate,
+  listCombatantIds,
+  setAlias,
+  setRevealed,
+} from '@tableside/core/combat';
 import { listPackMonsters } from '@tableside/core/content';
 import { createSampleCampaign } from '@tableside/dev/sampleCampaign';
 import { addTestMonsters, createActiveCampaign } from '@tableside/test';
 import { fillField, pressControl, VIEWPORTS } from '../support/index.ts';
 import { defineScenario, TV_VIEWPORT_NAMES } from './capture.ts';
+
+const LONGEST_NAME = 'Grand Admiral Bartholomew Featherstonehaugh the Unforgivable';
 
 /** Opens Combat. `captureAfter` presses each control, a name or a name with its role, then captures. */
 async function openCombat({ system, startTable, capturePage }, seedData = createSampleCampaign) {
@@ -54,6 +64,13 @@ defineScenario('combatAdding', async (context) => {
   await captureAfter('byName', ['By name', 'tab']);
   await captureAfter('encounters', 'Close', ['Encounter', 'tab']);
   await captureAfter('addOrReplace', /^Run (Ambush|Boarding)/);
+  await captureAfter('reinforced', /^Add to the fight/);
+  await pressControl(gm, 'Add combatants');
+  await pressControl(gm, 'By name', 'tab');
+  await fillField(gm, 'Name', LONGEST_NAME);
+  await fillField(gm, 'HP', '9999');
+  await captureAfter('extremeDamage', 'Add to combat', /^Damage or heal Grand/, ...'9999');
+  await captureAfter('extremeRow', 'Temporary HP');
 });
 
 const RULE_SCENARIOS = {
@@ -84,6 +101,7 @@ const RULE_SCENARIOS = {
     await captureAfter('damageType', 'Close', 'Change targets', 'Damage type: none');
     await captureAfter('savingThrow', ['Fire', 'radio'], 'Saving throw');
     await captureAfter('areaDamage', 'Roll for the monsters');
+    await captureAfter('twoTypes', 'Add another damage type', ['Radiant', 'radio'], '1');
     await captureAfter('concentration', 'Damage', /^Next: /);
     await captureAfter('deathSaves', 'Kept', /^Borin, /, ['Failure 2', 'checkbox'], 'Success');
   },
@@ -110,6 +128,26 @@ const RULE_SCENARIOS = {
 
 defineScenario('combatRules', async (context) =>
   RULE_SCENARIOS[context.system](await openCombat(context)),
+);
+
+defineScenario(
+  'deletedMonster',
+  async ({ system, startTable, capturePage }) => {
+    const { gm } = await startTable({
+      async seedData(core) {
+        const { id: campaignId, cover: art } = await createActiveCampaign(core, system);
+        const statblock = completeStatblock({ system, name: 'Bog Lurker' });
+        const monster = await core.runCommand(addCustomMonster, { statblock, art });
+        const templates = [createMonsterTemplate(monster)];
+        await core.runCommand(addCombatants, { campaignId, templates });
+        await core.runCommand(deleteCustomMonster, monster.id);
+      },
+    });
+    await pressControl(gm, 'Combat', 'tab');
+    await gm.getByText('This monster was deleted').waitFor();
+    await capturePage(gm, 'statblock');
+  },
+  ['tablet'],
 );
 
 defineScenario('encounters', async (context) => {
@@ -146,6 +184,12 @@ defineScenario(
       const monsterIds = monsters.filter((_, index) => index % 5 === 0).map(({ id }) => id);
       const combatantIds = listCombatantIds(await addTestMonsters(core, campaign, monsterIds));
       await core.runCommand(setRevealed, { campaignId: campaign.id, combatantIds, revealed: true });
+      const alias = { name: LONGEST_NAME, art: campaign.cover };
+      await core.runCommand(setAlias, {
+        campaignId: campaign.id,
+        combatantId: combatantIds[1],
+        alias,
+      });
       await core.runCommand(advanceTurn, { campaignId: campaign.id });
     });
   },
