@@ -28,9 +28,11 @@ async function openCombat({ system, startTable, capturePage }, seedData = create
 }
 
 defineScenario('combat', async (context) => {
-  const { captureAfter } = await openCombat(context);
+  const { gm, captureAfter } = await openCombat(context);
+  const attackName = /^(Scimitar \+4|Knotted cat d\d)$/;
+  await gm.getByRole('button', { name: attackName }).waitFor();
   await captureAfter('tracker');
-  await captureAfter('roll', /^(Scimitar \+4|Knotted cat d\d)$/);
+  await captureAfter('roll', attackName);
   await captureAfter('damage', /^Damage or heal (Mara|Old Tobias)/, '4');
   await captureAfter('combatant', 'Close', /^(Goblin 2|Flogging Bosun), /);
   await captureAfter('statblock', 'Statblock');
@@ -46,7 +48,14 @@ defineScenario('combat', async (context) => {
   await captureAfter('initiative', /^Initiative/);
   await captureAfter('log', 'Close', 'Fight options', /^Log/);
   await captureAfter('defeated', 'Close', /^Damage or heal .* 2,/, '9', 'Damage');
-  await captureAfter('summary', 'Fight options', /^End fight/);
+  await pressControl(gm, 'Select targets');
+  const enemies = gm.getByRole('checkbox', {
+    name: /^(Goblin 1|Ogre|.+ (Bosun|Skeleton 1|Angler))$/,
+  });
+  await enemies.first().waitFor();
+  for (const enemy of await enemies.all()) await enemy.click();
+  await captureAfter('won', '9', '9', 'Damage');
+  await captureAfter('summary', /^No enemies left/);
   await captureAfter('loot', 'Roll loot');
   await captureAfter('empty', 'Close', 'Done');
 });

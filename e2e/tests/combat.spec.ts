@@ -43,7 +43,7 @@ test('a row that is held at the bottom edge scrolls to the end of the list', asy
 
   await startDrag(gm, rows.first());
   await gm.mouse.move(180, 400, { steps: 10 });
-  await expect(gm.getByRole('button', { name: 'Reveal all' })).toBeInViewport();
+  await expect(rows.last()).toBeInViewport({ ratio: 1 });
   await gm.mouse.up();
 
   await expect(rows.last()).toHaveAttribute('aria-label', label);

@@ -8,9 +8,19 @@ export interface CombatSummary {
   defeatedEnemies: Combatant[];
 }
 
-export function summarizeCombat({ round, combatants }: Combat): CombatSummary {
+function listEnemies({ combatants }: Combat): Combatant[] {
+  return combatants.filter((row) => row.side === 'enemies' && isCreature(row));
+}
+
+export function isFightWon(combat: Combat): boolean {
+  const enemies = listEnemies(combat);
+  return enemies.length > 0 && enemies.every(isDefeated);
+}
+
+export function summarizeCombat(combat: Combat): CombatSummary {
+  const { round, combatants } = combat;
   const characters = combatants.filter(({ refType }) => refType === 'pc');
-  const enemies = combatants.filter((row) => row.side === 'enemies' && isCreature(row));
+  const enemies = listEnemies(combat);
   const defeatedEnemies = enemies.filter(isDefeated);
   const rewards = combatants[0]
     ? getCombatRules(combatants[0]).listRewards(defeatedEnemies, characters.length)

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { createIntegerSchema, nameSchema } from '../validation/index.ts';
 
+/** What is stored for an encounter that the GM has not named. */
+export const DEFAULT_ENCOUNTER_NAME = 'Untitled encounter';
 export const MAX_ENTRY_MONSTER_COUNT = 99;
 const MAX_ENTRY_COUNT = 50;
 

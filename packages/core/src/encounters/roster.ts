@@ -6,7 +6,7 @@ import {
 } from '../combat/index.ts';
 import { getGameSystem, type EncounterRating, type Statblock } from '../gameSystems/index.ts';
 import type { PlayerCharacter } from '../party/index.ts';
-import type { EncounterInput } from './encounter.ts';
+import { DEFAULT_ENCOUNTER_NAME, type EncounterInput } from './encounter.ts';
 
 interface RosterMonster {
   id: string;
@@ -49,4 +49,15 @@ export function listRosterTemplates({ groups, characters }: Roster): CombatantTe
 /** Returns "6 × Goblin, 1 × Ogre". */
 export function formatGroups({ groups }: Roster): string {
   return groups.map(({ statblock, count }) => `${count} × ${statblock.name}`).join(', ');
+}
+
+/** Returns the group of the monster with the most HP. */
+export function findStrongestGroup({ groups }: Roster): Roster['groups'][number] | undefined {
+  return [...groups].sort((left, right) => right.statblock.hp - left.statblock.hp)[0];
+}
+
+/** Returns `name`, or "Goblin encounter" after the strongest monster if the GM has not named it. */
+export function formatEncounterName(name: string, roster: Roster): string {
+  const group = name === DEFAULT_ENCOUNTER_NAME ? findStrongestGroup(roster) : undefined;
+  return group ? `${group.statblock.name} encounter` : name;
 }

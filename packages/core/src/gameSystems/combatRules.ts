@@ -138,6 +138,8 @@ export interface CombatRules<Sheet, Statblock, Stats, Action, Hit> {
   findPrompt(combatant: Combatant<Stats>, isActive: boolean): Prompt<Action> | null;
   listTags(combatant: Combatant<Stats>): CombatantTag[];
   listChips(combatant: Combatant<Stats>, statblock: Statblock | null): QuickRollChip<Action>[];
+  /** Names the chips of `listOffTurnChips`. */
+  readonly offTurnTitle?: string;
   /** Lists what `combatant` can do during the turns of others. */
   listOffTurnChips(
     combatant: Combatant<Stats>,

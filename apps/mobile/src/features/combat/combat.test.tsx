@@ -1,4 +1,4 @@
-import { addTestNpc } from '@tableside/test';
+import { addTestCharacter, addTestMonsters, addTestNpc } from '@tableside/test';
 import { screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import {
@@ -16,7 +16,7 @@ const PIRATE_BORG = { system: 'pirateborg' };
 
 function listRowNames() {
   return screen
-    .getAllByLabelText(/^Damage or heal/)
+    .queryAllByLabelText(/^Damage or heal/)
     .map(({ props }) => /heal (.+),/.exec(props.accessibilityLabel)[1]);
 }
 
@@ -181,6 +181,37 @@ test('a typed initiative reorders the rows', async () => {
   await waitFor(() => expect(listRowNames()).toEqual(['Borin', 'Goblin']));
 });
 
+test('one field sets the initiative of a whole group', async () => {
+  await renderFight([]);
+  await pressControls('Add combatants', /^Aboleth/, ['3', 'radio'], 'Add to combat', 'Initiative');
+
+  await fillField('3 × Aboleth', '30');
+  await pressControl('Set order');
+
+  expect(await screen.findAllByLabelText(/^Aboleth \d, initiative 30/)).toHaveLength(3);
+});
+
+test('one tap adds the party to a fight without characters', async () => {
+  await renderFight([], {
+    async seedData(core, campaign) {
+      await addTestCharacter(core, campaign, 'Borin');
+      await addTestMonsters(core, campaign, [GOBLIN]);
+    },
+  });
+
+  await pressControl('Add the party');
+
+  expect(await screen.findByLabelText(/^Borin, initiative/)).toBeOnTheScreen();
+});
+
+test('the label of a monster at 0 HP says that it is defeated', async () => {
+  await renderFight([GOBLIN]);
+
+  await pressControls(/^Damage or heal/, '7', 'Damage');
+
+  expect(await screen.findByLabelText(/^Goblin, initiative \d+, defeated/)).toBeOnTheScreen();
+});
+
 test('Move up reorders the rows without a drag', async () => {
   await renderFight([GOBLIN], { characterHp: 10 });
 
@@ -198,64 +229,6 @@ test('a row shows how many rounds a condition has left', async () => {
   await pressControl('Close');
 
   expect(await screen.findByText('Poisoned · 2')).toBeOnTheScreen();
-});
-
-test('the GM can override a vulnerability', async () => {
-  await renderFight(['dnd5e:skeleton']);
-  await pressControls(/^Damage or heal/, '4', 'Damage type: none', ['Bludgeoning', 'radio']);
-  await screen.findByText('13 → 5');
-
-  await pressControls('Defence of Skeleton: vulnerable', 'Damage');
-
-  expect(await screen.findByLabelText(/9 of 13 HP/)).toBeOnTheScreen();
-});
-
-describe('two damage types', () => {
-  const DRAGON = 'dnd5e:adult-red-dragon';
-
-  async function enterSlashingPlusFire() {
-    await renderFight([DRAGON]);
-    await pressControls(/^Damage or heal/, '9', 'Damage type: none', ['Slashing', 'radio']);
-    await pressControls('Add another damage type', ['Fire', 'radio'], '7');
-  }
-
-  test('an immunity applies only to its own part', async () => {
-    await enterSlashingPlusFire();
-
-    await pressControl('Damage');
-
-    expect(await screen.findByLabelText(/247 of 256 HP/)).toBeOnTheScreen();
-  });
-
-  test.each([
-    [['Double'], '256 → 238'],
-    [['Delete digit', 'Delete digit', '1'], '256 → 165'],
-  ])('the keys %j change the result of 9 slashing + 7 fire to %s', async (keys, expected) => {
-    await enterSlashingPlusFire();
-
-    await pressControls(...keys);
-
-    expect(await screen.findByText(expected)).toBeOnTheScreen();
-  });
-
-  test('a rolled attack is entered with the type of each part', async () => {
-    await renderFight([DRAGON]);
-
-    await pressControls('Start fight', 'Bite +14', /^Damage or heal/, /^Bite \d+$/);
-
-    expect(await screen.findByText(/^\d+ piercing \+ \d+ fire$/)).toBeOnTheScreen();
-  });
-});
-
-test('the dice history lists the area save of each target', async () => {
-  await renderFight([GOBLIN, GOBLIN, GOBLIN]);
-  await pressControls('Select targets', ['Goblin 1', 'checkbox']);
-
-  await pressControls('Saving throw', 'Roll for the monsters', ['Goblin 3', 'checkbox']);
-  await pressControls('Close', 'Dice', 'History');
-
-  const rows = await screen.findAllByText(/^Goblin \d · 1d20/);
-  expect(rows.map(({ props }) => props.children.split(' · ')[0])).toEqual(['Goblin 3', 'Goblin 1']);
 });
 
 test('a screen reader announces a quick roll', async () => {
@@ -306,8 +279,7 @@ test('a running fight can be finished after the trial expires', async () => {
   await renderFight([GOBLIN], { trialDay: 8 });
 
   await pressControls(/^Damage or heal/, '7', 'Damage');
-  await screen.findByLabelText(/0 of 7 HP/);
-  await pressControls('Fight options', /^End fight/);
+  await pressControl('No enemies left: end fight');
 
   expect(await screen.findByLabelText('XP: 50')).toBeOnTheScreen();
 });

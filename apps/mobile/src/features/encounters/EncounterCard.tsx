@@ -1,4 +1,10 @@
-import { formatGroups, rateEncounter, type Encounter } from '@tableside/core/encounters';
+import {
+  findStrongestGroup,
+  formatEncounterName,
+  formatGroups,
+  rateEncounter,
+  type Encounter,
+} from '@tableside/core/encounters';
 import { Illustration } from '@tableside/ui/art';
 import {
   commonStyles,
@@ -28,7 +34,7 @@ const useStyles = createStyleHook(({ borderRadius }) => ({
 interface EncounterCardProps {
   encounter: Encounter;
   onOpen: () => void;
-  onOpenMenu: () => void;
+  onOpenMenu: (name: string) => void;
   onRun?: () => void;
 }
 
@@ -44,22 +50,19 @@ export function EncounterCard({
   const roster = useRoster(encounter);
   if (!roster) return <View style={cardStyle} />;
 
-  const { name } = encounter;
-  const [strongestGroup] = [...roster.groups].sort(
-    (left, right) => right.statblock.hp - left.statblock.hp,
-  );
+  const name = formatEncounterName(encounter.name, roster);
 
   return (
     <View style={cardStyle}>
       <Touchable onPress={onOpen}>
         <View style={styles.cover}>
           <Illustration
-            art={strongestGroup?.art ?? cover}
+            art={findStrongestGroup(roster)?.art ?? cover}
             figurePosition="right"
             hasScrim
             style={StyleSheet.absoluteFill}
           />
-          <Text variant="heading" numberOfLines={2}>
+          <Text variant="heading" numberOfLines={2} maxFontSizeMultiplier={1.3}>
             {name}
           </Text>
         </View>
@@ -74,7 +77,7 @@ export function EncounterCard({
           label={`Options for ${name}`}
           icon={Ellipsis}
           style={styles.menuButton}
-          onPress={onOpenMenu}
+          onPress={() => onOpenMenu(name)}
         />
         <RunEncounterButton
           isCompact

@@ -25,7 +25,7 @@ export function EncounterList({ columnCount, onLeave }: EncounterListProps): Rea
   const encounters = useEncounters();
   const navigation = useAppNavigation();
   const guardEditor = useUnlockGuard();
-  const [menuEncounter, setMenuEncounter] = useState<Encounter | null>(null);
+  const [menu, setMenu] = useState<{ encounter: Encounter; name: string } | null>(null);
   if (encounters === undefined) return <LoadingState />;
 
   function openBuilder(encounterId?: string): void {
@@ -63,15 +63,13 @@ export function EncounterList({ columnCount, onLeave }: EncounterListProps): Rea
           <EncounterCard
             encounter={encounter}
             onOpen={() => openBuilder(encounter.id)}
-            onOpenMenu={() => setMenuEncounter(encounter)}
+            onOpenMenu={(name) => setMenu({ encounter, name })}
             onRun={onLeave}
           />
         )}
       />
       <View style={styles.footer}>{createButton}</View>
-      {menuEncounter && (
-        <EncounterMenuSheet encounter={menuEncounter} onClose={() => setMenuEncounter(null)} />
-      )}
+      {menu && <EncounterMenuSheet {...menu} onClose={() => setMenu(null)} />}
     </>
   );
 }

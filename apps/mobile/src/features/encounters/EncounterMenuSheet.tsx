@@ -13,9 +13,12 @@ import { useCommand } from '../../hooks/index.ts';
 
 export function EncounterMenuSheet({
   encounter,
+  name,
   onClose,
 }: {
   encounter: Encounter;
+  /** The name on its card. */
+  name: string;
   onClose: () => void;
 }): ReactNode {
   const runDuplicate = useCommand(duplicateEncounter);
@@ -26,13 +29,13 @@ export function EncounterMenuSheet({
   function handleDeleted(): void {
     onClose();
     showToast({
-      message: `Deleted ${encounter.name}`,
+      message: `Deleted ${name}`,
       action: { label: 'Undo', onPress: () => runRestore(encounter) },
     });
   }
 
   return (
-    <Sheet title={encounter.name} onClose={onClose}>
+    <Sheet title={name} onClose={onClose}>
       <Column gap={6}>
         <ListRow
           title="Duplicate"

@@ -1,5 +1,10 @@
 import { runEncounter } from '@tableside/core/combat';
-import { listRosterTemplates, type EncounterDraft, type Roster } from '@tableside/core/encounters';
+import {
+  formatEncounterName,
+  listRosterTemplates,
+  type EncounterDraft,
+  type Roster,
+} from '@tableside/core/encounters';
 import { formatCount } from '@tableside/core/text';
 import { Sheet } from '@tableside/ui/layout';
 import { Button, Column, IconBadge, ListRow, type ButtonProps } from '@tableside/ui/primitives';
@@ -32,7 +37,8 @@ export function RunEncounterButton({
   const [isChoosing, setIsChoosing] = useState(false);
 
   function loadEncounter(isReplacing: boolean): void {
-    const { name, isGroupInitiative, isHpRolled } = draft;
+    const { isGroupInitiative, isHpRolled } = draft;
+    const name = formatEncounterName(draft.name, roster);
     const templates = listRosterTemplates(roster);
     setIsChoosing(false);
     dispatchRun({ name, templates, isGroupInitiative, isHpRolled, isReplacing }, () => {
@@ -70,7 +76,7 @@ export function RunEncounterButton({
             />
             <ListRow
               title="Replace the fight"
-              subtitle="The party keeps its HP and conditions. Undo brings the old fight back."
+              subtitle="The party keeps its HP. You can undo this."
               leading={<IconBadge icon={Replace} color="warning" />}
               onPress={() => loadEncounter(true)}
             />

@@ -80,6 +80,16 @@ test('a new name is kept without Save', async () => {
   expect(await screen.findByRole('button', { name: 'Run Toll bridge' })).toBeOnTheScreen();
 });
 
+test('an encounter without a name is called after its monster', async () => {
+  await renderEncounters();
+  await pressControl(/^Ambush/);
+
+  await fillField('Name', ' ');
+  await pressControl('Back');
+
+  expect(await screen.findByRole('button', { name: 'Run Goblin encounter' })).toBeOnTheScreen();
+});
+
 test('the builder says that a deleted monster is left out', async () => {
   await renderEncounters({ entries: [{ monsterId: 'deleted', count: 1 }] });
 

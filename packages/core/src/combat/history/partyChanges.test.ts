@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { getCharacter, updateCharacter } from '../../party/index.ts';
 import {
   addCombatants,
+  addCondition,
   applyDamage,
   applyHealing,
   createCharacterTemplate,
@@ -60,6 +61,16 @@ test('ending a fight keeps the edited HP of a character that it did not damage',
   await fight.runCommand(endCombat);
 
   expect((await fight.getMara()).hp).toBe(4);
+});
+
+test('a condition with a duration ends with the fight', async () => {
+  const fight = await openCharacterFight();
+  const condition = { name: 'Poisoned', duration: { roundCount: 10 } };
+  await fight.runCommand(addCondition, { combatantIds: fight.listIds('Mara'), ...condition });
+
+  await fight.runCommand(endCombat);
+
+  expect((await fight.getMara()).conditions).toEqual([]);
 });
 
 test('a replacing fight uses the edited sheet', async () => {

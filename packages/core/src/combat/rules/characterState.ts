@@ -27,11 +27,11 @@ export function createCharacterFields(state: CharacterState): CharacterFields {
   };
 }
 
-/** Lists what outlasts the fight: the state at 0 HP, and conditions with more than a round left. */
+/** Lists what outlasts the fight: the state at 0 HP, and conditions without a duration. */
 export function listLastingConditions(row: Combatant): string[] {
   return [
     ...getCombatRules(row).zeroHpConditions.filter((condition) => condition.appliesTo(row)),
-    ...row.conditions.filter(({ expiry }) => !expiry || expiry.turnCount > 1),
+    ...row.conditions.filter(({ expiry }) => expiry === null),
   ].map(({ name }) => name);
 }
 

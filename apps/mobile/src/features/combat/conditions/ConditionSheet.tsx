@@ -9,7 +9,7 @@ import {
 } from '@tableside/core/combat';
 import { MAX_NAME_LENGTH } from '@tableside/core/validation';
 import { ChoiceField } from '@tableside/ui/forms';
-import { Sheet } from '@tableside/ui/layout';
+import { ScrollArea, Sheet } from '@tableside/ui/layout';
 import { Button, commonStyles, Notice, TextField } from '@tableside/ui/primitives';
 import { useState, type ReactNode } from 'react';
 import { formatTargets } from '../damage/formatTargets.ts';
@@ -47,6 +47,8 @@ export function ConditionSheet({
 
   return (
     <Sheet
+      // With a fixed height, the chips stay in place when a choice adds text or fields below them.
+      isFullHeight
       title="Condition"
       subtitle={formatTargets(targets)}
       footer={
@@ -60,30 +62,32 @@ export function ConditionSheet({
       }
       onClose={onClose}
     >
-      <ChoiceField
-        label="Which one?"
-        options={options.map((value) => ({ value, label: value }))}
-        value={selectedOption}
-        onChange={setSelectedOption}
-      />
-      {isCustom && (
-        <TextField
-          autoFocus
-          label="Name of the condition"
-          placeholder="Blessed"
-          maxLength={MAX_NAME_LENGTH}
-          value={customName}
-          onChangeText={setCustomName}
+      <ScrollArea>
+        <ChoiceField
+          label="Which one?"
+          options={options.map((value) => ({ value, label: value }))}
+          value={selectedOption}
+          onChange={setSelectedOption}
         />
-      )}
-      {immuneTargets.length > 0 && (
-        <Notice
-          level="warning"
-          message={`Immune: ${immuneTargets.map(formatCombatantName).join(', ')}`}
-        />
-      )}
-      <DurationFields combat={combat} duration={duration} onChange={setDuration} />
-      <ConditionRulesText name={name} />
+        {isCustom && (
+          <TextField
+            autoFocus
+            label="Name of the condition"
+            placeholder="Blessed"
+            maxLength={MAX_NAME_LENGTH}
+            value={customName}
+            onChangeText={setCustomName}
+          />
+        )}
+        {immuneTargets.length > 0 && (
+          <Notice
+            level="warning"
+            message={`Immune: ${immuneTargets.map(formatCombatantName).join(', ')}`}
+          />
+        )}
+        <DurationFields combat={combat} duration={duration} onChange={setDuration} />
+        <ConditionRulesText name={name} />
+      </ScrollArea>
     </Sheet>
   );
 }

@@ -11,7 +11,14 @@ import {
 } from '@tableside/core/combat';
 import type { Hit, RolledDamage } from '@tableside/core/gameSystems';
 import { Sheet, useWindowLayout } from '@tableside/ui/layout';
-import { Button, Chip, Column, commonStyles, IconButton } from '@tableside/ui/primitives';
+import {
+  Button,
+  Chip,
+  Column,
+  commonStyles,
+  IconButton,
+  MaxFontScaleContext,
+} from '@tableside/ui/primitives';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Heart from 'lucide-react-native/icons/heart';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -28,8 +35,10 @@ import { TargetRow, type TargetDetails } from './TargetRow.tsx';
 import type { DamageDraft } from './useDamageDraft.ts';
 
 /** The height of everything in the sheet but the target list, which scrolls on its own. */
-const RESERVED_HEIGHT = 548;
-const MIN_LIST_HEIGHT = 120;
+const RESERVED_HEIGHT = 572;
+const MIN_LIST_HEIGHT = 108;
+// The list's height is limited, so that the keypad stays in view.
+const MAX_LIST_FONT_SCALE = 1.3;
 
 const styles = StyleSheet.create({
   // The bar scrolls to the sheet's edges.
@@ -174,21 +183,23 @@ export function DamageForm({
             nestedScrollEnabled
             style={{ maxHeight: Math.max(MIN_LIST_HEIGHT, freeHeight) }}
           >
-            {(isSelecting ? candidates : targets).map((row) => (
-              <TargetRow
-                key={row.id}
-                combatant={row}
-                hpRange={isTarget(row) ? predictHp(row, amount, getHit(row)) : null}
-                onToggle={isSelecting ? () => toggleRow(row) : undefined}
-                {...(isTarget(row) && getTargetDetails(row))}
-              />
-            ))}
+            <MaxFontScaleContext value={MAX_LIST_FONT_SCALE}>
+              {(isSelecting ? candidates : targets).map((row) => (
+                <TargetRow
+                  key={row.id}
+                  combatant={row}
+                  hpRange={isTarget(row) ? predictHp(row, amount, getHit(row)) : null}
+                  onToggle={isSelecting ? () => toggleRow(row) : undefined}
+                  {...(isTarget(row) && getTargetDetails(row))}
+                />
+              ))}
+            </MaxFontScaleContext>
           </ScrollView>
           <AmountRow damage={damage} action={amountAction} />
         </Column>
         <View style={isLandscape && styles.landscapeKeypad}>
           <Keypad
-            isCompact={isLandscape}
+            isCompact={freeHeight < MIN_LIST_HEIGHT}
             damage={damage}
             hasTargets={targets.length > 0}
             onChange={setDamage}

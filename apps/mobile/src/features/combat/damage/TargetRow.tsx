@@ -12,7 +12,7 @@ const styles = StyleSheet.create({
   identity: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 124,
+    flexBasis: 132,
     minHeight: 48,
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,41 +1,29 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
-  formatCombatantName,
+  findCombatant,
   initiativeSchema,
-  rollInitiative,
   setTurnOrder,
   type Combat,
   type Combatant,
 } from '@tableside/core/combat';
-import { createDieRoller } from '@tableside/core/random';
-import { Portrait } from '@tableside/ui/art';
-import { FormNumberField } from '@tableside/ui/forms';
-import { IconButton, Row } from '@tableside/ui/primitives';
-import Dices from 'lucide-react-native/icons/dices';
+import { Row } from '@tableside/ui/primitives';
 import { useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { FormSheet } from '../../../components/FormSheet.tsx';
-import { useActiveCampaign, useAppCore, useGameSystem, useServices } from '../../../hooks/index.ts';
+import { useActiveCampaign, useAppCore, useGameSystem } from '../../../hooks/index.ts';
+import { InitiativeRequestRow } from '../../session/InitiativeRequestRow.tsx';
+import { InitiativeField } from './InitiativeField.tsx';
+import { listInitiativeGroups } from './initiativeGroups.ts';
 import { SideInitiativeFields } from './SideInitiativeFields.tsx';
 
 const formSchema = z.object({
   sideRoll: z.int().nullable(),
   initiatives: z.array(initiativeSchema),
 });
-const CHANGE_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
-const styles = StyleSheet.create({
-  fields: { alignItems: 'flex-start' },
-  field: { flexBasis: '45%', flexGrow: 1, flexShrink: 1 },
-  rollButton: { backgroundColor: 'transparent' },
-});
-
-function listPartyFirst({ combatants }: Combat): Combatant[] {
-  const isCharacter = ({ refType }: Combatant): boolean => refType === 'pc';
-  return [...combatants.filter(isCharacter), ...combatants.filter((row) => !isCharacter(row))];
-}
+const styles = StyleSheet.create({ fields: { alignItems: 'flex-start' } });
 
 interface InitiativeSheetProps {
   combat: Combat;
@@ -48,41 +36,38 @@ export function InitiativeSheet({ combat, combatant, onClose }: InitiativeSheetP
   const campaignId = useActiveCampaign().id;
   const { runCommand } = useAppCore();
   const { sideInitiative: sideRule, initiativeLabel } = useGameSystem().combat;
-  const rollDie = createDieRoller(useServices().random);
-  // A player's phone can reorder the fight while the sheet is open, so the fields keep these rows.
-  const [rows] = useState(() => (combatant ? [combatant] : listPartyFirst(combat)));
+  // A player's phone can reorder the fight while the sheet is open, so the fields keep this order.
+  const [groups] = useState(() =>
+    listInitiativeGroups(combatant ? [combatant] : combat.combatants),
+  );
+  const initialInitiatives = groups.map(({ firstCombatant }) => firstCombatant.initiative);
   const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: {
       sideRoll: combat.sideInitiative?.roll ?? null,
-      initiatives: rows.map(({ initiative }) => initiative),
+      initiatives: initialInitiatives,
     },
   });
   const sideRoll = useWatch({ control: form.control, name: 'sideRoll' });
 
   function changeSideRoll(roll: number | null): void {
     // The individual fields are about to be hidden, where an invalid one could not be corrected.
-    if (roll !== null)
-      form.setValue(
-        'initiatives',
-        rows.map(({ initiative }) => initiative),
-      );
-    form.setValue('sideRoll', roll, CHANGE_OPTIONS);
+    if (roll !== null) form.setValue('initiatives', initialInitiatives);
+    form.setValue('sideRoll', roll, { shouldDirty: true, shouldValidate: true });
   }
 
   async function saveOrder({
     sideRoll: roll,
     initiatives,
   }: z.infer<typeof formSchema>): Promise<void> {
-    const changedEntries = rows.flatMap(({ id, initiative }, index): [string, number][] => {
-      const typedInitiative = initiatives[index] ?? initiative;
-      return typedInitiative === initiative ? [] : [[id, typedInitiative]];
-    });
+    const entries = initiatives.flatMap((initiative, index) =>
+      (groups[index]?.combatantIds ?? []).map((id) => [id, initiative] as const),
+    );
     await runCommand(setTurnOrder, {
       campaignId,
       sideInitiative:
         sideRule && roll !== null ? { roll, firstSide: sideRule.getFirstSide(roll) } : null,
-      initiatives: Object.fromEntries(changedEntries),
+      initiatives: Object.fromEntries(entries),
     });
     onClose();
   }
@@ -101,39 +86,18 @@ export function InitiativeSheet({ combat, combatant, onClose }: InitiativeSheetP
       {sideRule && !combatant && (
         <SideInitiativeFields rule={sideRule} sideRoll={sideRoll} onChange={changeSideRoll} />
       )}
+      {sideRoll === null && !combatant && <InitiativeRequestRow />}
       {sideRoll === null && (
         <Row wraps gap={10} style={styles.fields}>
-          {rows.map((row, index) => {
-            const name = formatCombatantName(row);
-            const isLast = index === rows.length - 1;
-            return (
-              <View key={row.id} style={styles.field}>
-                <FormNumberField
-                  isSigned
-                  name={`initiatives.${index}`}
-                  label={name}
-                  leading={<Portrait art={row.art} size={30} />}
-                  trailing={
-                    <IconButton
-                      label={`Roll for ${name}`}
-                      icon={Dices}
-                      style={styles.rollButton}
-                      onPress={() =>
-                        form.setValue(
-                          `initiatives.${index}`,
-                          rollInitiative(row, rollDie),
-                          CHANGE_OPTIONS,
-                        )
-                      }
-                    />
-                  }
-                  returnKeyType={isLast ? 'done' : 'next'}
-                  submitBehavior={isLast ? 'blurAndSubmit' : 'submit'}
-                  onSubmitEditing={() => form.setFocus(`initiatives.${index + 1}`)}
-                />
-              </View>
-            );
-          })}
+          {groups.map(({ label, firstCombatant }, index) => (
+            <InitiativeField
+              key={firstCombatant.id}
+              label={label}
+              combatant={findCombatant(combat, firstCombatant.id) ?? firstCombatant}
+              index={index}
+              isLast={index === groups.length - 1}
+            />
+          ))}
         </Row>
       )}
     </FormSheet>

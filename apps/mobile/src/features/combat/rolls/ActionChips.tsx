@@ -9,17 +9,11 @@ import { ChipRow } from './ChipRow.tsx';
 interface ActionChipsProps {
   combatantIds: readonly string[];
   chips: readonly QuickRollChip<CombatantAction>[];
-  style?: ViewProps['style'];
   chipStyle?: ViewProps['style'];
 }
 
 /** Each chip performs its action for all of `combatantIds`. A group's chip shows its members. */
-export function ActionChips({
-  combatantIds,
-  chips,
-  style,
-  chipStyle,
-}: ActionChipsProps): ReactNode {
+export function ActionChips({ combatantIds, chips, chipStyle }: ActionChipsProps): ReactNode {
   const runAction = useCombatCommand(performAction);
   const [expandedLabel, setExpandedLabel] = useState<string | null>(null);
   if (chips.length === 0) return null;
@@ -41,7 +35,7 @@ export function ActionChips({
   }
 
   return (
-    <ChipRow style={style}>
+    <ChipRow>
       {chips.map((chip, index) => {
         if ('action' in chip) return renderChip(chip, index);
         const isExpanded = chip.label === expandedLabel;

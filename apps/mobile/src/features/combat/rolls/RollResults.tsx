@@ -7,7 +7,15 @@ import {
   type CombatRoll,
 } from '@tableside/core/combat';
 import type { RollPart } from '@tableside/core/gameSystems';
-import { Column, commonStyles, Entrance, IconButton, Row, Text } from '@tableside/ui/primitives';
+import {
+  Column,
+  commonStyles,
+  Entrance,
+  IconButton,
+  MaxFontScaleContext,
+  Row,
+  Text,
+} from '@tableside/ui/primitives';
 import { createStyleHook, MIN_TOUCH_SIZE } from '@tableside/ui/theme';
 import X from 'lucide-react-native/icons/x';
 import { useMemo, type ReactNode } from 'react';
@@ -19,6 +27,8 @@ import type { ShownRolls } from './useShownRolls.ts';
 
 const MAX_HEIGHT_RATIO = 0.28;
 const ONE_ROLL_HEIGHT = 164;
+// The card's height is limited, so that it leaves room for the rows.
+const MAX_FONT_SCALE = 1.4;
 
 const useStyles = createStyleHook(({ colors, borderRadius }) => ({
   card: {
@@ -43,14 +53,9 @@ function RollPartView({
 }): ReactNode {
   return (
     <View style={commonStyles.shrink}>
-      <Text
-        variant="numeral"
-        color={isDamage ? 'accent' : 'text'}
-        maxFontSizeMultiplier={1.3}
-        style={useStyles().total}
-      >
+      <Text variant="numeral" color={isDamage ? 'accent' : 'text'} style={useStyles().total}>
         {total}
-        <Text variant="caption" maxFontSizeMultiplier={1.3}>{`  ${label}`}</Text>
+        <Text variant="caption">{`  ${label}`}</Text>
       </Text>
       <Text variant="caption" color="textMuted">
         {formula}
@@ -114,9 +119,11 @@ export function RollResults({
   return (
     <Entrance key={revision} effect="fade" style={styles.card}>
       <ScrollView nestedScrollEnabled style={{ maxHeight }} contentContainerStyle={styles.rolls}>
-        {rolls.map((roll, index) => (
-          <RollView key={index} roll={roll} combat={combat} />
-        ))}
+        <MaxFontScaleContext value={MAX_FONT_SCALE}>
+          {rolls.map((roll, index) => (
+            <RollView key={index} roll={roll} combat={combat} />
+          ))}
+        </MaxFontScaleContext>
       </ScrollView>
       <IconButton
         label="Dismiss result"

@@ -25,8 +25,8 @@ import { TurnGlow } from './TurnGlow.tsx';
 
 // A press that lasts long enough to start a drag must not also count as a tap.
 const LONG_PRESS_PROPS = { delayLongPress: DRAG_DELAY_MS, onLongPress: (): void => {} };
-// Larger numerals would leave no width for the name.
-const MAX_NUMERAL_FONT_SCALE = 1.2;
+// Larger numerals would leave no width for the name, and larger tags would be cut off.
+const MAX_DETAIL_FONT_SCALE = 1.3;
 
 const useStyles = createStyleHook(({ colors, borderRadius }) => ({
   row: { borderRadius, backgroundColor: colors.surface },
@@ -40,6 +40,7 @@ const useStyles = createStyleHook(({ colors, borderRadius }) => ({
     paddingVertical: 10,
   },
   initiative: { minWidth: 26, fontVariant: ['tabular-nums'] },
+  name: { flexShrink: 1, minWidth: 0 },
   defeatedName: { textDecorationLine: 'line-through' },
   hitPoints: { justifyContent: 'center', paddingLeft: 8, paddingRight: 12 },
 }));
@@ -66,7 +67,13 @@ export const CombatantRow = memo(function CombatantRow({
   const { id, refType, art, number, initiative, revealed, hp, maxHp, tempHp } = combatant;
   const name = formatCombatantName(combatant);
   const isRowDefeated = isDefeated(combatant);
-  const initiativeLabels = showsInitiative ? [`initiative ${initiative}`] : [];
+  const labels = [
+    name,
+    showsInitiative && `initiative ${initiative}`,
+    isActive && 'its turn',
+    isRowDefeated && 'defeated',
+    ...listDetailLabels(combatant),
+  ];
 
   return (
     <View style={styles.row}>
@@ -74,7 +81,7 @@ export const CombatantRow = memo(function CombatantRow({
       <View style={styles.summary}>
         <Touchable
           {...LONG_PRESS_PROPS}
-          aria-label={[name, ...initiativeLabels, ...listDetailLabels(combatant)].join(', ')}
+          aria-label={labels.filter(Boolean).join(', ')}
           aria-selected={isActive}
           style={styles.identity}
           onPress={() => onOpenCombatant(id)}
@@ -84,7 +91,7 @@ export const CombatantRow = memo(function CombatantRow({
               variant="label"
               color={isActive ? 'accent' : 'textMuted'}
               isCentered
-              maxFontSizeMultiplier={MAX_NUMERAL_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_DETAIL_FONT_SCALE}
               style={styles.initiative}
             >
               {initiative}
@@ -96,13 +103,15 @@ export const CombatantRow = memo(function CombatantRow({
               <Text
                 variant="label"
                 color={isRowDefeated ? 'textMuted' : 'text'}
-                style={[commonStyles.shrink, isRowDefeated && styles.defeatedName]}
+                style={[styles.name, isRowDefeated && styles.defeatedName]}
               >
                 {name}
               </Text>
               {!revealed && <Icon icon={EyeOff} size={15} color="textMuted" />}
             </Row>
-            <CombatantDetails combatant={combatant} />
+            <MaxFontScaleContext value={MAX_DETAIL_FONT_SCALE}>
+              <CombatantDetails combatant={combatant} />
+            </MaxFontScaleContext>
           </View>
         </Touchable>
         {isCreature(combatant) && (
@@ -112,7 +121,7 @@ export const CombatantRow = memo(function CombatantRow({
             style={styles.hitPoints}
             onPress={() => onOpenDamage([id])}
           >
-            <MaxFontScaleContext value={MAX_NUMERAL_FONT_SCALE}>
+            <MaxFontScaleContext value={MAX_DETAIL_FONT_SCALE}>
               <HitPointMeter hp={hp} maxHp={maxHp} tempHp={tempHp} />
             </MaxFontScaleContext>
           </Touchable>

@@ -1,6 +1,8 @@
 import { getCombatRules, type Combatant } from '@tableside/core/combat';
+import { Text } from '@tableside/ui/primitives';
 import { applyOpacity, createStyleHook } from '@tableside/ui/theme';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { ActionChips } from '../rolls/ActionChips.tsx';
 import { useCombatantMonster } from '../statblock/useCombatantMonster.ts';
 
@@ -21,13 +23,22 @@ export function RowChips({
   const monster = useCombatantMonster(combatant);
   if (monster === undefined) return null;
 
-  const { listChips, listOffTurnChips } = getCombatRules(combatant);
+  const { listChips, listOffTurnChips, offTurnTitle } = getCombatRules(combatant);
+  const chips = (isActive ? listChips : listOffTurnChips)(combatant, monster?.statblock ?? null);
+  if (chips.length === 0) return null;
+
   return (
-    <ActionChips
-      combatantIds={[combatant.id]}
-      chips={(isActive ? listChips : listOffTurnChips)(combatant, monster?.statblock ?? null)}
-      style={styles.chips}
-      chipStyle={isActive && styles.activeChip}
-    />
+    <View style={styles.chips}>
+      {!isActive && (
+        <Text variant="overline" color="textMuted">
+          {offTurnTitle}
+        </Text>
+      )}
+      <ActionChips
+        combatantIds={[combatant.id]}
+        chips={chips}
+        chipStyle={isActive && styles.activeChip}
+      />
+    </View>
   );
 }

@@ -1,4 +1,6 @@
 import {
+  addCombatants,
+  createCharacterTemplate,
   isCreature,
   listCombatantIds,
   setRevealed,
@@ -8,10 +10,25 @@ import {
 import { Chip } from '@tableside/ui/primitives';
 import Eye from 'lucide-react-native/icons/eye';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
-import { ChipRow } from '../rolls/ChipRow.tsx';
+import { useParty } from '../../party/useParty.ts';
 import { useCombatCommand } from '../useCombatCommand.ts';
+
+function AddPartyChip(): ReactNode {
+  const party = useParty() ?? [];
+  const runAdd = useCombatCommand(addCombatants);
+  if (party.length === 0) return null;
+
+  return (
+    <Chip
+      label="Add the party"
+      icon={UserPlus}
+      onPress={() => runAdd({ templates: party.map(createCharacterTemplate) })}
+    />
+  );
+}
 
 /** Offers the steps that set a fight up, for as long as each still applies. */
 export function SetupChips({
@@ -30,7 +47,10 @@ export function SetupChips({
   }
 
   return (
-    <ChipRow>
+    <>
+      {combat.round === 0 && combat.combatants.every(({ refType }) => refType !== 'pc') && (
+        <AddPartyChip />
+      )}
       {combat.round === 0 && (
         <Chip label="Initiative" icon={ListOrdered} onPress={onOpenInitiative} />
       )}
@@ -44,6 +64,6 @@ export function SetupChips({
       {hiddenCombatants.length > 0 && (
         <Chip label="Reveal all" icon={Eye} onPress={() => revealCombatants(hiddenCombatants)} />
       )}
-    </ChipRow>
+    </>
   );
 }

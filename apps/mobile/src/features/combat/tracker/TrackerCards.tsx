@@ -1,6 +1,8 @@
-import { listPrompts } from '@tableside/core/combat';
+import { isFightWon, listPrompts } from '@tableside/core/combat';
 import { useWindowLayout } from '@tableside/ui/layout';
+import { Button } from '@tableside/ui/primitives';
 import { SCREEN_PADDING } from '@tableside/ui/theme';
+import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { RollResults } from '../rolls/RollResults.tsx';
@@ -18,15 +20,17 @@ const styles = StyleSheet.create({
 interface TrackerCardsProps {
   state: CombatState;
   showsRolls: boolean;
+  onEndFight: () => void;
 }
 
-/** The latest rolls and the first prompt. With neither, it leaves all of the space to the rows. */
-export function TrackerCards({ state, showsRolls }: TrackerCardsProps): ReactNode {
+/** The latest rolls, the first prompt and the offer to end a won fight. It takes no space if empty. */
+export function TrackerCards({ state, showsRolls, onEndFight }: TrackerCardsProps): ReactNode {
   const isLandscape = useWindowLayout().isShort;
   const shownRolls = useShownRolls(state);
   const prompts = listPrompts(state.combat);
   const hasRolls = showsRolls && shownRolls.rolls.length > 0;
-  if (!hasRolls && prompts.length === 0) return null;
+  const isWon = isFightWon(state.combat);
+  if (!hasRolls && prompts.length === 0 && !isWon) return null;
 
   return (
     <ScrollView
@@ -36,6 +40,14 @@ export function TrackerCards({ state, showsRolls }: TrackerCardsProps): ReactNod
     >
       {hasRolls && <RollResults state={state} {...shownRolls} />}
       <PromptCard prompts={prompts} />
+      {isWon && (
+        <Button
+          label="No enemies left: end fight"
+          variant="secondarySuccess"
+          icon={Flag}
+          onPress={onEndFight}
+        />
+      )}
     </ScrollView>
   );
 }

@@ -3,11 +3,12 @@ import type { GameSystem } from '@tableside/core/gameSystems';
 import { formatCount } from '@tableside/core/text';
 import { Pane, useWindowLayout } from '@tableside/ui/layout';
 import { Button, commonStyles, EmptyState, IconButton } from '@tableside/ui/primitives';
+import { SCREEN_PADDING } from '@tableside/ui/theme';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import Swords from 'lucide-react-native/icons/swords';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useGameSystem, useUnlockGuard } from '../../../hooks/index.ts';
 import { useAppNavigation } from '../../../navigation/routes.ts';
 import { AddCombatantsSheet } from '../adding/AddCombatantsSheet.tsx';
@@ -17,6 +18,7 @@ import { InitiativeSheet } from '../fight/InitiativeSheet.tsx';
 import { LogSheet } from '../fight/LogSheet.tsx';
 import { SummarySheet } from '../fight/SummarySheet.tsx';
 import { DamageSheet } from '../gameSystems/index.tsx';
+import { ChipRow } from '../rolls/ChipRow.tsx';
 import { useRollAnnouncement } from '../rolls/useRollAnnouncement.ts';
 import type { CombatState } from '../useCombat.ts';
 import { useCombatCommand } from '../useCombatCommand.ts';
@@ -25,7 +27,11 @@ import { SetupChips } from './SetupChips.tsx';
 import { TrackerCards } from './TrackerCards.tsx';
 import { TurnControls } from './TurnControls.tsx';
 
-const styles = StyleSheet.create({ columns: { flexDirection: 'row' } });
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row' },
+  setupBar: { flexGrow: 0, flexShrink: 0 },
+  setupChips: { gap: 6, paddingHorizontal: SCREEN_PADDING },
+});
 
 function formatSubtitle(
   { name, combatants, sideInitiative }: Combat,
@@ -65,6 +71,11 @@ export function TrackerPane({
   const hasCombatants = combat.combatants.length > 0;
   const closeSheet = (): void => setSheetName(null);
   const openAddSheet = (): void => guardEditor(() => setSheetName('add'));
+  const setupChips = (
+    <SetupChips combat={combat} onOpenInitiative={() => setSheetName('initiative')} />
+  );
+  // Before the first round, the chips stay in view however many rows there are.
+  const isSetupPinned = combat.round === 0 && !isLandscape;
 
   function endFight(): void {
     closeSheet();
@@ -96,9 +107,19 @@ export function TrackerPane({
       {hasCombatants ? (
         <View style={[commonStyles.fill, isLandscape && styles.columns]}>
           <CombatantList combat={combat} onOpenCombatant={setOpenedId} onOpenDamage={setTargetIds}>
-            <SetupChips combat={combat} onOpenInitiative={() => setSheetName('initiative')} />
+            {!isSetupPinned && <ChipRow>{setupChips}</ChipRow>}
           </CombatantList>
-          <TrackerCards state={state} showsRolls={showsRolls} />
+          <TrackerCards state={state} showsRolls={showsRolls} onEndFight={endFight} />
+          {isSetupPinned && (
+            <ScrollView
+              horizontal
+              showsHorizontalScrollIndicator={false}
+              style={styles.setupBar}
+              contentContainerStyle={styles.setupChips}
+            >
+              {setupChips}
+            </ScrollView>
+          )}
         </View>
       ) : (
         <EmptyState figure="crossed-swords" title="Who is looking for a fight?">

@@ -7,7 +7,13 @@ import {
   undoCombatAction,
   type Combat,
 } from '@tableside/core/combat';
-import { Button, commonStyles, IconButton, type IconButtonProps } from '@tableside/ui/primitives';
+import {
+  Button,
+  commonStyles,
+  IconButton,
+  MaxFontScaleContext,
+  type IconButtonProps,
+} from '@tableside/ui/primitives';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Redo2 from 'lucide-react-native/icons/redo-2';
@@ -16,6 +22,9 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import type { CombatState } from '../useCombat.ts';
 import { useCombatCommand } from '../useCombatCommand.ts';
+
+// A larger label would cut off the next combatant's name.
+const MAX_FONT_SCALE = 1.2;
 
 function formatNextTurnLabel(combat: Combat): string {
   if (combat.round === 0) return 'Start fight';
@@ -44,7 +53,7 @@ export function TurnControls({
   const hasCombatants = combat.combatants.length > 0;
 
   return (
-    <>
+    <MaxFontScaleContext value={MAX_FONT_SCALE}>
       {hasCombatants && <FooterButton label="Fight options" icon={Ellipsis} onPress={onOpenMenu} />}
       <FooterButton label="Undo" icon={Undo2} disabled={!canUndo} onPress={() => runUndo({})} />
       {canRedo && <FooterButton label="Redo" icon={Redo2} onPress={() => runRedo({})} />}
@@ -65,6 +74,6 @@ export function TurnControls({
           onPress={onOpenLog}
         />
       )}
-    </>
+    </MaxFontScaleContext>
   );
 }

@@ -1,5 +1,7 @@
 import {
   changeMonsterCount,
+  DEFAULT_ENCOUNTER_NAME,
+  formatEncounterName,
   MAX_ENTRY_MONSTER_COUNT,
   type EncounterDraft,
 } from '@tableside/core/encounters';
@@ -14,7 +16,7 @@ import { useGameSystem } from '../../../hooks/index.ts';
 import { RollOptionFields } from '../../combat/adding/RollOptionFields.tsx';
 import { useParty } from '../../party/useParty.ts';
 import type { LoadedRoster } from '../useRoster.ts';
-import { DEFAULT_ENCOUNTER_NAME, type ChangeDraft } from './useEncounterDraft.ts';
+import type { ChangeDraft } from './useEncounterDraft.ts';
 
 interface EncounterFieldsProps {
   draft: EncounterDraft;
@@ -42,7 +44,7 @@ export function EncounterFields({
     <>
       <TextField
         label="Name"
-        placeholder={DEFAULT_ENCOUNTER_NAME}
+        placeholder={formatEncounterName(DEFAULT_ENCOUNTER_NAME, roster)}
         maxLength={MAX_NAME_LENGTH}
         value={draft.name}
         onChangeText={(name) => onChange({ name })}

@@ -1,4 +1,5 @@
 import {
+  DEFAULT_ENCOUNTER_NAME,
   encounterDraftSchema,
   saveEncounter,
   type Encounter,
@@ -13,12 +14,11 @@ import {
   useUnlockGuard,
 } from '../../../hooks/index.ts';
 
-export const DEFAULT_ENCOUNTER_NAME = 'Untitled encounter';
+const EMPTY_DRAFT = encounterDraftSchema.parse({ name: DEFAULT_ENCOUNTER_NAME, entries: [] });
 
-const EMPTY_DRAFT: EncounterDraft = {
-  ...encounterDraftSchema.parse({ name: DEFAULT_ENCOUNTER_NAME, entries: [] }),
-  name: '',
-};
+function clearDefaultName(draft: EncounterDraft): EncounterDraft {
+  return draft.name === DEFAULT_ENCOUNTER_NAME ? { ...draft, name: '' } : draft;
+}
 
 export function applyDefaultName(draft: EncounterDraft): EncounterDraft {
   return { ...draft, name: draft.name.trim() || DEFAULT_ENCOUNTER_NAME };
@@ -33,7 +33,7 @@ export function useEncounterDraft(encounter: Encounter | undefined): [EncounterD
   const guardEditor = useUnlockGuard();
   const runSave = useCommand(saveEncounter);
   const [encounterId] = useState(() => encounter?.id ?? createId(random));
-  const [draft, setDraft] = useState<EncounterDraft>(encounter ?? EMPTY_DRAFT);
+  const [draft, setDraft] = useState(() => clearDefaultName(encounter ?? EMPTY_DRAFT));
 
   const changeDraft: ChangeDraft = (changes, onSaved) =>
     guardEditor(() => {

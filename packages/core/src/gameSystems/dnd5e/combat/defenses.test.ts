@@ -20,7 +20,7 @@ const MIXED_RESISTANCES = {
 test.each([
   [{ resistances: 'Cold, Fire' }, { type: 'fire' }, 13],
   [{ resistances: 'fire' }, { type: 'fire', save: 'saved' }, 6],
-  [{ resistances: 'fire' }, { type: 'fire', defenseOverride: 'normal' }, 27],
+  [{ resistances: 'fire' }, { type: 'fire', defenseOverrides: { fire: 'normal' } }, 27],
   [{ immunities: 'poison; psychic' }, { type: 'psychic' }, 0],
   [{ vulnerabilities: 'bludgeoning' }, { type: 'bludgeoning' }, 54],
   [{ vulnerabilities: 'piercing from weapons of good creatures' }, { type: 'piercing' }, 27],

@@ -13,14 +13,18 @@ import type { Dnd5eAction, Dnd5eCombatant, Dnd5eHit, Dnd5eStats } from './types.
 function listTags(combatant: Dnd5eCombatant): CombatantTag[] {
   const { deathSuccesses, deathFailures, resources } = combatant.stats;
   if (isDying(combatant)) {
-    return [{ label: `Dying · ${deathSuccesses} saved, ${deathFailures} failed`, color: 'danger' }];
+    return [
+      { label: 'Dying', color: 'danger' },
+      { label: `${deathSuccesses} passed, ${deathFailures} failed`, color: 'danger' },
+    ];
   }
   const legendaryResistance = findLegendaryResistance(combatant.stats);
   return resources.flatMap((resource): CombatantTag[] => {
     const { name, remainingCount, maxCount } = resource;
     const count = `${remainingCount}/${maxCount}`;
     if (name === LEGENDARY_ACTIONS) return [{ label: `Legendary ${count}`, color: 'accent' }];
-    if (resource === legendaryResistance) return [{ label: `Resist ${count}`, color: 'accent' }];
+    if (resource === legendaryResistance)
+      return [{ label: `Leg. resist ${count}`, color: 'accent' }];
     return remainingCount === 0 ? [{ label: `${name} spent`, color: 'warning' }] : [];
   });
 }
@@ -65,6 +69,7 @@ export const DND5E_COMBAT_RULES: CombatRules<
   findPrompt,
   listTags,
   listChips,
+  offTurnTitle: LEGENDARY_ACTIONS,
   listOffTurnChips: listLegendaryChips,
 
   listRewards,

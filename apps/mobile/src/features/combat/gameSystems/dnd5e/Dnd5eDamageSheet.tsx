@@ -122,8 +122,7 @@ export function Dnd5eDamageSheet({
       )}
       <SavingThrowChip save={areaSave} onRoll={(save) => rollSaves(save, targets)} />
       <ToggleChip
-        label="Resist"
-        aria-label="Override resistances"
+        label="Defences"
         icon={Shield}
         isOn={isOverrideOffered}
         onChange={setIsOverrideOffered}
