@@ -1,5 +1,6 @@
 import { createActiveCampaign, openTestCore } from '@tableside/test';
 import { expect, test } from 'vitest';
+import { EMPTY_DND5E_CHARACTER } from '../gameSystems/index.ts';
 import {
   changeMonsterCount,
   createRoster,
@@ -57,6 +58,12 @@ test.each([
 
 test('absent characters do not count towards the thresholds', () => {
   expect(rateGoblins(6, 4, ['0', '1']).difficulty).toBe('hard');
+});
+
+test('a dead character is left out of the roster', () => {
+  const character = { id: 'mara', sheet: EMPTY_DND5E_CHARACTER, hp: 0, conditions: ['Dead'] };
+
+  expect(createRoster({ entries: [] }, [], [character]).characters).toEqual([]);
 });
 
 test('an empty party has no rating', () => {

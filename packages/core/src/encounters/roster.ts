@@ -2,6 +2,7 @@ import type { Art } from '../art/index.ts';
 import {
   createCharacterTemplate,
   createMonsterTemplate,
+  isCharacterAlive,
   type CombatantTemplate,
 } from '../combat/index.ts';
 import { getGameSystem, type EncounterRating, type Statblock } from '../gameSystems/index.ts';
@@ -20,7 +21,7 @@ export interface Roster {
   characters: PlayerCharacter[];
 }
 
-/** Omits the absent characters, and the entries whose monster is not in `monsters`. */
+/** Omits the absent and dead characters, and the entries whose monster is not in `monsters`. */
 export function createRoster(
   { entries, absentCharacterIds = [] }: Pick<EncounterInput, 'entries' | 'absentCharacterIds'>,
   monsters: readonly RosterMonster[],
@@ -30,7 +31,8 @@ export function createRoster(
     const monster = monsters.find(({ id }) => id === monsterId);
     return monster ? { ...monster, count } : [];
   });
-  return { groups, characters: party.filter(({ id }) => !absentCharacterIds.includes(id)) };
+  const presentCharacters = party.filter(({ id }) => !absentCharacterIds.includes(id));
+  return { groups, characters: presentCharacters.filter(isCharacterAlive) };
 }
 
 /** Returns null if `characters` is empty. */

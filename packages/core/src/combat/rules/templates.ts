@@ -40,6 +40,10 @@ export function createCharacterTemplate(character: PlayerCharacter): CombatantTe
   };
 }
 
+export function isCharacterAlive(character: PlayerCharacter): boolean {
+  return character.hp !== 0 || createCharacterTemplate(character).status !== 'dead';
+}
+
 export function createMonsterTemplate(monster: {
   id: string;
   statblock: Statblock;

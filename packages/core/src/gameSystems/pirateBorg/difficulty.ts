@@ -37,7 +37,7 @@ export function rateEncounter(
   return {
     difficulty,
     score,
-    scoreLabel: `${score} × the crew’s HP`,
+    scoreLabel: `Enemy HP: ${score} × the crew’s`,
     thresholds: HP_RATIO_THRESHOLDS,
     readings: [{ title: 'HP ratio', result: capitalizeText(difficulty), steps, note }],
   };

@@ -1,4 +1,9 @@
-import { addCombatants, createCharacterTemplate, type Combat } from '@tableside/core/combat';
+import {
+  addCombatants,
+  createCharacterTemplate,
+  isCharacterAlive,
+  type Combat,
+} from '@tableside/core/combat';
 import type { PlayerCharacter } from '@tableside/core/party';
 import { Portrait } from '@tableside/ui/art';
 import { ScrollArea } from '@tableside/ui/layout';
@@ -27,6 +32,7 @@ export function PartyPicker({
   const availableCharacters = party.filter(
     ({ id }) => !combat.combatants.some(({ refId }) => refId === id),
   );
+  const livingCharacters = availableCharacters.filter(isCharacterAlive);
 
   function addCharacters(characters: PlayerCharacter[], onSuccess?: () => void): void {
     runAdd({ templates: characters.map(createCharacterTemplate) }, onSuccess);
@@ -51,7 +57,11 @@ export function PartyPicker({
               <ListRow
                 key={character.id}
                 title={character.sheet.name}
-                subtitle={gameSystem.describeCharacter(character.sheet)}
+                subtitle={
+                  isCharacterAlive(character)
+                    ? gameSystem.describeCharacter(character.sheet)
+                    : 'Dead'
+                }
                 leading={<Portrait art={character.art} size={44} />}
                 trailing={
                   isAvailable ? (
@@ -64,12 +74,12 @@ export function PartyPicker({
               />
             );
           })}
-          {availableCharacters.length > 0 && (
+          {livingCharacters.length > 0 && (
             <Button
               label="Add whole party"
               variant="primary"
               icon={Users}
-              onPress={() => addCharacters(availableCharacters, onAddAll)}
+              onPress={() => addCharacters(livingCharacters, onAddAll)}
             />
           )}
           <Button label="New character" icon={Plus} onPress={() => setIsCreating(true)} />

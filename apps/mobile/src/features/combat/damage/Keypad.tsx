@@ -5,6 +5,7 @@ import { createStyleHook, MIN_TOUCH_SIZE } from '@tableside/ui/theme';
 import Delete from 'lucide-react-native/icons/delete';
 import type { ReactNode } from 'react';
 import { appendDigit, deleteDigit, multiplyDamage } from './keypadInput.ts';
+import { useHardwareKeyboard } from './useHardwareKeyboard.ts';
 
 const DIGIT_ROWS = [[7, 8, 9], [4, 5, 6], [1, 2, 3], [0]];
 
@@ -47,6 +48,7 @@ export function Keypad({
   onSetTempHp,
 }: KeypadProps): ReactNode {
   const styles = useStyles();
+  const viewId = useHardwareKeyboard(damage, changeDamage);
 
   function changeDamage(nextDamage: TypedDamage): void {
     if (nextDamage.amount <= MAX_AMOUNT) onChange(nextDamage);
@@ -67,7 +69,7 @@ export function Keypad({
           </Row>
         ))}
       </Column>
-      <Column gap={6} style={commonStyles.fill}>
+      <Column id={viewId} gap={6} style={commonStyles.fill}>
         <Key label="Delete digit" onPress={() => changeDamage(deleteDigit(damage))}>
           <Icon icon={Delete} />
         </Key>

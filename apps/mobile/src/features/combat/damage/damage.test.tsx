@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { pressControl } from '../../../testing/index.ts';
+import { act, screen } from '@testing-library/react-native';
+import { createTestServices, pressControl } from '../../../testing/index.ts';
 import { pressControls, renderFight } from '../testing/renderFight.ts';
 
 test('the GM can override a vulnerability', async () => {
@@ -58,4 +58,21 @@ test('the dice history lists the area save of each target', async () => {
 
   const rows = await screen.findAllByText(/^Goblin \d · 1d20/);
   expect(rows.map(({ props }) => props.children.split(' · ')[0])).toEqual(['Goblin 3', 'Goblin 1']);
+});
+
+test('a computer’s keyboard enters the amount', async () => {
+  let shortcutHandlers;
+  const desktopInput = {
+    subscribeToEscape: () => () => {},
+    subscribe(_viewId, handlers) {
+      shortcutHandlers = handlers;
+      return () => {};
+    },
+  };
+  await renderFight(['dnd5e:ogre'], { services: { ...createTestServices(), desktopInput } });
+  await pressControls(/^Damage or heal/, '1');
+
+  for (const key of ['9', 'backspace', '2']) await act(() => shortcutHandlers.onShortcut(key));
+
+  expect(await screen.findByText('59 → 47')).toBeOnTheScreen();
 });

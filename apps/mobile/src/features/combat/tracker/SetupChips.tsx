@@ -1,6 +1,7 @@
 import {
   addCombatants,
   createCharacterTemplate,
+  isCharacterAlive,
   isCreature,
   listCombatantIds,
   setRevealed,
@@ -17,7 +18,7 @@ import { useParty } from '../../party/useParty.ts';
 import { useCombatCommand } from '../useCombatCommand.ts';
 
 function AddPartyChip(): ReactNode {
-  const party = useParty() ?? [];
+  const party = useParty()?.filter(isCharacterAlive) ?? [];
   const runAdd = useCombatCommand(addCombatants);
   if (party.length === 0) return null;
 

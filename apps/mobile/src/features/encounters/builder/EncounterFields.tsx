@@ -1,3 +1,4 @@
+import { isCharacterAlive } from '@tableside/core/combat';
 import {
   changeMonsterCount,
   DEFAULT_ENCOUNTER_NAME,
@@ -33,7 +34,7 @@ export function EncounterFields({
   onChange,
 }: EncounterFieldsProps): ReactNode {
   const gameSystem = useGameSystem();
-  const party = useParty() ?? [];
+  const party = useParty()?.filter(isCharacterAlive) ?? [];
 
   function setPresence(characterId: string, isPresent: boolean): void {
     const otherIds = draft.absentCharacterIds.filter((id) => id !== characterId);
