@@ -54,7 +54,8 @@ defineScenario('combat', async (context) => {
   });
   await enemies.first().waitFor();
   for (const enemy of await enemies.all()) await enemy.click();
-  await captureAfter('won', '9', '9', 'Damage');
+  await gm.keyboard.type('99');
+  await captureAfter('won', 'Damage');
   await captureAfter('summary', /^No enemies left/);
   await captureAfter('loot', 'Roll loot');
   await captureAfter('empty', 'Close', 'Done');

@@ -127,6 +127,14 @@ test('Show art sends the alias of a monster that has one', async () => {
   await waitFor(() => expect(display.getView().handout).toMatchObject({ title: 'Innkeeper' }));
 });
 
+test('the statblock has a full-size chip for a roll in its text', async () => {
+  await renderFight([GOBLIN]);
+
+  await pressControls(/^Goblin,/, 'Statblock', 'Stealth check +6');
+
+  expect(await screen.findByLabelText(/^Stealth check: \d+/)).toBeOnTheScreen();
+});
+
 test('Show players sends a quick roll without the name of its hidden monster', async () => {
   const display = await (await renderFight([GOBLIN])).joinTable();
 

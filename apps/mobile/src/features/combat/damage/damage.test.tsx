@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { createTestServices, pressControl } from '../../../testing/index.ts';
 import { pressControls, renderFight } from '../testing/renderFight.ts';
 
@@ -75,4 +75,12 @@ test('a computer’s keyboard enters the amount', async () => {
   for (const key of ['9', 'backspace', '2']) await act(() => shortcutHandlers.onShortcut(key));
 
   expect(await screen.findByText('59 → 47')).toBeOnTheScreen();
+});
+
+test('a slow press that starts no drag opens the keypad', async () => {
+  await renderFight(['dnd5e:ogre']);
+
+  await userEvent.longPress(await screen.findByRole('button', { name: /^Damage or heal/ }));
+
+  expect(await screen.findByRole('button', { name: 'Delete digit' })).toBeOnTheScreen();
 });

@@ -7,12 +7,14 @@ import { MonsterStatblock } from '../../bestiary/MonsterStatblock.tsx';
 import { RollResults } from '../rolls/RollResults.tsx';
 import { useShownRolls } from '../rolls/useShownRolls.ts';
 import type { CombatState } from '../useCombat.ts';
+import { StatblockActionBar } from './StatblockActionBar.tsx';
 import { useCombatantMonster } from './useCombatantMonster.ts';
 
 const styles = StyleSheet.create({
   // The end of a long statblock can be scrolled clear of the roll result.
   statblock: { paddingBottom: 190 },
   rolls: { position: 'absolute', left: 12, right: 12, bottom: 12 },
+  actionBar: { paddingHorizontal: 8, paddingTop: 4 },
 });
 
 /** Returns the active monster, or else the next one that has a statblock. */
@@ -42,20 +44,23 @@ export function StatblockPane({
 
   return (
     <>
-      {monster === undefined && <LoadingState />}
-      {monster === null && <MissingMonster />}
-      {monster && (
-        <ScrollView key={monster.id} contentContainerStyle={commonStyles.grow}>
-          <MonsterStatblock
-            statblock={monster.statblock}
-            art={monster.art}
-            style={styles.statblock}
-          />
-        </ScrollView>
-      )}
-      <View style={styles.rolls}>
-        <RollResults state={state} {...shownRolls} />
+      <View style={commonStyles.fill}>
+        {monster === undefined && <LoadingState />}
+        {monster === null && <MissingMonster />}
+        {monster && (
+          <ScrollView key={monster.id} contentContainerStyle={commonStyles.grow}>
+            <MonsterStatblock
+              statblock={monster.statblock}
+              art={monster.art}
+              style={styles.statblock}
+            />
+          </ScrollView>
+        )}
+        <View style={styles.rolls}>
+          <RollResults state={state} {...shownRolls} />
+        </View>
       </View>
+      {monster && <StatblockActionBar statblock={monster.statblock} style={styles.actionBar} />}
     </>
   );
 }

@@ -9,6 +9,8 @@ import type { ReactNode } from 'react';
 import { MonsterStatblock } from '../../bestiary/MonsterStatblock.tsx';
 import { useShowHandout } from '../../handouts/useShowHandout.ts';
 import { ShareHandoutButton } from '../../session/sharing/ShareHandoutButton.tsx';
+import { actionBarStyles } from '../../toolkit/ActionBar.tsx';
+import { StatblockActionBar } from './StatblockActionBar.tsx';
 
 const useStyles = createStyleHook(({ borderRadius }) => ({ statblock: { borderRadius } }));
 
@@ -30,7 +32,7 @@ export function StatblockSheet({ combatant, monster, onClose }: StatblockSheetPr
         <ShareHandoutButton size={44} createHandout={() => createStatblockHandout(monster)} />
       }
       footer={
-        <>
+        <StatblockActionBar statblock={monster.statblock} style={commonStyles.fill}>
           <Button
             label="Show art"
             icon={ImageIcon}
@@ -39,10 +41,10 @@ export function StatblockSheet({ combatant, monster, onClose }: StatblockSheetPr
           <Button
             label="Send as handout"
             icon={Cast}
-            style={commonStyles.fill}
+            style={actionBarStyles.button}
             onPress={() => showHandout(createStatblockHandout(monster))}
           />
-        </>
+        </StatblockActionBar>
       }
       onClose={onClose}
     >

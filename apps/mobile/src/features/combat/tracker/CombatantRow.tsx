@@ -19,12 +19,9 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { HitPointMeter } from '../../../components/HitPointMeter.tsx';
 import { CombatantDetails, listDetailLabels } from './CombatantDetails.tsx';
-import { DRAG_DELAY_MS } from './reordering/useRowDrag.ts';
 import { RowChips } from './RowChips.tsx';
 import { TurnGlow } from './TurnGlow.tsx';
 
-// A press that lasts long enough to start a drag must not also count as a tap.
-const LONG_PRESS_PROPS = { delayLongPress: DRAG_DELAY_MS, onLongPress: (): void => {} };
 // Larger numerals would leave no width for the name, and larger tags would be cut off.
 const MAX_DETAIL_FONT_SCALE = 1.3;
 
@@ -80,7 +77,6 @@ export const CombatantRow = memo(function CombatantRow({
       {isActive && <TurnGlow />}
       <View style={styles.summary}>
         <Touchable
-          {...LONG_PRESS_PROPS}
           aria-label={labels.filter(Boolean).join(', ')}
           aria-selected={isActive}
           style={styles.identity}
@@ -116,7 +112,6 @@ export const CombatantRow = memo(function CombatantRow({
         </Touchable>
         {isCreature(combatant) && (
           <Touchable
-            {...LONG_PRESS_PROPS}
             aria-label={`Damage or heal ${name}, ${hp} of ${maxHp} HP`}
             style={styles.hitPoints}
             onPress={() => onOpenDamage([id])}

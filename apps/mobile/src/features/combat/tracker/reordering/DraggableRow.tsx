@@ -2,9 +2,15 @@ import { applyOpacity, createStyleHook, MOTION_DURATION_MS } from '@tableside/ui
 import { memo, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
-import { CombatantRow, type CombatantRowProps } from '../CombatantRow.tsx';
+import {
+  CombatantRow,
+  type CombatantRowHandlers,
+  type CombatantRowProps,
+} from '../CombatantRow.tsx';
 
 const DRAGGED_SCALE = 1.03;
+// On a computer, the release that ends a drag is also a click.
+const DRAGGED_ROW_HANDLERS: CombatantRowHandlers = { onOpenCombatant() {}, onOpenDamage() {} };
 
 const useStyles = createStyleHook(({ colors, borderRadius }) => ({
   raised: { zIndex: 1 },
@@ -48,7 +54,7 @@ export const DraggableRow = memo(function DraggableRow({
           },
         ]}
       >
-        <CombatantRow {...rowProps} />
+        <CombatantRow {...rowProps} {...(isDragged && DRAGGED_ROW_HANDLERS)} />
       </Animated.View>
     </View>
   );

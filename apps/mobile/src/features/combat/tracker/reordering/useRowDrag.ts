@@ -5,7 +5,7 @@ import { useErrorHandler } from '../../../../hooks/index.ts';
 import { computeDragLayout, findRowIndex } from './dragLayout.ts';
 import type { AutoScroll } from './useAutoScroll.ts';
 
-export const DRAG_DELAY_MS = 300;
+const DRAG_DELAY_MS = 300;
 const FRAME_DURATION_MS = 16;
 
 interface Drag {
