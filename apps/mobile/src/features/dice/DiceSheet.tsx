@@ -1,7 +1,7 @@
 import { formatRollDetail, type LoggedRoll } from '@tableside/core/dice';
 import { DieShape } from '@tableside/ui/dice';
 import { Sheet } from '@tableside/ui/layout';
-import { Button, Column, ListRow } from '@tableside/ui/primitives';
+import { Button, Column, ListRow, MaxFontScaleContext } from '@tableside/ui/primitives';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
@@ -16,6 +16,8 @@ import { formatRollTotals, useRollDice } from './useRollDice.ts';
 
 /** In a lower window the tray follows the dice, and the header repeats the total. */
 const TRAY_FIRST_MIN_HEIGHT = 600;
+// Larger labels would push the dice out of view.
+const MAX_FONT_SCALE = 1.3;
 
 function HistoryRow({ result }: { result: LoggedRoll }): ReactNode {
   const title = `${result.label}: ${formatRollTotals(result)}`;
@@ -59,9 +61,11 @@ function DiceSheet({ onClose }: { onClose: () => void }): ReactNode {
         footer={<ExpressionField onRoll={rollExpression} />}
         onClose={onClose}
       >
-        {isTrayFirst && <DiceTray result={latestRoll} />}
-        <DicePad isSingleRow={!isTrayFirst && width > height} onRoll={rollExpression} />
-        {!isTrayFirst && <DiceTray result={latestRoll} />}
+        <MaxFontScaleContext value={MAX_FONT_SCALE}>
+          {isTrayFirst && <DiceTray result={latestRoll} />}
+          <DicePad isSingleRow={!isTrayFirst && width > height} onRoll={rollExpression} />
+          {!isTrayFirst && <DiceTray result={latestRoll} />}
+        </MaxFontScaleContext>
       </Sheet>
       {isHistoryOpen && (
         <Sheet title="Roll history" subtitle="Latest first" onClose={() => setIsHistoryOpen(false)}>

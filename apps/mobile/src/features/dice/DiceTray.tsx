@@ -28,7 +28,7 @@ const TUMBLE_ANIMATION = {
 };
 
 const useStyles = createStyleHook(({ colors, borderRadius }) => ({
-  tray: { minHeight: 152, gap: 6, padding: 12, borderRadius, backgroundColor: colors.background },
+  tray: { minHeight: 154, gap: 4, padding: 12, borderRadius, backgroundColor: colors.background },
   dice: { minHeight: 56, alignItems: 'center', gap: 4 },
   dropped: { opacity: 0.6 },
   strike: {
@@ -89,12 +89,12 @@ export function DiceTray({ result }: { result: LoggedRoll | undefined }): ReactN
           <Text color="textMuted">{`and ${dice.length - MAX_DRAWN_DIE_COUNT} more`}</Text>
         )}
       </ScrollView>
-      <Row>
+      <Row wraps>
         <View
           accessible
           role="status"
           aria-label={`${result.label}: ${formatRollTotals(result)}`}
-          style={commonStyles.fill}
+          style={[commonStyles.grow, commonStyles.shrink]}
         >
           <Row wraps gap={6} style={styles.totalRow}>
             {result.parts.map(({ roll, caption }, index) => (
@@ -102,7 +102,6 @@ export function DiceTray({ result }: { result: LoggedRoll | undefined }): ReactN
                 key={index}
                 variant="numeral"
                 color={getNaturalRollColor(getNaturalD20(roll))}
-                maxFontSizeMultiplier={1.3}
                 style={styles.total}
               >
                 {roll.total}
@@ -112,12 +111,12 @@ export function DiceTray({ result }: { result: LoggedRoll | undefined }): ReactN
               </Text>
             ))}
           </Row>
-          <Text variant="caption" color="textMuted" numberOfLines={1}>
-            {result.parts.map(({ roll }) => formatRollDetail(roll)).join(' · ')}
-          </Text>
         </View>
         <ShowPlayersButton hasLabel result={result} />
       </Row>
+      <Text variant="caption" color="textMuted" numberOfLines={1}>
+        {result.parts.map(({ roll }) => formatRollDetail(roll)).join(' · ')}
+      </Text>
     </View>
   );
 }

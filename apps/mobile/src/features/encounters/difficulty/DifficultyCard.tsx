@@ -1,6 +1,15 @@
 import { rateEncounter, type Roster } from '@tableside/core/encounters';
 import { capitalizeText } from '@tableside/core/text';
-import { commonStyles, Icon, Row, Text, Touchable, useItemColor } from '@tableside/ui/primitives';
+import { useWindowLayout } from '@tableside/ui/layout';
+import {
+  commonStyles,
+  Icon,
+  MaxFontScaleContext,
+  Row,
+  Text,
+  Touchable,
+  useItemColor,
+} from '@tableside/ui/primitives';
 import { createStyleHook, SCREEN_PADDING } from '@tableside/ui/theme';
 import Info from 'lucide-react-native/icons/info';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -11,6 +20,9 @@ import { CalculationSheet } from './CalculationSheet.tsx';
 import { DifficultyBadge } from './DifficultyBadge.tsx';
 import { DifficultyMeter } from './DifficultyMeter.tsx';
 
+// The card does not scroll, so it has to leave room for the list below it.
+const MAX_FONT_SCALE = 1.3;
+
 const useStyles = createStyleHook(({ borderRadius }) => ({
   card: { gap: 10, marginHorizontal: SCREEN_PADDING, marginBottom: 8, padding: 12, borderRadius },
 }));
@@ -19,6 +31,7 @@ const useStyles = createStyleHook(({ borderRadius }) => ({
 export function DifficultyCard({ roster }: { roster: Roster }): ReactNode {
   const styles = useStyles();
   const backgroundColor = useItemColor();
+  const isLandscape = useWindowLayout().isShort;
   const guardEditor = useUnlockGuard();
   const [sheetName, setSheetName] = useState<'calculation' | 'character' | null>(null);
   const closeSheet = (): void => setSheetName(null);
@@ -38,14 +51,16 @@ export function DifficultyCard({ roster }: { roster: Roster }): ReactNode {
           rating ? setSheetName('calculation') : guardEditor(() => setSheetName('character'))
         }
       >
-        <Row gap={10}>
-          <DifficultyBadge difficulty={rating?.difficulty} />
-          <Text color={rating ? 'text' : 'textMuted'} style={commonStyles.fill}>
-            {rating?.scoreLabel ?? 'Difficulty depends on who fights'}
-          </Text>
-          <Icon icon={rating ? Info : UserPlus} color="textMuted" />
-        </Row>
-        {rating && <DifficultyMeter rating={rating} />}
+        <MaxFontScaleContext value={MAX_FONT_SCALE}>
+          <Row gap={10}>
+            <DifficultyBadge difficulty={rating?.difficulty} />
+            <Text color={rating ? 'text' : 'textMuted'} style={commonStyles.fill}>
+              {rating?.scoreLabel ?? 'Difficulty depends on who fights'}
+            </Text>
+            <Icon icon={rating ? Info : UserPlus} color="textMuted" />
+          </Row>
+        </MaxFontScaleContext>
+        {rating && !isLandscape && <DifficultyMeter rating={rating} />}
       </Touchable>
       {sheetName === 'calculation' && rating && (
         <CalculationSheet rating={rating} onClose={closeSheet} />
