@@ -88,7 +88,7 @@ describe.each([
     expect(balances).toEqual([25, 24, undefined]);
   });
 
-  test('the cached session outlasts a restart during an outage', async () => {
+  test('the cached session persists across a restart during an outage', async () => {
     const { secureStore } = await signInDevice();
     await backend.goOffline();
     const device = startDevice(secureStore);
@@ -143,7 +143,7 @@ describe.each([
     });
   });
 
-  test('an unlock that was bought without an account outlasts a restart during an outage', async () => {
+  test('an unlock that was bought without an account persists across a restart during an outage', async () => {
     const { secureStore, purchaseProduct } = startDevice();
     await purchaseProduct('unlock');
     await backend.goOffline();
@@ -163,7 +163,7 @@ describe.each([
     expect(await startDevice(secureStore).hasUnlock()).toBe(false);
   });
 
-  test('signing in carries the unlock to another device', async () => {
+  test('signing in copies the unlock to another device', async () => {
     const buyerDevice = startDevice();
     await buyerDevice.purchaseProduct('unlock');
 

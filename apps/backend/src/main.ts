@@ -1,4 +1,5 @@
 import { systemClock } from '@tableside/core/services';
+import { nodeRandom } from '@tableside/node';
 import closeWithGrace from 'close-with-grace';
 import { loadGameContent } from './ai/gameContent.ts';
 import { parseConfig, type Config } from './config.ts';
@@ -22,6 +23,7 @@ const config = loadConfig();
 const errorReporter = await startErrorReporter(config.SENTRY_DSN);
 const backend = await startBackend(config, {
   clock: systemClock,
+  random: nodeRandom,
   gameContent: await loadGameContent(),
   stores: await createStores(config),
   errorReporter,

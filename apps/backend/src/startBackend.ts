@@ -1,4 +1,4 @@
-import type { Clock, ErrorReporter } from '@tableside/core/services';
+import type { Clock, ErrorReporter, RandomSource } from '@tableside/core/services';
 import { createAssistant } from './ai/assistant.ts';
 import type { GameContentBySystem } from './ai/gameContent.ts';
 import { registerAiRoutes } from './ai/routes.ts';
@@ -16,6 +16,8 @@ import { registerWebhookRoutes } from './purchases/webhookRoutes.ts';
 
 export interface BackendServices {
   clock: Clock;
+  /** Shuffles creatures and rolls treasure. Codes and session tokens never use it. */
+  random: RandomSource;
   gameContent: GameContentBySystem;
   stores: Stores;
   errorReporter: ErrorReporter;
@@ -44,7 +46,7 @@ export async function startBackend(config: Config, services: BackendServices): P
     clock: services.clock,
     stores: services.stores,
     mailer: createMailer(config),
-    assistant: createAssistant(config, services.gameContent),
+    assistant: createAssistant(config, services.gameContent, services.random),
     database: await openDatabase(config.DATABASE_URL, reportError),
     reportError,
   };

@@ -5,6 +5,7 @@ import {
   getGameSystem,
 } from '@tableside/core/gameSystems';
 import { sumLootAmounts } from '@tableside/core/loot';
+import { createSeededRandom } from '@tableside/core/random';
 import * as fc from 'fast-check';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
@@ -29,7 +30,7 @@ async function startAssistant(modelAnswer) {
     MODEL_CONCURRENCY: 1,
     OCR_CONCURRENCY: 1,
   };
-  const { answerRequest } = createAssistant(config, gameContent);
+  const { answerRequest } = createAssistant(config, gameContent, createSeededRandom(1));
   const sendRequest = (request) =>
     answerRequest({ system: 'dnd5e', prompt: '', ...request }, new AbortController().signal);
   return { model, sendRequest };
@@ -115,14 +116,16 @@ test('an encounter with an invented creature is refused', async () => {
 
 test('every encounter has the requested difficulty', async () => {
   const { sendRequest } = await startAssistant();
-  const hero = fc
+  const dnd5eSheet = fc
     .integer({ min: 1, max: 20 })
     .map((level) => ({ ...EMPTY_DND5E_CHARACTER, level }));
-  const pirate = fc
+  const pirateBorgSheet = fc
     .integer({ min: 4, max: 25 })
     .map((maxHp) => ({ ...EMPTY_PIRATE_BORG_CHARACTER, maxHp }));
   const anyParty = fc.oneof(
-    ...[hero, pirate].map((sheet) => fc.array(sheet, { minLength: 1, maxLength: 7 })),
+    ...[dnd5eSheet, pirateBorgSheet].map((sheet) =>
+      fc.array(sheet, { minLength: 1, maxLength: 7 }),
+    ),
   );
   const anyDifficulty = fc.constantFrom('easy', 'medium', 'hard', 'deadly');
 

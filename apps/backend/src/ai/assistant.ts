@@ -8,7 +8,7 @@ import {
   type ScanRequest,
 } from '@tableside/core/backendApi';
 import { createDieRoller } from '@tableside/core/random';
-import { nodeRandom } from '@tableside/node';
+import type { RandomSource } from '@tableside/core/services';
 import type { Config } from '../config.ts';
 import { toSharp } from '../scan/bitmap.ts';
 import { decodePhoto, readPrintedPage } from '../scan/index.ts';
@@ -35,10 +35,14 @@ function rejectOnAbort(signal: AbortSignal): Promise<never> {
   });
 }
 
-export function createAssistant(config: Config, contentBySystem: GameContentBySystem): Assistant {
+export function createAssistant(
+  config: Config,
+  contentBySystem: GameContentBySystem,
+  random: RandomSource,
+): Assistant {
   const queryModel = config.MODEL_URL ? createModelClient(config.MODEL_URL, config) : null;
   const runImageTask = createConcurrencyLimit(config.OCR_CONCURRENCY);
-  const rollDie = createDieRoller(nodeRandom);
+  const rollDie = createDieRoller(random);
 
   async function scanImage(request: ScanRequest, askModel: AskModel): Promise<AiResult> {
     const bytes = Buffer.from(request.image, 'base64');
@@ -60,7 +64,7 @@ export function createAssistant(config: Config, contentBySystem: GameContentBySy
       case 'rules':
         return answerRulesQuestion(request, content, askModel);
       case 'encounter':
-        return generateEncounter(request, content, askModel);
+        return generateEncounter(request, content, askModel, rollDie);
       case 'monster':
         return {
           kind: 'monster',

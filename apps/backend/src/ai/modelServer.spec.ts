@@ -34,7 +34,7 @@ describe.each(GAME_SYSTEM_IDS)('%s', (system) => {
 
   test.each([
     ['rules', (askModel) => answerRulesQuestion(request, content, askModel)],
-    ['encounter', (askModel) => generateEncounter(request, content, askModel)],
+    ['encounter', (askModel) => generateEncounter(request, content, askModel, () => 1)],
     ['monster', (askModel) => MONSTER_GENERATORS[system](request.prompt, askModel)],
     ['loot', (askModel) => generateLoot(request, content, askModel, () => 1)],
     [

@@ -4,16 +4,22 @@ import {
   AI_TIMEOUT_MS,
   AI_TOKEN_COSTS,
   BackendError,
+  hasErrorCode,
   MAX_SCAN_BASE64_LENGTH,
   type AiRequest,
   type AiResponse,
 } from '@tableside/core/backendApi';
 import type { FastifyInstance } from 'fastify';
-import { getTokenHash, requireProfileId } from '../auth/authSessions.ts';
-import { enforceRateLimit } from '../auth/rateLimits.ts';
+import { getTokenHash } from '../auth/authSessions.ts';
 import type { BackendContext } from '../context.ts';
 import { registerEndpoint } from '../http/registerEndpoint.ts';
-import { completeCharge, createCharge, findChargeResult, refundCharge } from '../tokens/charges.ts';
+import {
+  completeCharge,
+  createCharge,
+  findChargeResult,
+  recordFailedRequest,
+  refundCharge,
+} from '../tokens/charges.ts';
 import { getTokenBalance } from '../tokens/ledger.ts';
 
 const RESULT_POLL_INTERVAL_MS = 200;
@@ -26,7 +32,7 @@ function createIdempotencyKey(request: AiRequest): string {
 
 async function answerOrRefund(
   context: BackendContext,
-  chargeId: string,
+  { chargeId, profileId }: { chargeId: string; profileId: string },
   request: AiRequest,
   signal: AbortSignal,
 ): Promise<AiResponse> {
@@ -37,6 +43,8 @@ async function answerOrRefund(
     return { ...result, tokenBalance };
   } catch (error) {
     await refundCharge(context, chargeId);
+    const isOverload = hasErrorCode(error, 'busy') && !signal.aborted;
+    if (!isOverload) await recordFailedRequest(context, profileId);
     throw signal.aborted ? new BackendError('busy', { cause: error }) : error;
   }
 }
@@ -52,13 +60,14 @@ async function chargeAndAnswer(
   const chargeRequest = { sessionTokenHash, idempotencyKey, cost: AI_TOKEN_COSTS[request.mode] };
 
   while (!signal.aborted) {
-    const { profileId, chargeId } = await createCharge(context, chargeRequest);
-    if (chargeId !== null) return answerOrRefund(context, chargeId, request, signal);
+    const { profileId, chargeId, isRateLimited } = await createCharge(context, chargeRequest);
+    if (chargeId !== null) return answerOrRefund(context, { chargeId, profileId }, request, signal);
 
     const result = await findChargeResult(context, { profileId, idempotencyKey });
     if (result !== null) {
       return { ...result, tokenBalance: await getTokenBalance(context.database, profileId) };
     }
+    if (isRateLimited) throw new BackendError('tooManyRequests');
     await sleep(RESULT_POLL_INTERVAL_MS);
   }
   throw new BackendError('busy');
@@ -71,14 +80,6 @@ export function registerAiRoutes(server: FastifyInstance, context: BackendContex
     async (body, request) => {
       if (!context.assistant.availableModes.includes(body.mode)) {
         throw new BackendError('modeUnavailable');
-      }
-      // An unreadable page is refunded, so the balance does not limit the time spent on OCR.
-      if (body.mode === 'scan') {
-        await enforceRateLimit(
-          context,
-          'scansPerAccount',
-          await requireProfileId(context, request),
-        );
       }
 
       const controller = new AbortController();

@@ -1,48 +1,80 @@
 import { BackendError } from '@tableside/core/backendApi';
 import { and, eq, lte, sql } from 'drizzle-orm';
 import type { BackendContext } from '../context.ts';
-import { getOnlyRow } from '../database/database.ts';
+import { getOnlyRow, type Database, type Transaction } from '../database/database.ts';
 import { rateLimitTable } from '../database/tables.ts';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../durations.ts';
 import { getClientNetwork, removeSubaddress } from './addresses.ts';
 import { createKeyedHash } from './keyedHash.ts';
 
 interface RateLimit {
-  maxRequestCount: number;
+  maxCount: number;
   windowMs: number;
-  /** Subjects with the same key share one count. */
-  getKey: (subject: string) => string;
+  /** Subjects with the same key share one count. By default, the subject is the key. */
+  getKey?: (subject: string) => string;
 }
 
 const RATE_LIMITS = {
-  codesPerEmail: { maxRequestCount: 5, windowMs: 15 * MINUTE_MS, getKey: removeSubaddress },
-  dailyCodesPerEmail: { maxRequestCount: 20, windowMs: DAY_MS, getKey: removeSubaddress },
-  codesPerIp: { maxRequestCount: 30, windowMs: HOUR_MS, getKey: getClientNetwork },
-  guessesPerIp: { maxRequestCount: 100, windowMs: HOUR_MS, getKey: getClientNetwork },
-  storeRequestsPerIp: { maxRequestCount: 120, windowMs: MINUTE_MS, getKey: getClientNetwork },
-  scansPerAccount: { maxRequestCount: 60, windowMs: HOUR_MS, getKey: (profileId) => profileId },
+  codesPerEmail: { maxCount: 5, windowMs: 15 * MINUTE_MS, getKey: removeSubaddress },
+  dailyCodesPerEmail: { maxCount: 20, windowMs: DAY_MS, getKey: removeSubaddress },
+  codesPerIp: { maxCount: 30, windowMs: HOUR_MS, getKey: getClientNetwork },
+  verificationsPerIp: { maxCount: 100, windowMs: HOUR_MS, getKey: getClientNetwork },
+  storeRequestsPerIp: { maxCount: 120, windowMs: MINUTE_MS, getKey: getClientNetwork },
+  // Covers one of each token pack, which a store's review buys.
+  testTokensPerAccount: { maxCount: 1000, windowMs: DAY_MS },
+  testTokensPerStore: { maxCount: 3000, windowMs: DAY_MS },
 } satisfies Record<string, RateLimit>;
 
-/** Counts one request of `subject`, and throws if that exceeds the limit. Instances share the count. */
-export async function enforceRateLimit(
-  { config, database, clock }: BackendContext,
-  limitName: keyof typeof RATE_LIMITS,
-  subject: string,
-): Promise<void> {
-  const { maxRequestCount, windowMs, getKey } = RATE_LIMITS[limitName];
-  const keyHash = createKeyedHash(config, limitName, getKey(subject));
-  const now = clock.now();
+type RateLimitName = keyof typeof RATE_LIMITS;
 
+export interface RateLimitContext extends Pick<BackendContext, 'config' | 'clock'> {
+  database: Database | Transaction;
+}
+
+/** Returns the count of the current window, including `increment`. Instances share the count. */
+export async function incrementCounter(
+  { database, clock }: RateLimitContext,
+  { keyHash, increment, windowMs }: { keyHash: string; increment: number; windowMs: number },
+): Promise<number> {
+  const now = clock.now();
   await database
     .delete(rateLimitTable)
     .where(and(eq(rateLimitTable.keyHash, keyHash), lte(rateLimitTable.expiresAt, new Date(now))));
   const rows = await database
     .insert(rateLimitTable)
-    .values({ keyHash, requestCount: 1, expiresAt: new Date(now + windowMs) })
+    .values({ keyHash, requestCount: increment, expiresAt: new Date(now + windowMs) })
     .onConflictDoUpdate({
       target: rateLimitTable.keyHash,
-      set: { requestCount: sql`${rateLimitTable.requestCount} + 1` },
+      set: { requestCount: sql`${rateLimitTable.requestCount} + ${increment}` },
     })
     .returning();
-  if (getOnlyRow(rows).requestCount > maxRequestCount) throw new BackendError('tooManyRequests');
+  return getOnlyRow(rows).requestCount;
+}
+
+/** Adds `requestedCount` to the count of `subject`, and returns the part that is within the limit. */
+export async function consumeQuota(
+  context: RateLimitContext,
+  limitName: RateLimitName,
+  subject: string,
+  requestedCount: number,
+): Promise<number> {
+  const { maxCount, windowMs, getKey }: RateLimit = RATE_LIMITS[limitName];
+  const keyHash = createKeyedHash(context.config, limitName, getKey?.(subject) ?? subject);
+  const totalCount = await incrementCounter(context, {
+    keyHash,
+    increment: requestedCount,
+    windowMs,
+  });
+  const availableCount = Math.max(0, maxCount - (totalCount - requestedCount));
+  return Math.min(requestedCount, availableCount);
+}
+
+/** Counts one request of `subject`, and throws if that exceeds the limit. */
+export async function enforceRateLimit(
+  context: BackendContext,
+  limitName: RateLimitName,
+  subject: string,
+): Promise<void> {
+  const allowedCount = await consumeQuota(context, limitName, subject, 1);
+  if (allowedCount === 0) throw new BackendError('tooManyRequests');
 }

@@ -22,7 +22,7 @@ export function registerAuthRoutes(server: FastifyInstance, context: BackendCont
   });
 
   registerEndpoint(server, 'verifyCode', async ({ email, code }, request) => {
-    await enforceRateLimit(context, 'guessesPerIp', request.ip);
+    await enforceRateLimit(context, 'verificationsPerIp', request.ip);
     await consumeSignInCode(context, email, code);
     const profileId = await findOrCreateProfile(context, email);
     return {

@@ -5,6 +5,7 @@ import { createAppleStore } from './stores/appleStore.ts';
 
 const APP = { bundleId: 'app.tableside', appAppleId: 1, environment: 'Production' };
 const TRANSACTION = { ...APP, transactionId: '1001', productId: 'tokens_50' };
+const SANDBOX_1000_TOKENS = { environment: 'Sandbox', productId: 'tokens_200', quantity: 5 };
 
 let signer;
 beforeAll(() => {
@@ -45,6 +46,50 @@ test.each(['Production', 'Sandbox'])(
     expect(await getBalance()).toBe(75);
   },
 );
+
+test.each([
+  ['Production', 1825],
+  ['Sandbox', 1025],
+])(
+  'three %s packs of 600 in one day raise the balance to %i',
+  async (environment, expectedBalance) => {
+    const { redeemTransaction, getBalance } = await startWithApple();
+
+    await Promise.all(
+      ['1', '2', '3'].map((transactionId) =>
+        redeemTransaction({ environment, transactionId, productId: 'tokens_600' }),
+      ),
+    );
+
+    expect(await getBalance()).toBe(expectedBalance);
+  },
+);
+
+test('a Sandbox purchase beyond the quota still completes', async () => {
+  const { redeemTransaction } = await startWithApple();
+  await redeemTransaction(SANDBOX_1000_TOKENS);
+
+  const { status } = await redeemTransaction({ ...SANDBOX_1000_TOKENS, transactionId: '2' });
+
+  expect(status).toBe('granted');
+});
+
+test('all accounts share 3,000 Sandbox tokens a day', async () => {
+  const backend = await startWithApple();
+  const balances = [];
+
+  for (const transactionId of ['1', '2', '3', '4']) {
+    const { accountId, getBalance } = await signIn(backend, `${transactionId}@example.test`);
+    await backend.redeemTransaction({
+      ...SANDBOX_1000_TOKENS,
+      transactionId,
+      appAccountToken: accountId,
+    });
+    balances.push(await getBalance());
+  }
+
+  expect(balances).toEqual([1025, 1025, 1025, 25]);
+});
 
 test('concurrent redemptions of one transaction grant it once', async () => {
   const { redeemTransaction, getBalance } = await startWithApple();
@@ -95,7 +140,7 @@ test('a transaction that was saved before its refund grants nothing', async () =
   expect([status, await getBalance()]).toEqual(['refunded', 25]);
 });
 
-test('a partial refund takes back its share of the tokens', async () => {
+test('a partial refund debits its share of the tokens', async () => {
   const { redeemTransaction, sendNotification, getBalance } = await startWithApple();
   await redeemTransaction();
 
@@ -107,10 +152,11 @@ test('a partial refund takes back its share of the tokens', async () => {
 test('a reversed refund returns the tokens', async () => {
   const { redeemTransaction, sendNotification, getBalance } = await startWithApple();
   await redeemTransaction();
-  await sendNotification('REFUND');
+  const signedDate = Date.now();
+  await sendNotification('REFUND', { signedDate });
   expect(await getBalance()).toBe(25);
 
-  await sendNotification('REFUND_REVERSED');
+  await sendNotification('REFUND_REVERSED', { signedDate: signedDate + 1 });
 
   expect(await getBalance()).toBe(75);
 });

@@ -44,6 +44,16 @@ test('a token pack is multiplied by its quantity', async () => {
   expect(await getBalance()).toBe(125);
 });
 
+test('a test purchase credits at most 1,000 tokens', async () => {
+  const { redeemPurchase, getBalance } = await startWithGoogle({
+    body: { purchaseState: 0, purchaseType: 0, quantity: 2 },
+  });
+
+  await redeemPurchase('tokens_600');
+
+  expect(await getBalance()).toBe(1025);
+});
+
 test.each([
   ['unlock', '/products/unlock/tokens/abc:acknowledge'],
   ['tokens_50', '/products/tokens_50/tokens/abc:consume'],
@@ -83,7 +93,7 @@ test.each([
   expect(await getErrorCode(redeemPurchase('unlock'))).toBe(expectedCode);
 });
 
-test('a voided purchase is taken back at the next poll', async () => {
+test('a voided purchase is debited at the next poll', async () => {
   const { play, advanceClock, redeemPurchase, getBalance } = await startWithGoogle();
   await redeemPurchase('tokens_50');
   play.voidedPurchases.push({ purchaseToken: 'abc', voidedTimeMillis: '1000' });

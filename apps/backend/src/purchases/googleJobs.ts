@@ -31,7 +31,7 @@ export async function retryGoogleAcknowledgements(context: BackendContext): Prom
   for (const purchase of purchases) await acknowledgePurchase(context, purchase);
 }
 
-export async function applyGoogleRefunds({ database, stores }: BackendContext): Promise<void> {
-  const refunds = (await stores.google?.listRefunds()) ?? [];
-  for (const refund of refunds) await applyStoreEvent(database, refund);
+export async function applyGoogleRefunds(context: BackendContext): Promise<void> {
+  const refunds = (await context.stores.google?.listRefunds()) ?? [];
+  for (const refund of refunds) await applyStoreEvent(context, refund);
 }

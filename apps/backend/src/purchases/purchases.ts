@@ -1,7 +1,9 @@
 import { BackendError, PRODUCT_TOKEN_COUNTS, UNLOCK_PRODUCT_ID } from '@tableside/core/backendApi';
 import { and, eq, sum } from 'drizzle-orm';
 import { z } from 'zod';
-import { getOnlyRow, type Database, type Transaction } from '../database/database.ts';
+import { consumeQuota, type RateLimitContext } from '../auth/rateLimits.ts';
+import type { BackendContext } from '../context.ts';
+import { getOnlyRow, type Transaction } from '../database/database.ts';
 import { ledgerEntryTable, profileTable, purchaseTable } from '../database/tables.ts';
 import { addLedgerEntry } from '../tokens/ledger.ts';
 import type { Payment, Refund, StoreEvent, TransactionId } from './stores/stores.ts';
@@ -86,7 +88,23 @@ async function findBuyerId(transaction: Transaction, payment: Payment): Promise<
   return buyer?.id ?? null;
 }
 
+/** A test purchase costs nothing, so it credits only what remains of the daily quotas. */
+async function allocateTokens(
+  context: RateLimitContext,
+  { productId, quantity, store, isTest }: Payment,
+  profileId: string | null,
+): Promise<number> {
+  if (productId === UNLOCK_PRODUCT_ID) return 0;
+  if (profileId === null) throw new BackendError('signedOut');
+
+  const orderedCount = PRODUCT_TOKEN_COUNTS[productId] * quantity;
+  if (!isTest) return orderedCount;
+  const allowedCount = await consumeQuota(context, 'testTokensPerAccount', profileId, orderedCount);
+  return consumeQuota(context, 'testTokensPerStore', store, allowedCount);
+}
+
 async function applyPayment(
+  context: BackendContext,
   transaction: Transaction,
   payment: Payment,
   callerProfileId: string | null,
@@ -95,15 +113,12 @@ async function applyPayment(
   const isGranted = purchase.productId !== null;
   if (isGranted) return purchase;
 
-  const { productId, quantity, store } = payment;
   const profileId = (await findBuyerId(transaction, payment)) ?? callerProfileId;
-  if (profileId === null && productId !== UNLOCK_PRODUCT_ID) throw new BackendError('signedOut');
-
   return updatePurchase(transaction, purchase.id, {
-    productId,
+    productId: payment.productId,
     profileId,
-    tokenCount: PRODUCT_TOKEN_COUNTS[productId] * quantity,
-    needsAcknowledgement: store === 'google',
+    tokenCount: await allocateTokens({ ...context, database: transaction }, payment, profileId),
+    needsAcknowledgement: payment.store === 'google',
   });
 }
 
@@ -132,13 +147,13 @@ async function applyRefund(transaction: Transaction, refund: Refund): Promise<Pu
  * account that ordered it, or else to `callerProfileId`.
  */
 export function applyStoreEvent(
-  database: Database,
+  context: BackendContext,
   event: StoreEvent,
   callerProfileId: string | null = null,
 ): Promise<Purchase> {
-  return database.transaction((transaction) =>
+  return context.database.transaction((transaction) =>
     event.kind === 'payment'
-      ? applyPayment(transaction, event, callerProfileId)
+      ? applyPayment(context, transaction, event, callerProfileId)
       : applyRefund(transaction, event),
   );
 }

@@ -36,7 +36,7 @@ export function registerPurchaseRoutes(server: FastifyInstance, context: Backend
     if (event === 'pending' || event === 'cancelled') return { status: event, signedUnlock: null };
 
     const profileId = await findProfileId(context, request);
-    const purchase = await applyStoreEvent(context.database, event, profileId);
+    const purchase = await applyStoreEvent(context, event, profileId);
     if (purchase.revokedAt !== null || purchase.productId === null) {
       return { status: 'refunded', signedUnlock: null };
     }

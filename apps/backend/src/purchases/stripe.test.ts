@@ -31,6 +31,20 @@ test('redeeming a checkout after its webhook grants nothing more', async () => {
   expect(await getBalance()).toBe(75);
 });
 
+test.each([
+  [true, 1225],
+  [false, 1025],
+])(
+  'a second pack of 600 with livemode %s raises the balance to %i',
+  async (livemode, expectedBalance) => {
+    const { session, sendEvent, getBalance } = await startWithPaidCheckout('tokens_600');
+
+    await sendEvent('checkout.session.completed', { ...session, payment_intent: 'pi_2', livemode });
+
+    expect(await getBalance()).toBe(expectedBalance);
+  },
+);
+
 test('a completed checkout that is unpaid grants nothing', async () => {
   const { session, sendEvent, getBalance } = await startWithPaidCheckout();
 

@@ -16,7 +16,7 @@ export async function registerWebhookRoutes(
     if (data === undefined) throw new BackendError('invalidRequest');
 
     const event = await requireStore(context, 'apple').verifyNotification(data.signedPayload);
-    if (event !== null) await applyStoreEvent(context.database, event);
+    if (event !== null) await applyStoreEvent(context, event);
     return {};
   });
 
@@ -29,7 +29,7 @@ export async function registerWebhookRoutes(
       const signature = String(headers['stripe-signature']);
       const event = requireStore(context, 'stripe').verifyWebhook(body, signature);
       try {
-        if (event !== null) await applyStoreEvent(context.database, event);
+        if (event !== null) await applyStoreEvent(context, event);
       } catch (error) {
         // The buyer's account is deleted, so a redelivery would fail too. The app redeems the
         // checkout after its next sign-in.

@@ -87,8 +87,8 @@ export function createFormReader<Field extends string>(
     .sort((first, second) => first.gap - second.gap);
   const valuesByLabel = new Map<Phrase, Phrase>();
   for (const { label, phrase } of pairs) {
-    const isTaken = valuesByLabel.has(label) || [...valuesByLabel.values()].includes(phrase);
-    if (!isTaken) valuesByLabel.set(label, phrase);
+    const isAssigned = valuesByLabel.has(label) || [...valuesByLabel.values()].includes(phrase);
+    if (!isAssigned) valuesByLabel.set(label, phrase);
   }
 
   function readAdjacentText(field: Field): string | null {

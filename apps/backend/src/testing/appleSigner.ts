@@ -27,15 +27,15 @@ export function createAppleSigner(): AppleSigner {
   }
 
   const root = createCertificate('root');
-  const middle = createCertificate('middle', {
+  const intermediate = createCertificate('intermediate', {
     name: 'root',
     extensionId: '1.2.840.113635.100.6.2.1',
   });
   const leaf = createCertificate('leaf', {
-    name: 'middle',
+    name: 'intermediate',
     extensionId: '1.2.840.113635.100.6.11.1',
   });
-  const x5c = [leaf, middle, root].map((certificate) => certificate.toString('base64'));
+  const x5c = [leaf, intermediate, root].map((certificate) => certificate.toString('base64'));
   const leafKey = createPrivateKey(readFile('leaf.key'));
 
   return {

@@ -46,8 +46,8 @@ export function createDefaultAnswer({ properties }: AnswerSchema): unknown {
   if ('items' in properties) {
     return {
       items: [
-        { name: 'Silver reliquary', notes: 'Something inside it ticks.', qty: 1, worth: 8 },
-        { name: 'Black pearl', notes: 'Cold even beside a fire.', qty: 2, worth: 2 },
+        { name: 'Silver reliquary', notes: 'Something inside it ticks.', qty: 1, relativeValue: 8 },
+        { name: 'Black pearl', notes: 'Cold even beside a fire.', qty: 2, relativeValue: 2 },
       ],
     };
   }

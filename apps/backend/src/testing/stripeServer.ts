@@ -18,7 +18,14 @@ const PRICES = Object.entries({
 
 type CheckoutSession = Pick<
   Stripe.Checkout.Session,
-  'id' | 'url' | 'status' | 'payment_status' | 'payment_intent' | 'client_reference_id' | 'metadata'
+  | 'id'
+  | 'livemode'
+  | 'url'
+  | 'status'
+  | 'payment_status'
+  | 'payment_intent'
+  | 'client_reference_id'
+  | 'metadata'
 >;
 
 /** A stand-in for Stripe's API, and the production store that calls it through Stripe's SDK. */
@@ -43,6 +50,7 @@ export async function startStripeServer(): Promise<StripeServer> {
       const parameters = new URLSearchParams(bodyText);
       sessions.push({
         id: `cs_test_${sessions.length}`,
+        livemode: false,
         url: `${url.href}pay`,
         status: 'open',
         payment_status: 'unpaid',

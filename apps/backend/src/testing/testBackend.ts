@@ -2,7 +2,7 @@ import { spawn, type ChildProcess } from 'node:child_process';
 import path from 'node:path';
 import type { AiRequest, AiResponse, CallApi } from '@tableside/core/backendApi';
 import { createHttpApi } from '@tableside/core/backendClients';
-import { systemClock } from '@tableside/core/services';
+import { createSeededRandom } from '@tableside/core/random';
 import { addCleanup, createManualClock, type ManualClock } from '@tableside/test';
 import { loadGameContent } from '../ai/gameContent.ts';
 import { parseConfig } from '../config.ts';
@@ -73,6 +73,10 @@ export interface TestBackend extends Instance {
   close(): Promise<void>;
 }
 
+function createApiWithoutTimeout(url: string): CallApi {
+  return createHttpApi(url, createManualClock());
+}
+
 interface TestBackendOptions {
   variables?: Variables;
   /** Shares the servers of another instance. */
@@ -89,6 +93,7 @@ export async function startTestBackend(options: TestBackendOptions = {}): Promis
 
   const backend = await startBackend(parseConfig(environment.variables), {
     clock,
+    random: createSeededRandom(1),
     gameContent,
     stores: { stripe: stripe.store, ...options.stores },
     errorReporter: { report() {} },
@@ -105,7 +110,7 @@ export async function startTestBackend(options: TestBackendOptions = {}): Promis
   }
 
   const { url } = backend;
-  const callApi = createHttpApi(url, systemClock);
+  const callApi = createApiWithoutTimeout(url);
   return { ...environment, url, callApi, readLog: () => log, clock, advanceClock, stripe, close };
 }
 
@@ -122,11 +127,11 @@ export async function startBackendProcess(
     childProcess.stderr.on('data', (chunk) => (log += chunk));
     childProcess.stdout.on('data', (chunk) => {
       log += chunk;
-      const listeningUrl = /listening at ([^"]+)/.exec(String(chunk))?.[1];
+      const listeningUrl = /listening at ([^"]+)"/.exec(log)?.[1];
       if (listeningUrl) resolve(listeningUrl);
     });
   });
-  const callApi = createHttpApi(url, systemClock);
+  const callApi = createApiWithoutTimeout(url);
   return { ...environment, url, callApi, readLog: () => log, childProcess };
 }
 

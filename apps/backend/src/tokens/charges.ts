@@ -1,15 +1,18 @@
 import { AI_TIMEOUT_MS, BackendError, type AiResult } from '@tableside/core/backendApi';
 import { and, eq, isNotNull, isNull, lte } from 'drizzle-orm';
 import pg from 'pg';
+import { incrementCounter } from '../auth/rateLimits.ts';
 import type { BackendContext } from '../context.ts';
 import { aiChargeTable, NON_NEGATIVE_BALANCE_CONSTRAINT } from '../database/tables.ts';
-import { DAY_MS } from '../durations.ts';
+import { DAY_MS, HOUR_MS } from '../durations.ts';
 import { addLedgerEntry } from './ledger.ts';
 
 /** A charge that is still running after this time belongs to an instance that has crashed. */
 export const CHARGE_TIMEOUT_MS = AI_TIMEOUT_MS + 10_000;
 /** How long a retry receives the stored result. */
 const RESULT_RETENTION_MS = DAY_MS;
+/** A failed request is refunded, so the balance does not limit its model or OCR time. */
+const MAX_HOURLY_FAILURE_COUNT = 30;
 
 export interface ChargeRequest {
   sessionTokenHash: string;
@@ -19,7 +22,9 @@ export interface ChargeRequest {
 
 interface ChargeOutcome {
   profileId: string;
-  /** Null, without a debit, if `idempotencyKey` already has a charge. */
+  /** The profile has reached `MAX_HOURLY_FAILURE_COUNT`. */
+  isRateLimited: boolean;
+  /** Null, without a debit, if `isRateLimited` or if `idempotencyKey` already has a charge. */
   chargeId: string | null;
 }
 
@@ -28,10 +33,15 @@ const CREATE_CHARGE_STATEMENT = {
   name: 'createCharge',
   text: `
     with auth_session as (
-      select profile_id from auth_sessions where token_hash = $1 and expires_at > $2
+      select profile_id, exists (
+        select from rate_limits
+        where key_hash = profile_id::text and rate_limits.expires_at > $2
+          and request_count >= ${MAX_HOURLY_FAILURE_COUNT}
+      ) as is_rate_limited
+      from auth_sessions where token_hash = $1 and expires_at > $2
     ), charge as (
       insert into ai_charges (profile_id, idempotency_key, cost, expires_at)
-      select profile_id, $3, $4, $5 from auth_session
+      select profile_id, $3, $4, $5 from auth_session where not is_rate_limited
       on conflict do nothing
       returning id, profile_id, cost
     ), entry as (
@@ -41,7 +51,9 @@ const CREATE_CHARGE_STATEMENT = {
       update profiles set token_balance = token_balance - charge.cost
       from charge where profiles.id = charge.profile_id
     )
-    select profile_id as "profileId", (select id from charge) as "chargeId" from auth_session`,
+    select profile_id as "profileId", is_rate_limited as "isRateLimited",
+      (select id from charge) as "chargeId"
+    from auth_session`,
 };
 
 const COMPLETE_CHARGE_STATEMENT = {
@@ -119,6 +131,14 @@ export function refundCharge({ database }: BackendContext, chargeId: string): Pr
       referenceId: chargeId,
     });
   });
+}
+
+/** The key is the unhashed `profileId`, so that `CREATE_CHARGE_STATEMENT` can read the count. */
+export async function recordFailedRequest(
+  context: BackendContext,
+  profileId: string,
+): Promise<void> {
+  await incrementCounter(context, { keyHash: profileId, increment: 1, windowMs: HOUR_MS });
 }
 
 export async function refundExpiredCharges(context: BackendContext): Promise<void> {

@@ -8,7 +8,7 @@ import { identifyPage } from './identifyPage.ts';
 const CHARACTER_TIMEOUT_MS = 20_000;
 const SHEET_TIMEOUTS_MS = { attributes: 10_000, totals: 3000 };
 
-export type Problem =
+export type ErrorStatus =
   'wrongPage' | 'signedOut' | 'private' | 'noStatblock' | 'gameNotLoaded' | 'emptyGame' | 'failed';
 
 export interface GameEntry extends JournalEntry {
@@ -18,7 +18,7 @@ export interface GameEntry extends JournalEntry {
 export type TabContent =
   | { status: 'record'; file: ExportFile }
   | { status: 'game'; entries: GameEntry[] }
-  | { status: Problem };
+  | { status: ErrorStatus };
 
 /** Runs `func` with the page's own globals and origin. It must not return null or undefined. */
 async function runInPage<Args extends unknown[], Result>(

@@ -10,10 +10,10 @@ import {
   Users,
   type IconNode,
 } from 'lucide';
-import type { Problem } from '../tab/readTab.ts';
+import type { ErrorStatus } from '../tab/readTab.ts';
 import { createElement, createEmblem, createPrimaryButton } from './elements.ts';
 
-const MESSAGES: Record<Problem, { icon: IconNode; title: string; advice: string }> = {
+const MESSAGES: Record<ErrorStatus, { icon: IconNode; title: string; advice: string }> = {
   wrongPage: {
     icon: Compass,
     title: 'Nothing to import here',
@@ -77,20 +77,20 @@ export function createLoadingView(): HTMLElement {
   );
 }
 
-/** `cause` replaces the general advice for `problem`. */
-export function createProblemView(
-  problem: Problem,
+/** `cause` replaces the general advice for `status`. */
+export function createErrorView(
+  status: ErrorStatus,
   onRetry: () => void,
   cause?: string,
 ): HTMLElement {
-  const { icon, title, advice } = MESSAGES[problem];
+  const { icon, title, advice } = MESSAGES[status];
   return createElement(
     'section',
     { className: 'status', role: 'alert' },
     createEmblem(icon),
     createElement('h2', {}, title),
     createElement('p', {}, cause ?? advice),
-    problem === 'wrongPage'
+    status === 'wrongPage'
       ? createSupportedPageList()
       : createPrimaryButton(RotateCw, 'Try again', onRetry),
   );

@@ -5,6 +5,7 @@ export type {
   PirateBorgMonsterDraft,
 } from './drafts/monsterDraft.ts';
 export * from './gameSystems/summarizeRecord.ts';
+export { getProficiencyBonus } from './importFile/dnd5eRules.ts';
 export { ImportFileError } from './importFile/importFileError.ts';
 export * from './importFile/importRecord.ts';
 export * from './importFile/parseImportFile.ts';

@@ -8,6 +8,7 @@ import {
   type Dnd5eSize,
   type Dnd5eStatblock,
 } from '@tableside/core/gameSystems';
+import { getProficiencyBonus } from '@tableside/core/imports';
 import { createAnswerFormat } from '../modelClient.ts';
 import type { AskModel } from '../modes/common.ts';
 import { dnd5eConceptSchema, type Dnd5eConcept } from './dnd5eConcept.ts';
@@ -37,7 +38,7 @@ function getBaseline(challengeValue: number): Baseline {
   return {
     hp: isFractional ? 4 + 36 * challengeValue : 15 + 15 * challengeValue,
     damagePerRound: isFractional ? 2 + 12 * challengeValue : 5 + 5 * challengeValue,
-    proficiencyBonus: Math.max(2, Math.ceil(challengeValue / 4) + 1),
+    proficiencyBonus: getProficiencyBonus(challengeValue),
   };
 }
 

@@ -1,12 +1,14 @@
 import { BackendError, type AiResult, type ModeRequest } from '@tableside/core/backendApi';
 import type { Monster } from '@tableside/core/content';
 import { getGameSystem, sumValues } from '@tableside/core/gameSystems';
+import type { RollDie } from '@tableside/core/random';
 import { z } from 'zod';
 import type { GameContent } from '../gameContent.ts';
 import { createAnswerFormat } from '../modelClient.ts';
 import { sentencesSchema, shortNameSchema, type AskModel } from './common.ts';
 
 const CANDIDATE_COUNT = 24;
+const SORT_KEY_COUNT = 1_000_000;
 const MAX_GROUP_COUNT = 3;
 const MAX_GROUP_SIZE = 10;
 const GROUP_SIZES = Array.from({ length: MAX_GROUP_SIZE }, (_, index) => index + 1);
@@ -19,9 +21,10 @@ function listCandidates(
   { creatures, searchCreatures }: GameContent,
   prompt: string,
   hasTargetDifficulty: HasTargetDifficulty,
+  rollDie: RollDie,
 ): Monster[] {
   const shuffledCreatures = creatures
-    .map((creature) => ({ creature, sortKey: Math.random() }))
+    .map((creature) => ({ creature, sortKey: rollDie(SORT_KEY_COUNT) }))
     .sort((first, second) => first.sortKey - second.sortKey)
     .map(({ creature }) => creature);
 
@@ -68,12 +71,13 @@ export async function generateEncounter(
   { system, prompt, difficulty, party }: ModeRequest<'encounter'>,
   content: GameContent,
   askModel: AskModel,
+  rollDie: RollDie,
 ): Promise<AiResult> {
   const gameSystem = getGameSystem(system);
   const hasTargetDifficulty: HasTargetDifficulty = (groups) =>
     gameSystem.rateEncounter(groups, party).difficulty === difficulty;
 
-  const candidates = listCandidates(content, prompt, hasTargetDifficulty);
+  const candidates = listCandidates(content, prompt, hasTargetDifficulty, rollDie);
   if (candidates.length === 0) throw new BackendError('noFittingEncounter');
 
   const groupSchema = z.object({

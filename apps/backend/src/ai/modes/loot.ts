@@ -1,5 +1,5 @@
 import { BackendError, type AiResult, type ModeRequest } from '@tableside/core/backendApi';
-import { getGameSystem } from '@tableside/core/gameSystems';
+import { getGameSystem, sumValues } from '@tableside/core/gameSystems';
 import { findDenomination, formatMoney, PURSE_NAME, sumLootAmounts } from '@tableside/core/loot';
 import type { RollDie } from '@tableside/core/random';
 import { generateTreasure } from '@tableside/core/toolkit';
@@ -19,7 +19,11 @@ const ANSWER_FORMAT = createAnswerFormat(
           name: shortNameSchema,
           notes: sentencesSchema.describe('Its look or story in one sentence, without a price'),
           qty: z.int().min(1).max(6),
-          worth: z.int().min(1).max(10).describe('The value of one unit relative to the others'),
+          relativeValue: z
+            .int()
+            .min(1)
+            .max(10)
+            .describe('The value of one unit relative to the others'),
         }),
       )
       .min(2)
@@ -53,12 +57,17 @@ export async function generateLoot(
     rolledItems.map(({ name, quantity, value }) => ({ name, qty: quantity, value: value ?? '' })),
   );
   const coinAmount = findDenomination(currency, currency.defaultUnit)?.amount ?? 1;
-  const totalWorth = answer.items.reduce((sum, { qty, worth }) => sum + qty * worth, 0);
-  const coinsPerWorth = (totalAmount * ITEM_VALUE_SHARE) / totalWorth / coinAmount;
+  const totalRelativeValue = sumValues(
+    answer.items.map(({ qty, relativeValue }) => qty * relativeValue),
+  );
+  const coinsPerUnit = (totalAmount * ITEM_VALUE_SHARE) / totalRelativeValue / coinAmount;
 
-  const items = answer.items.map(({ worth, ...item }) => ({
+  const items = answer.items.map(({ relativeValue, ...item }) => ({
     ...item,
-    value: formatMoney(currency, Math.max(1, Math.floor(worth * coinsPerWorth)) * coinAmount),
+    value: formatMoney(
+      currency,
+      Math.max(1, Math.floor(relativeValue * coinsPerUnit)) * coinAmount,
+    ),
   }));
   const remainingAmount = totalAmount - sumLootAmounts(currency, items);
   if (remainingAmount > 0) {

@@ -90,6 +90,7 @@ export function createAppleStore(options: AppleStoreOptions): AppleStore {
         productId,
         quantity,
         accountId: appAccountToken,
+        isTest: transaction.environment !== Environment.PRODUCTION,
       };
     },
     async verifyNotification(signedPayload) {

@@ -7,6 +7,7 @@ import { BackendError, UNLOCK_PRODUCT_ID, type ProductId } from '@tableside/core
 import type { GoogleStore, Refund } from './stores.ts';
 
 const PURCHASE_STATES = { purchased: 0, cancelled: 1 };
+const TEST_PURCHASE_TYPE = 0;
 const ACKNOWLEDGED_STATE = 1;
 const CONSUMED_STATE = 1;
 const UNKNOWN_TOKEN_STATUS_CODES: readonly unknown[] = [400, 404, 410];
@@ -50,6 +51,7 @@ export function createGoogleStore(options: GoogleStoreOptions): GoogleStore {
         productId,
         quantity: purchase.quantity ?? 1,
         accountId: purchase.obfuscatedExternalAccountId ?? null,
+        isTest: purchase.purchaseType === TEST_PURCHASE_TYPE,
       };
     },
     async acknowledgePurchase(productId, token) {

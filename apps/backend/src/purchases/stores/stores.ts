@@ -11,6 +11,8 @@ export interface Payment extends TransactionId {
   quantity: number;
   /** The account that was signed in when the order was placed. */
   accountId: string | null;
+  /** No money was paid: Apple's Sandbox, a Google licence tester or Stripe's test mode. */
+  isTest: boolean;
 }
 
 export interface Refund extends TransactionId {

@@ -30,6 +30,7 @@ function readPayment(session: Stripe.Checkout.Session): Payment | null {
     productId,
     quantity: 1,
     accountId: session.client_reference_id,
+    isTest: !session.livemode,
   };
 }
 

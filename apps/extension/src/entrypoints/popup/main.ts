@@ -3,7 +3,7 @@ import { THEMES } from '@tableside/ui/themes';
 import { readActiveTab } from '../../tab/readTab.ts';
 import { createGameView } from '../../views/gameView.ts';
 import { createRecordView } from '../../views/recordView.ts';
-import { createLoadingView, createProblemView } from '../../views/statusViews.ts';
+import { createLoadingView, createErrorView } from '../../views/statusViews.ts';
 
 function applyTheme(): void {
   const { colors, borderRadius } = THEMES.dnd5e;
@@ -21,10 +21,10 @@ async function createTabView(): Promise<HTMLElement> {
     const content = await readActiveTab();
     if (content.status === 'record') return createRecordView(content.file);
     if (content.status === 'game') return createGameView(content.entries);
-    return createProblemView(content.status, showActiveTab);
+    return createErrorView(content.status, showActiveTab);
   } catch (error) {
     console.error(error);
-    return createProblemView(
+    return createErrorView(
       'failed',
       showActiveTab,
       error instanceof ImportFileError ? error.reason : undefined,

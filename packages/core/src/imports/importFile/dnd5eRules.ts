@@ -68,10 +68,6 @@ export function getProficiencyBonus(levelOrChallenge: number): number {
   return Math.max(2, 1 + Math.ceil(levelOrChallenge / 4));
 }
 
-export function sumNumbers(numbers: readonly number[]): number {
-  return numbers.reduce((sum, number) => sum + number, 0);
-}
-
 /** Returns the greatest of `numbers` and `minimum`. `Math.max` cannot spread a list of any length. */
 export function getMaximum(numbers: readonly number[], minimum: number): number {
   return numbers.reduce((maximum, number) => Math.max(maximum, number), minimum);

@@ -1,5 +1,5 @@
-import type { Dnd5eAbility } from '../../../gameSystems/index.ts';
-import { ABILITY_NAMES, DEFAULT_ABILITY_SCORE, getMaximum, sumNumbers } from '../dnd5eRules.ts';
+import { sumValues, type Dnd5eAbility } from '../../../gameSystems/index.ts';
+import { ABILITY_NAMES, DEFAULT_ABILITY_SCORE, getMaximum } from '../dnd5eRules.ts';
 import { getStatId, type Character, type Modifier } from './characterSchema.ts';
 import { filterModifiers } from './modifiers.ts';
 
@@ -31,11 +31,11 @@ export function getAbilityScore(
     increases.map(({ restriction }) =>
       Number(STATED_MAXIMUM_PATTERN.exec(restriction ?? '')?.[1] ?? 0),
     ),
-    DEFAULT_MAX_SCORE + sumNumbers(listValues(maximumIncreases)),
+    DEFAULT_MAX_SCORE + sumValues(listValues(maximumIncreases)),
   );
 
   const baseScore = findStat(character.stats, ability) ?? DEFAULT_ABILITY_SCORE;
-  const cappedScore = Math.min(maxScore, baseScore + sumNumbers(listValues(increases)));
+  const cappedScore = Math.min(maxScore, baseScore + sumValues(listValues(increases)));
   // The player's own bonus may exceed the maximum.
   const score = cappedScore + (findStat(character.bonusStats, ability) ?? 0);
   return getMaximum(listValues(filterModifiers(modifiers, 'set', subType)), score);

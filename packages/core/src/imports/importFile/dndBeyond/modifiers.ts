@@ -1,5 +1,5 @@
-import { DND5E_ABILITIES } from '../../../gameSystems/index.ts';
-import { sumNumbers, type AbilityValues } from '../dnd5eRules.ts';
+import { DND5E_ABILITIES, sumValues } from '../../../gameSystems/index.ts';
+import { type AbilityValues } from '../dnd5eRules.ts';
 import type { Character, CharacterClass, Item, Modifier } from './characterSchema.ts';
 
 const CLASS_FEATURE_COMPONENT_TYPE_ID = 12_168_134;
@@ -118,5 +118,5 @@ export function listAmounts(build: CharacterBuild, type: string, subType: string
 }
 
 export function sumBonuses(build: CharacterBuild, ...subTypes: string[]): number {
-  return sumNumbers(subTypes.flatMap((subType) => listAmounts(build, 'bonus', subType)));
+  return sumValues(subTypes.flatMap((subType) => listAmounts(build, 'bonus', subType)));
 }

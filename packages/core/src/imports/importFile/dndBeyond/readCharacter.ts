@@ -1,4 +1,4 @@
-import { getAbilityModifier, type Dnd5eAbility } from '../../../gameSystems/index.ts';
+import { getAbilityModifier, sumValues, type Dnd5eAbility } from '../../../gameSystems/index.ts';
 import {
   createDnd5eSheetDraft,
   type CharacterSheetDraft,
@@ -9,7 +9,6 @@ import {
   getProficiencyBonus,
   mapAbilities,
   PASSIVE_SCORE_BASE,
-  sumNumbers,
 } from '../dnd5eRules.ts';
 import { validateData } from '../json.ts';
 import { getAbilityScore } from './abilityScores.ts';
@@ -45,7 +44,7 @@ interface Roll {
 
 function createBuild(character: Character): CharacterBuild {
   const modifiers = listActiveModifiers(character);
-  const level = sumNumbers(character.classes.map((characterClass) => characterClass.level));
+  const level = sumValues(character.classes.map((characterClass) => characterClass.level));
   return {
     character,
     modifiers,
@@ -67,7 +66,7 @@ function getMaxHp(build: CharacterBuild): number {
   return (
     character.baseHitPoints +
     build.abilityModifiers.con * level +
-    sumNumbers(perLevelBonuses) +
+    sumValues(perLevelBonuses) +
     sumBonuses(build, 'hit-points') +
     (character.bonusHitPoints ?? 0)
   );

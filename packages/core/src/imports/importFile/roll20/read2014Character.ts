@@ -1,4 +1,4 @@
-import { getAbilityModifier, type Dnd5eAbility } from '../../../gameSystems/index.ts';
+import { getAbilityModifier, sumValues, type Dnd5eAbility } from '../../../gameSystems/index.ts';
 import { capitalizeText } from '../../../text/index.ts';
 import {
   createDnd5eSheetDraft,
@@ -10,7 +10,6 @@ import {
   formatClasses,
   mapAbilities,
   PASSIVE_SCORE_BASE,
-  sumNumbers,
 } from '../dnd5eRules.ts';
 import { findMaximum, findNumber, getNumberOrText, getText, type Sheet } from './sheet.ts';
 
@@ -53,7 +52,7 @@ export function read2014Character(sheet: Sheet): CharacterSheetDraft {
   return createDnd5eSheetDraft({
     name: sheet.name,
     class: formatClasses(classes.filter(({ name }) => name !== '')),
-    level: sumNumbers(classes.map(({ level }) => level)),
+    level: sumValues(classes.map(({ level }) => level)),
     maxHp: findMaximum(sheet, 'hp'),
     ac: getNumberOrText(sheet, 'ac'),
     initMod: get2014Initiative(sheet),

@@ -1,3 +1,4 @@
+import { sumValues } from '../../../gameSystems/index.ts';
 import {
   createDnd5eSheetDraft,
   type CharacterSheetDraft,
@@ -8,7 +9,6 @@ import {
   getProficiencyBonus,
   mapAbilities,
   PASSIVE_SCORE_BASE,
-  sumNumbers,
   type AbilityValues,
 } from '../dnd5eRules.ts';
 import { findInitiative } from './read2014Character.ts';
@@ -55,7 +55,7 @@ function deriveRollTotals(store: Store, level: number | undefined): RollTotals {
 /** Prefers the totals that the sheet computed, which the extension saves beside the store. */
 export function read2024Character(sheet: Sheet, store: Store): CharacterSheetDraft {
   const classes = listClasses(store);
-  const level = sumNumbers(classes.map((entry) => entry.level)) || findNumber(sheet, 'level');
+  const level = sumValues(classes.map((entry) => entry.level)) || findNumber(sheet, 'level');
   const derivedTotals = deriveRollTotals(store, level);
   const saves = mapAbilities((ability) =>
     findNumber(sheet, `${ABILITY_NAMES[ability]}_save_bonus`),

@@ -1,12 +1,11 @@
 import { z } from 'zod';
-import { getAbilityModifier } from '../../../gameSystems/index.ts';
+import { getAbilityModifier, sumValues } from '../../../gameSystems/index.ts';
 import {
   ABILITY_NAMES,
   DEFAULT_ABILITY_SCORE,
   findAbility,
   getMaximum,
   mapAbilities,
-  sumNumbers,
   type AbilityValues,
 } from '../dnd5eRules.ts';
 import { parseJson, validateData } from '../json.ts';
@@ -108,7 +107,7 @@ export function findFixedValue(integrants: readonly Integrant[]): number | undef
 
 export function findTotal(integrants: readonly Integrant[]): number | undefined {
   const bases = listValues(integrants, 'Set Base');
-  const total = getMaximum(bases, 0) + sumNumbers(listValues(integrants, 'Modify'));
+  const total = getMaximum(bases, 0) + sumValues(listValues(integrants, 'Modify'));
   return findFixedValue(integrants) ?? (bases.length > 0 ? total : undefined);
 }
 

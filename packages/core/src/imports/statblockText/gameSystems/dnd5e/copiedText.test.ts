@@ -28,7 +28,7 @@ test.each([
   ['258 System Reference Document 5.2', 'Actions\nCinder'],
   ['Legacy This doesn’t reflect the latest rules.', 'Medium or Small'],
   ['Habitat: Desert', 'Drift.'],
-])('the page text "%s" is set aside', (pageText, followingText) => {
+])('the page text "%s" becomes unread text', (pageText, followingText) => {
   const draft = parseStatblockText(TEXT_2024.replace(followingText, `${pageText}\n$&`));
 
   expect(draft).toEqual({ ...parseStatblockText(TEXT_2024), unreadText: [pageText] });

@@ -81,7 +81,7 @@ function formatFeature({ name, text }: Dnd5eFeature): string {
   return name === '' ? text : `${name}. ${text}`;
 }
 
-/** An invalid feature, such as one without a name, becomes unread text and spares the others. */
+/** An invalid feature, such as one without a name, becomes unread text. The others are kept. */
 function readFeatures(
   field: Dnd5eFeatureField,
   features: Dnd5eFeature[],
