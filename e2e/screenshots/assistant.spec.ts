@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { startTestBackend } from '@tableside/backend/testing';
+import { createCompletion, startTestBackend } from '@tableside/backend/testing';
 import { createSampleCampaign } from '@tableside/dev/sampleCampaign';
 import { addTestCharacter, createActiveCampaign } from '@tableside/test';
 import {
@@ -10,6 +10,8 @@ import {
 } from '../support/backend.ts';
 import { fillField, pressControl } from '../support/index.ts';
 import { defineScenario } from './capture.ts';
+
+const LONG_EMAIL = 'thursday.evening.dungeon.masters.guild@subdomain.example.test';
 
 async function startWithBackend({ system, startTable, capturePage }, options = {}) {
   const backend = await startTestBackend();
@@ -77,6 +79,9 @@ defineScenario('assistant', async (context) => {
   await pressControl(gm, 'Close');
   await pressControl(gm, 'Discard');
 
+  backend.model.setResponse(createCompletion({ passageNumbers: [], answer: 'Unknown.' }));
+  await sendMessage(gm, 'Rules', 'Can a resting character who is also a teapot do it? '.repeat(4));
+  await captureWithText('Edit message', 'noMatchingRules');
   backend.model.setResponse({ status: 503, body: {} });
   await sendMessage(gm, 'Rules', 'How does resting work?');
   await captureWithText('AI busy, try again', 'busy');
@@ -101,15 +106,19 @@ defineScenario('account', async (context) => {
   await pressControl(gm, 'Roll loot');
   await captureWithText('Describe the treasure', 'lootSources');
   await pressControl(gm, /Describe the treasure/);
-  await requestCode(gm);
-  await confirmCode(gm, backend);
-  await pressControl(gm, /Describe the treasure/);
+  await requestCode(gm, LONG_EMAIL);
+  await fillField(gm, 'Six-digit code', '12');
+  await pressControl(gm, 'Confirm code');
+  await captureWithText('Enter the six digits', 'signInError');
+  await confirmCode(gm, backend, LONG_EMAIL);
   await captureWithText('Whose treasure is it?', 'aiLoot');
   await pressControl(gm, 'Generate for 1 token');
   await captureWithText('Review loot', 'aiLootReview');
   await pressControl(gm, /^Add \d items/);
 
+  await backend.database.queryRows('update profiles set token_balance = 123456');
   await pressControl(gm, 'Settings');
+  await gm.getByText('Delete account').scrollIntoViewIfNeeded();
   await captureWithText('Delete account', 'settings');
   await pressControl(gm, 'Delete account');
   await captureWithText('Delete your account?', 'deletion');
@@ -126,4 +135,13 @@ defineScenario('noBackend', async ({ system, startTable, capturePage }) => {
   const { gm } = await startTable({ seedData: (core) => createSampleCampaign(core, system) });
   await openAssistant(gm);
   await capturePage(gm, 'assistant');
+  await pressControl(gm, 'Back to the Toolkit');
+  await pressControl(gm, 'Campaign', 'tab');
+  await pressControl(gm, 'Party', 'tab');
+  await pressControl(gm, 'Scan sheet');
+  await capturePage(gm, 'scan');
+  await pressControl(gm, 'Close');
+  await pressControl(gm, 'Settings');
+  await pressControl(gm, /^Trial/);
+  await capturePage(gm, 'unlock');
 });

@@ -11,11 +11,13 @@ import { importFiles, writeTemporaryFile } from '../support/importActions.ts';
 import { fillField, pressControl } from '../support/index.ts';
 import { defineScenario } from './capture.ts';
 
+const LONG_NAME = 'The Lantern Widow of the Nine Drowned Parishes of Saltmarrow';
+
 const SAMPLES = {
   dnd5e: {
     otherSystem: 'pirateborg',
     character: createDndBeyondCharacter({ name: 'Mara Vell' }),
-    monster: { html: DND_BEYOND_MONSTER_HTML_2024 },
+    monster: { html: DND_BEYOND_MONSTER_HTML_2024.replace('Lantern Widow', LONG_NAME) },
     text: 'PEAT HOUND\nMedium beast, unaligned\nArmor Class 12\nHit Points 11 (2d8 + 2)\nSpeed 40 ft.\nSTR DEX CON INT WIS CHA\n14 15 12 3 12 6\nChallenge 1/4 (50 XP)\nACTIONS\nBite. Melee Weapon Attack: +4 to hit, reach\n5 ft. Hit: 5 (1d6 + 2) pierc-\ning damage.\nHabitat: Swamp',
   },
   pirateborg: {

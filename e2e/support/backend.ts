@@ -8,14 +8,18 @@ export function getBuildSettings({ url, entitlementPublicKey }: TestBackend): Bu
   return { backend: { url, entitlementPublicKey }, sentryDsn: null };
 }
 
-export async function requestCode(gm: Page): Promise<void> {
-  await fillField(gm, 'Email', TEST_EMAIL);
+export async function requestCode(gm: Page, email = TEST_EMAIL): Promise<void> {
+  await fillField(gm, 'Email', email);
   await pressControl(gm, 'Email me a code');
   await gm.getByText('Check your email').waitFor();
 }
 
-export async function confirmCode(gm: Page, { mail }: TestBackend): Promise<void> {
-  await fillField(gm, 'Six-digit code', mail.readCode(TEST_EMAIL));
+export async function confirmCode(
+  gm: Page,
+  { mail }: TestBackend,
+  email = TEST_EMAIL,
+): Promise<void> {
+  await fillField(gm, 'Six-digit code', mail.readCode(email));
   await pressControl(gm, 'Confirm code');
 }
 

@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { chromium, type BrowserContext, type Page } from '@playwright/test';
+import { chromium, type BrowserContext, type Download, type Page } from '@playwright/test';
 import { addCleanup, createTemporaryDirectory } from '@tableside/test';
 import { getChromiumPath, getLaunchOptions } from './chromium.ts';
 
@@ -61,14 +61,16 @@ export async function launchExtensionBrowser(): Promise<ExtensionBrowser> {
   };
 }
 
-/** Collects the paths of the files that `page` downloads, as each one completes. */
-export function recordDownloads(page: Page): string[] {
-  const directory = createTemporaryDirectory();
-  const filePaths: string[] = [];
-  page.on('download', async (download) => {
-    const filePath = path.join(directory, download.suggestedFilename());
-    await download.saveAs(filePath);
-    filePaths.push(filePath);
-  });
-  return filePaths;
+/** Presses the button `label`, and returns the paths of its `fileCount` downloads, by name. */
+export async function downloadFiles(popup: Page, label: string, fileCount = 1): Promise<string[]> {
+  const downloads: Download[] = [];
+  await Promise.all([
+    popup.waitForEvent('download', (download) => downloads.push(download) === fileCount),
+    // Rows that are still loading move the button, which a click could then miss.
+    popup.getByRole('button', { name: label }).press('Enter'),
+  ]);
+  downloads.sort((first, second) =>
+    first.suggestedFilename().localeCompare(second.suggestedFilename()),
+  );
+  return Promise.all(downloads.map((download) => download.path()));
 }

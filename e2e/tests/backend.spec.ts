@@ -18,7 +18,6 @@ test('the desktop app scans a sheet through the real backend', async ({ startTab
   await requestCode(gm);
   await confirmCode(gm, backend);
 
-  await pressControl(gm, 'Scan sheet');
   await choosePrintedPage(gm, ['Name: Mara Vell', 'Max HP: 21']);
 
   await expect(gm.getByRole('textbox', { name: 'Max HP' })).toHaveValue('21');
@@ -39,7 +38,9 @@ test('a paid checkout unlocks the desktop app', async ({ startTable }) => {
 
   backend.stripe.payOpenSessions();
 
-  await expect(gm.getByText('Tableside is unlocked. Thank you!')).toBeVisible();
+  await expect(gm.getByRole('heading', { name: 'Unlock Tableside' })).toBeHidden();
+  await pressControl(gm, 'Settings');
+  await expect(gm.getByText('Unlocked', { exact: true })).toBeVisible();
 });
 
 test('the desktop app reports a failure to Sentry without its message', async ({ startTable }) => {

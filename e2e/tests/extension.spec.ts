@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { createActiveCampaign, runCleanups } from '@tableside/test';
-import { launchExtensionBrowser, recordDownloads } from '../support/extension.ts';
+import { downloadFiles, launchExtensionBrowser } from '../support/extension.ts';
 import { importFiles } from '../support/importActions.ts';
 import { expect, pressControl, test } from '../support/index.ts';
 import { serveServicePages, SERVICE_URLS } from '../support/servicePages.ts';
@@ -12,43 +12,40 @@ test('files that the extension saves from both services import into the app', as
 }) => {
   const { context, popup, openPopup } = await launchExtensionBrowser();
   await serveServicePages(context);
-  const filePaths = recordDownloads(popup);
-  for (const url of [SERVICE_URLS.character, SERVICE_URLS.monster]) {
+  const filePaths = [];
+  for (const url of [SERVICE_URLS.monster, SERVICE_URLS.character]) {
     await openPopup(url);
-    await pressControl(popup, 'Save import file');
+    filePaths.push(...(await downloadFiles(popup, 'Save import file')));
   }
   await openPopup(SERVICE_URLS.roll20Game);
-  await pressControl(popup, /^Bell Ringer/, 'checkbox');
-  await pressControl(popup, /^Pip Quickstep/, 'checkbox');
-  await pressControl(popup, 'Save 2 import files');
-  await expect.poll(() => filePaths.length).toBe(4);
+  for (const name of [/^Bell Ringer/, /^Pip Quickstep/])
+    await popup.getByRole('checkbox', { name }).press('Space');
+  filePaths.push(...(await downloadFiles(popup, 'Save 2 import files', 2)));
 
   const { gm } = await startTable({ seedData: createActiveCampaign });
   await pressControl(gm, 'Party', 'tab');
-  await importFiles(gm, filePaths.toSorted());
+  await importFiles(gm, filePaths);
   await pressControl(gm, 'Review 4 files');
   for (const label of ['Save monster', 'Add to party', 'Save monster', 'Add to party'])
     await pressControl(gm, label);
 
   await expect(gm.getByText('4 of 4 imported')).toBeVisible();
   await expect(gm.getByText(/ · HP\s/)).toHaveText([
-    'Construct · HP 39 · AC 16 · CR 2',
-    'Rogue 2 · HP 17 · AC 14 · Initiative +3',
     'Monstrosity · HP 52 · AC 14 · CR 3',
     'Ranger 5 · HP 44 · AC 13 · Initiative +3',
+    'Construct · HP 39 · AC 16 · CR 2',
+    'Rogue 2 · HP 17 · AC 14 · Initiative +3',
   ]);
 });
 
 test('a saved character holds no account details', async () => {
   const { context, popup, openPopup } = await launchExtensionBrowser();
   await serveServicePages(context);
-  const filePaths = recordDownloads(popup);
-
   await openPopup(SERVICE_URLS.character);
-  await pressControl(popup, 'Save import file');
-  await expect.poll(() => filePaths.length).toBe(1);
 
-  expect(readFileSync(filePaths[0], 'utf8')).not.toContain('account');
+  const [filePath] = await downloadFiles(popup, 'Save import file');
+
+  expect(readFileSync(filePath, 'utf8')).not.toContain('account');
 });
 
 test('the popup says why it has nothing to save', async () => {

@@ -1,7 +1,7 @@
 import { fromByteArray } from 'base64-js';
 import { MAX_SCAN_BASE64_LENGTH, type AiRequest } from '../backendApi/index.ts';
 import { UserFacingError } from '../errors/index.ts';
-import type { CharacterSheet } from '../gameSystems/index.ts';
+import { getGameSystem, type CharacterSheet } from '../gameSystems/index.ts';
 import type { PlayerCharacter } from '../party/index.ts';
 import type { FileStore } from '../services/index.ts';
 import { capitalizeText } from '../text/index.ts';
@@ -21,9 +21,13 @@ export function describeRequest(request: AiRequest): string {
   }
 }
 
-/** Returns the sheets without their text. The backend needs only numbers to rate an encounter. */
+/** Copies the top-level numbers of each sheet to an empty one. An encounter rating needs no more. */
 export function anonymizeParty(party: readonly PlayerCharacter[]): CharacterSheet[] {
-  return party.map(({ sheet }) => ({ ...sheet, name: 'Character', class: '' }));
+  return party.map(({ sheet }) => ({
+    ...getGameSystem(sheet.system).emptyCharacter,
+    ...Object.fromEntries(Object.entries(sheet).filter(([, value]) => typeof value === 'number')),
+    name: 'Character',
+  }));
 }
 
 /** Returns the imported image at `imagePath` as base64, and deletes its file. */

@@ -10,9 +10,14 @@ const OBSERVATION_INTERVAL_MS = 10 * 60 * 1000;
 /** Owns the entitlement row. The command runner depends on it, so it does not write by command. */
 export interface EntitlementMonitor {
   readonly store: StoreApi<Entitlement>;
+  /** Also updates `store` if the trial has expired since the last clock reading. */
   isLocked(): boolean;
   setUnlocked(unlocked: boolean): Promise<void>;
   stop(): void;
+}
+
+function hasExpired(entitlement: Entitlement): boolean {
+  return getAccessStatus(entitlement).kind === 'expired';
 }
 
 /** Starts the trial if this is the first launch. */
@@ -42,7 +47,13 @@ export async function startEntitlementMonitor(
 
   return {
     store,
-    isLocked: () => getAccessStatus(observeTime(store.getState(), clock.now())).kind === 'expired',
+    isLocked() {
+      const entitlement = store.getState();
+      const isExpiryNew =
+        !hasExpired(entitlement) && hasExpired(observeTime(entitlement, clock.now()));
+      if (isExpiryNew) void observeClock();
+      return hasExpired(store.getState());
+    },
     setUnlocked(unlocked) {
       store.setState({ unlocked });
       return saveEntitlement();

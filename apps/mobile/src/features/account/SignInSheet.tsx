@@ -3,6 +3,7 @@ import {
   SIGN_IN_CODE_LIFETIME_MINUTES,
   signInCodeSchema,
   STARTER_TOKEN_COUNT,
+  type AuthSession,
 } from '@tableside/core/backendApi';
 import { Sheet } from '@tableside/ui/layout';
 import { Button, commonStyles, Notice, Row, Text, TextField } from '@tableside/ui/primitives';
@@ -71,7 +72,7 @@ function EmailStep({ initialEmail, onCodeSent, onClose }: EmailStepProps): React
 interface CodeStepProps {
   email: string;
   onChangeEmail: () => void;
-  onSignedIn: () => void;
+  onSignedIn: (authSession: AuthSession) => void;
   onClose: () => void;
 }
 
@@ -132,7 +133,7 @@ function CodeStep({ email, onChangeEmail, onSignedIn, onClose }: CodeStepProps):
 
 interface SignInSheetProps {
   /** By default, `onClose` is called. */
-  onSignedIn?: () => void;
+  onSignedIn?: (authSession: AuthSession) => void;
   onClose: () => void;
 }
 

@@ -12,7 +12,7 @@ import { createStyleHook, SCREEN_PADDING } from '@tableside/ui/theme';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useActiveCampaign, useServices } from '../../hooks/index.ts';
 import type { RootScreenProps } from '../../navigation/routes.ts';
 import { QuickActions } from '../displayBar/QuickActions.tsx';
@@ -25,12 +25,15 @@ const useStyles = createStyleHook(({ colors }) => ({
   sidePane: { width: '46%', maxWidth: 410, borderRightWidth: 1, borderColor: colors.border },
   chatPane: { flex: 1, width: '100%', maxWidth: 760, alignSelf: 'center', paddingTop: 12 },
   balance: { paddingHorizontal: SCREEN_PADDING, paddingBottom: 8 },
+  // The row stays mounted, because its sign-in sheet also opens the keyboard.
+  hiddenBalance: { display: 'none' },
 }));
 
 export function AssistantScreen({ navigation }: RootScreenProps<'Assistant'>): ReactNode {
   const styles = useStyles();
   const { hasBackend } = useServices();
   const { hasRail } = useWindowLayout();
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const [mode, setMode] = useState<ChatMode>('rules');
   const paneProps = {
     title: 'Assistant',
@@ -88,7 +91,7 @@ export function AssistantScreen({ navigation }: RootScreenProps<'Assistant'>): R
             >
               <QuickActions />
             </Header>
-            <View style={styles.balance}>
+            <View style={isKeyboardVisible ? styles.hiddenBalance : styles.balance}>
               <BalanceRow />
             </View>
           </View>

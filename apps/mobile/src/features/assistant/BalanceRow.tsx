@@ -1,6 +1,7 @@
-import { STARTER_TOKEN_COUNT } from '@tableside/core/backendApi';
+import { STARTER_TOKEN_COUNT, type AuthSession } from '@tableside/core/backendApi';
 import { formatCount } from '@tableside/core/text';
-import { Button, Column, IconBadge, ListRow } from '@tableside/ui/primitives';
+import { Button, Column, commonStyles, Icon, Row, Text } from '@tableside/ui/primitives';
+import { createStyleHook } from '@tableside/ui/theme';
 import Coins from 'lucide-react-native/icons/coins';
 import Gift from 'lucide-react-native/icons/gift';
 import { useState, type ReactNode } from 'react';
@@ -9,8 +10,22 @@ import { useAuthSession } from '../account/backendQueries.ts';
 import { SignInSheet } from '../account/SignInSheet.tsx';
 import { TokenStoreSheet } from '../unlock/TokenStoreSheet.tsx';
 
+// The row does not scroll with the chat, so it must stay short at large font sizes.
+const MAX_FONT_SCALE = 1.3;
+
+const useStyles = createStyleHook(({ colors, borderRadius }) => ({
+  row: { padding: 6, paddingLeft: 14, borderRadius, backgroundColor: colors.surface },
+}));
+
+function formatBalance(authSession: AuthSession | null | undefined): string {
+  if (!authSession) return `${STARTER_TOKEN_COUNT} free tokens to start`;
+  const { tokenBalance } = authSession;
+  return tokenBalance === 0 ? 'You’re out of tokens' : formatCount(tokenBalance, 'token');
+}
+
 /** The token balance, or the invitation to sign in. */
 export function BalanceRow(): ReactNode {
+  const styles = useStyles();
   const authSession = useAuthSession();
   const { backendNotice } = useSlots();
   const [openSheet, setOpenSheet] = useState<'signIn' | 'store' | null>(null);
@@ -18,35 +33,18 @@ export function BalanceRow(): ReactNode {
 
   return (
     <Column gap={6}>
-      {authSession ? (
-        <ListRow
-          title={formatCount(authSession.tokenBalance, 'token')}
-          subtitle={isOutOfTokens ? 'You’re out of tokens' : 'Your balance'}
-          leading={<IconBadge icon={Coins} color={isOutOfTokens ? 'danger' : 'accent'} />}
-          actions={
-            <Button
-              isCompact
-              label="Buy tokens"
-              variant={isOutOfTokens ? 'primary' : 'secondary'}
-              onPress={() => setOpenSheet('store')}
-            />
-          }
+      <Row gap={10} style={styles.row}>
+        <Icon icon={authSession ? Coins : Gift} color={isOutOfTokens ? 'danger' : 'accent'} />
+        <Text variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE} style={commonStyles.fill}>
+          {formatBalance(authSession)}
+        </Text>
+        <Button
+          isCompact
+          label={authSession ? 'Buy tokens' : 'Sign in'}
+          variant={authSession && !isOutOfTokens ? 'secondary' : 'primary'}
+          onPress={() => setOpenSheet(authSession ? 'store' : 'signIn')}
         />
-      ) : (
-        <ListRow
-          title={`${STARTER_TOKEN_COUNT} free tokens`}
-          subtitle="With a new account"
-          leading={<IconBadge icon={Gift} color="accent" />}
-          actions={
-            <Button
-              isCompact
-              label="Sign in"
-              variant="primary"
-              onPress={() => setOpenSheet('signIn')}
-            />
-          }
-        />
-      )}
+      </Row>
       {backendNotice}
       {openSheet === 'signIn' && <SignInSheet onClose={() => setOpenSheet(null)} />}
       {openSheet === 'store' && <TokenStoreSheet onClose={() => setOpenSheet(null)} />}

@@ -1,8 +1,9 @@
 import { describeRequest, listExchanges } from '@tableside/core/assistant';
+import type { AiRequest } from '@tableside/core/backendApi';
 import { Card, Chip, Column, EmptyState, LoadingState, Row, Text } from '@tableside/ui/primitives';
 import { createStyleHook, SCREEN_PADDING, useTheme } from '@tableside/ui/theme';
 import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
-import { ActivityIndicator, ScrollView, View } from 'react-native';
+import { AccessibilityInfo, ActivityIndicator, ScrollView, View } from 'react-native';
 import { useActiveCampaign, useTopicQuery } from '../../hooks/index.ts';
 import { CHAT_MODE_DETAILS, type ChatMode } from './chatModes.ts';
 import { Composer } from './Composer.tsx';
@@ -65,7 +66,9 @@ export function Chat({ mode, onChangeMode }: ChatProps): ReactNode {
   const exchanges = useTopicQuery(['assistant', campaign.id], ({ reader }) =>
     listExchanges(reader, campaign.id),
   );
-  const { pendingRequest, failure, sendRequest } = useAiRequest();
+  const { pendingRequest, failure, sendRequest } = useAiRequest(() =>
+    AccessibilityInfo.announceForAccessibility('The assistant has answered'),
+  );
   const [text, setText] = useState('');
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   if (exchanges === undefined) return <LoadingState />;
@@ -73,6 +76,10 @@ export function Chat({ mode, onChangeMode }: ChatProps): ReactNode {
   const { figure, title, description, examples } = CHAT_MODE_DETAILS[mode];
   const isEmpty = exchanges.length === 0 && !pendingRequest && !failure;
   const scrollToEnd = (): void => scrollRef.current?.scrollToEnd({ animated: false });
+
+  function restorePrompt(request: AiRequest): void {
+    if ('prompt' in request) setText(request.prompt);
+  }
 
   return (
     <>
@@ -99,7 +106,7 @@ export function Chat({ mode, onChangeMode }: ChatProps): ReactNode {
           ))}
           {failure && (
             <Exchange requestText={describeRequest(failure.request)}>
-              <FailureNotice failure={failure} />
+              <FailureNotice failure={failure} onEdit={() => restorePrompt(failure.request)} />
             </Exchange>
           )}
           {pendingRequest && (

@@ -20,6 +20,7 @@ import { createStyleHook, SCREEN_PADDING } from '@tableside/ui/theme';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useActiveCampaign } from '../../hooks/index.ts';
 import { useParty } from '../party/useParty.ts';
 import { CHAT_MODE_DETAILS, CHAT_MODES, type ChatMode } from './chatModes.ts';
@@ -131,9 +132,13 @@ interface ComposerProps extends Omit<PromptFormProps, 'mode'> {
 
 export function Composer({ mode, onChangeMode, ...formProps }: ComposerProps): ReactNode {
   const styles = useStyles();
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   return (
     <View style={styles.composer}>
-      <SegmentBar segments={MODE_SEGMENTS} value={mode} onChange={onChangeMode} />
+      {/* A phone in landscape has no height for it above the keyboard. */}
+      {!isKeyboardVisible && (
+        <SegmentBar segments={MODE_SEGMENTS} value={mode} onChange={onChangeMode} />
+      )}
       <Column style={styles.controls}>
         {mode === 'scan' ? (
           <Row wraps>

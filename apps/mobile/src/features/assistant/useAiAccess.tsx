@@ -16,11 +16,16 @@ export interface AiAccess {
   isDisabled: boolean;
   /** Says why the mode is disabled. */
   notice: ReactNode;
-  /** Runs `action`, or asks for the unlock, the sign-in or the tokens that it needs. */
+  /**
+   * Runs `action`, or asks for the unlock, the sign-in or the tokens that it needs. A sign-in
+   * is followed by `action`.
+   */
   guardAction(action: () => void): void;
   /** The sheet that `guardAction` has opened. */
   prompt: ReactNode;
 }
+
+type Prompt = { kind: 'signIn'; action: () => void } | { kind: 'store' };
 
 /** Returns null if `mode` can be used. The backend is contacted only for a signed-in user. */
 function useUnavailableReason(mode: AiMode, isSignedIn: boolean): string | null {
@@ -50,13 +55,14 @@ export function useAiAccess(mode: AiMode): AiAccess {
   const authSession = useAuthSession();
   const guardEditor = useUnlockGuard();
   const reason = useUnavailableReason(mode, Boolean(authSession));
-  const [openPrompt, setOpenPrompt] = useState<'signIn' | 'store' | null>(null);
+  const [openPrompt, setOpenPrompt] = useState<Prompt | null>(null);
   const cost = AI_TOKEN_COSTS[mode];
   const closePrompt = (): void => setOpenPrompt(null);
 
-  function guardTokens(action: () => void): void {
-    if (!authSession) setOpenPrompt('signIn');
-    else if (authSession.tokenBalance < cost) setOpenPrompt('store');
+  function guardTokens(action: () => void, session = authSession): void {
+    closePrompt();
+    if (!session) setOpenPrompt({ kind: 'signIn', action });
+    else if (session.tokenBalance < cost) setOpenPrompt({ kind: 'store' });
     else action();
   }
 
@@ -69,8 +75,13 @@ export function useAiAccess(mode: AiMode): AiAccess {
       mode === 'rules' ? guardTokens(action) : guardEditor(() => guardTokens(action)),
     prompt: (
       <>
-        {openPrompt === 'signIn' && <SignInSheet onClose={closePrompt} />}
-        {openPrompt === 'store' && (
+        {openPrompt?.kind === 'signIn' && (
+          <SignInSheet
+            onSignedIn={(session) => guardTokens(openPrompt.action, session)}
+            onClose={closePrompt}
+          />
+        )}
+        {openPrompt?.kind === 'store' && (
           <TokenStoreSheet requiredTokenCount={cost} onClose={closePrompt} />
         )}
       </>

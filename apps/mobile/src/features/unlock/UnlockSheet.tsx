@@ -1,7 +1,7 @@
 import type { Art } from '@tableside/core/art';
 import { UNLOCK_PRODUCT_ID } from '@tableside/core/backendApi';
 import { Illustration } from '@tableside/ui/art';
-import { Sheet, useToast } from '@tableside/ui/layout';
+import { Sheet, useToast, useWindowLayout } from '@tableside/ui/layout';
 import { Button, Column, commonStyles, Icon, Notice, Row, Text } from '@tableside/ui/primitives';
 import { createStyleHook } from '@tableside/ui/theme';
 import { useMutation } from '@tanstack/react-query';
@@ -40,6 +40,7 @@ export function UnlockSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { backendNotice } = useSlots();
   const accessStatus = useAccessStatus();
   const authSession = useAuthSession();
+  const { isShort } = useWindowLayout();
   const showToast = useToast();
   const purchase = usePurchase();
   const restore = useMutation({
@@ -65,7 +66,7 @@ export function UnlockSheet({ onClose }: { onClose: () => void }): ReactNode {
         subtitle={formatAccessStatus(accessStatus)}
         onClose={onClose}
         footer={
-          <>
+          <Row wraps style={commonStyles.fill}>
             <Button
               label="Restore"
               disabled={!hasBackend}
@@ -78,13 +79,13 @@ export function UnlockSheet({ onClose }: { onClose: () => void }): ReactNode {
               icon={LockOpen}
               disabled={price === undefined}
               isBusy={purchase.isLoadingPrices || purchase.activeProductId !== null}
-              style={commonStyles.fill}
+              style={commonStyles.grow}
               onPress={() => purchase.buyProduct(UNLOCK_PRODUCT_ID)}
             />
-          </>
+          </Row>
         }
       >
-        <Illustration art={UNLOCK_ART} style={styles.artwork} />
+        {!isShort && <Illustration art={UNLOCK_ART} style={styles.artwork} />}
         <PurchaseNotice status={purchase.status} error={purchase.error} />
         {restore.data === false && <Notice message="No earlier purchase was found." />}
         <Column>

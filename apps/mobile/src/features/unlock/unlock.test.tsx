@@ -47,7 +47,7 @@ test('a create button opens the unlock sheet after the trial expires', async () 
   expect(await screen.findByRole('heading', { name: 'Unlock Tableside' })).toBeOnTheScreen();
 });
 
-test('a purchased unlock survives a restart during an outage', async () => {
+test('a purchased unlock persists across a restart during an outage', async () => {
   const services = await orderUnlock('granted');
   await screen.findByText('Unlocked');
   services.fakeBackend.behavior.isOnline = false;
