@@ -50,9 +50,6 @@ function EmailStep({ initialEmail, onCodeSent, onClose }: EmailStepProps): React
         />
       }
     >
-      <Text color="textMuted">
-        {`The assistant needs an account, and a new one comes with ${STARTER_TOKEN_COUNT} tokens. Your campaigns stay on this device.`}
-      </Text>
       <TextField
         autoFocus
         label="Email"
@@ -64,6 +61,9 @@ function EmailStep({ initialEmail, onCodeSent, onClose }: EmailStepProps): React
         returnKeyType="send"
         {...fieldProps}
       />
+      <Text color="textMuted">
+        {`The assistant needs an account, and a new one comes with ${STARTER_TOKEN_COUNT} tokens. Your campaigns stay on this device.`}
+      </Text>
       {backendNotice}
     </Sheet>
   );

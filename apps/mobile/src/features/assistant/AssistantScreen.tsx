@@ -7,6 +7,8 @@ import {
   IconBadge,
   IconButton,
   ListRow,
+  SegmentBar,
+  Text,
 } from '@tableside/ui/primitives';
 import { createStyleHook, SCREEN_PADDING } from '@tableside/ui/theme';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
@@ -20,6 +22,8 @@ import { BalanceRow } from './BalanceRow.tsx';
 import { Chat } from './Chat.tsx';
 import { CHAT_MODE_DETAILS, CHAT_MODES, type ChatMode } from './chatModes.ts';
 
+const MODE_SEGMENTS = CHAT_MODES.map((value) => ({ value, label: CHAT_MODE_DETAILS[value].label }));
+
 const useStyles = createStyleHook(({ colors }) => ({
   panes: { flex: 1, flexDirection: 'row' },
   sidePane: { width: '46%', maxWidth: 410, borderRightWidth: 1, borderColor: colors.border },
@@ -32,7 +36,7 @@ const useStyles = createStyleHook(({ colors }) => ({
 export function AssistantScreen({ navigation }: RootScreenProps<'Assistant'>): ReactNode {
   const styles = useStyles();
   const { hasBackend } = useServices();
-  const { hasRail } = useWindowLayout();
+  const { hasRail, isShort } = useWindowLayout();
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const [mode, setMode] = useState<ChatMode>('rules');
   const paneProps = {
@@ -55,6 +59,7 @@ export function AssistantScreen({ navigation }: RootScreenProps<'Assistant'>): R
     );
   }
 
+  const modeBar = <SegmentBar segments={MODE_SEGMENTS} value={mode} onChange={setMode} />;
   const modeRows = CHAT_MODES.map((rowMode) => {
     const { label, description, icon } = CHAT_MODE_DETAILS[rowMode];
     return (
@@ -76,9 +81,11 @@ export function AssistantScreen({ navigation }: RootScreenProps<'Assistant'>): R
         {hasRail ? (
           <View style={styles.sidePane}>
             <Pane {...paneProps}>
-              <ScrollArea gap={6}>
+              {isShort && modeBar}
+              <ScrollArea gap={isShort ? 12 : 6}>
+                {isShort && <Text color="textMuted">{CHAT_MODE_DETAILS[mode].description}</Text>}
                 <BalanceRow />
-                {modeRows}
+                {!isShort && modeRows}
               </ScrollArea>
             </Pane>
           </View>
@@ -98,7 +105,7 @@ export function AssistantScreen({ navigation }: RootScreenProps<'Assistant'>): R
         )}
         <View style={commonStyles.fill}>
           <View style={hasRail ? styles.chatPane : commonStyles.fill}>
-            <Chat mode={mode} onChangeMode={setMode} />
+            <Chat mode={mode} modeBar={!isShort && !isKeyboardVisible && modeBar} />
           </View>
         </View>
       </KeyboardAvoidingView>

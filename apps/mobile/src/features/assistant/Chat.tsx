@@ -57,10 +57,11 @@ function ProgressCard(): ReactNode {
 
 interface ChatProps {
   mode: ChatMode;
-  onChangeMode: (mode: ChatMode) => void;
+  /** Shown above the message field. */
+  modeBar: ReactNode;
 }
 
-export function Chat({ mode, onChangeMode }: ChatProps): ReactNode {
+export function Chat({ mode, modeBar }: ChatProps): ReactNode {
   const styles = useStyles();
   const campaign = useActiveCampaign();
   const exchanges = useTopicQuery(['assistant', campaign.id], ({ reader }) =>
@@ -121,7 +122,7 @@ export function Chat({ mode, onChangeMode }: ChatProps): ReactNode {
         text={text}
         isBusy={pendingRequest !== undefined}
         previousExchange={exchanges.at(-1)}
-        onChangeMode={onChangeMode}
+        modeBar={modeBar}
         onChangeText={setText}
         onSend={sendRequest}
       />

@@ -7,27 +7,17 @@ import {
 } from '@tableside/core/backendApi';
 import { capitalizeText } from '@tableside/core/text';
 import { ChoiceField } from '@tableside/ui/forms';
-import {
-  Button,
-  Column,
-  commonStyles,
-  Notice,
-  Row,
-  SegmentBar,
-  TextBox,
-} from '@tableside/ui/primitives';
+import { Button, Column, commonStyles, Notice, Row, TextBox } from '@tableside/ui/primitives';
 import { createStyleHook, SCREEN_PADDING } from '@tableside/ui/theme';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useActiveCampaign } from '../../hooks/index.ts';
 import { useParty } from '../party/useParty.ts';
-import { CHAT_MODE_DETAILS, CHAT_MODES, type ChatMode } from './chatModes.ts';
+import { CHAT_MODE_DETAILS, type ChatMode } from './chatModes.ts';
 import { ScanButtons } from './scan/ScanButtons.tsx';
 import { useAiAccess } from './useAiAccess.tsx';
 
-const MODE_SEGMENTS = CHAT_MODES.map((value) => ({ value, label: CHAT_MODE_DETAILS[value].label }));
 const DIFFICULTY_OPTIONS = requestedDifficultySchema.options.map((value) => ({
   value,
   label: capitalizeText(value),
@@ -127,18 +117,14 @@ function PromptForm({
 
 interface ComposerProps extends Omit<PromptFormProps, 'mode'> {
   mode: ChatMode;
-  onChangeMode: (mode: ChatMode) => void;
+  modeBar: ReactNode;
 }
 
-export function Composer({ mode, onChangeMode, ...formProps }: ComposerProps): ReactNode {
+export function Composer({ mode, modeBar, ...formProps }: ComposerProps): ReactNode {
   const styles = useStyles();
-  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   return (
     <View style={styles.composer}>
-      {/* A phone in landscape has no height for it above the keyboard. */}
-      {!isKeyboardVisible && (
-        <SegmentBar segments={MODE_SEGMENTS} value={mode} onChange={onChangeMode} />
-      )}
+      {modeBar}
       <Column style={styles.controls}>
         {mode === 'scan' ? (
           <Row wraps>
