@@ -59,6 +59,7 @@ function AiLootSheet({
           />
         }
       >
+        {failure ? <FailureNotice failure={failure} /> : access.notice}
         <ChoiceField
           label="Tier"
           options={tierNames.map((label, value) => ({ label, value }))}
@@ -73,7 +74,6 @@ function AiLootSheet({
           value={text}
           onChangeText={setText}
         />
-        {failure ? <FailureNotice failure={failure} /> : access.notice}
         {backendNotice}
       </Sheet>
       {access.prompt}

@@ -52,13 +52,13 @@ export function ScanSheet({ subject, onClose }: ScanSheetProps): ReactNode {
         <LoadingState message="Reading the page…" />
       ) : (
         <>
+          {failure && <FailureNotice failure={failure} />}
           {TIPS.map(({ icon, text }) => (
             <Row key={text} gap={12}>
               <IconBadge icon={icon} size={36} color="accent" />
               <Text style={commonStyles.fill}>{text}</Text>
             </Row>
           ))}
-          {failure && <FailureNotice failure={failure} />}
           {access.isDisabled ? (
             access.notice
           ) : (
