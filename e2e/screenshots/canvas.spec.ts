@@ -9,6 +9,12 @@ import {
 import { fillField, pressControl, VIEWPORTS } from '../support/index.ts';
 import { defineScenario, TV_VIEWPORT_NAMES } from './capture.ts';
 
+const LONGEST_SCENE_NAME = 'The Flooded Vaults Beneath the Old Lighthouse at Widow Point';
+
+async function chooseMeadowImage(gm, name) {
+  await chooseMapFile(gm, name, await createSolidImage(800, 600, '#6f9a58').png().toBuffer());
+}
+
 /** Runs in the page. Holds an import at its encoding step until `resume` is called. */
 function pauseImageEncoding() {
   const { promise, resolve } = Promise.withResolvers();
@@ -34,6 +40,10 @@ defineScenario('canvas', async ({ system, viewport, startTable, capturePage }) =
   await pressControl(gm, 'Clear fog');
   await capturePage(gm, 'clearFog');
   await pressControl(gm, 'Cancel');
+  await pressControl(gm, 'Cover all');
+  await pressControl(gm, 'Undo drawing');
+  await capturePage(gm, 'undoCover');
+  await pressControl(gm, 'Undo and show');
   await pressControl(gm, 'Polygon', 'radio');
   for (const corner of [
     [-90, -40],
@@ -73,13 +83,12 @@ defineScenario('canvasSheets', async ({ system, startTable, capturePage }) => {
   await pressControl(gm, /^Options for/);
   await capturePage(gm, 'sceneMenu');
   await pressControl(gm, 'Duplicate');
-  await capturePage(gm, 'scenes');
-
   await pressControl(gm, /^Options for .* \(copy\)/);
   await pressControl(gm, 'Rename');
-  await fillField(gm, 'Scene name', 'The Flooded Vaults Beneath the Old Lighthouse');
+  await fillField(gm, 'Scene name', LONGEST_SCENE_NAME);
   await capturePage(gm, 'rename');
   await pressControl(gm, 'Save');
+  await capturePage(gm, 'scenes');
   await pressControl(gm, /^Options for The Flooded Vaults/);
   await pressControl(gm, 'Delete');
   await capturePage(gm, 'delete');
@@ -114,11 +123,7 @@ defineScenario('canvasEditing', async ({ system, startTable, capturePage }) => {
 
   await pressControl(gm, 'Image');
   await capturePage(gm, 'addImage');
-  await chooseMapFile(
-    gm,
-    'meadow.png',
-    await createSolidImage(800, 600, '#6f9a58').png().toBuffer(),
-  );
+  await chooseMeadowImage(gm, 'meadow.png');
   await gm.getByText('Only you can see this picture.').waitFor();
   await capturePage(gm, 'privateImage');
 
@@ -132,11 +137,7 @@ defineScenario('canvasImport', async ({ system, startTable, capturePage }) => {
   await pressControl(gm, 'Canvas', 'tab');
   await pressControl(gm, 'Add a map');
   const encoding = await gm.evaluateHandle(pauseImageEncoding);
-  await chooseMapFile(
-    gm,
-    'meadow.png',
-    await createSolidImage(800, 600, '#6f9a58').png().toBuffer(),
-  );
+  await chooseMeadowImage(gm, 'Whispering_Meadow_Day_Gridless_40x30_140ppi.png');
   await gm.getByRole('progressbar', { name: /^Fitting/ }).waitFor();
   await capturePage(gm, 'progress');
   await encoding.evaluate(({ resume }) => resume());
@@ -145,7 +146,7 @@ defineScenario('canvasImport', async ({ system, startTable, capturePage }) => {
   await pressControl(gm, 'Square', 'radio');
   await fillField(gm, 'Cells across', '12');
   await capturePage(gm, 'gridAlignment');
-  await pressControl(gm, 'Align by dragging');
+  await pressControl(gm, 'Align on the map');
   await dragOnCanvas(gm, [-60, -60], [30, 30]);
   await capturePage(gm, 'dragAlignment');
 });

@@ -6,8 +6,7 @@ import {
   openTestCore,
 } from '@tableside/test';
 import { expect, test } from 'vitest';
-import { duplicateScene, listScenes } from './index.ts';
-import { openLiveScene } from './testing/sceneFixtures.ts';
+import { COVER_ALL, openLiveScene } from './testing/sceneFixtures.ts';
 
 async function openLiveEditor(services = createTestCoreServices()) {
   const core = await openTestCore(services);
@@ -45,20 +44,14 @@ test('a commit keeps an element that was added during its edit', async () => {
   expect(editor.getElements().map(({ id }) => id)).toEqual(['imported', 'drawn']);
 });
 
-test('a duplicate keeps its elements when the original changes', async () => {
-  const { core, campaign, editor } = await openLiveScene([
-    createTestStroke('a'),
-    createTestStroke('b'),
-  ]);
-  const [scene] = await listScenes(core.reader, campaign.id);
-  const copy = await core.runCommand(duplicateScene, scene);
+test('a preview keeps fog that was added during its edit', async () => {
+  const { editor, getPlayerScene } = await openLiveScene();
+  const edit = editor.beginEdit();
+  await editor.applyEdit(() => [COVER_ALL]);
 
-  await commitStrokes(editor, []);
+  edit.previewElements([createTestStroke('wall')]);
 
-  expect((await core.openSceneEditor(copy.id)).getElements().map(({ id }) => id)).toEqual([
-    'a',
-    'b',
-  ]);
+  expect(getPlayerScene().content.elements).toEqual([]);
 });
 
 test('an undone erase is stored in its original order', async () => {

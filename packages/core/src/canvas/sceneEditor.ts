@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { TrialLockedError, type RunCommand } from '../commands/index.ts';
 import type { Reader } from '../database/index.ts';
-import type { SceneContent, ScenePointer } from '../drawing/index.ts';
+import type { SceneContent, ScenePointer, Stroke } from '../drawing/index.ts';
 import { hasSameItems } from '../memoize/index.ts';
 import { rebaseElements } from './editing/elementEdits.ts';
 import { openElementStorage, type ElementStorage } from './elementStorage.ts';
@@ -20,7 +20,8 @@ export interface SceneEditorState {
 /** One gesture. Its previews stream from memory; `commit` stores it as one undo step. */
 export interface SceneEdit {
   readonly baseElements: Elements;
-  preview(changes: Partial<SceneContent>): void;
+  previewStroke(activeStroke: Stroke): void;
+  previewElements(elements: Elements): void;
   /** If storing fails, this rejects and `elements` stay in memory until a later save succeeds. */
   commit(elements: Elements): Promise<void>;
   cancel(): void;
@@ -67,15 +68,18 @@ function createSceneEditor(storage: ElementStorage, isLocked: () => boolean): Sc
     if (isLocked()) throw new TrialLockedError();
     const baseElements = getElements();
     const cancel = (): void => updateContent({ elements: getElements(), activeStroke: null });
+    // An import can finish, or another finger can press a button, while a gesture is in progress.
+    const rebaseEdit = (editedElements: Elements): Elements =>
+      rebaseElements(baseElements, editedElements, getElements());
 
     return {
       baseElements,
-      preview: updateContent,
+      previewStroke: (activeStroke) => updateContent({ activeStroke }),
+      previewElements: (editedElements) => updateContent({ elements: rebaseEdit(editedElements) }),
       cancel,
       async commit(editedElements) {
         if (hasSameItems(editedElements, baseElements)) return cancel();
-        // An import can finish, or a shortcut can undo, while a gesture is in progress.
-        const elements = rebaseElements(baseElements, editedElements, getElements());
+        const elements = rebaseEdit(editedElements);
         const { history, historyIndex } = store.getState();
         const earlierVersions = history.slice(0, historyIndex + 1).slice(-MAX_UNDO_COUNT);
         return applyVersion([...earlierVersions, elements], earlierVersions.length);

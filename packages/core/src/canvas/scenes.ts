@@ -29,11 +29,11 @@ export function findSelectedScene(scenes: readonly Scene[]): Scene | undefined {
 }
 
 /** Returns the first name of the form "Scene N" that is free, counting from the number of scenes. */
-export function createSceneName(scenes: readonly Scene[]): string {
+function createSceneName(scenes: readonly Scene[]): string {
   const names = new Set(scenes.map(({ name }) => name));
-  let number = scenes.length + 1;
-  while (names.has(`Scene ${number}`)) number += 1;
-  return `Scene ${number}`;
+  let sceneNumber = scenes.length + 1;
+  while (names.has(`Scene ${sceneNumber}`)) sceneNumber += 1;
+  return `Scene ${sceneNumber}`;
 }
 
 export const selectScene = defineCommand({
@@ -47,15 +47,18 @@ export const selectScene = defineCommand({
   },
 });
 
-/** Creates an empty scene that is not live, and selects it. */
+/** Creates an empty scene that is not live, and selects it. `name` defaults to "Scene N". */
 export const createScene = defineCommand({
   topics: ['scenes'],
-  async execute(context, { campaignId, name }: Pick<Scene, 'campaignId' | 'name'>): Promise<Scene> {
+  async execute(
+    context,
+    { campaignId, name }: { campaignId: string; name?: string },
+  ): Promise<Scene> {
     const { transaction, now, random } = context;
     const scene: Scene = {
       id: createId(random),
       campaignId,
-      name: nameSchema.parse(name),
+      name: nameSchema.parse(name ?? createSceneName(await listScenes(transaction, campaignId))),
       live: false,
       isSelected: true,
       createdAt: now,

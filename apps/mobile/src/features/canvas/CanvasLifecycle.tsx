@@ -1,4 +1,5 @@
 import { isMapFile, startTileCutting } from '@tableside/core/canvas';
+import { useToast } from '@tableside/ui/layout';
 import { useEffect } from 'react';
 import { useAppCore, useErrorHandler, useServices } from '../../hooks/index.ts';
 import { useCanvasStore } from './canvasStore.ts';
@@ -9,6 +10,7 @@ export function CanvasLifecycle(): null {
   const { fileStore, incomingShares } = useServices();
   const { tableStore } = useAppCore().host;
   const canvasStore = useCanvasStore();
+  const showToast = useToast();
   const handleError = useErrorHandler();
 
   useEffect(
@@ -18,12 +20,17 @@ export function CanvasLifecycle(): null {
 
   useEffect(
     () =>
-      incomingShares.subscribe((files) =>
+      incomingShares.subscribe((files) => {
+        const unsupportedFile = files.find((file) => !isMapFile(file));
+        if (unsupportedFile) {
+          const message = `“${unsupportedFile.name}” is not a picture or a Universal VTT map.`;
+          showToast({ message, isError: true });
+        }
         canvasStore.setState(({ sharedFiles }) => ({
           sharedFiles: [...sharedFiles, ...files.filter(isMapFile)],
-        })),
-      ),
-    [incomingShares, canvasStore],
+        }));
+      }),
+    [incomingShares, canvasStore, showToast],
   );
 
   return null;

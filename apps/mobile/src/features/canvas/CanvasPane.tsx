@@ -1,9 +1,4 @@
-import {
-  createScene,
-  createSceneName,
-  findSelectedScene,
-  listScenes,
-} from '@tableside/core/canvas';
+import { createScene, findSelectedScene, listScenes } from '@tableside/core/canvas';
 import {
   Button,
   commonStyles,
@@ -59,7 +54,7 @@ export function CanvasPane(): ReactNode {
             label="New scene"
             variant="primary"
             icon={Plus}
-            onPress={() => runCreateScene({ campaignId, name: createSceneName(scenes) })}
+            onPress={() => runCreateScene({ campaignId })}
           />
           <Button label="Add a map" icon={ImageIcon} onPress={openImageSheet} />
         </EmptyState>

@@ -8,7 +8,9 @@ import type { Size } from '@tableside/core/drawing';
 import { LoadingState, MaxFontScaleContext } from '@tableside/ui/primitives';
 import { useState, type ReactNode } from 'react';
 import { useServices } from '../../hooks/index.ts';
+import { useTableState } from '../displayBar/tableHooks.ts';
 import { useToolSettings } from './canvasStore.ts';
+import { EmptySceneHint } from './controls/EmptySceneHint.tsx';
 import { SideControls } from './controls/SideControls.tsx';
 import { TopControls } from './controls/TopControls.tsx';
 import { useAddedImageFocus } from './images/useAddedImageFocus.ts';
@@ -16,7 +18,11 @@ import { useCreatures, useSceneEditor } from './sceneHooks.ts';
 import { DrawingSurface } from './surface/DrawingSurface.tsx';
 import { useCamera } from './surface/useCamera.ts';
 import { CanvasToolbar } from './toolbar/CanvasToolbar.tsx';
+import { useContrastingPenColor } from './toolbar/useContrastingPenColor.ts';
 import { useToolReset } from './toolbar/useToolReset.ts';
+
+/** Larger floating controls would cover the scene. */
+const MAX_FONT_SCALE = 1.3;
 
 interface SceneWorkspaceProps {
   scene: Scene;
@@ -37,7 +43,10 @@ function LoadedWorkspace({
   const [toolStore] = useState(createToolStore);
   const camera = useCamera(editor, size);
   const combatantIds = useCreatures().map(({ id }) => id);
-  useToolReset({ editor, toolStore });
+  // The host's state changes before the query for `scene` has refetched.
+  const isSceneLive = useTableState(({ liveScene }) => liveScene?.id === scene.id);
+  useToolReset(toolStore);
+  useContrastingPenColor(editor);
   useAddedImageFocus({ editor, toolStore }, camera);
 
   const { scale } = camera.transform;
@@ -45,6 +54,7 @@ function LoadedWorkspace({
     editor,
     toolStore,
     settings,
+    isSceneLive,
     scale,
     combatantIds,
     random,
@@ -52,14 +62,13 @@ function LoadedWorkspace({
   };
 
   return (
-    <>
+    <MaxFontScaleContext value={MAX_FONT_SCALE}>
       <DrawingSurface toolContext={toolContext} camera={camera} />
-      <MaxFontScaleContext value={1.3}>
-        <TopControls scene={scene} editor={editor} onOpenScenes={onOpenScenes} />
-        <CanvasToolbar toolContext={toolContext} onAddImage={onAddImage} />
-      </MaxFontScaleContext>
+      <EmptySceneHint editor={editor} toolStore={toolStore} />
+      <TopControls scene={scene} toolContext={toolContext} onOpenScenes={onOpenScenes} />
+      <CanvasToolbar toolContext={toolContext} onAddImage={onAddImage} />
       <SideControls editor={editor} camera={camera} />
-    </>
+    </MaxFontScaleContext>
   );
 }
 

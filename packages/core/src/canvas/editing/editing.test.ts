@@ -5,7 +5,11 @@ import {
   fitDisplayToRevealed,
   fitDisplayToScene,
   getSceneLayers,
+  nudgeGrid,
   placeMapTokens,
+  removeUnlockedElements,
+  scaleGrid,
+  setElementsLocked,
   setTrueScale,
   showViewOnDisplay,
   updateGrid,
@@ -35,6 +39,24 @@ test('a true-scale view follows the cell size', () => {
   const elements = updateGrid(setTrueScale([], 48), { cellSize: 50 });
 
   expect(getViewport(elements).width).toBe(2400);
+});
+
+test('nudgeGrid moves the origin by a sixteenth of a cell', () => {
+  const { grid } = getSceneLayers(nudgeGrid([], { x: -1, y: 0 })).settings;
+
+  expect(grid.origin).toEqual({ x: -5, y: 0 });
+});
+
+test('scaleGrid multiplies the cell size', () => {
+  const { grid } = getSceneLayers(scaleGrid([], 1.5)).settings;
+
+  expect(grid.cellSize).toBe(120);
+});
+
+test('a locked element is not deleted', () => {
+  const elements = setElementsLocked([createImage(createRectangle(0, 0, 900))], ['map'], true);
+
+  expect(removeUnlockedElements(elements, ['map'])).toMatchObject([{ id: 'map' }]);
 });
 
 test('Fit scene ignores an image that players cannot see', () => {

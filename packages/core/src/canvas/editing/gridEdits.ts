@@ -1,9 +1,10 @@
-import { clamp, type Grid, type Rectangle } from '../../drawing/index.ts';
+import { clamp, type Grid, type Point, type Rectangle } from '../../drawing/index.ts';
 import { getSceneLayers, type Elements } from '../sceneLayers.ts';
 import { setTrueScale } from './displayView.ts';
 import { updateSceneSettings } from './elementEdits.ts';
 
 const CELL_SIZE = { min: 8, max: 1000 };
+const NUDGE_CELL_RATIO = 1 / 16;
 
 /** Map tokens keep their size in cells, and true scale follows the new cell size. */
 export function updateGrid(elements: Elements, changes: Partial<Grid>): Elements {
@@ -29,4 +30,18 @@ export function alignGridToArea(
     cellSize: area.width / columnCount,
     origin: { x: area.x, y: area.y },
   });
+}
+
+/** Moves the grid by one step. The components of `direction` are -1, 0 or 1. */
+export function nudgeGrid(elements: Elements, direction: Point): Elements {
+  const { origin, cellSize } = getSceneLayers(elements).settings.grid;
+  const distance = cellSize * NUDGE_CELL_RATIO;
+  return updateGrid(elements, {
+    origin: { x: origin.x + direction.x * distance, y: origin.y + direction.y * distance },
+  });
+}
+
+export function scaleGrid(elements: Elements, factor: number): Elements {
+  const { cellSize } = getSceneLayers(elements).settings.grid;
+  return updateGrid(elements, { cellSize: cellSize * factor });
 }

@@ -30,7 +30,7 @@ async function importUniversalVtt(
   onStep?: ImportStepListener,
 ): Promise<ImportedMap> {
   const { fileStore, random } = services;
-  const { imageBytes, columnCount } = parseUniversalVtt(await file.readBytes());
+  const { imageBytes, columnCount } = await parseUniversalVtt(await file.readBytes());
   // The codec reads from a URI, and identifies the format by content rather than by extension.
   const temporaryPath = createImagePath(random, 'png');
   await fileStore.writeFile(temporaryPath, imageBytes);

@@ -3,8 +3,8 @@ import * as fc from 'fast-check';
 import { strToU8 } from 'fflate';
 import { expect, test } from 'vitest';
 import { getFrameBounds } from '../../drawing/index.ts';
-import { getSceneLayers, importMapFile, placeImage } from '../index.ts';
-import { createRectangle } from '../testing/sceneFixtures.ts';
+import { getSceneLayers, importMapFile, placeImage, setTrueScale } from '../index.ts';
+import { createBox, createRectangle } from '../testing/sceneFixtures.ts';
 import { parseUniversalVtt } from './universalVtt.ts';
 
 const UNIVERSAL_VTT = {
@@ -35,11 +35,11 @@ function createFile(name, text = '', byteLength = text.length) {
   };
 }
 
-async function importOntoEmptyScene(file, placement = {}) {
+async function importOntoScene(file, { elements = [], ...placement } = {}) {
   const services = createServices(2560, 1280);
   const map = await importMapFile(services, file);
   const defaults = { isSceneLive: false, isCovered: false, random: services.random };
-  return getSceneLayers(placeImage([], map, { ...defaults, ...placement }));
+  return getSceneLayers(placeImage(elements, map, { ...defaults, ...placement }));
 }
 
 test('a 12,000 × 16,000 px map is downscaled to 4,096 px', async () => {
@@ -55,7 +55,7 @@ test('a file over 150 MB is refused with its size', async () => {
 });
 
 test('a Universal VTT map lands on the scene’s grid', async () => {
-  const { images, settings } = await importOntoEmptyScene(
+  const { images, settings } = await importOntoScene(
     createFile('Crypt.DD2VTT', JSON.stringify(UNIVERSAL_VTT)),
   );
 
@@ -71,34 +71,59 @@ test('a Universal VTT import stores one file', async () => {
   expect(await services.fileStore.listFiles('images')).toHaveLength(1);
 });
 
-test('a Universal VTT file with a byte order mark and CRLF is read', () => {
+test('a Universal VTT file with a byte order mark and CRLF is read', async () => {
   const text = `\uFEFF${JSON.stringify(UNIVERSAL_VTT, null, '\t').replaceAll('\n', '\r\n')}`;
 
-  expect(parseUniversalVtt(strToU8(text))).toEqual({
+  expect(await parseUniversalVtt(strToU8(text))).toEqual({
     imageBytes: Uint8Array.of(1, 2, 3),
     columnCount: 10,
   });
 });
 
-test('any truncated Universal VTT file gets a clear message', () => {
+test('a Universal VTT image of several base64 chunks is decoded whole', async () => {
+  const image = Buffer.alloc(1_000_000, 'dungeon');
+  const text = JSON.stringify({ ...UNIVERSAL_VTT, image: image.toString('base64') });
+
+  const { imageBytes } = await parseUniversalVtt(strToU8(text));
+
+  expect(image.equals(imageBytes)).toBe(true);
+});
+
+test('any truncated Universal VTT file gets a clear message', async () => {
   const bytes = strToU8(JSON.stringify(UNIVERSAL_VTT));
-  fc.assert(
-    fc.property(fc.nat(bytes.length - 1), (length) => {
-      expect(() => parseUniversalVtt(bytes.slice(0, length))).toThrow(
+  await fc.assert(
+    fc.asyncProperty(fc.nat(bytes.length - 1), async (length) => {
+      await expect(parseUniversalVtt(bytes.slice(0, length))).rejects.toThrow(
         'not a complete Universal VTT map',
       );
     }),
   );
 });
 
+test('a Universal VTT map leaves true scale on', async () => {
+  const file = createFile('crypt.uvtt', JSON.stringify(UNIVERSAL_VTT));
+
+  const { settings } = await importOntoScene(file, { elements: setTrueScale([], 48) });
+
+  expect(settings.displayWidthInches).toBe(48);
+});
+
 test('an image that lands on a live scene is not shown', async () => {
-  const { images } = await importOntoEmptyScene(createFile('map.png'), { isSceneLive: true });
+  const { images } = await importOntoScene(createFile('map.png'), { isSceneLive: true });
 
   expect(images).toMatchObject([{ isShown: false }]);
 });
 
 test('a map that is added covered puts the whole scene under fog', async () => {
-  const { fog } = await importOntoEmptyScene(createFile('map.png'), { isCovered: true });
+  const { fog } = await importOntoScene(createFile('map.png'), { isCovered: true });
 
   expect(fog).toMatchObject([{ mode: 'cover', region: { kind: 'all' } }]);
+});
+
+test('a picture that is added covered is locked under its fog', async () => {
+  const elements = [createBox('room', createRectangle(0, 0, 100))];
+
+  const { images } = await importOntoScene(createFile('map.png'), { elements, isCovered: true });
+
+  expect(images).toMatchObject([{ isLocked: true }]);
 });

@@ -9,11 +9,11 @@ import {
   type ImageElement,
   type Rectangle,
   type SceneSettings,
-  type SelectableElement,
 } from '../../drawing/index.ts';
 import { createId } from '../../random/index.ts';
 import type { RandomSource } from '../../services/index.ts';
 import { fitDisplayToScene } from '../editing/displayView.ts';
+import { setElementsLocked } from '../editing/elementEdits.ts';
 import { updateGrid } from '../editing/gridEdits.ts';
 import { addFog } from '../fog/fogEdits.ts';
 import { getSceneLayers, type Elements } from '../sceneLayers.ts';
@@ -62,7 +62,7 @@ export function placeImage(
       ? getPictureBounds(map, settings.viewport, isBaseMap ? 1 : INSET_RATIO)
       : getAlignedBounds(map, map.columnCount, settings);
 
-  const image: SelectableElement = {
+  const image: ImageElement = {
     type: 'image',
     id: createId(random),
     frame: createFrame(bounds),
@@ -75,12 +75,16 @@ export function placeImage(
 
   if (map.columnCount !== undefined) {
     nextElements = updateGrid(nextElements, { shape: 'square', isVisible: true, isSnapping: true });
-    if (isBaseMap && !isSceneLive) nextElements = fitDisplayToScene(nextElements);
+    const canMoveDisplay = !isSceneLive && settings.displayWidthInches === null;
+    if (isBaseMap && canMoveDisplay) nextElements = fitDisplayToScene(nextElements);
   }
   return isCovered ? coverImage(nextElements, image, random) : nextElements;
 }
 
-/** Covers `image` with fog. If it is all that the scene has, the fog hides its outline too. */
+/**
+ * Covers `image` with fog, and locks it, because the fog would not move with it. If it is all that
+ * the scene has, the fog hides its outline too.
+ */
 export function coverImage(
   elements: Elements,
   image: ImageElement,
@@ -91,5 +95,5 @@ export function coverImage(
   const region: FogRegion = isWholeScene
     ? { kind: 'all' }
     : { kind: 'polygon', vertices: listFrameCorners(image.frame) };
-  return addFog(elements, { mode: 'cover', region }, random);
+  return addFog(setElementsLocked(elements, [image.id], true), { mode: 'cover', region }, random);
 }

@@ -21,6 +21,7 @@ import {
   getSceneLayers,
   startToolGesture,
   type Elements,
+  type ToolContext,
   type ToolSettings,
 } from '../index.ts';
 
@@ -85,13 +86,25 @@ export async function openLiveScene(elements: Elements = []) {
   const toolStore = createToolStore();
   const { tableStore } = core.host;
 
-  /** Starts a gesture at a zoom of one point per scene unit. */
-  function startTool(changes: Partial<ToolSettings>, start: Vertex) {
+  /** The zoom is one point per scene unit. */
+  function createToolContext(changes: Partial<ToolSettings> = {}): ToolContext {
     const { random, clock } = core.services;
     const settings = { ...DEFAULT_TOOL_SETTINGS, ...changes };
     const combatantIds = tableStore.getState().combat.combatants.map(({ id }) => id);
-    const context = { editor, toolStore, settings, scale: 1, combatantIds, random, clock };
-    return startToolGesture(context, toSample(start));
+    return {
+      editor,
+      toolStore,
+      settings,
+      isSceneLive: true,
+      scale: 1,
+      combatantIds,
+      random,
+      clock,
+    };
+  }
+
+  function startTool(changes: Partial<ToolSettings>, start: Vertex) {
+    return startToolGesture(createToolContext(changes), toSample(start));
   }
 
   async function applyTool(changes: Partial<ToolSettings>, start: Vertex, ...vertices: Vertex[]) {
@@ -105,6 +118,7 @@ export async function openLiveScene(elements: Elements = []) {
     campaign,
     editor,
     toolStore,
+    createToolContext,
     startTool,
     applyTool,
     messages: recordPlayerMessages(core),

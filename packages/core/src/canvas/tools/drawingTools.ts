@@ -1,4 +1,5 @@
 import {
+  clamp,
   createCenteredRectangle,
   createFrame,
   getAngle,
@@ -20,6 +21,7 @@ import { isElementHit, isSelectable } from '../editing/elementGeometry.ts';
 import { getSceneLayers } from '../sceneLayers.ts';
 import {
   clearDraft,
+  DEFAULT_PRESSURE,
   getGrid,
   getToolSize,
   isDrag,
@@ -33,7 +35,9 @@ const ERASER_RADIUS_POINTS = 12;
 const FILL_ALPHA_HEX = '55';
 
 function toStrokePoint({ x, y, pressure }: PointerSample): StrokePoint {
-  return [roundCoordinate(x), roundCoordinate(y), Math.round(pressure * 100) / 100];
+  // Android can report more than 1. iOS divides by the maximum force, which is 0 without a sensor.
+  const validPressure = Number.isFinite(pressure) ? clamp(pressure, 0, 1) : DEFAULT_PRESSURE;
+  return [roundCoordinate(x), roundCoordinate(y), Math.round(validPressure * 100) / 100];
 }
 
 export function startStroke(
@@ -53,7 +57,7 @@ export function startStroke(
 
   function move(sample: PointerSample): void {
     stroke = { ...stroke, points: [...stroke.points, toStrokePoint(sample)] };
-    edit.preview({ activeStroke: stroke });
+    edit.previewStroke(stroke);
   }
 
   move(start);
@@ -149,7 +153,7 @@ export function startEraser(context: ToolContext, start: PointerSample): ToolGes
     });
     if (keptElements.length === elements.length) return;
     elements = keptElements;
-    edit.preview({ elements });
+    edit.previewElements(elements);
   }
 
   move(start);

@@ -7,29 +7,26 @@ import {
   type Point,
   type Vertex,
 } from '../../drawing/index.ts';
-import { createId } from '../../random/index.ts';
 import { updateGrid } from '../editing/gridEdits.ts';
 import { clearDraft, getGrid, isDrag, type ToolContext, type ToolGesture } from './toolContext.ts';
 
 const FEET_PER_CELL = 5;
 const ALIGNMENT_CELL_COUNT = 3;
-/** The pointer outlasts the touch, so that a client which skips states still receives a tap. */
-const POINTER_DURATION_MS = 1_500;
 
 /** Counts cells on a visible grid, and otherwise measures the straight line. */
 export function startRuler(context: ToolContext, start: Point): ToolGesture {
   const grid = getGrid(context);
-  const snap = (point: Point): Point => (grid.isVisible ? getCellCenter(grid, point) : point);
+  const snapPoint = (point: Point): Point => (grid.isVisible ? getCellCenter(grid, point) : point);
 
   return {
     move(sample) {
-      const end = snap(sample);
+      const end = snapPoint(sample);
       const cellCount = grid.isVisible
         ? countCellSteps(grid, start, end)
         : getDistance(start, end) / grid.cellSize;
       const label = { text: `${Math.round(cellCount * FEET_PER_CELL)} ft`, position: end };
       context.toolStore.setState({
-        guide: { contours: [[snap(start), end].map(toVertex)], label },
+        guide: { contours: [[snapPoint(start), end].map(toVertex)], label },
       });
     },
     // The measurement stays until the next gesture, because the finger was covering it.
@@ -70,21 +67,5 @@ export function startGridAlignment(context: ToolContext, start: Point): ToolGest
       await context.editor.applyEdit((elements) => updateGrid(elements, changes));
     },
     cancel: () => clearDraft(context),
-  };
-}
-
-export function startPointer({ editor, random, clock }: ToolContext, start: Point): ToolGesture {
-  const id = createId(random);
-  const move = ({ x, y }: Point): void => editor.setPointer({ id, x, y });
-
-  function clearPointer(): void {
-    if (editor.store.getState().content.pointer?.id === id) editor.setPointer(null);
-  }
-
-  move(start);
-  return {
-    move,
-    finish: async () => void clock.setTimer(clearPointer, POINTER_DURATION_MS),
-    cancel: clearPointer,
   };
 }

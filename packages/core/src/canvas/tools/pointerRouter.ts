@@ -18,7 +18,11 @@ export interface PointerRouter {
   addTouches(touches: readonly Touch[]): void;
   moveTouches(touches: readonly Touch[]): void;
   removeTouches(touches: readonly Touch[]): void;
-  /** Keeps what was drawn, also if the system interrupted the touch. */
+  /**
+   * The system cancels a palm or an edge swipe, so a finger's gesture is discarded. A stylus's is
+   * deliberate, and is kept.
+   */
+  cancelTouches(touches: readonly Touch[]): void;
   end(): void;
 }
 
@@ -48,6 +52,12 @@ export function createPointerRouter(onError: (error: unknown) => void): PointerR
     }
   }
 
+  function releaseTouches(touches: readonly Touch[], endGesture: () => void): void {
+    const releasedIds = touches.map(({ id }) => id);
+    if (releasedIds.some((id) => id === touchIds[0])) endGesture();
+    touchIds = touchIds.filter((id) => !releasedIds.includes(id));
+  }
+
   return {
     begin(sample, isStylus, startGesture) {
       cancelGesture();
@@ -69,11 +79,9 @@ export function createPointerRouter(onError: (error: unknown) => void): PointerR
       if (!touch || touchIds.length === 1) return;
       cancelOnError(() => gesture?.move({ x: touch.x, y: touch.y, pressure }));
     },
-    removeTouches(touches) {
-      const removedIds = touches.map(({ id }) => id);
-      if (removedIds.some((id) => id === touchIds[0])) finishGesture();
-      touchIds = touchIds.filter((id) => !removedIds.includes(id));
-    },
+    removeTouches: (touches) => releaseTouches(touches, finishGesture),
+    cancelTouches: (touches) =>
+      releaseTouches(touches, isStylusGesture ? finishGesture : cancelGesture),
     end() {
       finishGesture();
       touchIds = [];

@@ -51,7 +51,6 @@ function startTransform(
   const isStreamed = selection.every(({ type }) => type === 'mapToken');
   let edit: SceneEdit | undefined;
   let draftElements = selection;
-  selectElements(context, selection);
 
   return {
     move(end) {
@@ -63,7 +62,7 @@ function startTransform(
           ? [{ ...element, frame: nextFrame }]
           : selection.map((selected) => transformElement(selected, frame, nextFrame));
 
-      if (isStreamed) edit.preview({ elements: upsertElements(edit.baseElements, draftElements) });
+      if (isStreamed) edit.previewElements(upsertElements(edit.baseElements, draftElements));
       else context.toolStore.setState({ draftElements });
     },
     async finish() {
@@ -74,6 +73,31 @@ function startTransform(
       clearDraft(context);
       edit?.cancel();
     },
+  };
+}
+
+/** Selects and moves `element`. A moved map token stays unselected: its handle would cover a neighbour. */
+function startElementDrag(
+  context: ToolContext,
+  start: Point,
+  element: SelectableElement,
+): ToolGesture {
+  const transform = startTransform(context, start, [element], moveFrame);
+  let hasMoved = false;
+
+  return {
+    move(sample) {
+      if (!hasMoved && isDrag(context, start, sample)) {
+        hasMoved = true;
+        selectElements(context, element.type === 'mapToken' ? [] : [element]);
+      }
+      transform.move(sample);
+    },
+    finish() {
+      if (!hasMoved) selectElements(context, [element]);
+      return transform.finish();
+    },
+    cancel: transform.cancel,
   };
 }
 
@@ -127,7 +151,7 @@ export function startSelect(context: ToolContext, start: Point): ToolGesture {
     isElementHit(element, path, HIT_RADIUS_POINTS / scale),
   );
   const unlockedElement = hitElements.find(({ isLocked }) => !isLocked);
-  if (unlockedElement) return startTransform(context, start, [unlockedElement], moveFrame);
+  if (unlockedElement) return startElementDrag(context, start, unlockedElement);
   if (isInsideSelection) return startTransform(context, start, selection, moveFrame);
 
   // A locked map can fill the screen, so a tap on it first clears the selection.

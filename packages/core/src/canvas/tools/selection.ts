@@ -71,8 +71,8 @@ export function moveFrame({ frame, start, end, grid, element }: FrameDrag): Fram
 
   const spansEvenCellCount = Math.round(frame.width / grid.cellSize) % 2 === 0;
   if (element.type === 'mapToken') {
-    const snap = spansEvenCellCount ? snapToGrid : getCellCenter;
-    return { ...frame, center: snap(grid, center) };
+    const snapPoint = spansEvenCellCount ? snapToGrid : getCellCenter;
+    return { ...frame, center: snapPoint(grid, center) };
   }
 
   const corner = fromFrameOffset(movedFrame, { x: -frame.width / 2, y: -frame.height / 2 });

@@ -1,6 +1,7 @@
 import { startEraser, startShape, startStroke, startText } from './drawingTools.ts';
 import { startFogBrush, startFogRectangle } from './fogTools.ts';
-import { startGridAlignment, startPointer, startRuler } from './measuringTools.ts';
+import { startGridAlignment, startRuler } from './measuringTools.ts';
+import { startPointer } from './pointerTool.ts';
 import { startPolygon } from './polygonTool.ts';
 import { startSelect } from './selectTool.ts';
 import {

@@ -47,6 +47,7 @@ export interface ToolState {
   polygonVertices: readonly Vertex[];
   /** The text that the GM is typing. It is empty if it is new. */
   editedText: TextElement | null;
+  isConfirmingUndo: boolean;
 }
 
 export const INITIAL_TOOL_STATE: ToolState = {
@@ -55,6 +56,7 @@ export const INITIAL_TOOL_STATE: ToolState = {
   guide: null,
   polygonVertices: [],
   editedText: null,
+  isConfirmingUndo: false,
 };
 
 export type ToolStore = StoreApi<ToolState>;
@@ -67,6 +69,7 @@ export interface ToolContext {
   editor: SceneEditor;
   toolStore: ToolStore;
   settings: ToolSettings;
+  isSceneLive: boolean;
   /** Screen points per scene unit. */
   scale: number;
   /** The map tokens of other combatants are not drawn, so they cannot be selected. */

@@ -1,3 +1,5 @@
+import type { SceneBackground } from '../../drawing/index.ts';
+
 export const PEN_COLORS = {
   Ink: '#2a1f16',
   Red: '#b3301f',
@@ -7,6 +9,10 @@ export const PEN_COLORS = {
   Violet: '#6b4c9a',
   White: '#ffffff',
 };
+
+export function getContrastingPenColor(background: SceneBackground): string {
+  return background === 'dark' ? PEN_COLORS.White : PEN_COLORS.Ink;
+}
 
 export type ToolId =
   | 'select'

@@ -1,25 +1,41 @@
-import { addTestMonsters, createTestStroke } from '@tableside/test';
+import { createTestStroke } from '@tableside/test';
 import { expect, test } from 'vitest';
-import { createFrame, getFrameBounds } from '../../drawing/index.ts';
-import { placeMapTokens, updateGrid } from '../index.ts';
+import { getFrameBounds } from '../../drawing/index.ts';
+import { updateGrid } from '../index.ts';
 import {
   COVER_ALL,
-  createBox,
   createImage,
   createRectangle,
   createText,
   openLiveScene,
 } from '../testing/sceneFixtures.ts';
 
-const SELECT = { tool: 'select' };
 const SNAPPING_GRID = updateGrid([], { isVisible: true, isSnapping: true });
 const PICTURE = createImage(createRectangle(100, 100, 200, 100));
 
-async function openWithSelection(element) {
-  const scene = await openLiveScene([element]);
-  await scene.applyTool(SELECT, [150, 101]);
-  return scene;
-}
+test.each([
+  [NaN, 0.5],
+  [1.7, 1],
+])('a stylus pressure of %d is stored as %d', async (pressure, expectedPressure) => {
+  const { applyTool, getLayers } = await openLiveScene();
+
+  await applyTool({ tool: 'pen' }, [10, 20, pressure]);
+
+  expect(getLayers().drawings[0].points).toEqual([[10, 20, expectedPressure]]);
+});
+
+test.each([
+  ['pen', 1, 8],
+  ['pen', 4, 32],
+  ['highlighter', 1, 32],
+  ['line', 2, 16],
+])('the %s at size %d is %d units wide', async (tool, size, expectedWidth) => {
+  const { applyTool, getLayers } = await openLiveScene();
+
+  await applyTool({ tool, size }, [100, 100], [300, 100]);
+
+  expect(getLayers().drawings[0].width).toBe(expectedWidth);
+});
 
 test('a rectangle snaps its corners to the grid', async () => {
   const { applyTool, getLayers } = await openLiveScene(SNAPPING_GRID);
@@ -65,71 +81,6 @@ test('the eraser leaves an image', async () => {
   await applyTool({ tool: 'eraser' }, [150, 50], [150, 150]);
 
   expect(editor.getElements()).toHaveLength(1);
-});
-
-test('dragging a stroke moves its points', async () => {
-  const { applyTool, getLayers } = await openLiveScene([createTestStroke('wall')]);
-
-  await applyTool(SELECT, [150, 100], [170, 150]);
-
-  expect(getLayers().drawings[0].points).toEqual([
-    [120, 150, 0.5],
-    [220, 150, 0.5],
-  ]);
-});
-
-test('dragging a locked image does not move it', async () => {
-  const { applyTool, getLayers } = await openWithSelection({ ...PICTURE, isLocked: true });
-
-  await applyTool(SELECT, [150, 150], [250, 250]);
-
-  expect(getLayers().images[0].frame.center).toEqual({ x: 200, y: 150 });
-});
-
-test('the resize handle keeps an image’s proportions', async () => {
-  const { applyTool, getLayers } = await openWithSelection(PICTURE);
-
-  await applyTool(SELECT, [314, 214], [564, 214]);
-
-  expect(getLayers().images[0].frame).toEqual(createFrame(createRectangle(100, 100, 400, 200)));
-});
-
-test('the resize handle stretches a rectangle freely', async () => {
-  const { applyTool, getLayers } = await openWithSelection(
-    createBox('room', createRectangle(100, 100, 200, 100)),
-  );
-
-  await applyTool(SELECT, [314, 214], [564, 214]);
-
-  expect(getLayers().drawings[0].frame).toEqual(createFrame(createRectangle(100, 100, 450, 100)));
-});
-
-test('the rotation handle snaps to a right angle', async () => {
-  const { applyTool, getLayers } = await openWithSelection(PICTURE);
-
-  await applyTool(SELECT, [200, 66], [400, 153]);
-
-  expect(getLayers().images[0].frame.rotation).toBeCloseTo(Math.PI / 2, 9);
-});
-
-test('a marquee selects the elements inside it', async () => {
-  const boxes = [100, 300, 900].map((x) => createBox(`box ${x}`, createRectangle(x, 100, 50)));
-  const { applyTool, toolStore } = await openLiveScene(boxes);
-
-  await applyTool(SELECT, [50, 50], [500, 300]);
-
-  expect(toolStore.getState().selectedIds).toEqual(['box 300', 'box 100']);
-});
-
-test('a dragged map token snaps to the centre of a cell', async () => {
-  const { core, campaign, editor, applyTool, getLayers } = await openLiveScene(SNAPPING_GRID);
-  const combatants = await addTestMonsters(core, campaign, ['dnd5e:goblin']);
-  const placement = { combatants, center: { x: 40, y: 40 }, random: core.services.random };
-  await editor.applyEdit((elements) => placeMapTokens(elements, placement));
-
-  await applyTool(SELECT, [40, 40], [215, 110]);
-
-  expect(getLayers().mapTokens[0].frame.center).toEqual({ x: 200, y: 120 });
 });
 
 test('tapping the first corner again reveals a polygon', async () => {

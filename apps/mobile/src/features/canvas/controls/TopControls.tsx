@@ -1,24 +1,12 @@
-import { setLiveScene, type Scene, type SceneEditor } from '@tableside/core/canvas';
-import {
-  Button,
-  Column,
-  commonStyles,
-  Icon,
-  IconButton,
-  Row,
-  Text,
-  Touchable,
-} from '@tableside/ui/primitives';
+import { setLiveScene, type Scene, type ToolContext } from '@tableside/core/canvas';
+import { Button, Column, commonStyles, Icon, Row, Text, Touchable } from '@tableside/ui/primitives';
 import { createStyleHook, MIN_TOUCH_SIZE, SCREEN_PADDING } from '@tableside/ui/theme';
 import Layers from 'lucide-react-native/icons/layers';
 import Radio from 'lucide-react-native/icons/radio';
-import Redo2 from 'lucide-react-native/icons/redo-2';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
-import { useCommand, useErrorHandler } from '../../../hooks/index.ts';
-import { useTableState } from '../../displayBar/tableHooks.ts';
+import { useCommand } from '../../../hooks/index.ts';
 import { PrivateImageBanner } from '../images/PrivateImageBanner.tsx';
+import { HistoryButtons } from './HistoryButtons.tsx';
 
 const useStyles = createStyleHook(({ colors, borderRadius }) => ({
   container: {
@@ -44,45 +32,16 @@ const useStyles = createStyleHook(({ colors, borderRadius }) => ({
   },
 }));
 
-function HistoryButtons({ editor }: { editor: SceneEditor }): ReactNode {
-  const handleError = useErrorHandler();
-  const canUndo = useStore(editor.store, ({ historyIndex }) => historyIndex > 0);
-  const canRedo = useStore(
-    editor.store,
-    ({ history, historyIndex }) => historyIndex < history.length - 1,
-  );
-
-  // Redo appears on the left, so that Undo does not move under a repeated tap.
-  return (
-    <>
-      {canRedo && (
-        <IconButton
-          label="Redo drawing"
-          icon={Redo2}
-          onPress={() => void editor.redo().catch(handleError)}
-        />
-      )}
-      <IconButton
-        label="Undo drawing"
-        icon={Undo2}
-        disabled={!canUndo}
-        onPress={() => void editor.undo().catch(handleError)}
-      />
-    </>
-  );
-}
-
 interface TopControlsProps {
   scene: Scene;
-  editor: SceneEditor;
+  toolContext: ToolContext;
   onOpenScenes: () => void;
 }
 
-export function TopControls({ scene, editor, onOpenScenes }: TopControlsProps): ReactNode {
+export function TopControls({ scene, toolContext, onOpenScenes }: TopControlsProps): ReactNode {
+  const { editor, isSceneLive } = toolContext;
   const styles = useStyles();
   const saveLiveScene = useCommand(setLiveScene);
-  // The host's state changes before the query for `scene` has refetched.
-  const isLive = useTableState(({ liveScene }) => liveScene?.id === scene.id);
 
   return (
     <Column style={styles.container}>
@@ -97,17 +56,17 @@ export function TopControls({ scene, editor, onOpenScenes }: TopControlsProps): 
             {scene.name}
           </Text>
         </Touchable>
-        <HistoryButtons editor={editor} />
+        <HistoryButtons toolContext={toolContext} />
         <Button
           isCompact
           role="switch"
           aria-label="Live"
-          aria-checked={isLive}
-          label={isLive ? 'Live' : 'Go Live'}
+          aria-checked={isSceneLive}
+          label={isSceneLive ? 'Live' : 'Go Live'}
           icon={Radio}
-          variant={isLive ? 'success' : 'quiet'}
+          variant={isSceneLive ? 'success' : 'quiet'}
           onPress={() =>
-            saveLiveScene({ campaignId: scene.campaignId, sceneId: isLive ? null : scene.id })
+            saveLiveScene({ campaignId: scene.campaignId, sceneId: isSceneLive ? null : scene.id })
           }
         />
       </Row>

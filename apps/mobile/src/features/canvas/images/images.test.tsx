@@ -155,6 +155,7 @@ test('a slow import lands on the scene that was open when it began', async () =>
   await pressControl('Image');
   await pressControl('Start covered', 'switch');
   await pressControl('Choose photo');
+  await screen.findByText('Preparing your photo');
   await pressControl(/^Scenes/);
   await pressControl('New scene');
   await screen.findByRole('button', { name: 'Scenes: Scene 2' });
@@ -174,4 +175,25 @@ test('an unreadable image gets a clear message', async () => {
   services.shareFiles([PHOTO]);
 
   expect(await screen.findByText(/This picture could not be opened/)).toBeOnTheScreen();
+});
+
+test('a shared file that is not a picture gets a clear message', async () => {
+  const services = createSharingServices();
+  await renderApp({ services });
+
+  services.shareFiles([{ ...PHOTO, name: 'module.pdf', mimeType: 'application/pdf' }]);
+
+  expect(await screen.findByText(/“module.pdf” is not a picture/)).toBeOnTheScreen();
+});
+
+test('an added image is selected without waiting for its save', async () => {
+  const services = createSharingServices();
+  const seedData = (core, campaign) => createTestScene(core, campaign, { live: false });
+  await renderApp({ services, seedData });
+  services.sqlite.isDiskFull = true;
+
+  services.shareFiles([PHOTO]);
+
+  expect(await findSelectedImageControl()).toBeOnTheScreen();
+  services.sqlite.isDiskFull = false;
 });

@@ -1,6 +1,5 @@
 import {
   createScene,
-  createSceneName,
   findSelectedScene,
   importMapFile,
   listScenes,
@@ -49,12 +48,13 @@ export function useMapImport(): MapImport {
     const scene =
       scenes.find(({ id }) => id === sceneId) ??
       findSelectedScene(scenes) ??
-      (await runCommand(createScene, { campaignId, name: createSceneName(scenes) }));
+      (await runCommand(createScene, { campaignId }));
     const editor = await openSceneEditor(scene.id);
     const placement = { isSceneLive: scene.live, isCovered, random: services.random };
+    // The image appears before it is saved, and a later focus would replace the GM's next tool.
+    canvasStore.setState({ addedImagePath: map.imagePath });
     await editor.applyEdit((elements) => placeImage(elements, map, placement));
 
-    canvasStore.setState({ addedImagePath: map.imagePath });
     if (map.width < map.originalSize.width) {
       showToast({
         message: `This large picture was scaled down to ${map.width} × ${map.height} px.`,

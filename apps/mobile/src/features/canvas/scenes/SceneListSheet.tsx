@@ -1,10 +1,4 @@
-import {
-  createScene,
-  createSceneName,
-  findSelectedScene,
-  selectScene,
-  type Scene,
-} from '@tableside/core/canvas';
+import { createScene, findSelectedScene, selectScene, type Scene } from '@tableside/core/canvas';
 import { Sheet } from '@tableside/ui/layout';
 import {
   Button,
@@ -46,7 +40,7 @@ export function SceneListSheet({ scenes, onClose }: SceneListSheetProps): ReactN
             variant="primary"
             icon={Plus}
             style={commonStyles.fill}
-            onPress={() => runCreateScene({ campaignId, name: createSceneName(scenes) }, onClose)}
+            onPress={() => runCreateScene({ campaignId }, onClose)}
           />
         }
       >

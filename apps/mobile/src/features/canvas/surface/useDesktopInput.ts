@@ -1,8 +1,9 @@
 import {
   finishPolygon,
-  INITIAL_TOOL_STATE,
   getSceneLayers,
+  INITIAL_TOOL_STATE,
   removeUnlockedElements,
+  requestUndo,
   type ToolContext,
 } from '@tableside/core/canvas';
 import { clamp } from '@tableside/core/drawing';
@@ -39,7 +40,7 @@ function createShortcuts(toolContext: ToolContext, camera: Camera): Shortcuts {
     );
 
   return {
-    'mod+z': editor.undo,
+    'mod+z': () => requestUndo(toolContext),
     'mod+shift+z': editor.redo,
     'mod+y': editor.redo,
     delete: deleteSelection,

@@ -82,6 +82,7 @@ export function useToolGesture(
     onTouchesDown: (event) => router.addTouches(readTouches(event)),
     onTouchesMove: (event) => router.moveTouches(readTouches(event)),
     onTouchesUp: (event) => router.removeTouches(readTouches(event)),
+    onTouchesCancel: (event) => router.cancelTouches(readTouches(event)),
     onFinalize() {
       router.end();
       isStylusDown.set(false);

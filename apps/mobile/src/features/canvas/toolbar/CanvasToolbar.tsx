@@ -36,7 +36,14 @@ export function CanvasToolbar({ toolContext, onAddImage }: CanvasToolbarProps): 
   const [settings, updateSettings] = useToolSettings();
   const [openPanel, setOpenPanel] = useState<'tool' | 'style' | null>(null);
   const [recentToolIds, setRecentToolIds] = useState<Record<string, ToolId>>({});
+  const [renderedToolId, setRenderedToolId] = useState(settings.tool);
   const activeGroup = findToolGroup(settings.tool);
+
+  // Other controls select tools too, and the style panel would hide the new tool's prompt.
+  if (renderedToolId !== settings.tool) {
+    setRenderedToolId(settings.tool);
+    if (openPanel === 'style') setOpenPanel(null);
+  }
 
   function togglePanel(panel: 'tool' | 'style'): void {
     setOpenPanel(openPanel === panel ? null : panel);

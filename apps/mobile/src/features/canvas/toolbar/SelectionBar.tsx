@@ -15,6 +15,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useUnlockGuard } from '../../../hooks/index.ts';
 import { useSceneEdit, type EditingProps } from '../sceneHooks.ts';
+import { CanvasBackHandler } from './CanvasBackHandler.tsx';
 import { BarOption, FloatingBar } from './FloatingBar.tsx';
 
 interface SelectionBarProps extends EditingProps {
@@ -30,6 +31,7 @@ export function SelectionBar({ editor, toolStore, selection }: SelectionBarProps
 
   return (
     <FloatingBar role="toolbar" aria-label="Selection">
+      <CanvasBackHandler onBack={() => toolStore.setState({ selectedIds: [] })} />
       {element?.type === 'text' && !isLocked && (
         <BarOption
           label="Edit text"

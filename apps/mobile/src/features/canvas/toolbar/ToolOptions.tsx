@@ -1,4 +1,5 @@
 import { addFog, type SceneEditor, type ToolSettings } from '@tableside/core/canvas';
+import { Confirmation } from '@tableside/ui/layout';
 import { Button } from '@tableside/ui/primitives';
 import Cloud from 'lucide-react-native/icons/cloud';
 import Eye from 'lucide-react-native/icons/eye';
@@ -6,7 +7,6 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import PaintBucket from 'lucide-react-native/icons/paint-bucket';
 import Pointer from 'lucide-react-native/icons/pointer';
 import Sun from 'lucide-react-native/icons/sun';
-import { Confirmation } from '@tableside/ui/layout';
 import { useState, type ReactNode } from 'react';
 import { useServices } from '../../../hooks/index.ts';
 import { useCanvasState, useCanvasStore, useToolSettings } from '../canvasStore.ts';

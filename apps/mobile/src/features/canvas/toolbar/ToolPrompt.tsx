@@ -1,22 +1,15 @@
-import {
-  finishPolygon,
-  MIN_POLYGON_VERTEX_COUNT,
-  type ToolContext,
-  type ToolId,
-} from '@tableside/core/canvas';
-import { Button } from '@tableside/ui/primitives';
+import type { ToolContext, ToolId } from '@tableside/core/canvas';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { useErrorHandler } from '../../../hooks/index.ts';
-import { useToolSettings } from '../canvasStore.ts';
 import { useSelection } from '../surface/draftHooks.ts';
 import { BarHint, FloatingBar } from './FloatingBar.tsx';
+import { GridAlignmentBar } from './GridAlignmentBar.tsx';
+import { PolygonBar } from './PolygonBar.tsx';
 import { SelectionBar } from './SelectionBar.tsx';
 
 const TOOL_HINTS: Partial<Record<ToolId, string>> = {
   text: 'Tap where the text should go.',
   pointer: 'Tap to ping, or drag to point.',
-  alignGrid: 'Drag diagonally across 3 × 3 of the map’s own squares.',
 };
 
 interface ToolPromptProps {
@@ -25,50 +18,23 @@ interface ToolPromptProps {
   children: ReactNode;
 }
 
-/** The next step with the current tool: acting on a selection, finishing a polygon, or a hint. */
+/** The next step with the current tool, such as acting on a selection or finishing a polygon. */
 export function ToolPrompt({ toolContext, children }: ToolPromptProps): ReactNode {
-  const { editor, toolStore } = toolContext;
-  const [{ tool }, updateSettings] = useToolSettings();
-  const handleError = useErrorHandler();
+  const { editor, toolStore, settings } = toolContext;
   const selection = useSelection(toolContext);
   const vertexCount = useStore(toolStore, (state) => state.polygonVertices.length);
 
-  if (selection.length > 0)
+  if (selection.length > 0) {
     return <SelectionBar editor={editor} toolStore={toolStore} selection={selection} />;
-
-  if (vertexCount > 0) {
-    return (
-      <FloatingBar gap={5}>
-        <BarHint>Tap each corner.</BarHint>
-        <Button
-          isCompact
-          label="Cancel"
-          onPress={() => toolStore.setState({ polygonVertices: [] })}
-        />
-        <Button
-          isCompact
-          label="Finish"
-          variant="primary"
-          disabled={vertexCount < MIN_POLYGON_VERTEX_COUNT}
-          onPress={() => void finishPolygon(toolContext).catch(handleError)}
-        />
-      </FloatingBar>
-    );
   }
+  if (vertexCount > 0) return <PolygonBar toolContext={toolContext} vertexCount={vertexCount} />;
+  if (settings.tool === 'alignGrid') return <GridAlignmentBar editor={editor} />;
 
-  const hint = TOOL_HINTS[tool];
+  const hint = TOOL_HINTS[settings.tool];
   if (hint === undefined) return children;
   return (
     <FloatingBar>
       <BarHint>{hint}</BarHint>
-      {tool === 'alignGrid' && (
-        <Button
-          isCompact
-          label="Done"
-          variant="primary"
-          onPress={() => updateSettings({ tool: 'select' })}
-        />
-      )}
     </FloatingBar>
   );
 }

@@ -33,7 +33,7 @@ export const TOOLS: Record<ToolId, ToolEntry> = {
   pan: { id: 'pan', label: 'Pan', icon: Hand, shortcut: 'h' },
   ruler: { id: 'ruler', label: 'Ruler', icon: Ruler, shortcut: 'm' },
   pointer: { id: 'pointer', label: 'Pointer', icon: LocateFixed, shortcut: 'k' },
-  alignGrid: { id: 'alignGrid', label: 'Align by dragging', icon: Grid3x3 },
+  alignGrid: { id: 'alignGrid', label: 'Align on the map', icon: Grid3x3 },
   pen: { id: 'pen', label: 'Pen', icon: PenLine, shortcut: 'p' },
   highlighter: { id: 'highlighter', label: 'Highlighter', icon: Highlighter, shortcut: 'shift+p' },
   line: { id: 'line', label: 'Line', icon: Slash, shortcut: 'l' },
