@@ -14,10 +14,11 @@ function createMapTokens(map: SampleMap, combatants: readonly Combatant[]): MapT
   return Object.entries(map.tokenPositions).flatMap(([group, positions]) =>
     combatants
       .filter(({ revealed, side }) => (revealed ? side : 'hidden') === group)
-      .flatMap(({ id }, index): MapTokenElement[] => {
+      .flatMap(({ id, refType, refId }, index): MapTokenElement[] => {
         const position = positions[index];
+        const combatantId = refType === 'pc' && refId !== null ? refId : id;
         return position
-          ? [{ type: 'mapToken', id, combatantId: id, frame: createCellFrame(position, 1) }]
+          ? [{ type: 'mapToken', id, combatantId, frame: createCellFrame(position, 1) }]
           : [];
       }),
   );

@@ -36,6 +36,10 @@ function createSceneName(scenes: readonly Scene[]): string {
   return `Scene ${sceneNumber}`;
 }
 
+export function hasDefaultName({ name }: Scene): boolean {
+  return /^Scene \d+$/.test(name);
+}
+
 export const selectScene = defineCommand({
   topics: ['scenes'],
   isAllowedWhenLocked: true,

@@ -4,6 +4,7 @@ import type { ChangeTopic, WrittenRecords } from '../commands/index.ts';
 import type { Reader } from '../database/index.ts';
 import { DEFAULT_GAME_SYSTEM_ID } from '../gameSystems/index.ts';
 import { findShownHandout } from '../handouts/index.ts';
+import { listCharacters } from '../party/index.ts';
 import { getWorkspace } from '../settings/index.ts';
 import { getTableSession, listDevices } from '../tableSession/index.ts';
 import { EMPTY_SESSION_RECORDS, SESSION_LOADERS } from './sessionLoaders.ts';
@@ -16,6 +17,7 @@ export const INITIAL_TABLE_STATE: TableState = {
   isBlanked: false,
   sessionCode: '',
   devices: [],
+  characters: [],
   combat: EMPTY_COMBAT,
   handout: null,
   sharedRoll: null,
@@ -53,6 +55,12 @@ const TABLE_LOADERS: readonly TableLoader[] = [
     topic: 'handout',
     load: async (reader, campaignId) => ({
       handout: campaignId ? await findShownHandout(reader, campaignId) : null,
+    }),
+  },
+  {
+    topic: 'party',
+    load: async (reader, campaignId) => ({
+      characters: campaignId ? await listCharacters(reader, campaignId) : [],
     }),
   },
   {

@@ -5,6 +5,7 @@ import type { RollResult } from '../dice/index.ts';
 import type { SceneContent } from '../drawing/index.ts';
 import type { GameSystemId } from '../gameSystems/index.ts';
 import type { PlayerHandout } from '../handouts/index.ts';
+import type { PlayerCharacter } from '../party/index.ts';
 import type { PairedDevice } from '../tableSession/index.ts';
 import type { SessionRecords } from './sessionLoaders.ts';
 
@@ -15,6 +16,7 @@ export interface TableState extends SessionRecords {
   isBlanked: boolean;
   sessionCode: string;
   devices: readonly PairedDevice[];
+  characters: readonly PlayerCharacter[];
   combat: Combat;
   handout: PlayerHandout | null;
   sharedRoll: RollResult | null;

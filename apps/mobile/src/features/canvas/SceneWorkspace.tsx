@@ -14,7 +14,7 @@ import { EmptySceneHint } from './controls/EmptySceneHint.tsx';
 import { SideControls } from './controls/SideControls.tsx';
 import { TopControls } from './controls/TopControls.tsx';
 import { useAddedImageFocus } from './images/useAddedImageFocus.ts';
-import { useCreatures, useSceneEditor } from './sceneHooks.ts';
+import { useMapTokenOwnerIds, useSceneEditor } from './sceneHooks.ts';
 import { DrawingSurface } from './surface/DrawingSurface.tsx';
 import { useCamera } from './surface/useCamera.ts';
 import { CanvasToolbar } from './toolbar/CanvasToolbar.tsx';
@@ -42,7 +42,7 @@ function LoadedWorkspace({
   const [settings] = useToolSettings();
   const [toolStore] = useState(createToolStore);
   const camera = useCamera(editor, size);
-  const combatantIds = useCreatures().map(({ id }) => id);
+  const combatantIds = useMapTokenOwnerIds();
   // The host's state changes before the query for `scene` has refetched.
   const isSceneLive = useTableState(({ liveScene }) => liveScene?.id === scene.id);
   useToolReset(toolStore);

@@ -18,7 +18,7 @@ export interface CanvasState {
   /** Resolves when every requested import has ended. */
   lastImport?: Promise<void>;
   /** The image that was just added, until its scene has brought it into view. */
-  addedImagePath: string | null;
+  addedImage: { imagePath: string; isCovered: boolean } | null;
   lastDisplayWidthInches?: number;
 }
 
@@ -29,7 +29,7 @@ const getCanvasStore = memoizeByReference<AppCore, StoreApi<CanvasState>>(() =>
     hasUsedStylus: false,
     sharedFiles: [],
     importStatus: null,
-    addedImagePath: null,
+    addedImage: null,
   })),
 );
 

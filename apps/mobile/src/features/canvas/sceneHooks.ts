@@ -1,13 +1,15 @@
 import {
   getSceneLayers,
+  listMapTokenOwners,
   type Elements,
+  type MapTokenOwner,
   type SceneEditor,
   type SceneLayers,
   type ToolStore,
 } from '@tableside/core/canvas';
-import { isCreature, type Combatant } from '@tableside/core/combat';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { useErrorHandler, useTopicQuery } from '../../hooks/index.ts';
 import { useTableState } from '../displayBar/tableHooks.ts';
 
@@ -36,8 +38,17 @@ export function useSceneEdit(
   return (update) => void editor.applyEdit(update).catch(handleError);
 }
 
-/** Returns the combatants that can have a map token, in turn order. */
-export function useCreatures(): Combatant[] {
-  const combatants = useTableState(({ combat }) => combat.combatants);
-  return useMemo(() => combatants.filter(isCreature), [combatants]);
+export function useMapTokenOwners(): MapTokenOwner[] {
+  const combat = useTableState((state) => state.combat);
+  const characters = useTableState((state) => state.characters);
+  return useMemo(() => listMapTokenOwners(combat, characters), [combat, characters]);
+}
+
+/** Keeps its reference across combat actions, so that they do not render the caller. */
+export function useMapTokenOwnerIds(): string[] {
+  return useTableState(
+    useShallow(({ combat, characters }) =>
+      listMapTokenOwners(combat, characters).flatMap(({ ids }) => ids),
+    ),
+  );
 }

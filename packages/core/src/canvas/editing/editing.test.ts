@@ -1,12 +1,9 @@
-import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { createSeededRandom } from '../../random/index.ts';
 import {
   fitDisplayToRevealed,
   fitDisplayToScene,
   getSceneLayers,
   nudgeGrid,
-  placeMapTokens,
   removeUnlockedElements,
   scaleGrid,
   setElementsLocked,
@@ -15,9 +12,6 @@ import {
   updateGrid,
 } from '../index.ts';
 import { COVER_ALL, createFog, createImage, createRectangle } from '../testing/sceneFixtures.ts';
-
-const random = createSeededRandom(1);
-const center = { x: 40, y: 40 };
 
 function getViewport(elements) {
   return getSceneLayers(elements).settings.viewport;
@@ -76,45 +70,4 @@ test('Fit what is revealed frames the revealed room', () => {
   const elements = fitDisplayToRevealed([createImage(createRectangle(0, 0, 900)), ...fog]);
 
   expect(getViewport(elements)).toEqual(createRectangle(-86, 54, 640, 360));
-});
-
-test('placed map tokens never share a cell', () => {
-  fc.assert(
-    fc.property(
-      fc.constantFrom('square', 'hexRows', 'hexColumns'),
-      fc.integer({ min: 1, max: 40 }),
-      (shape, count) => {
-        const combatants = Array.from({ length: count }, (_, index) => ({
-          id: `${index}`,
-          revealed: true,
-        }));
-        const { mapTokens } = getSceneLayers(
-          placeMapTokens(updateGrid([], { shape }), { combatants, center, random }),
-        );
-        expect(new Set(mapTokens.map(({ frame }) => JSON.stringify(frame.center))).size).toBe(
-          count,
-        );
-      },
-    ),
-  );
-});
-
-test('a hidden combatant does not displace a revealed one’s token', () => {
-  const combatants = [
-    { id: 'assassin', revealed: false },
-    { id: 'rogue', revealed: true },
-  ];
-
-  const { mapTokens } = getSceneLayers(placeMapTokens([], { combatants, center, random }));
-
-  expect(mapTokens[0]).toMatchObject({ combatantId: 'rogue', frame: { center: { x: 40, y: 40 } } });
-});
-
-test('placing tokens again leaves the existing ones where they are', () => {
-  const combatants = [{ id: 'rogue', revealed: true }];
-  const elements = placeMapTokens([], { combatants, center, random });
-
-  expect(
-    placeMapTokens(elements, { combatants, center: { x: 900, y: 900 }, random }),
-  ).toMatchObject([{ frame: { center: { x: 40, y: 40 } } }]);
 });

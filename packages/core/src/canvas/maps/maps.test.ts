@@ -3,7 +3,13 @@ import * as fc from 'fast-check';
 import { strToU8 } from 'fflate';
 import { expect, test } from 'vitest';
 import { getFrameBounds } from '../../drawing/index.ts';
-import { getSceneLayers, importMapFile, placeImage, setTrueScale } from '../index.ts';
+import {
+  formatMapName,
+  getSceneLayers,
+  importMapFile,
+  placeImage,
+  setTrueScale,
+} from '../index.ts';
 import { createBox, createRectangle } from '../testing/sceneFixtures.ts';
 import { parseUniversalVtt } from './universalVtt.ts';
 
@@ -126,4 +132,17 @@ test('a picture that is added covered is locked under its fog', async () => {
   const { images } = await importOntoScene(createFile('map.png'), { elements, isCovered: true });
 
   expect(images).toMatchObject([{ isLocked: true }]);
+});
+
+test.each([
+  ['Barrow_Level_1.jpg', 'Barrow Level 1'],
+  ['Imperial Docks.dd2vtt', 'Imperial Docks'],
+  ['Подземелье.png', 'Подземелье'],
+  ['IMG_2041.HEIC', undefined],
+  ['image.png', undefined],
+  ['Screenshot 2026-03-01 at 10.15.02.png', undefined],
+  ['3f2504e0-4f89-11d3-9a0c-0305e82c3301.webp', undefined],
+  ['_.png', undefined],
+])('formatMapName converts %s to %s', (fileName, expectedName) => {
+  expect(formatMapName(fileName)).toBe(expectedName);
 });

@@ -48,6 +48,11 @@ function getAlignedBounds(
   return { ...corner, width, height };
 }
 
+export function isEmptyScene(elements: Elements): boolean {
+  const { images, drawings } = getSceneLayers(elements);
+  return images.length === 0 && drawings.length === 0;
+}
+
 /** Adds `map` at the centre of the display's view. On an empty scene it fills the view and is locked. */
 export function placeImage(
   elements: Elements,
@@ -55,8 +60,8 @@ export function placeImage(
   placement: ImagePlacement,
 ): Elements {
   const { isSceneLive, isCovered, random } = placement;
-  const { settings, images, drawings } = getSceneLayers(elements);
-  const isBaseMap = images.length === 0 && drawings.length === 0;
+  const { settings } = getSceneLayers(elements);
+  const isBaseMap = isEmptyScene(elements);
   const bounds =
     map.columnCount === undefined
       ? getPictureBounds(map, settings.viewport, isBaseMap ? 1 : INSET_RATIO)

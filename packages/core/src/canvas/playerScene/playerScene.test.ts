@@ -2,7 +2,7 @@ import { addTestMonsters, createTestStroke, recordPlayerMessages } from '@tables
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { advanceTurn, setAlias, setRevealed } from '../../combat/index.ts';
-import { placeMapTokens, setLiveScene } from '../index.ts';
+import { setLiveScene } from '../index.ts';
 import {
   COVER_ALL,
   createBox,
@@ -168,11 +168,9 @@ test('a display that reloads while Live is off receives no stroke', async () => 
 /** Places a hidden ogre's token on the cell that contains `center`. */
 async function openSceneWithOgre(center = { x: 200, y: 200 }) {
   const scene = await openLiveScene(ONE_ROOM);
-  const { core, campaign, editor } = scene;
+  const { core, campaign } = scene;
   const combatants = await addTestMonsters(core, campaign, ['dnd5e:ogre']);
-  await editor.applyEdit((elements) =>
-    placeMapTokens(elements, { combatants, center, random: core.services.random }),
-  );
+  await scene.placeTokens(center);
   const target = {
     campaignId: campaign.id,
     combatantId: combatants[0].id,

@@ -1,4 +1,4 @@
-import { createPlayerCombat, type Combat } from '../../combat/index.ts';
+import type { Combat } from '../../combat/index.ts';
 import {
   areOverlapping,
   containsPoint,
@@ -12,8 +12,10 @@ import {
   type TextElement,
 } from '../../drawing/index.ts';
 import { memoizeLastCall } from '../../memoize/index.ts';
-import type { PlayerCombat, PlayerScene, PlayerSceneProperties } from '../../playerView/index.ts';
+import type { PlayerCharacter } from '../../party/index.ts';
+import type { PlayerScene, PlayerSceneProperties } from '../../playerView/index.ts';
 import { createFogMask, isPointRevealed, isWhollyRevealed, type FogMask } from '../fog/fogMask.ts';
+import { createMapTokenViews, listPlayerMapTokenOwners } from '../mapTokens/mapTokenOwners.ts';
 import { getSceneLayers } from '../sceneLayers.ts';
 import { createRevealedContent } from './revealedDrawings.ts';
 import { pickCurrentTiles, type CutTiles } from './tileCutting.ts';
@@ -49,26 +51,23 @@ const listRevealedTexts = memoizeLastCall(
       .map(({ id, frame, text, color }) => ({ type: 'text', id, frame, text, color })),
 );
 
-/** Starts from the players' rows, so a token has the same hidden state, alias and order as its row. */
-function listRevealedMapTokens(
-  mapTokens: readonly MapTokenElement[],
-  { rows, activeRowId }: PlayerCombat,
-  mask: FogMask,
-): MapTokenView[] {
-  return rows.flatMap(({ id, name, number, art, healthBand }) => {
-    const frame = mapTokens.find(({ combatantId }) => combatantId === id)?.frame;
-    if (!frame || !isPointRevealed(mask, frame.center)) return [];
-    const isActive = id === activeRowId;
-    return { id, frame, name, number, art, isActive, isDown: healthBand === 'down' };
-  });
-}
-
-const getRevealedMapTokens = memoizeLastCall(listRevealedMapTokens);
+const listRevealedMapTokens = memoizeLastCall(
+  (
+    mapTokens: readonly MapTokenElement[],
+    combat: Combat,
+    characters: readonly PlayerCharacter[],
+    mask: FogMask,
+  ): MapTokenView[] =>
+    createMapTokenViews(mapTokens, listPlayerMapTokenOwners(combat, characters)).filter(
+      ({ frame }) => isPointRevealed(mask, frame.center),
+    ),
+);
 
 interface LiveSceneState {
   liveSceneContent: SceneContent;
   cutTiles: CutTiles;
   combat: Combat;
+  characters: readonly PlayerCharacter[];
 }
 
 /**
@@ -76,7 +75,7 @@ interface LiveSceneState {
  * be a spoiler. Each part is cached, because this runs for every client on every pointer sample.
  */
 export function createPlayerScene(sceneId: string, state: LiveSceneState): PlayerScene {
-  const { liveSceneContent: content, cutTiles, combat } = state;
+  const { liveSceneContent: content, cutTiles, combat, characters } = state;
   const { settings, drawings, fog, texts, mapTokens } = getSceneLayers(content.elements);
   const mask = getDisplayFogMask(content.elements);
   const plans = getTilePlans(content.elements);
@@ -87,7 +86,7 @@ export function createPlayerScene(sceneId: string, state: LiveSceneState): Playe
     tiles: pickCurrentTiles(plans, cutTiles),
     overlay: {
       texts: listRevealedTexts(texts, fog, mask),
-      mapTokens: getRevealedMapTokens(mapTokens, createPlayerCombat(combat), mask),
+      mapTokens: listRevealedMapTokens(mapTokens, combat, characters, mask),
     },
     pointer:
       content.pointer && containsPoint(mask.bounds, content.pointer) ? content.pointer : null,

@@ -5,10 +5,12 @@ import {
   recordPlayerMessages,
 } from '@tableside/test';
 import {
+  createCenteredRectangle,
   createFrame,
   listCorners,
   type FogElement,
   type ImageElement,
+  type Point,
   type Rectangle,
   type Shape,
   type TextElement,
@@ -19,6 +21,8 @@ import {
   createToolStore,
   DEFAULT_TOOL_SETTINGS,
   getSceneLayers,
+  listMapTokenOwners,
+  placeMapTokens,
   startToolGesture,
   type Elements,
   type ToolContext,
@@ -86,11 +90,23 @@ export async function openLiveScene(elements: Elements = []) {
   const toolStore = createToolStore();
   const { tableStore } = core.host;
 
+  function listOwners() {
+    const { combat, characters } = tableStore.getState();
+    return listMapTokenOwners(combat, characters);
+  }
+
+  /** Places the tokens while the GM's view is one cell around `center`. */
+  function placeTokens(center: Point) {
+    const view = createCenteredRectangle(center, { width: 80, height: 80 });
+    const placement = { owners: listOwners(), view, random: core.services.random };
+    return editor.applyEdit((currentElements) => placeMapTokens(currentElements, placement));
+  }
+
   /** The zoom is one point per scene unit. */
   function createToolContext(changes: Partial<ToolSettings> = {}): ToolContext {
     const { random, clock } = core.services;
     const settings = { ...DEFAULT_TOOL_SETTINGS, ...changes };
-    const combatantIds = tableStore.getState().combat.combatants.map(({ id }) => id);
+    const combatantIds = listOwners().flatMap(({ ids }) => ids);
     return {
       editor,
       toolStore,
@@ -119,6 +135,7 @@ export async function openLiveScene(elements: Elements = []) {
     editor,
     toolStore,
     createToolContext,
+    placeTokens,
     startTool,
     applyTool,
     messages: recordPlayerMessages(core),

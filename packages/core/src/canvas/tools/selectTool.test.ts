@@ -1,7 +1,7 @@
 import { addTestMonsters, createTestStroke } from '@tableside/test';
 import { expect, test } from 'vitest';
 import { createFrame } from '../../drawing/index.ts';
-import { placeMapTokens, updateGrid } from '../index.ts';
+import { updateGrid } from '../index.ts';
 import {
   createBox,
   createImage,
@@ -21,10 +21,8 @@ async function openWithSelection(element) {
 /** The token is on the cell whose centre is (40, 40). */
 async function openWithMapToken() {
   const scene = await openLiveScene(updateGrid([], { isVisible: true, isSnapping: true }));
-  const { core, campaign, editor } = scene;
-  const combatants = await addTestMonsters(core, campaign, ['dnd5e:goblin']);
-  const placement = { combatants, center: { x: 40, y: 40 }, random: core.services.random };
-  await editor.applyEdit((elements) => placeMapTokens(elements, placement));
+  await addTestMonsters(scene.core, scene.campaign, ['dnd5e:goblin']);
+  await scene.placeTokens({ x: 40, y: 40 });
   return scene;
 }
 

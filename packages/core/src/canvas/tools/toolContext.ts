@@ -72,7 +72,7 @@ export interface ToolContext {
   isSceneLive: boolean;
   /** Screen points per scene unit. */
   scale: number;
-  /** The map tokens of other combatants are not drawn, so they cannot be selected. */
+  /** A map token with any other `combatantId` is not drawn, so it cannot be selected. */
   combatantIds: readonly string[];
   random: RandomSource;
   clock: Clock;

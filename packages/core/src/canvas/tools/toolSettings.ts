@@ -53,6 +53,11 @@ export const DEFAULT_TOOL_SETTINGS: ToolSettings = {
   fogMode: 'reveal',
 };
 
+export const REVEAL_TOOL_SETTINGS: Partial<ToolSettings> = {
+  tool: 'fogRectangle',
+  fogMode: 'reveal',
+};
+
 const NON_MARKING_TOOLS: readonly ToolId[] = ['select', 'pan', 'ruler', 'pointer', 'alignGrid'];
 
 /** Returns whether a resting palm would leave a mark with `tool`. */

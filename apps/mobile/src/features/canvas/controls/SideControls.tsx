@@ -1,20 +1,16 @@
-import { placeMapTokens, type SceneEditor, type ToolId } from '@tableside/core/canvas';
-import { getCenter } from '@tableside/core/drawing';
-import { useToast } from '@tableside/ui/layout';
+import type { SceneEditor, ToolId } from '@tableside/core/canvas';
 import { Column, IconButton } from '@tableside/ui/primitives';
 import { createStyleHook, MIN_TOUCH_SIZE, SCREEN_PADDING } from '@tableside/ui/theme';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import TvMinimal from 'lucide-react-native/icons/tv-minimal';
-import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState, type ReactNode } from 'react';
-import { useServices, useUnlockGuard } from '../../../hooks/index.ts';
-import { useOpenTab } from '../../../navigation/routes.ts';
+import { useUnlockGuard } from '../../../hooks/index.ts';
 import { useToolSettings } from '../canvasStore.ts';
-import { useCreatures, useSceneEdit, useSceneLayer } from '../sceneHooks.ts';
 import type { Camera } from '../surface/useCamera.ts';
 import { TOOLS } from '../toolbar/toolCatalog.ts';
 import { DisplayViewSheet } from './DisplayViewSheet.tsx';
 import { GridSheet } from './GridSheet.tsx';
+import { PlaceTokensButton } from './PlaceTokensButton.tsx';
 
 const useStyles = createStyleHook(({ colors, borderRadius }) => ({
   container: {
@@ -29,31 +25,6 @@ const useStyles = createStyleHook(({ colors, borderRadius }) => ({
 interface SideControlsProps {
   editor: SceneEditor;
   camera: Camera;
-}
-
-function PlaceTokensButton({ editor, camera }: SideControlsProps): ReactNode {
-  const { random } = useServices();
-  const editScene = useSceneEdit(editor);
-  const creatures = useCreatures();
-  const mapTokens = useSceneLayer(editor, 'mapTokens');
-  const [, updateSettings] = useToolSettings();
-  const showToast = useToast();
-  const openTab = useOpenTab();
-
-  function placeTokens(): void {
-    if (creatures.length === 0) {
-      const action = { label: 'Open Combat', onPress: (): void => openTab('Combat') };
-      return showToast({ message: 'Add combatants to get their tokens.', action });
-    }
-    updateSettings({ tool: 'select' });
-    if (creatures.every(({ id }) => mapTokens.some(({ combatantId }) => combatantId === id))) {
-      return showToast({ message: 'Everyone is on the map. Drag a token to move it.' });
-    }
-    const center = getCenter(camera.view);
-    editScene((elements) => placeMapTokens(elements, { combatants: creatures, center, random }));
-  }
-
-  return <IconButton label="Place tokens" icon={UsersRound} onPress={placeTokens} />;
 }
 
 /** Selects the pointer, and on a second press returns to the previous tool. */
@@ -96,7 +67,7 @@ export function SideControls({ editor, camera }: SideControlsProps): ReactNode {
         icon={Grid3x3}
         onPress={() => guardUnlock(() => setOpenSheet('grid'))}
       />
-      <PlaceTokensButton editor={editor} camera={camera} />
+      <PlaceTokensButton editor={editor} view={camera.view} />
       <PointerButton />
       {openSheet === 'displayView' && (
         <DisplayViewSheet editor={editor} camera={camera} onClose={closeSheet} />

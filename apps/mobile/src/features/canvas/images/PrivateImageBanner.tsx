@@ -1,4 +1,9 @@
-import { coverImage, setImagesShown, type SceneEditor } from '@tableside/core/canvas';
+import {
+  coverImage,
+  REVEAL_TOOL_SETTINGS,
+  setImagesShown,
+  type SceneEditor,
+} from '@tableside/core/canvas';
 import { Button, Column, Row } from '@tableside/ui/primitives';
 import type { ReactNode } from 'react';
 import { useServices } from '../../../hooks/index.ts';
@@ -26,7 +31,7 @@ export function PrivateImageBanner({ editor }: { editor: SceneEditor }): ReactNo
   const showImage = (): void => editScene((elements) => setImagesShown(elements, [image.id], true));
   const showImageCovered = (): void => {
     editScene((elements) => setImagesShown(coverImage(elements, image, random), [image.id], true));
-    updateSettings({ tool: 'fogRectangle', fogMode: 'reveal' });
+    updateSettings(REVEAL_TOOL_SETTINGS);
   };
 
   return (

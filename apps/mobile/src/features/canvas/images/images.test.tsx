@@ -197,3 +197,22 @@ test('an added image is selected without waiting for its save', async () => {
   expect(await findSelectedImageControl()).toBeOnTheScreen();
   services.sqlite.isDiskFull = false;
 });
+
+test('a new scene takes the name of its map’s file', async () => {
+  const services = createSharingServices();
+  await renderApp({ services });
+
+  services.shareFiles([{ ...PHOTO, name: 'Sea_Cave.heic' }]);
+
+  expect(await screen.findByRole('button', { name: 'Scenes: Sea Cave' })).toBeOnTheScreen();
+});
+
+test('a map that starts covered selects the tool that reveals it', async () => {
+  await renderApp({ services: createSharingServices(), initialTab: 'Canvas' });
+  await pressControl('Add a map');
+  await pressControl('Start covered', 'switch');
+
+  await pressControl('Choose photo');
+
+  expect(await screen.findByRole('radio', { name: 'Reveal', checked: true })).toBeOnTheScreen();
+});

@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { REVEAL_TOOL_SETTINGS } from '@tableside/core/canvas';
 import { getFrameBounds, inflateRectangle } from '@tableside/core/drawing';
 import { useEffect, useEffectEvent } from 'react';
 import { useCanvasState, useCanvasStore, useToolSettings } from '../canvasStore.ts';
@@ -7,26 +8,30 @@ import type { Camera } from '../surface/useCamera.ts';
 
 const HANDLE_MARGIN_RATIO = 0.12;
 
-/** Selects an image that was just added, and brings all of it into the GM's view. */
+/** Brings an image that was just added into the GM's view, with the tool for the next step. */
 export function useAddedImageFocus({ editor, toolStore }: EditingProps, camera: Camera): void {
   const canvasStore = useCanvasStore();
   const [, updateSettings] = useToolSettings();
-  const addedImagePath = useCanvasState((state) => state.addedImagePath);
-  const addedImage = useSceneLayer(editor, 'images').find(
-    ({ imagePath }) => imagePath === addedImagePath,
+  const addedImage = useCanvasState((state) => state.addedImage);
+  const image = useSceneLayer(editor, 'images').find(
+    ({ imagePath }) => imagePath === addedImage?.imagePath,
   );
   // A wide window has a second canvas in the Combat tab.
   const isFocused = useIsFocused();
 
   const focusAddedImage = useEffectEvent(() => {
-    if (!addedImage || !isFocused) return;
-    canvasStore.setState({ addedImagePath: null });
-    updateSettings({ tool: 'select' });
-    toolStore.setState({ selectedIds: [addedImage.id] });
-    const bounds = getFrameBounds(addedImage.frame);
-    const handleMargin = addedImage.isLocked ? 0 : bounds.width * HANDLE_MARGIN_RATIO;
+    if (!addedImage || !image || !isFocused) return;
+    canvasStore.setState({ addedImage: null });
+    if (addedImage.isCovered) {
+      updateSettings(REVEAL_TOOL_SETTINGS);
+    } else {
+      updateSettings({ tool: 'select' });
+      toolStore.setState({ selectedIds: [image.id] });
+    }
+    const bounds = getFrameBounds(image.frame);
+    const handleMargin = image.isLocked ? 0 : bounds.width * HANDLE_MARGIN_RATIO;
     camera.fitArea(inflateRectangle(bounds, handleMargin));
   });
 
-  useEffect(() => focusAddedImage(), [addedImage, isFocused]);
+  useEffect(() => focusAddedImage(), [image, isFocused]);
 }

@@ -1,9 +1,13 @@
 import {
   createScene,
   findSelectedScene,
+  formatMapName,
+  hasDefaultName,
   importMapFile,
+  isEmptyScene,
   listScenes,
   placeImage,
+  renameScene,
   type ImportedMap,
 } from '@tableside/core/canvas';
 import { importImage, type ImportStepListener } from '@tableside/core/images';
@@ -25,6 +29,8 @@ interface MapImport {
 
 interface MapSource {
   name: string;
+  /** Replaces the default name of an empty scene. */
+  sceneName?: string;
   importMap(onStep: ImportStepListener): Promise<ImportedMap>;
 }
 
@@ -43,17 +49,23 @@ export function useMapImport(): MapImport {
   const showToast = useToast();
   const handleError = useErrorHandler();
 
-  async function placeMap(map: ImportedMap, { sceneId, isCovered }: MapBatch): Promise<void> {
+  async function placeMap(
+    map: ImportedMap,
+    { sceneName }: MapSource,
+    { sceneId, isCovered }: MapBatch,
+  ): Promise<void> {
     const scenes = await listScenes(reader, campaignId);
     const scene =
       scenes.find(({ id }) => id === sceneId) ??
       findSelectedScene(scenes) ??
       (await runCommand(createScene, { campaignId }));
     const editor = await openSceneEditor(scene.id);
+    const needsName = hasDefaultName(scene) && isEmptyScene(editor.getElements());
     const placement = { isSceneLive: scene.live, isCovered, random: services.random };
     // The image appears before it is saved, and a later focus would replace the GM's next tool.
-    canvasStore.setState({ addedImagePath: map.imagePath });
+    canvasStore.setState({ addedImage: { imagePath: map.imagePath, isCovered } });
     await editor.applyEdit((elements) => placeImage(elements, map, placement));
+    if (needsName && sceneName) await runCommand(renameScene, { id: scene.id, name: sceneName });
 
     if (map.width < map.originalSize.width) {
       showToast({
@@ -72,7 +84,7 @@ export function useMapImport(): MapImport {
       showStep('decoding');
       await source
         .importMap(showStep)
-        .then((map) => placeMap(map, batch))
+        .then((map) => placeMap(map, source, batch))
         .catch(handleError);
     }
     canvasStore.setState({ importStatus: null });
@@ -99,6 +111,7 @@ export function useMapImport(): MapImport {
       enqueueBatch(
         files.map((file) => ({
           name: file.name,
+          sceneName: formatMapName(file.name),
           importMap: (onStep) => importMapFile(services, file, onStep),
         })),
         isCovered,

@@ -1,16 +1,14 @@
-import { createFogMask, isPointRevealed, type SceneEditor } from '@tableside/core/canvas';
-import { formatCombatantName, getHealthBand } from '@tableside/core/combat';
 import {
-  areOverlapping,
-  getFrameBounds,
-  type MapTokenView,
-  type Rectangle,
-} from '@tableside/core/drawing';
+  createFogMask,
+  createMapTokenViews,
+  isPointRevealed,
+  type SceneEditor,
+} from '@tableside/core/canvas';
+import { areOverlapping, getFrameBounds, type Rectangle } from '@tableside/core/drawing';
 import { PointerMark, SceneOverlayItems } from '@tableside/ui/scene';
 import { useMemo, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { useTableState } from '../../displayBar/tableHooks.ts';
-import { useCreatures, useSceneLayer, type EditingProps } from '../sceneHooks.ts';
+import { useMapTokenOwners, useSceneLayer, type EditingProps } from '../sceneHooks.ts';
 import { useDraftVersions } from './draftHooks.ts';
 
 function EditorPointer({ editor, view }: { editor: SceneEditor; view: Rectangle }): ReactNode {
@@ -28,21 +26,12 @@ export function EditorOverlay({
   const texts = useDraftVersions(toolStore, useSceneLayer(editor, 'texts'));
   const tokenElements = useDraftVersions(toolStore, useSceneLayer(editor, 'mapTokens'));
   const fog = useSceneLayer(editor, 'fog');
-  const creatures = useCreatures();
-  const activeId = useTableState(({ combat }) => combat.activeCombatantId);
+  const owners = useMapTokenOwners();
   const mask = useMemo(() => createFogMask(fog, view), [fog, view]);
 
-  const mapTokens = tokenElements.flatMap(({ combatantId, frame }): MapTokenView[] => {
-    const combatant = creatures.find(({ id }) => id === combatantId);
-    if (!combatant) return [];
-    const { id, number, art } = combatant;
-    const name = formatCombatantName(combatant);
-    const isDown = getHealthBand(combatant) === 'down';
-    return [{ id, frame, name, number, art, isActive: id === activeId, isDown }];
-  });
-
+  const mapTokens = createMapTokenViews(tokenElements, owners);
   const concealedItems = [
-    ...creatures.filter(({ revealed }) => !revealed),
+    ...owners.filter(({ isRevealed }) => !isRevealed).map(({ appearance }) => appearance),
     ...mapTokens.filter(({ frame }) => !isPointRevealed(mask, frame.center)),
     ...texts.filter(({ frame }) => {
       const bounds = getFrameBounds(frame);

@@ -39,10 +39,11 @@ export function CanvasToolbar({ toolContext, onAddImage }: CanvasToolbarProps): 
   const [renderedToolId, setRenderedToolId] = useState(settings.tool);
   const activeGroup = findToolGroup(settings.tool);
 
-  // Other controls select tools too, and the style panel would hide the new tool's prompt.
+  // Other controls select tools too. A fog tool must show its mode, and any tool its prompt.
   if (renderedToolId !== settings.tool) {
     setRenderedToolId(settings.tool);
-    if (openPanel === 'style') setOpenPanel(null);
+    if (activeGroup === TOOL_GROUPS.fog) setOpenPanel('tool');
+    else if (openPanel === 'style') setOpenPanel(null);
   }
 
   function togglePanel(panel: 'tool' | 'style'): void {
