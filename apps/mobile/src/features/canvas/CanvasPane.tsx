@@ -14,6 +14,7 @@ import { useActiveCampaign, useCommand, useTopicQuery, useUnlockGuard } from '..
 import { useCanvasState } from './canvasStore.ts';
 import { AddImageSheet } from './images/AddImageSheet.tsx';
 import { ImportProgress } from './images/ImportProgress.tsx';
+import type { MapDestination } from './images/useMapImport.ts';
 import { SceneListSheet } from './scenes/SceneListSheet.tsx';
 import { SceneWorkspace } from './SceneWorkspace.tsx';
 
@@ -26,11 +27,12 @@ export function CanvasPane(): ReactNode {
   const guardUnlock = useUnlockGuard();
   const isImporting = useCanvasState((state) => state.importStatus !== null);
   const [size, handleLayout] = useMeasuredSize();
-  const [openSheet, setOpenSheet] = useState<'scenes' | 'image' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'scenes' | MapDestination | null>(null);
   if (scenes === undefined) return <LoadingState />;
 
   const scene = findSelectedScene(scenes);
-  const openImageSheet = (): void => guardUnlock(() => setOpenSheet('image'));
+  const openImageSheet = (destination: MapDestination): void =>
+    guardUnlock(() => setOpenSheet(destination));
   const closeSheet = (): void => setOpenSheet(null);
 
   return (
@@ -41,7 +43,7 @@ export function CanvasPane(): ReactNode {
           scene={scene}
           size={size}
           onOpenScenes={() => setOpenSheet('scenes')}
-          onAddImage={openImageSheet}
+          onAddImage={() => openImageSheet('selectedScene')}
         />
       )}
       {!scene && !isImporting && (
@@ -56,12 +58,20 @@ export function CanvasPane(): ReactNode {
             icon={Plus}
             onPress={() => runCreateScene({ campaignId })}
           />
-          <Button label="Add a map" icon={ImageIcon} onPress={openImageSheet} />
+          <Button label="Add a map" icon={ImageIcon} onPress={() => openImageSheet('newScene')} />
         </EmptyState>
       )}
       <ImportProgress />
-      {openSheet === 'scenes' && <SceneListSheet scenes={scenes} onClose={closeSheet} />}
-      {openSheet === 'image' && <AddImageSheet onClose={closeSheet} />}
+      {openSheet === 'scenes' && (
+        <SceneListSheet
+          scenes={scenes}
+          onAddMap={() => openImageSheet('newScene')}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet !== null && openSheet !== 'scenes' && (
+        <AddImageSheet destination={openSheet} onClose={closeSheet} />
+      )}
     </View>
   );
 }

@@ -11,7 +11,7 @@ import { useServices } from '../../hooks/index.ts';
 import { useTableState } from '../displayBar/tableHooks.ts';
 import { useToolSettings } from './canvasStore.ts';
 import { EmptySceneHint } from './controls/EmptySceneHint.tsx';
-import { SideControls } from './controls/SideControls.tsx';
+import { PlayControls } from './controls/PlayControls.tsx';
 import { TopControls } from './controls/TopControls.tsx';
 import { useAddedImageFocus } from './images/useAddedImageFocus.ts';
 import { useMapTokenOwnerIds, useSceneEditor } from './sceneHooks.ts';
@@ -19,10 +19,13 @@ import { DrawingSurface } from './surface/DrawingSurface.tsx';
 import { useCamera } from './surface/useCamera.ts';
 import { CanvasToolbar } from './toolbar/CanvasToolbar.tsx';
 import { useContrastingPenColor } from './toolbar/useContrastingPenColor.ts';
+import { useInitialTool } from './toolbar/useInitialTool.ts';
 import { useToolReset } from './toolbar/useToolReset.ts';
 
 /** Larger floating controls would cover the scene. */
 const MAX_FONT_SCALE = 1.3;
+/** In such a pane the option bars would overlap a column of controls, and the top row has room. */
+const SHORT_PANE = { maxHeight: 400, minWidth: 520 };
 
 interface SceneWorkspaceProps {
   scene: Scene;
@@ -45,10 +48,12 @@ function LoadedWorkspace({
   const combatantIds = useMapTokenOwnerIds();
   // The host's state changes before the query for `scene` has refetched.
   const isSceneLive = useTableState(({ liveScene }) => liveScene?.id === scene.id);
+  useInitialTool(editor);
   useToolReset(toolStore);
   useContrastingPenColor(editor);
   useAddedImageFocus({ editor, toolStore }, camera);
 
+  const isShortPane = size.height <= SHORT_PANE.maxHeight && size.width >= SHORT_PANE.minWidth;
   const { scale } = camera.transform;
   const toolContext: ToolContext = {
     editor,
@@ -65,9 +70,11 @@ function LoadedWorkspace({
     <MaxFontScaleContext value={MAX_FONT_SCALE}>
       <DrawingSurface toolContext={toolContext} camera={camera} />
       <EmptySceneHint editor={editor} toolStore={toolStore} />
-      <TopControls scene={scene} toolContext={toolContext} onOpenScenes={onOpenScenes} />
+      <TopControls scene={scene} toolContext={toolContext} onOpenScenes={onOpenScenes}>
+        {isShortPane && <PlayControls editor={editor} camera={camera} direction="row" />}
+      </TopControls>
       <CanvasToolbar toolContext={toolContext} onAddImage={onAddImage} />
-      <SideControls editor={editor} camera={camera} />
+      {!isShortPane && <PlayControls editor={editor} camera={camera} direction="column" />}
     </MaxFontScaleContext>
   );
 }

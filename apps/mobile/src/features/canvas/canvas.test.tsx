@@ -195,6 +195,16 @@ test('drawing on a second scene leaves the live one on the display', async () =>
   expect(getElements(display)).toMatchObject([{ id: 'wall' }]);
 });
 
+test('a new scene opens with the pen selected', async () => {
+  await renderLiveCanvas();
+  await pressControl('Eraser');
+  await pressControl('Scenes: Test Scene');
+
+  await pressControl('New scene');
+
+  expect(await screen.findByRole('button', { name: 'Pen', selected: true })).toBeOnTheScreen();
+});
+
 test('deleting the live scene removes it from the display', async () => {
   const display = await renderLiveCanvas();
   await pressControl('Scenes: Test Scene');

@@ -17,7 +17,7 @@ const useStyles = createStyleHook(({ colors, borderRadius }) => ({
     pointerEvents: 'box-none',
   },
   buttons: { pointerEvents: 'box-none' },
-  // Leaves room for the side controls.
+  // Leaves room for the column of play controls.
   banner: { alignItems: 'flex-start', marginRight: MIN_TOUCH_SIZE + 8, pointerEvents: 'box-none' },
   sceneButton: {
     flexShrink: 1,
@@ -36,9 +36,16 @@ interface TopControlsProps {
   scene: Scene;
   toolContext: ToolContext;
   onOpenScenes: () => void;
+  /** More controls for the row. */
+  children: ReactNode;
 }
 
-export function TopControls({ scene, toolContext, onOpenScenes }: TopControlsProps): ReactNode {
+export function TopControls({
+  scene,
+  toolContext,
+  onOpenScenes,
+  children,
+}: TopControlsProps): ReactNode {
   const { editor, isSceneLive } = toolContext;
   const styles = useStyles();
   const saveLiveScene = useCommand(setLiveScene);
@@ -56,6 +63,7 @@ export function TopControls({ scene, toolContext, onOpenScenes }: TopControlsPro
             {scene.name}
           </Text>
         </Touchable>
+        {children}
         <HistoryButtons toolContext={toolContext} />
         <Button
           isCompact

@@ -7,9 +7,14 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useState, type ReactNode } from 'react';
 import { ImagePickerButtons } from '../../../components/ImagePickerButtons.tsx';
 import { useErrorHandler, useServices } from '../../../hooks/index.ts';
-import { useMapImport } from './useMapImport.ts';
+import { useMapImport, type MapDestination } from './useMapImport.ts';
 
-export function AddImageSheet({ onClose }: { onClose: () => void }): ReactNode {
+interface AddImageSheetProps {
+  destination: MapDestination;
+  onClose: () => void;
+}
+
+export function AddImageSheet({ destination, onClose }: AddImageSheetProps): ReactNode {
   const { documentPicker } = useServices();
   const { addPhoto, addFiles } = useMapImport();
   const handleError = useErrorHandler();
@@ -17,18 +22,21 @@ export function AddImageSheet({ onClose }: { onClose: () => void }): ReactNode {
 
   function handlePhotoPick(uri: string): void {
     onClose();
-    addPhoto(uri, isCovered);
+    addPhoto(uri, { isCovered, destination });
   }
 
   async function chooseFiles(): Promise<void> {
     const files = await documentPicker.pickDocuments({ allowsMultiple: true });
     if (files.length === 0) return;
     onClose();
-    addFiles(files, isCovered);
+    addFiles(files, { isCovered, destination });
   }
 
   return (
-    <Sheet title="Add a map or picture" onClose={onClose}>
+    <Sheet
+      title={destination === 'newScene' ? 'New scene from a map' : 'Add a map or picture'}
+      onClose={onClose}
+    >
       <SwitchRow
         title="Start covered"
         subtitle="Add it under fog, then reveal it room by room"

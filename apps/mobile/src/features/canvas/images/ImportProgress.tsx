@@ -15,7 +15,7 @@ const STEPS: Record<ImageImportStep, { label: string; percent: number }> = {
 
 const styles = StyleSheet.create({
   container: { padding: SCREEN_PADDING, pointerEvents: 'none' },
-  card: { width: 232, padding: 16 },
+  card: { width: 300, padding: 16 },
 });
 
 export function ImportProgress(): ReactNode {
@@ -28,16 +28,16 @@ export function ImportProgress(): ReactNode {
     <View style={[StyleSheet.absoluteFill, commonStyles.center, styles.container]}>
       <FloatingBar role="status" style={styles.card}>
         <Column style={commonStyles.fill}>
-          <Row>
-            <Text variant="control" numberOfLines={3} style={commonStyles.fill}>
-              {importStatus.title}
-            </Text>
-            <ActivityIndicator aria-hidden color={colors.accent} />
-          </Row>
-          <ProgressBar label={label} percent={percent} />
-          <Text variant="caption" color="textMuted">
-            {label}
+          <Text variant="control" numberOfLines={3}>
+            {importStatus.title}
           </Text>
+          <ProgressBar label={label} percent={percent} />
+          <Row>
+            <ActivityIndicator aria-hidden color={colors.accent} />
+            <Text variant="caption" color="textMuted" style={commonStyles.fill}>
+              {label}
+            </Text>
+          </Row>
         </Column>
       </FloatingBar>
     </View>

@@ -1,9 +1,11 @@
 import {
   coverImage,
+  createFogMask,
   REVEAL_TOOL_SETTINGS,
   setImagesShown,
   type SceneEditor,
 } from '@tableside/core/canvas';
+import { getFrameBounds } from '@tableside/core/drawing';
 import { Button, Column, Row } from '@tableside/ui/primitives';
 import type { ReactNode } from 'react';
 import { useServices } from '../../../hooks/index.ts';
@@ -17,6 +19,7 @@ export function PrivateImageBanner({ editor }: { editor: SceneEditor }): ReactNo
   const editScene = useSceneEdit(editor);
   const [, updateSettings] = useToolSettings();
   const privateImages = useSceneLayer(editor, 'images').filter(({ isShown }) => !isShown);
+  const fog = useSceneLayer(editor, 'fog');
   const image = privateImages.at(-1);
   if (!image) return null;
 
@@ -28,6 +31,7 @@ export function PrivateImageBanner({ editor }: { editor: SceneEditor }): ReactNo
     );
   }
 
+  const isCovered = createFogMask(fog, getFrameBounds(image.frame)).revealedAreas.length === 0;
   const showImage = (): void => editScene((elements) => setImagesShown(elements, [image.id], true));
   const showImageCovered = (): void => {
     editScene((elements) => setImagesShown(coverImage(elements, image, random), [image.id], true));
@@ -39,8 +43,13 @@ export function PrivateImageBanner({ editor }: { editor: SceneEditor }): ReactNo
       <Column gap={2}>
         <BarHint>Only you can see this picture.</BarHint>
         <Row gap={5}>
-          <Button isCompact label="Show" variant="primary" onPress={showImage} />
-          <Button isCompact label="Show under fog" onPress={showImageCovered} />
+          {!isCovered && <Button isCompact label="Show" variant="primary" onPress={showImage} />}
+          <Button
+            isCompact
+            label="Show under fog"
+            variant={isCovered ? 'primary' : 'secondary'}
+            onPress={showImageCovered}
+          />
         </Row>
       </Column>
     </FloatingBar>

@@ -16,7 +16,7 @@ export function SharedImageImporter(): null {
     const files = canvasStore.getState().sharedFiles;
     canvasStore.setState({ sharedFiles: [] });
     openTab('Canvas');
-    guardUnlock(() => addFiles(files, false));
+    guardUnlock(() => addFiles(files, { isCovered: false, destination: 'selectedScene' }));
   });
 
   useEffect(() => {

@@ -108,7 +108,7 @@ test('a photo that is added covered puts the display under fog', async () => {
   await pressControl('Start covered', 'switch');
 
   await pressControl('Choose photo');
-  await pressControl('Show');
+  await pressControl('Show under fog');
 
   const coveredAreas = [{ x: 0, y: 0, width: 1920, height: 1080 }];
   await waitFor(() =>
@@ -215,4 +215,15 @@ test('a map that starts covered selects the tool that reveals it', async () => {
   await pressControl('Choose photo');
 
   expect(await screen.findByRole('radio', { name: 'Reveal', checked: true })).toBeOnTheScreen();
+});
+
+test('Add a map in the scene list creates a scene for it', async () => {
+  await renderLiveScene(createSharingServices(), { initialTab: 'Canvas' });
+  await pressControl('Scenes: Test Scene');
+  await pressControl('Add a map');
+
+  await pressControl('Choose photo');
+
+  expect(await screen.findByRole('button', { name: 'Scenes: Scene 2' })).toBeOnTheScreen();
+  expect(await findSelectedImageControl()).toBeOnTheScreen();
 });

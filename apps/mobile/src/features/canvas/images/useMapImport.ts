@@ -9,6 +9,7 @@ import {
   placeImage,
   renameScene,
   type ImportedMap,
+  type Scene,
 } from '@tableside/core/canvas';
 import { importImage, type ImportStepListener } from '@tableside/core/images';
 import type { ExternalFile } from '@tableside/core/services';
@@ -21,10 +22,18 @@ import {
 } from '../../../hooks/index.ts';
 import { useCanvasStore } from '../canvasStore.ts';
 
-/** Both functions add to the selected scene, or to a new one, and show progress and failures. */
+export type MapDestination = 'selectedScene' | 'newScene';
+
+interface MapImportOptions {
+  isCovered: boolean;
+  /** With "selectedScene", a scene is created only if the campaign has none. */
+  destination: MapDestination;
+}
+
+/** Both functions show progress and failures. */
 interface MapImport {
-  addPhoto(uri: string, isCovered: boolean): void;
-  addFiles(files: readonly ExternalFile[], isCovered: boolean): void;
+  addPhoto(uri: string, options: MapImportOptions): void;
+  addFiles(files: readonly ExternalFile[], options: MapImportOptions): void;
 }
 
 interface MapSource {
@@ -34,9 +43,8 @@ interface MapSource {
   importMap(onStep: ImportStepListener): Promise<ImportedMap>;
 }
 
-interface MapBatch {
+interface MapBatch extends MapImportOptions {
   sources: readonly MapSource[];
-  isCovered: boolean;
   /** The scene that was selected at the request. The GM can open another during a slow import. */
   sceneId: string | undefined;
 }
@@ -49,16 +57,19 @@ export function useMapImport(): MapImport {
   const showToast = useToast();
   const handleError = useErrorHandler();
 
+  async function resolveScene({ destination, sceneId }: MapBatch): Promise<Scene> {
+    const scenes = destination === 'newScene' ? [] : await listScenes(reader, campaignId);
+    const scene = scenes.find(({ id }) => id === sceneId) ?? findSelectedScene(scenes);
+    return scene ?? runCommand(createScene, { campaignId });
+  }
+
   async function placeMap(
     map: ImportedMap,
     { sceneName }: MapSource,
-    { sceneId, isCovered }: MapBatch,
+    batch: MapBatch,
   ): Promise<void> {
-    const scenes = await listScenes(reader, campaignId);
-    const scene =
-      scenes.find(({ id }) => id === sceneId) ??
-      findSelectedScene(scenes) ??
-      (await runCommand(createScene, { campaignId }));
+    const { isCovered } = batch;
+    const scene = await resolveScene(batch);
     const editor = await openSceneEditor(scene.id);
     const needsName = hasDefaultName(scene) && isEmptyScene(editor.getElements());
     const placement = { isSceneLive: scene.live, isCovered, random: services.random };
@@ -91,30 +102,30 @@ export function useMapImport(): MapImport {
   }
 
   /** Batches run in series, so that only one large image is decoded at a time. */
-  function enqueueBatch(sources: readonly MapSource[], isCovered: boolean): void {
+  function enqueueBatch(sources: readonly MapSource[], options: MapImportOptions): void {
     const previousImport = canvasStore.getState().lastImport;
     const lastImport = Promise.all([listScenes(reader, campaignId), previousImport])
       .then(([scenes]) =>
-        importBatch({ sources, isCovered, sceneId: findSelectedScene(scenes)?.id }),
+        importBatch({ ...options, sources, sceneId: findSelectedScene(scenes)?.id }),
       )
       .catch(handleError);
     canvasStore.setState({ lastImport });
   }
 
   return {
-    addPhoto: (uri, isCovered) =>
+    addPhoto: (uri, options) =>
       enqueueBatch(
         [{ name: 'your photo', importMap: (onStep) => importImage(services, uri, 'map', onStep) }],
-        isCovered,
+        options,
       ),
-    addFiles: (files, isCovered) =>
+    addFiles: (files, options) =>
       enqueueBatch(
         files.map((file) => ({
           name: file.name,
           sceneName: formatMapName(file.name),
           importMap: (onStep) => importMapFile(services, file, onStep),
         })),
-        isCovered,
+        options,
       ),
   };
 }

@@ -6,10 +6,12 @@ import {
   commonStyles,
   IconButton,
   ListRow,
+  Row,
   Tag,
   Text,
 } from '@tableside/ui/primitives';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import ImageIcon from 'lucide-react-native/icons/image';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useActiveCampaign, useCommand } from '../../../hooks/index.ts';
@@ -18,10 +20,11 @@ import { SceneThumbnail } from './SceneThumbnail.tsx';
 
 interface SceneListSheetProps {
   scenes: readonly Scene[];
+  onAddMap: () => void;
   onClose: () => void;
 }
 
-export function SceneListSheet({ scenes, onClose }: SceneListSheetProps): ReactNode {
+export function SceneListSheet({ scenes, onAddMap, onClose }: SceneListSheetProps): ReactNode {
   const campaignId = useActiveCampaign().id;
   const runCreateScene = useCommand(createScene);
   const runSelectScene = useCommand(selectScene);
@@ -35,13 +38,21 @@ export function SceneListSheet({ scenes, onClose }: SceneListSheetProps): ReactN
         subtitle="Open any scene to prepare it. Players see only the live one."
         onClose={onClose}
         footer={
-          <Button
-            label="New scene"
-            variant="primary"
-            icon={Plus}
-            style={commonStyles.fill}
-            onPress={() => runCreateScene({ campaignId }, onClose)}
-          />
+          <Row wraps style={commonStyles.fill}>
+            <Button
+              label="Add a map"
+              icon={ImageIcon}
+              style={commonStyles.grow}
+              onPress={onAddMap}
+            />
+            <Button
+              label="New scene"
+              variant="primary"
+              icon={Plus}
+              style={commonStyles.grow}
+              onPress={() => runCreateScene({ campaignId }, onClose)}
+            />
+          </Row>
         }
       >
         <Column gap={6}>

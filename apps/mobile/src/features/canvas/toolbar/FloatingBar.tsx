@@ -84,7 +84,13 @@ export function BarOption({
       {...props}
     >
       <Icon icon={icon} color={foreground} />
-      <Text variant="controlSmall" color={foreground} numberOfLines={1} style={styles.optionLabel}>
+      <Text
+        adjustsFontSizeToFit
+        variant="controlSmall"
+        color={foreground}
+        numberOfLines={1}
+        style={styles.optionLabel}
+      >
         {label}
       </Text>
     </Touchable>

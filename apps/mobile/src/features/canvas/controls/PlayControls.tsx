@@ -1,9 +1,10 @@
 import type { SceneEditor, ToolId } from '@tableside/core/canvas';
-import { Column, IconButton } from '@tableside/ui/primitives';
+import { IconButton } from '@tableside/ui/primitives';
 import { createStyleHook, MIN_TOUCH_SIZE, SCREEN_PADDING } from '@tableside/ui/theme';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import TvMinimal from 'lucide-react-native/icons/tv-minimal';
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useUnlockGuard } from '../../../hooks/index.ts';
 import { useToolSettings } from '../canvasStore.ts';
 import type { Camera } from '../surface/useCamera.ts';
@@ -13,18 +14,20 @@ import { GridSheet } from './GridSheet.tsx';
 import { PlaceTokensButton } from './PlaceTokensButton.tsx';
 
 const useStyles = createStyleHook(({ colors, borderRadius }) => ({
-  container: {
+  container: { borderRadius, backgroundColor: colors.surface },
+  row: { flexDirection: 'row' },
+  column: {
     position: 'absolute',
     top: SCREEN_PADDING + MIN_TOUCH_SIZE + 8,
     right: SCREEN_PADDING,
-    borderRadius,
-    backgroundColor: colors.surface,
   },
 }));
 
-interface SideControlsProps {
+interface PlayControlsProps {
   editor: SceneEditor;
   camera: Camera;
+  /** A column floats at the right edge of the pane. A row is laid out by its parent. */
+  direction: 'row' | 'column';
 }
 
 /** Selects the pointer, and on a second press returns to the previous tool. */
@@ -50,13 +53,14 @@ function PointerButton(): ReactNode {
 }
 
 /** The controls for running a scene at the table. */
-export function SideControls({ editor, camera }: SideControlsProps): ReactNode {
+export function PlayControls({ editor, camera, direction }: PlayControlsProps): ReactNode {
+  const styles = useStyles();
   const guardUnlock = useUnlockGuard();
   const [openSheet, setOpenSheet] = useState<'displayView' | 'grid' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
   return (
-    <Column gap={0} style={useStyles().container}>
+    <View style={[styles.container, styles[direction]]}>
       <IconButton
         label="Display view"
         icon={TvMinimal}
@@ -73,6 +77,6 @@ export function SideControls({ editor, camera }: SideControlsProps): ReactNode {
         <DisplayViewSheet editor={editor} camera={camera} onClose={closeSheet} />
       )}
       {openSheet === 'grid' && <GridSheet editor={editor} onClose={closeSheet} />}
-    </Column>
+    </View>
   );
 }
