@@ -36,6 +36,11 @@ export function getContentBounds(elements: Elements): Rectangle | null {
   ]);
 }
 
+/** Returns the bounds of what is revealed inside `area`, or null if all of it is covered. */
+export function getRevealedBounds(elements: Elements, area: Rectangle): Rectangle | null {
+  return uniteRectangles(createFogMask(getSceneLayers(elements).fog, area).revealedAreas);
+}
+
 /** Returns the smallest display view that contains `area`. */
 export function getEnclosingViewport(area: Rectangle): Rectangle {
   return createViewport(getCenter(area), Math.max(area.width, area.height * DISPLAY_ASPECT_RATIO));
@@ -53,8 +58,7 @@ export function fitDisplayToScene(elements: Elements): Elements {
 
 export function fitDisplayToRevealed(elements: Elements): Elements {
   const bounds = getContentBounds(elements) ?? DEFAULT_VIEWPORT;
-  const { revealedAreas } = createFogMask(getSceneLayers(elements).fog, bounds);
-  const revealedBounds = uniteRectangles(revealedAreas);
+  const revealedBounds = getRevealedBounds(elements, bounds);
   if (revealedBounds === null) return elements;
   return fitDisplayTo(elements, inflateRectangle(revealedBounds, CONTENT_MARGIN));
 }

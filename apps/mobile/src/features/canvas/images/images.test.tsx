@@ -227,3 +227,16 @@ test('Add a map in the scene list creates a scene for it', async () => {
   expect(await screen.findByRole('button', { name: 'Scenes: Scene 2' })).toBeOnTheScreen();
   expect(await findSelectedImageControl()).toBeOnTheScreen();
 });
+
+test('a scene with a map reopens with the select tool', async () => {
+  const services = createSharingServices();
+  await renderApp({ services });
+  services.shareFiles([PHOTO]);
+  await pressControl('Scenes: cave');
+  await pressControl('New scene');
+  await pressControl('Scenes: Scene 2');
+
+  await pressControl('cave');
+
+  expect(await screen.findByRole('button', { name: 'Select', selected: true })).toBeOnTheScreen();
+});

@@ -1,3 +1,5 @@
+import { listCorners } from '@tableside/core/drawing';
+import { createTestScene } from '@tableside/test';
 import { act, waitFor } from '@testing-library/react-native';
 import { PointerType, State } from 'react-native-gesture-handler';
 import {
@@ -171,4 +173,22 @@ test('Show this view moves the display to the GM’s zoom', async () => {
   await waitFor(() =>
     expect(display.getView().scene.properties.viewport.width).toBeCloseTo(356.5, 1),
   );
+});
+
+test('a phone opens a fogged scene on its revealed room', async () => {
+  const vertices = listCorners({ x: 300, y: 400, width: 200, height: 200 });
+  const fog = [
+    { type: 'fog', id: 'all', mode: 'cover', region: { kind: 'all' } },
+    { type: 'fog', id: 'room', mode: 'reveal', region: { kind: 'polygon', vertices } },
+  ];
+  const display = await renderLiveCanvas({
+    async seedData(core, campaign) {
+      const editor = await createTestScene(core, campaign, { live: true });
+      await editor.applyEdit(() => fog);
+    },
+  });
+
+  await dragPointer([{ x: 195, y: 422 }]);
+
+  await waitFor(() => expect(getElements(display)).toMatchObject([{ points: [[400, 540, 0.5]] }]));
 });

@@ -1,6 +1,7 @@
-import { getSceneLayers, type SceneEditor } from '@tableside/core/canvas';
+import { getRevealedBounds, getSceneLayers, type SceneEditor } from '@tableside/core/canvas';
 import {
   centerView,
+  clamp,
   getCenter,
   getFitScale,
   getVisibleRectangle,
@@ -63,7 +64,12 @@ function getInitialTransform(editor: SceneEditor, size: Size): ViewTransform {
     getFitScale(viewport, size) * FIT_RATIO,
     (size.height * INITIAL_HEIGHT_RATIO) / viewport.height,
   );
-  return centerView(getCenter(viewport), scale, size);
+
+  // A pane that crops the sides starts on what players can see.
+  const { x, y } = getCenter(viewport);
+  const revealedCenter = getCenter(getRevealedBounds(editor.getElements(), viewport) ?? viewport);
+  const maxOffset = Math.max(0, viewport.width - size.width / scale) / 2;
+  return centerView({ x: clamp(revealedCenter.x, x - maxOffset, x + maxOffset), y }, scale, size);
 }
 
 export function useCamera(editor: SceneEditor, size: Size): Camera {
