@@ -14,7 +14,7 @@ import {
   setRevealed,
 } from '../combat/index.ts';
 import { createPlayerView, reattachDevice } from '../sessionHost/index.ts';
-import { linkCharacter, requestInitiative } from './index.ts';
+import { createLinkedCharacter, linkCharacter, requestInitiative } from './index.ts';
 
 const INITIATIVES = { Goblin: 20, Assassin: 15, Cleric: 10, Orc: 5 };
 
@@ -90,6 +90,27 @@ test('the count of turns continues into the next round', async () => {
 
   expect(getCharacter().turnsUntilActive).toBe(2);
 });
+
+test.each([
+  ['a dead character', { refType: 'pc', hp: 0, status: 'dead' }, 1],
+  ['a monster that has fled', { status: 'fled' }, 1],
+  ['a dying character', { refType: 'pc', hp: 0 }, 2],
+])(
+  'with %s in between, turnsUntilActive follows the turns that are taken',
+  async (_description, changes, expected) => {
+    const { combat, characterLinks } = (await openFight()).getState();
+    const combatants = combat.combatants.map((combatant) =>
+      combatant.name === 'Assassin' ? { ...combatant, ...changes, revealed: true } : combatant,
+    );
+
+    const character = createLinkedCharacter(characterLinks[0], {
+      combat: { ...combat, combatants },
+      isBlanked: false,
+    });
+
+    expect(character.turnsUntilActive).toBe(expected);
+  },
+);
 
 test('a linked player sets the initiative of their character', async () => {
   const { player, answerRequest } = await openFight();

@@ -1,4 +1,4 @@
-import { createPlayerCombat, type Combat, type Combatant } from '../combat/index.ts';
+import { createPlayerCombat, isDefeated, type Combat, type Combatant } from '../combat/index.ts';
 import type { LinkedCharacter } from '../playerView/index.ts';
 import type { CharacterLink } from './queries.ts';
 import type { InitiativeRequest } from './tables.ts';
@@ -17,17 +17,11 @@ export function findPendingRequest(
 }
 
 /** Counts only the rows that players see, so a hidden turn never changes the result. */
-export function countTurnsUntilActive(combat: Combat, characterId: string): number | null {
+function countTurnsUntilActive(combat: Combat, characterId: string): number | null {
   const { activeRowId, rows } = createPlayerCombat(combat);
   const ownId = findCharacterCombatant(combat, characterId)?.id;
-  // A character who is down still has a turn, and a monster does not.
-  const characterIds = combat.combatants
-    .filter(({ refType }) => refType === 'pc')
-    .map(({ id }) => id);
-  const turnOrder = rows.filter(
-    ({ id, healthBand }) =>
-      healthBand !== 'down' || id === activeRowId || characterIds.includes(id),
-  );
+  const defeatedIds = combat.combatants.filter(isDefeated).map(({ id }) => id);
+  const turnOrder = rows.filter(({ id }) => id === activeRowId || !defeatedIds.includes(id));
   const activeIndex = turnOrder.findIndex(({ id }) => id === activeRowId);
   const ownIndex = turnOrder.findIndex(({ id }) => id === ownId);
   if (activeIndex === -1 || ownIndex === -1) return null;
