@@ -1,4 +1,5 @@
 import { parseArgs } from 'node:util';
+import { MAX_PORT } from '@tableside/core/pairing';
 import { DEFAULT_RECEIVER_PORT } from '@tableside/core/receiverPairing';
 import envPaths from 'env-paths';
 import { z } from 'zod';
@@ -16,7 +17,7 @@ export const USAGE = `Options:
 const optionsSchema = z.object({
   browser: z.string().min(1).optional(),
   'data-directory': z.string().min(1).default(DEFAULT_DATA_DIRECTORY),
-  port: z.coerce.number().int().min(0).max(65_535).default(DEFAULT_RECEIVER_PORT),
+  port: z.coerce.number().int().min(0).max(MAX_PORT).default(DEFAULT_RECEIVER_PORT),
   'lan-address': z.ipv4().default(ALL_INTERFACES),
   help: z.boolean().default(false),
 });

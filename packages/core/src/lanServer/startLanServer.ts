@@ -1,9 +1,9 @@
+import { MAX_PORT } from '../pairing/index.ts';
 import { PortInUseError, type TcpListener } from '../services/index.ts';
 import { limitConnections } from './connectionLimits.ts';
 import { serveHttp } from './httpConnection.ts';
 import type { LanServerOptions } from './types.ts';
 
-const MAX_PORT = 65_535;
 const MAX_PORT_ATTEMPTS = 100;
 
 /** Rejects with `PortInUseError` if `MAX_PORT_ATTEMPTS` consecutive ports are taken. */

@@ -1,5 +1,6 @@
 export const DEFAULT_PORT = 4747;
-const MAX_PORT = 65535;
+export const MAX_PORT = 65_535;
+const MAX_LABEL_LENGTH = 63;
 
 export interface HostAddress {
   host: string;
@@ -8,10 +9,12 @@ export interface HostAddress {
 
 const ADDRESS_PATTERN = /^(?:https?:\/\/)?([a-z0-9][a-z0-9.-]{0,252})(?::(\d{1,5}))?(?:[/#].*)?$/;
 
-function isMalformedIpAddress(host: string): boolean {
-  if (!/^[\d.]+$/.test(host)) return false;
-  const octets = host.split('.');
-  return octets.length !== 4 || octets.some((octet) => octet === '' || Number(octet) > 255);
+function isValidHost(host: string): boolean {
+  const labels = host.split('.');
+  // On Android, a WebSocket URL with such a label throws a native exception that ends the app.
+  if (labels.some((label) => label === '' || label.length > MAX_LABEL_LENGTH)) return false;
+  const isNumeric = /^[\d.]+$/.test(host);
+  return !isNumeric || (labels.length === 4 && labels.every((octet) => Number(octet) <= 255));
 }
 
 /** Parses a typed address. The scheme and the port are optional. */
@@ -20,7 +23,7 @@ export function parseHostAddress(text: string, defaultPort = DEFAULT_PORT): Host
   const normalizedText = text.replace(/\s/g, '').replaceAll(',', '.').toLowerCase();
   const [, host, portText] = ADDRESS_PATTERN.exec(normalizedText) ?? [];
   const port = Number(portText ?? defaultPort);
-  if (host === undefined || isMalformedIpAddress(host) || port < 1 || port > MAX_PORT) return null;
+  if (host === undefined || !isValidHost(host) || port < 1 || port > MAX_PORT) return null;
   return { host, port };
 }
 

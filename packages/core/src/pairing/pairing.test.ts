@@ -13,7 +13,7 @@ import {
 
 const INVITATION = { v: 1, host: '192.0.2.10', port: 4747, sessionCode: 'K7M2QX', sys: 'dnd5e' };
 
-function selectFrom(addressByInterface, preference = null) {
+function selectInterfaceHost(addressByInterface, preference = null) {
   const addresses = Object.entries(addressByInterface).map(([interfaceName, address]) => ({
     interfaceName,
     address,
@@ -65,12 +65,17 @@ test.each(['192.0.2.10', ' HTTP://192.0.2.10:4747/ ', '192,0,2,10 : 4747'])(
   },
 );
 
-test.each(['', '192.0.2', '192.0.2.300', '192.0.2.10:70000', 'user@host'])(
-  'parseHostAddress rejects "%s"',
-  (text) => {
-    expect(parseHostAddress(text)).toBeNull();
-  },
-);
+test.each([
+  '',
+  '192.0.2',
+  '192.0.2.300',
+  '192.0.2.10:70000',
+  'user@host',
+  'gm..local',
+  `${'a'.repeat(64)}.local`,
+])('parseHostAddress rejects "%s"', (text) => {
+  expect(parseHostAddress(text)).toBeNull();
+});
 
 test('selectHost prefers Ethernet to a virtual switch or a VPN tunnel', () => {
   const interfaces = {
@@ -79,22 +84,22 @@ test('selectHost prefers Ethernet to a virtual switch or a VPN tunnel', () => {
     Ethernet: '192.168.1.20',
   };
 
-  expect(selectFrom(interfaces)).toBe('192.168.1.20');
+  expect(selectInterfaceHost(interfaces)).toBe('192.168.1.20');
 });
 
 test.each([
   ['an iPhone', { pdp_ip0: '100.64.0.9', bridge100: '172.20.10.1' }, '172.20.10.1'],
   ['an Android phone', { rmnet_data0: '100.64.0.9', swlan0: '192.168.43.1' }, '192.168.43.1'],
 ])('selectHost returns the hotspot address of %s', (_device, interfaces, expected) => {
-  expect(selectFrom(interfaces)).toBe(expected);
+  expect(selectInterfaceHost(interfaces)).toBe(expected);
 });
 
 test('selectHost returns null with only mobile data', () => {
-  expect(selectFrom({ pdp_ip0: '100.64.0.9', ipsec0: '192.0.0.6' })).toBeNull();
+  expect(selectInterfaceHost({ pdp_ip0: '100.64.0.9', ipsec0: '192.0.0.6' })).toBeNull();
 });
 
 test('selectHost ignores a picked address that is no longer assigned', () => {
-  expect(selectFrom({ en0: '192.168.1.21' }, { host: '192.168.1.20', isTyped: false })).toBe(
-    '192.168.1.21',
-  );
+  expect(
+    selectInterfaceHost({ en0: '192.168.1.21' }, { host: '192.168.1.20', isTyped: false }),
+  ).toBe('192.168.1.21');
 });

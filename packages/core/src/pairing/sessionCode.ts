@@ -7,10 +7,8 @@ export const SESSION_CODE_LENGTH = 6;
 const SESSION_CODE_ALPHABET = '23456789ACDEFGHJKMNPQRTVWXY';
 
 export function createSessionCode(random: RandomSource): string {
-  const characters = SESSION_CODE_ALPHABET.split('');
-  return Array.from({ length: SESSION_CODE_LENGTH }, () => pickRandomItem(random, characters)).join(
-    '',
-  );
+  const pickCharacter = (): string => pickRandomItem(random, SESSION_CODE_ALPHABET.split(''));
+  return Array.from({ length: SESSION_CODE_LENGTH }, pickCharacter).join('');
 }
 
 /** Returns the code without case, spaces or hyphens, or null if `text` does not have its form. */
