@@ -1,6 +1,17 @@
 import type { Page } from '@playwright/test';
+import type { AlertContent } from '@tableside/core/alerts';
+import { formatHostAddress, type HostAddress } from '@tableside/core/pairing';
 import sharp from 'sharp';
 import { fillField, pressControl } from './actions.ts';
+
+export const LONGEST_NAME = 'The player in the armchair by the window, beside the teapots';
+
+export const LONGEST_ALERT: AlertContent = {
+  level: 'danger',
+  speaker: 'The drowned herald of the queen beneath the black salt marsh',
+  text: 'The floor tilts, the bell tolls thirteen times, and black water pours in through every window. Drop whatever you carry, take hold of the nearest rope, and tell me at once what you do to save yourself.',
+  dismissSeconds: 0,
+};
 
 const MAP_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="2400" height="1600" viewBox="0 0 120 80">
   <rect width="120" height="80" fill="#2f5d6b"/>
@@ -27,4 +38,15 @@ export async function attachPicture(page: Page): Promise<void> {
 export async function sendMessage(page: Page, text: string): Promise<void> {
   await fillField(page, 'Message', text);
   await pressControl(page, 'Send');
+}
+
+export async function submitTypedAddress(
+  page: Page,
+  address: HostAddress,
+  code: string,
+): Promise<void> {
+  await pressControl(page, 'Type the address');
+  await fillField(page, 'Address', formatHostAddress(address));
+  await fillField(page, 'Code', code);
+  await pressControl(page, 'Continue');
 }

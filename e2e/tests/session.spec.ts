@@ -1,5 +1,4 @@
 import { showHandout } from '@tableside/core/handouts';
-import { formatHostAddress } from '@tableside/core/pairing';
 import { createSampleCampaign } from '@tableside/dev/sampleCampaign';
 import { createActiveCampaign, LOOPBACK_HOST, startFaultProxy } from '@tableside/test';
 import { startTestReceiver } from '../../apps/receiver/src/testing/testReceiver.ts';
@@ -13,7 +12,12 @@ import {
   test,
   VIEWPORTS,
 } from '../support/index.ts';
-import { attachPicture, choosePicture, sendMessage } from '../support/session.ts';
+import {
+  attachPicture,
+  choosePicture,
+  sendMessage,
+  submitTypedAddress,
+} from '../support/session.ts';
 
 const MARKUP = '<img src=x onerror=alert(1)><b>hi</b>';
 
@@ -30,12 +34,16 @@ async function waitForInvitation(gm) {
   await gm.getByText('Scan to join').waitFor();
 }
 
-async function pushWarning(gm, text, timerLabel) {
+async function composeWarning(gm, text, timerLabel) {
   await pressControl(gm, 'Alerts', 'tab');
   await pressControl(gm, 'New alert');
   await fillField(gm, 'Text', text);
   await pressControl(gm, 'Warning', 'radio');
   await pressControl(gm, timerLabel, 'radio');
+}
+
+async function pushWarning(gm, text) {
+  await composeWarning(gm, text, 'Until dismissed');
   await pressControl(gm, 'Push');
 }
 
@@ -43,13 +51,6 @@ async function startOneMinuteBreak(gm) {
   await pressControl(gm, 'Take a break');
   await pressControl(gm, '1 min', 'radio');
   await pressControl(gm, 'Start break');
-}
-
-async function submitTypedAddress(page, address, code) {
-  await pressControl(page, 'Type the address');
-  await fillField(page, 'Address', formatHostAddress(address));
-  await fillField(page, 'Code', code);
-  await pressControl(page, 'Continue');
 }
 
 test('acceptance 7: only the GM sees the banner of an X-card from Player Mode', async ({
@@ -75,9 +76,10 @@ test('acceptance 8: the player who did not answer a 60 s break is listed at 60 s
   startTable,
 }) => {
   const { gm, joinPlayer } = await openSessionTab(startTable);
+  // The installed clock cannot cancel a heartbeat timer that was started before it.
+  await gm.clock.install();
   const player = await joinPlayer('Player one');
   await joinPlayer('Player two');
-  await gm.clock.install();
   await startOneMinuteBreak(gm);
   await pressControl(player, 'Ready', 'radio');
   await gm.getByText('1 of 2 ready').waitFor();
@@ -92,10 +94,16 @@ test('acceptance 9: a warning with a 5 s timer is on the display until it runs o
 }) => {
   const { gm, joinDisplay } = await openSessionTab(startTable);
   const display = await joinDisplay();
+  await composeWarning(gm, 'Turn back.', '5 s');
 
-  await pushWarning(gm, 'Turn back.', '5 s');
+  // The page itself watches for the alert, which a slow test process could otherwise miss.
+  await Promise.all([
+    display.waitForFunction(
+      () => document.querySelector('[role=alert]')?.textContent === 'Turn back.',
+    ),
+    pressControl(gm, 'Push'),
+  ]);
 
-  await expect(display.getByRole('alert')).toHaveText('Turn back.');
   await expect(display.getByRole('alert')).toBeHidden();
 });
 
@@ -146,7 +154,7 @@ test('markup in a name, message, alert or handout title shows as text', async ({
   const player = await joinPlayer(MARKUP);
   await expect(player.getByRole('heading', { name: MARKUP })).toBeVisible();
 
-  await pushWarning(gm, MARKUP, 'Until dismissed');
+  await pushWarning(gm, MARKUP);
   await expect(player.getByRole('alert')).toHaveText(MARKUP);
 
   await pressControl(player, 'Message the GM');
@@ -191,7 +199,7 @@ test('a whole evening makes no request to another host', async ({ startTable }) 
   await pressControl(gm, 'Combat', 'tab');
   await pressControl(gm, /^Next: /);
   for (const tabName of ['Toolkit', 'Campaign', 'Session']) await pressControl(gm, tabName, 'tab');
-  await pushWarning(gm, 'Turn back.', '5 s');
+  await pushWarning(gm, 'Turn back.');
   await pressControl(player, 'Message the GM');
   await attachPicture(player);
   await sendMessage(player, 'My map');

@@ -4,6 +4,7 @@ import {
   type Invitation,
 } from '@tableside/core/pairing';
 import type { PairingResult } from '@tableside/core/receiverPairing';
+import type { Clock } from '@tableside/core/services';
 import { createSessionClient, type Pairing } from '@tableside/core/sessionClient';
 import { z } from 'zod';
 import type { ReceiverServices } from './services.ts';
@@ -17,19 +18,20 @@ export function getTableUrl({ address, deviceToken }: Pairing): string {
   return `http://${formatHostAddress(address)}/#deviceToken=${encodeURIComponent(deviceToken)}`;
 }
 
-export async function fetchPairingStatus({
-  address,
-  deviceToken,
-}: Pairing): Promise<'paired' | 'notPaired' | 'unreachable'> {
+export async function fetchPairingStatus(
+  clock: Clock,
+  { address, deviceToken }: Pairing,
+): Promise<'paired' | 'notPaired' | 'unreachable'> {
   const url = `http://${formatHostAddress(address)}/status?deviceToken=${encodeURIComponent(deviceToken)}`;
+  const controller = new AbortController();
+  const cancelTimeout = clock.setTimer(() => controller.abort(), STATUS_TIMEOUT_MS);
   try {
-    const response = await fetch(url, {
-      redirect: 'error',
-      signal: AbortSignal.timeout(STATUS_TIMEOUT_MS),
-    });
+    const response = await fetch(url, { redirect: 'error', signal: controller.signal });
     return statusSchema.parse(await response.json()).isPaired ? 'paired' : 'notPaired';
   } catch {
     return 'unreachable';
+  } finally {
+    cancelTimeout();
   }
 }
 

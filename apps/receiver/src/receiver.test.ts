@@ -1,5 +1,5 @@
 import { pairReceiver } from '@tableside/core/receiverPairing';
-import { systemClock, webSocketClient } from '@tableside/core/services';
+import { webSocketClient } from '@tableside/core/services';
 import { endTableSession } from '@tableside/core/sessionHost';
 import { openTestCore, startFaultProxy, startTestHost } from '@tableside/test';
 import { expect, test } from 'vitest';
@@ -20,7 +20,7 @@ async function startTableAndReceiver() {
     port = proxy.port,
   } = {}) {
     return pairReceiver(
-      { socketClient: webSocketClient, clock: systemClock },
+      { socketClient: webSocketClient, clock: core.services.clock },
       { ...receiverInvitation, receiverCode },
       { v: 1, host: address.host, port, sessionCode, sys: 'dnd5e' },
     );

@@ -72,7 +72,7 @@ export async function startReceiver(port: number, services: ReceiverServices): P
       ...pairing,
       address: { host: invitation.host, port: invitation.port },
     };
-    const isKnown = movedPairing && (await fetchPairingStatus(movedPairing)) === 'paired';
+    const isKnown = movedPairing && (await fetchPairingStatus(clock, movedPairing)) === 'paired';
     const result = isKnown ? movedPairing : await joinTable(services, invitation);
     if (typeof result === 'string') return result;
     await setPairing(result);
@@ -82,7 +82,7 @@ export async function startReceiver(port: number, services: ReceiverServices): P
   /** Resolves to true if the remembered host has confirmed the pairing. */
   async function checkHost(): Promise<boolean> {
     const checkedPairing = pairing;
-    const status = checkedPairing && (await fetchPairingStatus(checkedPairing));
+    const status = checkedPairing && (await fetchPairingStatus(clock, checkedPairing));
     if (isClosed) return false;
     hostCheckTimer.start(HOST_CHECK_INTERVAL_MS);
     if (pairing === null || pairing !== checkedPairing) return false;

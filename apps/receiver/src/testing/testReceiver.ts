@@ -1,7 +1,8 @@
 import path from 'node:path';
+import { createSeededRandom } from '@tableside/core/random';
 import type { ReceiverInvitation } from '@tableside/core/receiverPairing';
 import { webSocketClient } from '@tableside/core/services';
-import { createNodeSecureStore, createNodeTcpServer, nodeRandom } from '@tableside/node';
+import { createNodeSecureStore, createNodeTcpServer } from '@tableside/node';
 import {
   addCleanup,
   createManualClock,
@@ -10,6 +11,9 @@ import {
   type ManualClock,
 } from '@tableside/test';
 import { startReceiver, type Receiver } from '../receiver.ts';
+
+// It differs from the seed of a test host, so that the two have different codes.
+const RANDOM_SEED = 2;
 
 export interface TestReceiver extends Receiver {
   readonly clock: ManualClock;
@@ -35,7 +39,7 @@ export async function startTestReceiver(
     },
     socketClient: webSocketClient,
     clock,
-    random: nodeRandom,
+    random: createSeededRandom(RANDOM_SEED),
     errorReporter: { report: console.error },
   });
   addCleanup(receiver.close);

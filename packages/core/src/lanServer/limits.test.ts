@@ -88,7 +88,7 @@ test('the server listens on the next free port', async () => {
   expect(port).toBe(4749);
 });
 
-test('the server gives up after 100 taken ports', async () => {
+test('startLanServer rejects after 100 ports that are in use', async () => {
   await expect(startServer({ isPortTaken: () => true })).rejects.toThrow('port 4846 is in use');
 });
 
@@ -122,7 +122,7 @@ test('more than 16 KiB of pipelined requests disconnects the client', async () =
   expect(client.state).toBe('destroyed');
 });
 
-test('a request that trickles for 10 s gets status 408', async () => {
+test('a request that is incomplete after 10 s gets status 408', async () => {
   const { connect, clock } = await startServer();
   const client = connect();
 

@@ -2,10 +2,10 @@ import { once } from 'node:events';
 import { Agent, request } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { createNodeTcpServer } from '@tableside/node';
+import { createManualClock } from '@tableside/test';
 import { strToU8 } from 'fflate';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { WebSocket } from 'ws';
-import { systemClock } from '../services/index.ts';
 import { startLanServer } from './index.ts';
 
 function throwError() {
@@ -19,7 +19,7 @@ async function startServer({ onMessage = (socket, data) => socket.send(data), ..
   const agent = new Agent({ keepAlive: true });
   const { port, close } = await startLanServer({
     tcpServer: createNodeTcpServer('127.0.0.1'),
-    clock: systemClock,
+    clock: createManualClock(),
     errorReporter: { report: (error) => errorMessages.push(error.message) },
     preferredPort: 0,
     maxMessageBytes: 100_000,

@@ -102,10 +102,10 @@ test('a player with the same name receives nothing of the thread', async () => {
   const { sendText, joinPlayer } = await openThread();
   await sendText('You are the traitor.');
 
-  const namesake = await joinPlayer('Player one');
-  await expect.poll(() => namesake.receivedData.join()).toContain('synced');
+  const otherPlayer = await joinPlayer('Player one');
+  await expect.poll(() => otherPlayer.receivedData.join()).toContain('synced');
 
-  expect(namesake.receivedData.join()).not.toContain('traitor');
+  expect(otherPlayer.receivedData.join()).not.toContain('traitor');
 });
 
 test('a message is retried after the disk was full', async () => {

@@ -114,7 +114,7 @@ test('the second of two players with one name is numbered', async () => {
   expect(devices.map((device) => formatDeviceName(device, devices))).toEqual(['Sam', 'Sam (2)']);
 });
 
-test('a namesake who was connected at the same time is not suggested for reattachment', () => {
+test('a device that was seen after the new one joined is not suggested for reattachment', () => {
   const device = { kind: 'player', displayName: 'Sam', pairedAt: 10 };
 
   expect(findSuggestedCandidate(device, [{ displayName: 'Sam', lastSeenAt: 11 }])).toBeUndefined();

@@ -103,13 +103,14 @@ test('an error in the view of one device does not keep Blank from another', asyn
   await expect.poll(() => display.getView().isBlanked).toBe(true);
 });
 
-test('a silent device is still connected just before 15 s', async () => {
+test('a silent device is still served just before 15 s', async () => {
   const { core, table } = await openTable();
-  await joinTestClient(table);
+  const display = await joinTestClient(table);
 
   core.services.clock.advance(14_999);
+  await core.host.setBlanked(true);
 
-  expect(core.host.presenceStore.getState().size).toBe(1);
+  await expect.poll(() => display.getView().isBlanked).toBe(true);
 });
 
 test('a silent device is lost at 15 s', async () => {

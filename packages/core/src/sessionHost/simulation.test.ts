@@ -89,15 +89,16 @@ test('500 disconnects among twelve clients deliver everything exactly once, to t
   );
 
   for (const { deviceId, gmTexts, playerTexts, xCardIds, receivedData, getView } of clients) {
+    const device = getState().devices.find(({ id }) => id === deviceId);
+    await vi.waitFor(() => expect(getView()).toEqual(createPlayerView(getState(), device)), 20_000);
+
     const messages = await listThreadMessages(core.reader, deviceId, DISCONNECT_COUNT);
     const listTexts = (sender) =>
       messages.filter((message) => message.sender === sender).map(({ text }) => text);
     const signals = core.host.safetySignalLog.store.getState().toReversed();
     const ownSignals = signals.filter((signal) => signal.deviceId === deviceId);
     const receivedText = receivedData.join();
-    const device = getState().devices.find(({ id }) => id === deviceId);
 
-    await vi.waitFor(() => expect(getView()).toEqual(createPlayerView(getState(), device)), 20_000);
     expect(listTexts('gm')).toEqual(gmTexts);
     expect(listTexts('player')).toEqual(playerTexts);
     expect(ownSignals.map(({ id }) => id)).toEqual(xCardIds);
