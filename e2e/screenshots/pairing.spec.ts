@@ -1,7 +1,11 @@
+import { pushAlert } from '@tableside/core/alerts';
+import { startBreak } from '@tableside/core/breaks';
 import { setLiveScene } from '@tableside/core/canvas';
 import { updateSettings } from '@tableside/core/settings';
 import { createSampleCampaign } from '@tableside/dev/sampleCampaign';
-import { pressControl, VIEWPORTS } from '../support/index.ts';
+import { openTestCore, startTestHost } from '@tableside/test';
+import { fillField, pressControl, VIEWPORTS } from '../support/index.ts';
+import { LONGEST_ALERT, LONGEST_NAME, submitTypedAddress } from '../support/session.ts';
 import { defineScenario, TV_VIEWPORT_NAMES } from './capture.ts';
 
 defineScenario('pairing', async ({ system, viewport, startTable, capturePage }) => {
@@ -18,17 +22,47 @@ defineScenario('pairing', async ({ system, viewport, startTable, capturePage }) 
   await capturePage(player, 'playerMenu');
   await pressControl(player, 'Leave table');
   await capturePage(player, 'browserJoin');
+  await player.goto(new URL(player.url()).origin);
+  await pressControl(player, 'Continue');
+  await capturePage(player, 'browserCode');
 });
 
 defineScenario('playerMode', async ({ system, startTable, capturePage }) => {
-  const { gm } = await startTable({
+  const hostCore = await openTestCore();
+  await createSampleCampaign(hostCore, system);
+  const { address, sessionCode } = await startTestHost(hostCore);
+  const { gm: player } = await startTable({
     seedData: (core) => core.runCommand(updateSettings, { role: 'player', defaultSystem: system }),
   });
-  await gm.getByText('The camera is off').waitFor();
-  await capturePage(gm, 'cameraRefused');
-  await pressControl(gm, 'Type the address');
-  await pressControl(gm, 'Continue');
-  await capturePage(gm, 'typedAddress');
+  await player.getByText('The camera is off').waitFor();
+  await capturePage(player, 'cameraRefused');
+  await pressControl(player, 'Type the address');
+  await pressControl(player, 'Continue');
+  await capturePage(player, 'typedAddress');
+  await pressControl(player, 'Close');
+  await submitTypedAddress(player, address, sessionCode);
+  await capturePage(player, 'profile');
+  await pressControl(player, /^I’m a player/);
+  await fillField(player, 'Your name', LONGEST_NAME);
+  await capturePage(player, 'name');
+  await pressControl(player, 'Join table');
+
+  await hostCore.runCommand(pushAlert, LONGEST_ALERT);
+  await player.getByText(LONGEST_ALERT.text).waitFor();
+  await capturePage(player, 'longAlert');
+  await hostCore.runCommand(startBreak, 180);
+  await pressControl(player, 'Message the GM');
+  await pressControl(player, 'X-card');
+  await capturePage(player, 'chatNotices');
+  await pressControl(player, 'Back');
+  await hostCore.host.setBlanked(true);
+  await player.getByLabel('Blank display').waitFor();
+  await hostCore.host.stop();
+  await capturePage(player, 'blankOffline');
+  await pressControl(player, 'Menu');
+  await capturePage(player, 'menu');
+  await pressControl(player, 'Scan the code again');
+  await capturePage(player, 'rescan');
 });
 
 defineScenario(

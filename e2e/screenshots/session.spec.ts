@@ -1,11 +1,17 @@
 import { createSampleCampaign } from '@tableside/dev/sampleCampaign';
 import { createActiveCampaign } from '@tableside/test';
+import { renderPairingPage } from '../../apps/receiver/src/pairingPage.ts';
 import { startTestReceiver } from '../../apps/receiver/src/testing/testReceiver.ts';
 import { fillField, pressControl, VIEWPORTS } from '../support/index.ts';
-import { attachPicture, choosePicture, sendMessage } from '../support/session.ts';
+import {
+  attachPicture,
+  choosePicture,
+  LONGEST_ALERT,
+  LONGEST_NAME,
+  sendMessage,
+  submitTypedAddress,
+} from '../support/session.ts';
 import { defineScenario, TV_VIEWPORT_NAMES } from './capture.ts';
-
-const LONG_NAME = 'The player in the armchair by the window, beside the teapots';
 
 async function openSampleSession({ system, startTable }, options = {}) {
   const table = await startTable({
@@ -34,6 +40,10 @@ defineScenario('sessionEmpty', async ({ system, startTable, capturePage }) => {
   }
   await pressControl(gm, 'Pair a receiver');
   await capturePage(gm, 'receiver');
+  const { address } = await (await startTestReceiver()).readInvitation();
+  await submitTypedAddress(gm, address, '000000');
+  await gm.getByText('That is not the code on the TV').waitFor();
+  await capturePage(gm, 'receiverRefused');
   await pressControl(gm, 'Close');
 
   await (await joinPlayer('Player one')).close();
@@ -45,6 +55,10 @@ defineScenario('sessionEmpty', async ({ system, startTable, capturePage }) => {
   await capturePage(gm, 'reattach');
   await pressControl(gm, 'End session');
   await capturePage(gm, 'end');
+  addresses.pop();
+  await pressControl(gm, 'End session');
+  await gm.getByText('Join a local network or hotspot').waitFor();
+  await capturePage(gm, 'noNetwork');
 });
 
 defineScenario('messages', async (context) => {
@@ -141,19 +155,28 @@ defineScenario('session', async (context) => {
 defineScenario('privateHandout', async (context) => {
   const { viewport, capturePage } = context;
   const { gm, joinPlayer } = await openSampleSession(context);
-  const player = await joinPlayer(LONG_NAME, viewport);
+  const player = await joinPlayer(LONGEST_NAME, viewport);
   await capturePage(gm, 'longName');
   await pressControl(gm, 'Campaign', 'tab');
   await pressControl(gm, 'NPCs', 'tab');
   await pressControl(gm, /^(Abbess Ysolde|Captain Marrow)/);
   await capturePage(gm, 'button');
   await pressControl(gm, 'Send to chosen players');
-  await pressControl(gm, LONG_NAME, 'switch');
+  await pressControl(gm, LONGEST_NAME, 'switch');
   await capturePage(gm, 'recipients');
   await pressControl(gm, 'Send to 1 player');
   await capturePage(player, 'playerUnread');
   await pressControl(player, 'Message the GM');
+  await sendMessage(player, LONGEST_ALERT.text);
   await capturePage(player, 'playerThread');
+
+  await pressControl(gm, 'Close');
+  await pressControl(gm, 'Session', 'tab');
+  await pressControl(gm, 'Messages 1', 'tab');
+  await capturePage(gm, 'longThreadRow');
+  for (const name of ['Back', 'Menu', 'Leave table']) await pressControl(player, name);
+  await pressControl(gm, /Left just now/);
+  await capturePage(gm, 'formerThread');
 });
 
 defineScenario(
@@ -173,11 +196,23 @@ defineScenario(
         .click();
       await capturePage(display, level);
     }
+    await pressControl(gm, 'New alert');
+    await fillField(gm, 'Text', LONGEST_ALERT.text);
+    await fillField(gm, 'Speaker', LONGEST_ALERT.speaker);
+    await pressControl(gm, 'Push');
+    await capturePage(display, 'longAlert');
     for (const name of ['Dismiss alert', 'Take a break', 'Start break'])
       await pressControl(gm, name);
     await capturePage(display, 'break');
+    await pressControl(display, 'Display menu');
+    await capturePage(display, 'menu');
     await display.goto((await startTestReceiver()).getShownUrl());
     await capturePage(display, 'receiver');
+    await display.route('**/*', (route) =>
+      route.fulfill({ contentType: 'text/html; charset=utf-8', body: renderPairingPage(null) }),
+    );
+    await display.reload();
+    await capturePage(display, 'receiverOffline');
   },
   TV_VIEWPORT_NAMES,
 );

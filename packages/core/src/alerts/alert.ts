@@ -22,6 +22,7 @@ export type AlertContent = z.infer<typeof alertContentSchema>;
 
 export interface AlertPreset extends AlertContent {
   id: string;
+  createdAt: number;
 }
 
 export interface ActiveAlert extends AlertContent {

@@ -49,3 +49,12 @@ export const deleteAlertPreset = defineCommand({
     await transaction.delete(alertPresetTable).where(eq(alertPresetTable.id, presetId));
   },
 });
+
+/** Undoes `deleteAlertPreset`. The preset keeps its position. */
+export const restoreAlertPreset = defineCommand({
+  topics: ['alerts'],
+  isAllowedWhenLocked: true,
+  async execute({ transaction }, preset: AlertPreset): Promise<void> {
+    await transaction.insert(alertPresetTable).values(preset);
+  },
+});

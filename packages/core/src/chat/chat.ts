@@ -28,9 +28,9 @@ export interface ChatMessage {
   status: MessageStatus;
 }
 
-export function countUnreadMessages(
+export function listUnreadMessages(
   messages: readonly ChatMessage[],
   recipient: MessageSender,
-): number {
-  return messages.filter(({ sender, status }) => sender !== recipient && status !== 'read').length;
+): ChatMessage[] {
+  return messages.filter(({ sender, status }) => sender !== recipient && status !== 'read');
 }

@@ -69,21 +69,47 @@ export const sendPrivateHandout = defineCommand({
   },
 });
 
-/** Removes a handout from the players' lists, from their threads and from the display. */
+export interface RevokedHandout {
+  row: typeof sharedHandoutTable.$inferSelect;
+  messages: (typeof messageTable.$inferSelect)[];
+}
+
+/**
+ * Removes a handout from the players' lists, from their threads and from the display. Returns null
+ * if it has already been removed.
+ */
 export const revokeSharedHandout = defineCommand({
   topics: ['sharedHandouts', 'messages', 'handout'],
   isAllowedWhenLocked: true,
-  async execute(context, handoutId: string): Promise<void> {
+  async execute(context, handoutId: string): Promise<RevokedHandout | null> {
     const { transaction } = context;
+    const messages = await transaction
+      .delete(messageTable)
+      .where(eq(messageTable.handoutId, handoutId))
+      .returning();
     const [row] = await transaction
       .delete(sharedHandoutTable)
       .where(eq(sharedHandoutTable.id, handoutId))
       .returning();
-    if (!row || row.isPrivate) return;
+    if (!row) return null;
 
     const shownHandout = await findShownHandout(transaction, row.campaignId);
-    if (shownHandout && isSameHandout(shownHandout, row.handout)) {
+    if (!row.isPrivate && shownHandout && isSameHandout(shownHandout, row.handout)) {
       await closeHandout.execute(context, row.campaignId);
+    }
+    return { row, messages };
+  },
+});
+
+/** Lets the same players reopen a revoked handout. It does not return to the display. */
+export const restoreSharedHandout = defineCommand({
+  topics: ['sharedHandouts', 'messages'],
+  isAllowedWhenLocked: true,
+  async execute({ transaction }, { row, messages }: RevokedHandout): Promise<void> {
+    await transaction.insert(sharedHandoutTable).values(row);
+    for (const message of messages) {
+      // A newer message may have taken the previous `position`.
+      await transaction.insert(messageTable).values({ ...message, position: undefined });
     }
   },
 });

@@ -1,8 +1,9 @@
 import { openTestTable, recordPlayerMessages } from '@tableside/test';
 import { expect, test } from 'vitest';
 import { closeHandout, showHandout } from '../handouts/index.ts';
+import { sendGmMessage } from '../messages/index.ts';
 import { PREVIEW_RECIPIENT } from '../sessionHost/index.ts';
-import { revokeSharedHandout, sendPrivateHandout } from './index.ts';
+import { restoreSharedHandout, revokeSharedHandout, sendPrivateHandout } from './index.ts';
 
 const LETTER = { kind: 'document', title: 'A letter', html: '<p>Meet me at the well.</p>' };
 
@@ -79,4 +80,18 @@ test('a handout that is taken back disappears from the phone', async () => {
   await core.runCommand(revokeSharedHandout, getState().sharedHandouts[0].id);
 
   await expect.poll(player.getView).toMatchObject({ receivedHandouts: [], messages: [] });
+});
+
+test('a restored handout returns to its recipient after a newer message', async () => {
+  const { core, joinPlayer, getState, sendLetter } = await openTable();
+  const player = await joinPlayer();
+  await sendLetter(player);
+  const revoked = await core.runCommand(revokeSharedHandout, getState().sharedHandouts[0].id);
+  await core.runCommand(sendGmMessage, { deviceId: player.deviceId, text: 'Oops', image: null });
+
+  await core.runCommand(restoreSharedHandout, revoked);
+
+  expect(getState().sharedHandouts).toMatchObject([
+    { handout: LETTER, recipientIds: [player.deviceId] },
+  ]);
 });

@@ -1,6 +1,6 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
-import { eq, isNull } from 'drizzle-orm';
+import { eq, isNull, sql } from 'drizzle-orm';
 import { defineCommand, type ChangeTopic } from '../commands/index.ts';
 import type { Reader } from '../database/index.ts';
 import type { DeviceProfile } from '../pairing/index.ts';
@@ -53,16 +53,15 @@ export function listDevices(reader: Reader): Promise<PairedDevice[]> {
     .select()
     .from(pairedDeviceTable)
     .where(isNull(pairedDeviceTable.removedAt))
-    .orderBy(pairedDeviceTable.kind, pairedDeviceTable.pairedAt);
+    .orderBy(pairedDeviceTable.kind, sql`rowid`);
 }
 
 export const pairDevice = defineCommand({
   topics: ['devices', 'tableSession'],
   isAllowedWhenLocked: true,
   async execute({ transaction, now, random }, profile: DeviceProfile): Promise<DeviceCredentials> {
-    if ((await listDevices(transaction)).length === 0) {
-      await transaction.update(tableSessionTable).set({ pairedAddress: null });
-    }
+    // The app, which knows the address in the QR code, records it in place of null.
+    await transaction.update(tableSessionTable).set({ pairedAddress: null });
 
     const deviceId = createId(random);
     const deviceToken = bytesToHex(random.getBytes(DEVICE_TOKEN_BYTE_COUNT));

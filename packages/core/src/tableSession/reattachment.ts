@@ -6,14 +6,10 @@ export function listReattachCandidates(
   devices: readonly PairedDevice[],
   connectedIds: ReadonlySet<string>,
 ): PairedDevice[] {
-  const earlierDevices = devices.slice(
-    0,
-    Math.max(
-      0,
-      devices.findIndex(({ id }) => id === device.id),
-    ),
+  const deviceIndex = devices.findIndex(({ id }) => id === device.id);
+  return devices.filter(
+    ({ id, kind }, index) => index < deviceIndex && kind === device.kind && !connectedIds.has(id),
   );
-  return earlierDevices.filter(({ id, kind }) => kind === device.kind && !connectedIds.has(id));
 }
 
 /** Returns the only candidate that has the name of `device` and was lost before `device` joined. */

@@ -84,6 +84,7 @@ export function ChatComposer<DraftImage>(props: ChatComposerProps<DraftImage>): 
       {image !== null && (
         <Row>
           <Image
+            accessible
             aria-label="Attached picture"
             source={{ uri: getImageUri(image) }}
             style={styles.thumbnail}

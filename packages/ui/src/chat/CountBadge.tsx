@@ -25,7 +25,11 @@ export function CountBadge({
   const styles = useStyles();
   if (count === 0) return null;
   return (
-    <View aria-label={`${count} unread`} style={[commonStyles.center, styles.badge, style]}>
+    <View
+      accessible
+      aria-label={`${count} unread`}
+      style={[commonStyles.center, styles.badge, style]}
+    >
       <Text variant="controlSmall" color="onAccent" maxFontSizeMultiplier={1} style={styles.count}>
         {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
       </Text>

@@ -46,7 +46,7 @@ const useStyles = createStyleHook(({ colors, borderRadius }) => ({
   handoutPicture: { aspectRatio: 3 / 2, backgroundColor: colors.displayBackground },
   handoutLabel: { paddingHorizontal: 13, paddingTop: 10 },
   handoutButton: { margin: 8, marginTop: 0 },
-  status: { fontSize: 12 },
+  status: { flexShrink: 1, fontSize: 12 },
 }));
 
 export interface MessageActions {

@@ -1,7 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { Fragment, useRef, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Column, commonStyles, IconBadge, Text } from '../primitives/index.ts';
+import { commonStyles, IconBadge, Text } from '../primitives/index.ts';
 import { SCREEN_PADDING } from '../theme/index.ts';
 import { MessageBubble, type MessageActions } from './MessageBubble.tsx';
 import type { ThreadItem } from './threadItem.ts';
@@ -11,7 +11,7 @@ const TIMESTAMP_GAP_MS = 15 * 60_000;
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'flex-end', gap: 8, padding: SCREEN_PADDING },
-  empty: { flex: 1, padding: 24, overflow: 'hidden' },
+  empty: { flexGrow: 1, gap: 8, padding: 16 },
   emptyMessage: { maxWidth: 280 },
 });
 
@@ -26,6 +26,23 @@ function formatTimestamp(
     hour: 'numeric',
     minute: '2-digit',
   });
+}
+
+function EmptyThread({ message }: { message: string }): ReactNode {
+  return (
+    <ScrollView
+      style={commonStyles.fill}
+      contentContainerStyle={[commonStyles.center, styles.empty]}
+    >
+      <IconBadge icon={Lock} size={64} color="accent" />
+      <Text role="heading" variant="heading" isCentered>
+        Just between you two
+      </Text>
+      <Text color="textMuted" isCentered style={styles.emptyMessage}>
+        {message}
+      </Text>
+    </ScrollView>
+  );
 }
 
 interface MessageListProps extends MessageActions {
@@ -55,19 +72,7 @@ export function MessageList({
     shownLastId.current = lastId;
   }
 
-  if (items.length === 0) {
-    return (
-      <Column style={[commonStyles.center, styles.empty]}>
-        <IconBadge icon={Lock} size={64} color="accent" />
-        <Text role="heading" variant="heading" isCentered>
-          Just between you two
-        </Text>
-        <Text color="textMuted" isCentered style={styles.emptyMessage}>
-          {emptyMessage}
-        </Text>
-      </Column>
-    );
-  }
+  if (items.length === 0) return <EmptyThread message={emptyMessage} />;
 
   return (
     <ScrollView

@@ -60,7 +60,7 @@ export function PlayerChat({
 }: PlayerChatProps): ReactNode {
   const { getImageUri } = useArtSources();
   const entries = useStore(client.outboxStore);
-  const [refusingEntries, setRefusingEntries] = useState<typeof entries | null>(null);
+  const canQueue = useStore(draftStore, ({ image }) => canQueueMessage(entries, image !== null));
 
   useEffect(() => {
     client.setThreadOpen(true);
@@ -68,9 +68,7 @@ export function PlayerChat({
   }, [client]);
 
   async function sendDraft({ text, image }: ChatDraft<UploadImage>): Promise<boolean> {
-    const canQueue = canQueueMessage(entries, image !== null);
     if (canQueue) client.sendMessage(text, image);
-    else setRefusingEntries(entries);
     return canQueue;
   }
 
@@ -87,7 +85,7 @@ export function PlayerChat({
         onDiscard={client.discardMessage}
         {...actions}
       />
-      {refusingEntries === entries && (
+      {!canQueue && (
         <View style={styles.notice}>
           <Notice level="warning" message="Wait until your earlier messages have been delivered." />
         </View>

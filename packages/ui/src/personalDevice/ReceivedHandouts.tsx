@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { ZoomArea } from '../chat/index.ts';
 import { HandoutThumbnail, PersonalHandout } from '../handout/index.ts';
 import {
   Column,
@@ -24,12 +25,12 @@ const useStyles = createStyleHook(({ colors, borderRadius }) => ({
     borderRadius: borderRadius / 2,
     backgroundColor: colors.displayBackground,
   },
-  placeholder: { flex: 1, padding: 24 },
+  emptyMessage: { flex: 1, padding: 24 },
 }));
 
-function Placeholder({ message }: { message: string }): ReactNode {
+function EmptyMessage({ message }: { message: string }): ReactNode {
   return (
-    <Column gap={12} style={[commonStyles.center, useStyles().placeholder]}>
+    <Column gap={12} style={[commonStyles.center, useStyles().emptyMessage]}>
       <IconBadge icon={ScrollText} size={64} color="accent" />
       <Text color="textMuted" isCentered>
         {message}
@@ -56,7 +57,7 @@ interface HandoutListProps {
 
 export function HandoutList({ handouts, onOpen }: HandoutListProps): ReactNode {
   const styles = useStyles();
-  if (handouts.length === 0) return <Placeholder message="What the GM hands out is kept here." />;
+  if (handouts.length === 0) return <EmptyMessage message="What the GM hands out is kept here." />;
 
   return (
     <ScrollView style={commonStyles.fill} contentContainerStyle={styles.list}>
@@ -73,7 +74,17 @@ export function HandoutList({ handouts, onOpen }: HandoutListProps): ReactNode {
   );
 }
 
+/** Only an image is zoomed, because a document needs the touches for scrolling. */
+export function ZoomableHandout({ handout }: Pick<ReceivedHandout, 'handout'>): ReactNode {
+  const content = <PersonalHandout handout={handout} />;
+  return handout.kind === 'image' ? (
+    <ZoomArea key={handout.imagePath}>{content}</ZoomArea>
+  ) : (
+    content
+  );
+}
+
 export function OpenedHandout({ received }: { received: ReceivedHandout | undefined }): ReactNode {
-  if (!received) return <Placeholder message="This handout is not available right now." />;
-  return <PersonalHandout handout={received.handout} />;
+  if (!received) return <EmptyMessage message="This handout is not available right now." />;
+  return <ZoomableHandout handout={received.handout} />;
 }

@@ -1,3 +1,4 @@
+import { listUnreadMessages } from '@tableside/core/chat';
 import type { PlayerView } from '@tableside/core/playerView';
 import type { HapticPattern } from '@tableside/core/services';
 import { useEffect, useRef } from 'react';
@@ -13,13 +14,11 @@ function useHapticEvent(eventKey: string | null | undefined, pattern: HapticPatt
 
 /** Vibrates before and on the player's turn, for a message or a request, and when a break ends. */
 export function useAttentionHaptics({ character, messages, tableBreak }: PlayerView): void {
-  const unreadMessages = messages.filter(
-    ({ sender, status }) => sender === 'gm' && status !== 'read',
-  );
+  const [lastUnreadMessage] = listUnreadMessages(messages, 'player').slice(-1);
   useHapticEvent(character?.turnsUntilActive === 1 ? 'next' : null, 'warning');
   useHapticEvent(character?.turnsUntilActive === 0 ? 'active' : null, 'success');
   useHapticEvent(character?.initiativeRequestId, 'impact');
-  useHapticEvent(unreadMessages.pop()?.id, 'impact');
+  useHapticEvent(lastUnreadMessage?.id, 'impact');
 
   const haptics = useHaptics();
   const isOnBreak = tableBreak !== null;

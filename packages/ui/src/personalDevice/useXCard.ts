@@ -7,13 +7,19 @@ import { ClockContext } from '../countdown/index.ts';
 // The receipt disappears, so that a neighbour who glances at the phone later learns nothing.
 const RECEIPT_DURATION_MS = 5_000;
 
+const RECEIPTS: Record<MessageStatus, string> = {
+  sending: 'Sending to the GM…',
+  delivered: 'Delivered. Only the GM knows.',
+  read: 'The GM has seen it.',
+};
+
 function findUnsentXCardId(entries: readonly OutboxEntry[]): string | undefined {
   return entries.find(({ request }) => request.t === 'xcard')?.request.id;
 }
 
 interface XCard {
-  /** The state of the latest X-card, shortly after it has changed. */
-  receipt: MessageStatus | null;
+  /** Describes the status of the latest X-card, shortly after it has changed. */
+  receipt: string | undefined;
   sendXCard: () => void;
 }
 
@@ -37,7 +43,7 @@ export function useXCard(client: SessionClient): XCard {
   }, [clock, status, xCardId]);
 
   return {
-    receipt: status === expiredStatus ? null : status,
+    receipt: status === null || status === expiredStatus ? undefined : RECEIPTS[status],
     sendXCard() {
       setExpiredStatus(null);
       setXCardId(client.sendXCard());

@@ -21,6 +21,8 @@ import { createDisplayStyleHook, useDisplayScale } from './displayScale.ts';
 
 /** The `DisplayScaleContext` at which an alert suits a phone. */
 export const PHONE_ALERT_SCALE = 0.38;
+/** At this font scale, an alert on a phone is as large as body text at 200%. */
+export const MAX_ALERT_FONT_SCALE = 1.5;
 
 interface AlertAppearance {
   icons: Record<AlertLevel, IconComponent>;

@@ -6,7 +6,7 @@ import { ArtProvider } from '../art/index.ts';
 import { commonStyles } from '../primitives/index.ts';
 import { ThemeProvider } from '../theme/index.ts';
 import { ConnectingPage } from './ConnectingPage.tsx';
-import { DeviceMenu } from './DeviceMenu.tsx';
+import { DisplayMenu } from './DisplayMenu.tsx';
 import { DisplayView } from './DisplayView.tsx';
 import { ReconnectingMark } from './ReconnectingMark.tsx';
 
@@ -14,9 +14,35 @@ export interface PersonalDeviceProps {
   client: SessionClient;
   view: PlayerView;
   isConnected: boolean;
-  /** The device menu while it is open. It covers its parent. */
-  menu: ReactNode;
-  onOpenMenu: () => void;
+  /** The platform's buttons for the device's menu. */
+  menuItems: ReactNode;
+}
+
+function TableDisplay({ client, view, isConnected, menuItems }: PersonalDeviceProps): ReactNode {
+  const windowSize = useWindowDimensions();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  return (
+    <View style={commonStyles.fill}>
+      <DisplayView view={view} size={windowSize} />
+      <Pressable
+        role="button"
+        aria-label="Display menu"
+        style={StyleSheet.absoluteFill}
+        onPress={() => setIsMenuOpen(true)}
+      />
+      {!isConnected && <ReconnectingMark />}
+      {isMenuOpen && (
+        <DisplayMenu
+          deviceName={view.device.displayName}
+          onLeave={client.leave}
+          onClose={() => setIsMenuOpen(false)}
+        >
+          {menuItems}
+        </DisplayMenu>
+      )}
+    </View>
+  );
 }
 
 interface PairedViewProps {
@@ -38,8 +64,6 @@ export function PairedView({
   menuItems,
 }: PairedViewProps): ReactNode {
   const { pairing, replica, isConnected } = state;
-  const windowSize = useWindowDimensions();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const getImageUri = useCallback(
     (imagePath: string) => getImageUrl(pairing, imagePath),
     [pairing],
@@ -54,45 +78,17 @@ export function PairedView({
   }
 
   const { view, figurePaths } = replica;
-  const openMenu = (): void => setIsMenuOpen(true);
-  const menu = isMenuOpen && (
-    <DeviceMenu
-      deviceName={view.device.displayName}
-      onLeave={client.leave}
-      onClose={() => setIsMenuOpen(false)}
-    >
-      {menuItems}
-    </DeviceMenu>
-  );
-
+  const deviceProps = { client, view, isConnected, menuItems };
   return (
     <ThemeProvider systemId={view.system}>
       <ArtProvider figurePaths={figurePaths} getImageUri={getImageUri}>
-        <View style={commonStyles.fill}>
-          {view.device.kind === 'display' ? (
-            <>
-              <DisplayView view={view} size={windowSize} />
-              <Pressable
-                role="button"
-                aria-label="Display menu"
-                style={StyleSheet.absoluteFill}
-                onPress={openMenu}
-              />
-              {!isConnected && <ReconnectingMark />}
-              {menu}
-            </>
-          ) : (
-            <SafeArea>
-              <PersonalDevice
-                client={client}
-                view={view}
-                isConnected={isConnected}
-                menu={menu}
-                onOpenMenu={openMenu}
-              />
-            </SafeArea>
-          )}
-        </View>
+        {view.device.kind === 'display' ? (
+          <TableDisplay {...deviceProps} />
+        ) : (
+          <SafeArea>
+            <PersonalDevice {...deviceProps} />
+          </SafeArea>
+        )}
       </ArtProvider>
     </ThemeProvider>
   );

@@ -7,5 +7,4 @@ export * from './JoinPage.tsx';
 export * from './joinMessages.ts';
 export * from './LiveAlert.tsx';
 export * from './PairedView.tsx';
-export * from './PersonalView.tsx';
 export * from './ProfileForm.tsx';

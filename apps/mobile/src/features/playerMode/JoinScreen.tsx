@@ -9,6 +9,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import { useState, type ReactNode } from 'react';
 import { QrScannerPanel } from '../../components/QrScannerPanel.tsx';
 import { useAppNavigation } from '../../navigation/routes.ts';
+import { LocalNetworkNotice } from './LocalNetworkNotice.tsx';
 import { TypedAddressSheet, type TableAddress } from './TypedAddressSheet.tsx';
 
 interface JoinScreenProps {
@@ -73,6 +74,7 @@ export function JoinScreen({ client, state }: JoinScreenProps): ReactNode {
     >
       <ScrollArea gap={8}>
         {errorMessage !== null && <Notice level="danger" message={errorMessage} />}
+        {state.failure === 'unreachable' && <LocalNetworkNotice />}
         <QrScannerPanel onScan={handleScan} />
         <Button label="Type the address" icon={Keyboard} onPress={() => setStep('typeAddress')} />
       </ScrollArea>

@@ -1,25 +1,32 @@
-import { parseInvitation } from '@tableside/core/pairing';
+import { parseInvitation, type HostAddress } from '@tableside/core/pairing';
 import type { SessionClient } from '@tableside/core/sessionClient';
 import { Sheet } from '@tableside/ui/layout';
 import { Button, Notice } from '@tableside/ui/primitives';
+import Keyboard from 'lucide-react-native/icons/keyboard';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useState, type ReactNode } from 'react';
 import { QrScannerPanel } from '../../components/QrScannerPanel.tsx';
+import { TypedAddressSheet } from './TypedAddressSheet.tsx';
 
 /** Unlike a browser, the app keeps its identity when the host's address changes. */
 export function RescanButton({ client }: { client: SessionClient }): ReactNode {
-  const [step, setStep] = useState<'closed' | 'scanning' | 'unrecognised'>('closed');
+  const [step, setStep] = useState<'closed' | 'scanning' | 'unrecognised' | 'typing'>('closed');
+
+  function changeAddress({ host, port }: HostAddress): void {
+    setStep('closed');
+    client.changeAddress({ host, port });
+  }
 
   function handleScan(text: string): void {
     const invitation = parseInvitation(text);
-    setStep(invitation ? 'closed' : 'unrecognised');
-    if (invitation) client.changeAddress({ host: invitation.host, port: invitation.port });
+    if (invitation) changeAddress(invitation);
+    else setStep('unrecognised');
   }
 
   return (
     <>
       <Button label="Scan the code again" icon={ScanLine} onPress={() => setStep('scanning')} />
-      {step !== 'closed' && (
+      {(step === 'scanning' || step === 'unrecognised') && (
         <Sheet
           title="Scan the code again"
           subtitle="You keep your name and your messages"
@@ -29,7 +36,15 @@ export function RescanButton({ client }: { client: SessionClient }): ReactNode {
             <Notice level="danger" message="That is not a Tableside code." />
           )}
           <QrScannerPanel onScan={handleScan} />
+          <Button label="Type the address" icon={Keyboard} onPress={() => setStep('typing')} />
         </Sheet>
+      )}
+      {step === 'typing' && (
+        <TypedAddressSheet
+          initialTable={null}
+          onSubmit={({ address }) => changeAddress(address)}
+          onClose={() => setStep('scanning')}
+        />
       )}
     </>
   );

@@ -16,10 +16,11 @@ import {
   createActiveCampaign,
   openTestCore,
   recordPlayerMessages,
+  startFaultProxy,
   startTestHost,
 } from '@tableside/test';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import {
   createTestServices,
   fillField,
@@ -27,6 +28,7 @@ import {
   pressControl,
   pressHardwareBack,
   restartApp,
+  rotateDevice,
 } from '../../testing/index.ts';
 
 async function startTable() {
@@ -49,6 +51,25 @@ async function submitPlayerName() {
   await pressControl(/I’m a player/);
   await fillField('Your name', 'Player one');
   await pressControl('Join table');
+}
+
+function closePage() {
+  return Platform.OS === 'android' ? pressHardwareBack() : pressControl('Back');
+}
+
+async function typeInvitation(invitation) {
+  await pressControl('Type the address');
+  await fillField('Address', formatHostAddress(invitation));
+  await fillField('Code', invitation.sessionCode);
+  await pressControl('Continue');
+}
+
+async function joinStoppedHost() {
+  const { core, invitation } = await startTable();
+  await core.host.stop();
+  await launchPlayerMode();
+  await scanInvitation(invitation);
+  await submitPlayerName();
 }
 
 async function joinAsPlayer() {
@@ -94,10 +115,7 @@ test('a typed code ignores case', async () => {
   const { invitation } = await startTable();
   await launchPlayerMode();
 
-  await pressControl('Type the address');
-  await fillField('Address', formatHostAddress(invitation));
-  await fillField('Code', invitation.sessionCode.toLowerCase());
-  await pressControl('Continue');
+  await typeInvitation({ ...invitation, sessionCode: invitation.sessionCode.toLowerCase() });
   await submitPlayerName();
 
   expect(await screen.findByText('Joined as Player one')).toBeOnTheScreen();
@@ -127,14 +145,16 @@ test('a wrong code has its own message', async () => {
 });
 
 test('an unreachable host has its own message', async () => {
-  const { core, invitation } = await startTable();
-  await core.host.stop();
-  await launchPlayerMode();
-
-  await scanInvitation(invitation);
-  await submitPlayerName();
+  await joinStoppedHost();
 
   expect(await screen.findByText(/Can’t reach the GM’s device/)).toBeOnTheScreen();
+});
+
+test('only iOS mentions Local Network access after a failed connection', async () => {
+  await joinStoppedHost();
+  await screen.findByText(/Can’t reach the GM’s device/);
+
+  expect(screen.queryAllByText(/Local Network access/)).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
 });
 
 test('a version mismatch has its own message', async () => {
@@ -153,6 +173,32 @@ test('a restarted app rejoins as the same device', async () => {
 
   await screen.findByText('Joined as Player one');
   expect(core.host.tableStore.getState().devices).toHaveLength(1);
+});
+
+test('a player types the new address of the host to reconnect as the same device', async () => {
+  const { core, invitation } = await startTable();
+  const proxy = await startFaultProxy(invitation.port);
+  await launchPlayerMode();
+  await scanInvitation({ ...invitation, port: proxy.port });
+  await submitPlayerName();
+  await pressControl('Menu');
+  const expectedIds = core.host.presenceStore.getState();
+  proxy.setOnline(false);
+  await waitFor(() => expect(core.host.presenceStore.getState().size).toBe(0));
+
+  await pressControl('Scan the code again');
+  await typeInvitation(invitation);
+
+  await waitFor(() => expect(core.host.presenceStore.getState()).toEqual(expectedIds));
+});
+
+test('the back action closes the menu', async () => {
+  await joinAsPlayer();
+  await pressControl('Menu');
+
+  await closePage();
+
+  expect(screen.queryByText('Leave table')).toBeNull();
 });
 
 test('Settings switches from Player Mode to the GM role', async () => {
@@ -210,7 +256,7 @@ test('a draft is kept while the chat is closed', async () => {
   await pressControl('Message the GM');
   await fillField('Message', 'Half a thought');
 
-  await (Platform.OS === 'android' ? pressHardwareBack() : pressControl('Back'));
+  await closePage();
   await pressControl('Message the GM');
 
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('Half a thought');
@@ -252,7 +298,7 @@ test('a timed alert disappears while the host is unreachable', async () => {
 
   await act(() => services.clock.advance(5_000));
 
-  expect(screen.queryByText('Dawn breaks.')).toBeNull();
+  await waitFor(() => expect(screen.queryByText('Dawn breaks.')).toBeNull());
 });
 
 test('the phone vibrates when its character is next', async () => {
@@ -262,6 +308,25 @@ test('the phone vibrates when its character is next', async () => {
   await screen.findByText('You’re next');
 
   await waitFor(() => expect(services.haptics.play).toHaveBeenCalledWith('warning'));
+});
+
+test('a screen reader announces that the player is next', async () => {
+  const { core, campaignId } = await joinFight();
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+
+  await core.runCommand(advanceTurn, { campaignId });
+
+  await waitFor(() => expect(announce).toHaveBeenCalledWith('You’re next'));
+});
+
+test('a typed initiative is kept when the phone is rotated', async () => {
+  const { core, campaignId } = await joinFight();
+  await core.runCommand(requestInitiative, campaignId);
+  await fillField('Your initiative', '23');
+
+  await rotateDevice();
+
+  expect(screen.getByLabelText('Your initiative')).toHaveDisplayValue('23');
 });
 
 test('a linked player sends the initiative that the GM asked for', async () => {

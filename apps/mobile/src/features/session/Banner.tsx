@@ -7,8 +7,8 @@ import {
   type IconComponent,
 } from '@tableside/ui/primitives';
 import { applyOpacity, createStyleHook, type ThemeColor } from '@tableside/ui/theme';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, ScrollView, View } from 'react-native';
 
 const useStyles = createStyleHook(({ colors, borderRadius }) => ({
   banner: {
@@ -22,6 +22,8 @@ const useStyles = createStyleHook(({ colors, borderRadius }) => ({
     backgroundColor: colors.surface,
     boxShadow: `0 8px 28px ${applyOpacity(colors.scrim, 0.7)}`,
   },
+  // A long list of names scrolls, so that the buttons stay on screen.
+  message: { maxHeight: 140, flexGrow: 0 },
 }));
 
 interface BannerProps {
@@ -34,19 +36,26 @@ interface BannerProps {
 }
 
 export function Banner({ icon, color, title, lines, children }: BannerProps): ReactNode {
+  const styles = useStyles();
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
   return (
-    <Entrance effect="fade" style={useStyles().banner}>
-      <Row accessible role="status" gap={10}>
-        <IconBadge icon={icon} size={40} color={color} />
-        <View style={commonStyles.fill}>
-          <Text variant="label">{title}</Text>
-          {lines.map((line) => (
-            <Text key={line} variant="caption" color="textMuted">
-              {line}
-            </Text>
-          ))}
-        </View>
-      </Row>
+    <Entrance effect="fade" style={styles.banner}>
+      <ScrollView alwaysBounceVertical={false} style={styles.message}>
+        <Row accessible role="status" gap={10}>
+          <IconBadge icon={icon} size={40} color={color} />
+          <View style={commonStyles.fill}>
+            <Text variant="label">{title}</Text>
+            {lines.map((line) => (
+              <Text key={line} variant="caption" color="textMuted">
+                {line}
+              </Text>
+            ))}
+          </View>
+        </Row>
+      </ScrollView>
       <Row wraps>{children}</Row>
     </Entrance>
   );

@@ -1,8 +1,9 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { formatElapsedTime } from '@tableside/core/text';
-import { Screen } from '@tableside/ui/layout';
+import { Screen, useWindowLayout } from '@tableside/ui/layout';
 import { SegmentBar } from '@tableside/ui/primitives';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useCurrentTime } from '../../hooks/index.ts';
 import type { TabRoutes } from '../../navigation/routes.ts';
 import { useConnectedDevices } from '../displayBar/tableHooks.ts';
@@ -15,6 +16,8 @@ import { RELATIVE_TIME_INTERVAL_MS, useTableSession, useUnreadCount } from './se
 import { ShareImageButton } from './sharing/ShareImageButton.tsx';
 import { XCardSegment } from './xCard/XCardSegment.tsx';
 
+const styles = StyleSheet.create({ headerSegments: { maxWidth: '56%', paddingTop: 8 } });
+
 export function SessionScreen({
   route,
   navigation,
@@ -25,6 +28,24 @@ export function SessionScreen({
   const isAnyDeviceConnected = useConnectedDevices().length > 0;
   const unreadCount = useUnreadCount();
   const getDraftStore = useDraftStores();
+  const { isShort } = useWindowLayout();
+
+  const segmentBar = (
+    <SegmentBar
+      segments={[
+        { value: 'pairing', label: 'Pairing' },
+        {
+          value: 'messages',
+          label: 'Messages',
+          detail: unreadCount > 0 ? String(unreadCount) : undefined,
+        },
+        { value: 'alerts', label: 'Alerts' },
+        { value: 'xCard', label: 'X-card' },
+      ]}
+      value={segment}
+      onChange={(nextSegment) => navigation.setParams({ segment: nextSegment })}
+    />
+  );
 
   return (
     <Screen
@@ -36,25 +57,13 @@ export function SessionScreen({
       }
       actions={
         <>
+          {isShort && <View style={styles.headerSegments}>{segmentBar}</View>}
           <ShareImageButton />
           <BreakButton />
         </>
       }
     >
-      <SegmentBar
-        segments={[
-          { value: 'pairing', label: 'Pairing' },
-          {
-            value: 'messages',
-            label: 'Messages',
-            detail: unreadCount > 0 ? String(unreadCount) : undefined,
-          },
-          { value: 'alerts', label: 'Alerts' },
-          { value: 'xCard', label: 'X-card' },
-        ]}
-        value={segment}
-        onChange={(nextSegment) => navigation.setParams({ segment: nextSegment })}
-      />
+      {!isShort && segmentBar}
       {segment === 'pairing' && <PairingSegment />}
       {segment === 'messages' && <MessagesSegment getDraftStore={getDraftStore} />}
       {segment === 'alerts' && <AlertsSegment />}

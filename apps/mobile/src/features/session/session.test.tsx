@@ -16,8 +16,22 @@ async function openThread() {
   await pressControl(/Player one/);
 }
 
-async function renderPresets() {
-  const app = await renderSession({ seedData: (core) => core.runCommand(addAlertPreset, PRESET) });
+async function renderXCardLog() {
+  const { player } = await renderSession();
+  player.sendXCard();
+  await pressControl('X-card', 'tab');
+  await screen.findByText('Not acknowledged');
+}
+
+async function selectImageRecipient() {
+  await pressControl('Share an image');
+  await pressControl('Choose photo');
+  await pressControl('Player one', 'switch');
+}
+
+async function renderPresets(options = {}) {
+  const seedData = (core) => core.runCommand(addAlertPreset, PRESET);
+  const app = await renderSession({ seedData, ...options });
   await pressControl('Alerts', 'tab');
   return app;
 }
@@ -42,16 +56,18 @@ test('the X-card banner can be acknowledged above an open sheet', async () => {
   expect(screen.queryByText('The X-card was raised')).toBeNull();
 });
 
-test('the X-card log names the sender only on request', async () => {
-  const { player } = await renderSession();
-  player.sendXCard();
-  await pressControl('X-card', 'tab');
-  await screen.findByText('Not acknowledged');
+test('the X-card log does not name the sender', async () => {
+  await renderXCardLog();
+
   expect(screen.queryByText(/Player one/)).toBeNull();
+});
+
+test('the X-card log names the sender on request', async () => {
+  await renderXCardLog();
 
   await pressControl('Show sender');
 
-  expect(screen.getByText('From Player one')).toBeOnTheScreen();
+  expect(await screen.findByText('From Player one')).toBeOnTheScreen();
 });
 
 test('acceptance 8: the player who did not answer a 60 s break is listed at 60 s', async () => {
@@ -106,6 +122,16 @@ test('an edited preset is pushed with its new speaker', async () => {
   await pressControl('Push: The roof falls!');
 
   await waitFor(() => expect(player.getView().alert?.speaker).toBe('The miner'));
+});
+
+test('Undo restores a deleted preset after the trial', async () => {
+  await renderPresets({ trialDay: 8 });
+  await pressControl('Edit: The roof falls!');
+  await pressControl('Delete');
+
+  await pressControl('Undo');
+
+  expect(await screen.findByRole('button', { name: 'Push: The roof falls!' })).toBeOnTheScreen();
 });
 
 test('Unblank and push shows the alert on a blanked table', async () => {
@@ -177,9 +203,7 @@ test('a message that cannot be stored stays in the composer', async () => {
 
 test('an image is shared with the chosen player alone', async () => {
   const { player } = await renderSession();
-  await pressControl('Share an image');
-  await pressControl('Choose photo');
-  await pressControl('Player one', 'switch');
+  await selectImageRecipient();
 
   await pressControl('Send to 1 player');
 
@@ -191,11 +215,22 @@ test('an image is shared with the chosen player alone', async () => {
   );
 });
 
+test('Undo returns an image that was taken back', async () => {
+  const { player } = await renderSession();
+  await selectImageRecipient();
+  await pressControl('Send to 1 player');
+  await waitFor(() => expect(player.getView().receivedHandouts).toHaveLength(1));
+  await pressControl('Take back Picture');
+  await waitFor(() => expect(player.getView().receivedHandouts).toHaveLength(0));
+
+  await pressControl('Undo');
+
+  await waitFor(() => expect(player.getView().receivedHandouts).toHaveLength(1));
+});
+
 test('a private image is not offered to everyone when its only recipient leaves', async () => {
   const { player } = await renderSession();
-  await pressControl('Share an image');
-  await pressControl('Choose photo');
-  await pressControl('Player one', 'switch');
+  await selectImageRecipient();
 
   player.leave();
 

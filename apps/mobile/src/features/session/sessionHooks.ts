@@ -1,6 +1,7 @@
 import type { CharacterLink } from '@tableside/core/characterLinks';
-import { countUnreadMessages } from '@tableside/core/chat';
+import { listUnreadMessages } from '@tableside/core/chat';
 import {
+  formatDeviceName,
   getTableSession,
   type PairedDevice,
   type TableSession,
@@ -24,13 +25,17 @@ export function usePlayerDevices(): PairedDevice[] {
   return useTableState((state) => state.devices).filter(({ kind }) => kind === 'player');
 }
 
+export function useDeviceName(device: PairedDevice): string {
+  return useTableState((state) => formatDeviceName(device, state.devices));
+}
+
 export function useCharacterLink(deviceId: string): CharacterLink | undefined {
   return useTableState((state) => state.characterLinks.find((link) => link.deviceId === deviceId));
 }
 
 export function useUnreadCount(): number {
   const threads = useTableState((state) => state.threads);
-  return countUnreadMessages([...threads.values()].flat(), 'gm');
+  return listUnreadMessages([...threads.values()].flat(), 'gm').length;
 }
 
 export function useOpenPairing(): () => void {

@@ -1,4 +1,9 @@
-import { ALERT_LEVELS, MAX_ALERT_LENGTH, type AlertContent } from '@tableside/core/alerts';
+import {
+  ALERT_LEVELS,
+  MAX_ALERT_LENGTH,
+  MAX_DISMISS_SECONDS,
+  type AlertContent,
+} from '@tableside/core/alerts';
 import { capitalizeText } from '@tableside/core/text';
 import { FormChoiceField, FormNumberField, FormTextField } from '@tableside/ui/forms';
 import { ALERT_APPEARANCES } from '@tableside/ui/playerView';
@@ -50,7 +55,11 @@ export function AlertFields(): ReactNode {
         options={TIMER_OPTIONS}
         error={undefined}
       />
-      <FormNumberField name="dismissSeconds" label="Seconds" />
+      <FormNumberField
+        name="dismissSeconds"
+        label="Seconds"
+        hint={`Up to ${MAX_DISMISS_SECONDS}. With 0 it stays until you dismiss it.`}
+      />
     </>
   );
 }

@@ -1,5 +1,11 @@
 import type { AlertContent } from '@tableside/core/alerts';
-import { AlertCard, DisplayScaleContext, PHONE_ALERT_SCALE } from '@tableside/ui/playerView';
+import {
+  AlertCard,
+  DisplayScaleContext,
+  MAX_ALERT_FONT_SCALE,
+  PHONE_ALERT_SCALE,
+} from '@tableside/ui/playerView';
+import { MaxFontScaleContext } from '@tableside/ui/primitives';
 import type { ReactNode } from 'react';
 import { useWorkspace } from '../../../hooks/index.ts';
 
@@ -15,7 +21,9 @@ export function AlertPreview({
   const { system } = useWorkspace();
   return (
     <DisplayScaleContext value={PHONE_ALERT_SCALE}>
-      <AlertCard alert={alert} system={system} />
+      <MaxFontScaleContext value={MAX_ALERT_FONT_SCALE}>
+        <AlertCard alert={alert} system={system} />
+      </MaxFontScaleContext>
     </DisplayScaleContext>
   );
 }

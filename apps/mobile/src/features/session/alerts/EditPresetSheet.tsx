@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
-  addAlertPreset,
   alertContentSchema,
   deleteAlertPreset,
+  restoreAlertPreset,
   updateAlertPreset,
   type AlertPreset,
 } from '@tableside/core/alerts';
@@ -24,7 +24,7 @@ export function EditPresetSheet({ preset, onClose }: EditPresetSheetProps): Reac
   const { runCommand } = useAppCore();
   const form = useForm({ resolver: zodResolver(alertContentSchema), defaultValues: preset });
   const runDelete = useCommand(deleteAlertPreset);
-  const runAdd = useCommand(addAlertPreset);
+  const runRestore = useCommand(restoreAlertPreset);
   const showToast = useToast();
 
   function deletePreset(): void {
@@ -32,7 +32,7 @@ export function EditPresetSheet({ preset, onClose }: EditPresetSheetProps): Reac
       onClose();
       showToast({
         message: 'Preset deleted',
-        action: { label: 'Undo', onPress: () => runAdd(preset) },
+        action: { label: 'Undo', onPress: () => runRestore(preset) },
       });
     });
   }
@@ -45,9 +45,7 @@ export function EditPresetSheet({ preset, onClose }: EditPresetSheetProps): Reac
       secondaryAction={
         <Button label="Delete" variant="secondaryDanger" icon={Trash} onPress={deletePreset} />
       }
-      onSubmit={(content) =>
-        runCommand(updateAlertPreset, { ...content, id: preset.id }).then(onClose)
-      }
+      onSubmit={(content) => runCommand(updateAlertPreset, { ...preset, ...content }).then(onClose)}
       onClose={onClose}
     >
       <AlertFields />

@@ -1,12 +1,11 @@
-import { formatDeviceName, type PairedDevice } from '@tableside/core/tableSession';
+import type { PairedDevice } from '@tableside/core/tableSession';
 import { Sheet, useWindowLayout } from '@tableside/ui/layout';
 import { ItemColorContext, ListRow } from '@tableside/ui/primitives';
 import { createStyleHook, SCREEN_PADDING } from '@tableside/ui/theme';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useTableState } from '../../displayBar/tableHooks.ts';
 import { DeviceAvatar } from '../DeviceAvatar.tsx';
-import { useCharacterLink, useConnectedIds } from '../sessionHooks.ts';
+import { useCharacterLink, useConnectedIds, useDeviceName } from '../sessionHooks.ts';
 
 const useStyles = createStyleHook(({ colors, borderRadius }) => ({
   pane: {
@@ -38,7 +37,7 @@ export function ThreadFrame({ device, onClose, children }: ThreadFrameProps): Re
   }
 
   const heading = {
-    title: useTableState((state) => formatDeviceName(device, state.devices)),
+    title: useDeviceName(device),
     subtitle: getSubtitle(),
     leading: <DeviceAvatar deviceId={device.id} />,
   };

@@ -1,5 +1,5 @@
-import { countUnreadMessages, type ChatMessage } from '@tableside/core/chat';
-import { formatDeviceName, type PairedDevice } from '@tableside/core/tableSession';
+import { listUnreadMessages, type ChatMessage } from '@tableside/core/chat';
+import type { PairedDevice } from '@tableside/core/tableSession';
 import { formatTimeAgo } from '@tableside/core/text';
 import { CountBadge } from '@tableside/ui/chat';
 import { Column, ListRow, Text, type ListRowProps } from '@tableside/ui/primitives';
@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTableState } from '../../displayBar/tableHooks.ts';
 import { DeviceAvatar } from '../DeviceAvatar.tsx';
+import { useDeviceName } from '../sessionHooks.ts';
 
 const styles = StyleSheet.create({ trailing: { alignItems: 'flex-end' } });
 
@@ -21,7 +22,7 @@ interface ThreadRowProps extends Pick<ListRowProps, 'isSelected' | 'onPress'> {
 }
 
 export function ThreadRow({ device, now, ...rowProps }: ThreadRowProps): ReactNode {
-  const name = useTableState((state) => formatDeviceName(device, state.devices));
+  const name = useDeviceName(device);
   const messages = useTableState((state) => state.threads.get(device.id)) ?? [];
   const lastMessage = messages.at(-1);
 
@@ -37,7 +38,7 @@ export function ThreadRow({ device, now, ...rowProps }: ThreadRowProps): ReactNo
             <Text variant="caption" color="textMuted">
               {formatTimeAgo(lastMessage.sentAt, now)}
             </Text>
-            <CountBadge count={countUnreadMessages(messages, 'gm')} />
+            <CountBadge count={listUnreadMessages(messages, 'gm').length} />
           </Column>
         )
       }

@@ -1,4 +1,4 @@
-import type { MessageImage } from '@tableside/core/chat';
+import { listUnreadMessages, type MessageImage } from '@tableside/core/chat';
 import { importImage } from '@tableside/core/images';
 import { markMessages, sendGmMessage } from '@tableside/core/messages';
 import type { PairedDevice } from '@tableside/core/tableSession';
@@ -71,10 +71,7 @@ export function ThreadView({ device, draftStore }: ThreadViewProps): ReactNode {
   const [isInForeground, setIsInForeground] = useState(true);
   useForegroundChange(setIsInForeground);
 
-  const unreadMessages = messages?.filter(
-    ({ sender, status }) => sender === 'player' && status !== 'read',
-  );
-  const lastMessageId = unreadMessages?.at(-1)?.id;
+  const lastMessageId = listUnreadMessages(messages ?? [], 'gm').at(-1)?.id;
   useEffect(() => {
     if (lastMessageId === undefined || !isInForeground) return;
     runMark({ deviceId: device.id, sender: 'player', lastMessageId, status: 'read' });

@@ -12,7 +12,7 @@ import { z } from 'zod';
 import { FormSheet } from '../../../components/FormSheet.tsx';
 import { useActiveCampaign, useAppCore, useCommand } from '../../../hooks/index.ts';
 import { useParty } from '../../party/useParty.ts';
-import { useCharacterLink } from '../sessionHooks.ts';
+import { useCharacterLink, useDeviceName } from '../sessionHooks.ts';
 import { ReattachSection } from './ReattachSection.tsx';
 
 const deviceFormSchema = z.object({ displayName: nameSchema, characterId: z.string().nullable() });
@@ -43,6 +43,7 @@ export function DeviceSheet({ device, onClose }: DeviceSheetProps): ReactNode {
   const { runCommand } = useAppCore();
   const campaignId = useActiveCampaign().id;
   const link = useCharacterLink(device.id);
+  const deviceName = useDeviceName(device);
   const runRemove = useCommand(removeDevice);
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const form = useForm({
@@ -62,7 +63,7 @@ export function DeviceSheet({ device, onClose }: DeviceSheetProps): ReactNode {
   return (
     <>
       <FormSheet
-        title={device.displayName}
+        title={deviceName}
         form={form}
         submitLabel="Save"
         secondaryAction={
@@ -84,7 +85,7 @@ export function DeviceSheet({ device, onClose }: DeviceSheetProps): ReactNode {
         <Confirmation
           isDestructive
           title="Remove this device?"
-          message={`“${device.displayName}” is disconnected at once. It can join again until you issue a new code.`}
+          message={`“${deviceName}” is disconnected at once. It can join again until you issue a new code.`}
           confirmLabel="Remove device"
           onConfirm={() => runRemove(device.id, onClose)}
           onCancel={() => setIsConfirmingRemoval(false)}

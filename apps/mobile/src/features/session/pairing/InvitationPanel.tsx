@@ -1,4 +1,3 @@
-import { selectHost } from '@tableside/core/pairing';
 import { PROTOCOL_VERSION } from '@tableside/core/protocol';
 import { issueSessionCode } from '@tableside/core/tableSession';
 import { useToast } from '@tableside/ui/layout';
@@ -14,6 +13,7 @@ import { useTableSession } from '../sessionHooks.ts';
 import { AddressSheet } from './AddressSheet.tsx';
 import { InvitationCard } from './InvitationCard.tsx';
 import { ReceiverSheet } from './ReceiverSheet.tsx';
+import { useHostAddress } from './useHostAddress.ts';
 import { useLanAddresses } from './useLanAddresses.ts';
 
 const styles = StyleSheet.create({ chips: { rowGap: 0 } });
@@ -25,6 +25,7 @@ export function InvitationPanel(): ReactNode {
   const listener = useStore(sessionHost.listenerStore);
   const tableSession = useTableSession();
   const addresses = useLanAddresses();
+  const address = useHostAddress(addresses);
   const runIssueCode = useCommand(issueSessionCode);
   const showToast = useToast();
   const [isChoosingAddress, setIsChoosingAddress] = useState(false);
@@ -49,10 +50,7 @@ export function InvitationPanel(): ReactNode {
   if (listener.status !== 'listening' || !tableSession || !addresses) return <LoadingState />;
 
   const { sessionCode, hostPreference } = tableSession;
-  const host = selectHost(addresses, hostPreference);
-  const { port } = listener;
-  const invitation =
-    host === null ? null : { v: PROTOCOL_VERSION, host, port, sessionCode, sys: system };
+  const invitation = address && { v: PROTOCOL_VERSION, ...address, sessionCode, sys: system };
 
   function issueCode(): void {
     runIssueCode(undefined, () =>

@@ -10,15 +10,16 @@ import { InvitationPanel } from './InvitationPanel.tsx';
 const styles = StyleSheet.create({ sideBySide: { flexDirection: 'row' } });
 
 export function PairingSegment(): ReactNode {
-  const { isWide } = useWindowLayout();
+  const { isWide, isShort } = useWindowLayout();
+  const isSideBySide = isWide || isShort;
 
   return (
     <ScrollArea>
-      <Column gap={12} style={isWide && styles.sideBySide}>
-        <View style={isWide && commonStyles.fill}>
+      <Column gap={12} style={isSideBySide && styles.sideBySide}>
+        <View style={isSideBySide && commonStyles.fill}>
           <InvitationPanel />
         </View>
-        <Column gap={12} style={isWide && commonStyles.fill}>
+        <Column gap={12} style={isSideBySide && commonStyles.fill}>
           <DeviceList />
           <InitiativeRequestRow />
           <EndSessionButton />

@@ -12,6 +12,7 @@ import Keyboard from 'lucide-react-native/icons/keyboard';
 import { useRef, useState, type ReactNode } from 'react';
 import { QrScannerPanel } from '../../../components/QrScannerPanel.tsx';
 import { useServices } from '../../../hooks/index.ts';
+import { LocalNetworkNotice } from '../../playerMode/LocalNetworkNotice.tsx';
 import { TypedAddressSheet, type TableAddress } from '../../playerMode/TypedAddressSheet.tsx';
 
 type Failure = Exclude<PairReceiverResult, 'paired'> | 'unrecognised';
@@ -81,6 +82,7 @@ export function ReceiverSheet({ invitation, onClose }: ReceiverSheetProps): Reac
           ) : (
             <>
               <Notice level="danger" message={FAILURE_MESSAGES[failure]} />
+              {failure === 'receiverUnreachable' && <LocalNetworkNotice />}
               <Button label="Scan again" variant="primary" onPress={() => setFailure(null)} />
             </>
           )}

@@ -1,4 +1,6 @@
 import { HEARTBEAT_TIMEOUT_MS } from '@tableside/core/protocol';
+import { getTableSession } from '@tableside/core/tableSession';
+import { openTestCore } from '@tableside/test';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   createTestServices,
@@ -11,14 +13,26 @@ import { ADDRESS_POLL_INTERVAL_MS } from './useLanAddresses.ts';
 
 const PLAYER = { kind: 'player', displayName: 'Player one' };
 const ETHERNET = { interfaceName: 'eth0', address: '192.0.2.10' };
+const HOTSPOT = { interfaceName: 'ap0', address: '203.0.113.1' };
 const VPN = { interfaceName: 'tun0', address: '198.51.100.7' };
 
-function renderPairing(addresses) {
+function renderPairing(addresses, services = createTestServices()) {
   const networkInterfaces = { listAddresses: async () => addresses };
-  return renderApp({
-    initialTab: 'Session',
-    services: { ...createTestServices(), networkInterfaces },
-  });
+  return renderApp({ initialTab: 'Session', services: { ...services, networkInterfaces } });
+}
+
+/** Pairs a player on Ethernet. The returned function replaces the device's interfaces. */
+async function pairOnEthernet() {
+  const addresses = [ETHERNET];
+  const services = createTestServices();
+  const { reader } = await openTestCore(services);
+  await (await renderPairing(addresses, services)).joinTable(PLAYER);
+  await waitFor(async () => expect((await getTableSession(reader)).pairedAddress).not.toBeNull());
+
+  return async (nextAddresses) => {
+    addresses.splice(0, addresses.length, ...nextAddresses);
+    await act(() => services.clock.advance(ADDRESS_POLL_INTERVAL_MS));
+  };
 }
 
 test('the QR code holds the invitation URL', async () => {
@@ -69,10 +83,8 @@ test('renaming a device updates its own view', async () => {
   await waitFor(() => expect(player.getView().device.displayName).toBe('Window seat'));
 });
 
-test('the screen stays awake while a device is connected', async () => {
-  const { services, joinTable } = await renderApp();
-
-  await joinTable();
+test('the screen stays awake while the table is hosted', async () => {
+  const { services } = await renderApp();
 
   await waitFor(() => expect(services.isKeptAwake()).toBe(true));
 });
@@ -90,16 +102,30 @@ test('returning to the foreground listens again on the same port', async () => {
 });
 
 test('the GM is told when the address of a paired table changes', async () => {
-  const addresses = [ETHERNET];
-  const { services, joinTable } = await renderPairing(addresses);
-  await joinTable(PLAYER);
-  await pressControl(/Player one/);
-  await pressControl('Save');
+  const setAddresses = await pairOnEthernet();
 
-  addresses[0] = { ...ETHERNET, address: '192.0.2.11' };
-  await act(() => services.clock.advance(ADDRESS_POLL_INTERVAL_MS));
+  await setAddresses([{ ...ETHERNET, address: '192.0.2.11' }]);
 
   expect(await screen.findByText('Your address has changed')).toBeOnTheScreen();
+});
+
+test('the GM is told when the paired address disappears after another has appeared', async () => {
+  const setAddresses = await pairOnEthernet();
+  await setAddresses([ETHERNET, HOTSPOT]);
+  await screen.findByText(/^203\.0\.113\.1:/);
+
+  await setAddresses([HOTSPOT]);
+
+  expect(await screen.findByText('Your address has changed')).toBeOnTheScreen();
+});
+
+test('a failure to list the interfaces shows the no-network message', async () => {
+  const services = createTestServices();
+  services.networkInterfaces.listAddresses = () => Promise.reject(new Error('getifaddrs failed'));
+
+  await renderApp({ initialTab: 'Session', services });
+
+  expect(await screen.findByText('Join a local network or hotspot')).toBeOnTheScreen();
 });
 
 test('one tap reattaches a device that has scanned again', async () => {

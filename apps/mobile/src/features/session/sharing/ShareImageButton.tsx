@@ -1,14 +1,19 @@
 import { getHandoutName } from '@tableside/core/playerView';
-import { revokeSharedHandout, type SharedHandout } from '@tableside/core/sharedHandouts';
+import {
+  restoreSharedHandout,
+  revokeSharedHandout,
+  type RevokedHandout,
+  type SharedHandout,
+} from '@tableside/core/sharedHandouts';
 import { formatDeviceName } from '@tableside/core/tableSession';
 import { ImageViewer } from '@tableside/ui/chat';
-import { Sheet } from '@tableside/ui/layout';
+import { Sheet, useToast } from '@tableside/ui/layout';
 import { HandoutRow } from '@tableside/ui/personalDevice';
 import { Button, IconButton, Section } from '@tableside/ui/primitives';
 import { createStyleHook } from '@tableside/ui/theme';
 import ImageUp from 'lucide-react-native/icons/image-up';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { ImageImportButtons } from '../../../components/ImageImportButtons.tsx';
 import { useCommand, useServices } from '../../../hooks/index.ts';
 import { useTableState } from '../../displayBar/tableHooks.ts';
@@ -17,15 +22,25 @@ import { usePlayerDevices } from '../sessionHooks.ts';
 import { RecipientSheet } from './RecipientSheet.tsx';
 
 const useStyles = createStyleHook(({ borderRadius }) => ({
-  preview: { aspectRatio: 16 / 9, overflow: 'hidden', borderRadius },
+  preview: { overflow: 'hidden', borderRadius },
 }));
 
 function SharedHandoutRow({ shared }: { shared: SharedHandout }): ReactNode {
   const players = usePlayerDevices();
   const runRevoke = useCommand(revokeSharedHandout);
+  const runRestore = useCommand(restoreSharedHandout);
+  const showToast = useToast();
   const recipientNames = players
     .filter(({ id }) => shared.recipientIds.includes(id))
     .map((player) => formatDeviceName(player, players));
+
+  function offerUndo(revoked: RevokedHandout | null): void {
+    if (revoked === null) return;
+    showToast({
+      message: 'Taken back',
+      action: { label: 'Undo', onPress: () => runRestore(revoked) },
+    });
+  }
 
   return (
     <HandoutRow
@@ -39,7 +54,7 @@ function SharedHandoutRow({ shared }: { shared: SharedHandout }): ReactNode {
           label="Take back"
           aria-label={`Take back ${getHandoutName(shared.handout)}`}
           variant="quiet"
-          onPress={() => runRevoke(shared.id)}
+          onPress={() => runRevoke(shared.id, offerUndo)}
         />
       }
     />
@@ -48,6 +63,7 @@ function SharedHandoutRow({ shared }: { shared: SharedHandout }): ReactNode {
 
 function SharingSheet({ onClose }: { onClose: () => void }): ReactNode {
   const styles = useStyles();
+  const previewHeight = useWindowDimensions().height / 4;
   const { fileStore } = useServices();
   const sharedHandouts = useTableState((state) => state.sharedHandouts);
   const [imagePath, setImagePath] = useState<string | null>(null);
@@ -71,7 +87,7 @@ function SharingSheet({ onClose }: { onClose: () => void }): ReactNode {
       </Sheet>
       {imagePath !== null && (
         <RecipientSheet handout={{ kind: 'image', imagePath }} onClose={() => setImagePath(null)}>
-          <View style={styles.preview}>
+          <View style={[styles.preview, { height: previewHeight }]}>
             <ImageViewer uri={fileStore.getUri(imagePath)} />
           </View>
         </RecipientSheet>

@@ -9,7 +9,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   menu: { width: '100%', maxWidth: 380, padding: 20 },
 }));
 
-interface DeviceMenuProps {
+interface DisplayMenuProps {
   deviceName: string;
   /** Further buttons, such as the browser's full screen switch. */
   children: ReactNode;
@@ -17,7 +17,12 @@ interface DeviceMenuProps {
   onClose: () => void;
 }
 
-export function DeviceMenu({ deviceName, children, onLeave, onClose }: DeviceMenuProps): ReactNode {
+export function DisplayMenu({
+  deviceName,
+  children,
+  onLeave,
+  onClose,
+}: DisplayMenuProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={[StyleSheet.absoluteFill, commonStyles.center, styles.backdrop]}>

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useMeasuredSize } from '../primitives/index.ts';
+import { usePinchZoom } from '../scene/usePinchZoom.ts';
+
+// Stops a browser from zooming the page instead. Native views ignore it.
+const BROWSER_TOUCH_STYLE: object = { touchAction: 'none' };
+
+const styles = StyleSheet.create({
+  area: { flex: 1, overflow: 'hidden', ...BROWSER_TOUCH_STYLE },
+  origin: { flex: 1, transformOrigin: 'top left', pointerEvents: 'none' },
+});
+
+/** Fills its parent with `children`, which two fingers zoom. They receive no touches. */
+export function ZoomArea({ children }: { children: ReactNode }): ReactNode {
+  const [bounds, handleLayout] = useMeasuredSize();
+  const { settledZoom, gestureTransform, responderProps } = usePinchZoom(bounds);
+  const { scale, offsetX: left, offsetY: top } = settledZoom;
+  const length = `${scale * 100}%` as const;
+
+  return (
+    <View style={styles.area} onLayout={handleLayout} {...responderProps}>
+      <View style={[styles.origin, { transform: gestureTransform }]}>
+        <View style={{ position: 'absolute', left, top, width: length, height: length }}>
+          {children}
+        </View>
+      </View>
+    </View>
+  );
+}

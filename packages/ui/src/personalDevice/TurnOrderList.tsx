@@ -1,0 +1,42 @@
+import type { PlayerView } from '@tableside/core/playerView';
+import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, type ViewProps } from 'react-native';
+import { PersonalInitiative } from '../playerView/PersonalInitiative.tsx';
+import { useMeasuredSize } from '../primitives/index.ts';
+import { SCREEN_PADDING } from '../theme/index.ts';
+
+const styles = StyleSheet.create({ content: { padding: SCREEN_PADDING, paddingTop: 8 } });
+
+interface TurnOrderListProps extends Pick<ViewProps, 'style'> {
+  view: PlayerView;
+}
+
+/** The revealed combatants. It scrolls as far as is needed to show the active row. */
+export function TurnOrderList({
+  view: { combat, character },
+  style,
+}: TurnOrderListProps): ReactNode {
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const [size, handleLayout] = useMeasuredSize();
+  const [contentHeight, setContentHeight] = useState(0);
+  const activeIndex = combat.rows.findIndex(({ id }) => id === combat.activeRowId);
+  // An estimate that counts the heading as one more row of equal height.
+  const activeRowBottom = (contentHeight * (activeIndex + 2)) / (combat.rows.length + 1);
+  const scrollOffset = size ? Math.max(0, activeRowBottom - size.height) : 0;
+
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: scrollOffset, animated: false });
+  }, [scrollOffset]);
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      style={style}
+      contentContainerStyle={styles.content}
+      onLayout={handleLayout}
+      onContentSizeChange={(_width, height) => setContentHeight(height)}
+    >
+      <PersonalInitiative combat={combat} turnsUntilActive={character?.turnsUntilActive ?? null} />
+    </ScrollView>
+  );
+}
