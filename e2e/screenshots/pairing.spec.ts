@@ -31,7 +31,7 @@ defineScenario('playerMode', async ({ system, startTable, capturePage }) => {
   const hostCore = await openTestCore();
   await createSampleCampaign(hostCore, system);
   const { address, sessionCode } = await startTestHost(hostCore);
-  const { gm: player } = await startTable({
+  const { gm: player, getAppUrl } = await startTable({
     seedData: (core) => core.runCommand(updateSettings, { role: 'player', defaultSystem: system }),
   });
   await player.getByText('The camera is off').waitFor();
@@ -63,6 +63,10 @@ defineScenario('playerMode', async ({ system, startTable, capturePage }) => {
   await capturePage(player, 'menu');
   await pressControl(player, 'Scan the code again');
   await capturePage(player, 'rescan');
+  await player.goto('about:blank');
+  await player.goto(getAppUrl());
+  await player.getByText('Finding the table').waitFor();
+  await capturePage(player, 'connecting');
 });
 
 defineScenario(

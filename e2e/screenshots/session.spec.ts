@@ -2,7 +2,7 @@ import { createSampleCampaign } from '@tableside/dev/sampleCampaign';
 import { createActiveCampaign } from '@tableside/test';
 import { renderPairingPage } from '../../apps/receiver/src/pairingPage.ts';
 import { startTestReceiver } from '../../apps/receiver/src/testing/testReceiver.ts';
-import { fillField, pressControl, VIEWPORTS } from '../support/index.ts';
+import { fillField, getCenter, pressControl, VIEWPORTS } from '../support/index.ts';
 import {
   attachPicture,
   choosePicture,
@@ -25,6 +25,19 @@ async function openSampleSession({ system, startTable }, options = {}) {
 async function selectCharacter(gm, playerName, characterNumber) {
   await pressControl(gm, new RegExp(`^${playerName}`));
   await gm.getByRole('radio').nth(characterNumber).click();
+}
+
+async function zoomWithTwoFingers(locator) {
+  const { x, y } = await getCenter(locator);
+  const session = await locator.page().context().newCDPSession(locator.page());
+  for (const [type, offsets] of [
+    ['touchStart', [-30, 30]],
+    ['touchMove', [-50, 50]],
+    ['touchEnd', []],
+  ]) {
+    const touchPoints = offsets.map((offset, id) => ({ x: x + offset, y, id }));
+    await session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  }
 }
 
 defineScenario('sessionEmpty', async ({ system, startTable, capturePage }) => {
@@ -94,6 +107,8 @@ defineScenario('messages', async (context) => {
   await pressControl(player, /^Picture/);
   await gm.close();
   await capturePage(player, 'playerOffline');
+  await zoomWithTwoFingers(player.getByLabel('Shared picture'));
+  await capturePage(player, 'playerZoomed');
 });
 
 defineScenario('session', async (context) => {

@@ -60,7 +60,7 @@ export function BrowserJoin({ client, state, invitedCode }: BrowserJoinProps): R
   }
 
   return (
-    <JoinPage title="Join the table" message="How will this screen be used?">
+    <JoinPage title="Join the table">
       {notice}
       <ProfileForm
         initialName=""

@@ -167,6 +167,19 @@ test('the GM keeps the thread of a player who leaves', async () => {
     .toMatchObject([{ displayName: 'Player one' }]);
 });
 
+test('a message stays unread after its sender leaves', async () => {
+  const { core, player, sendText } = await openThread();
+  await sendText('Are you all right?');
+  player.sendMessage('I have to go.');
+  await waitForEmptyOutbox(player);
+
+  player.leave();
+
+  await expect
+    .poll(() => listRemovedDevicesWithThread(core.reader))
+    .toMatchObject([{ unreadCount: 1 }]);
+});
+
 test('an image of several chunks is stored unchanged', async () => {
   const { player, listMessages } = await openThread();
   const upload = await createUpload(800, 600);

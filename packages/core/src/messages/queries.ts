@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, isNotNull, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, isNotNull, ne, sql } from 'drizzle-orm';
 import type { ChatMessage } from '../chat/index.ts';
 import type { Reader } from '../database/index.ts';
 import { pairedDeviceTable, type PairedDevice } from '../tableSession/index.ts';
@@ -71,14 +71,16 @@ export async function getRecentThreads(reader: Reader, previousThreads: Threads)
 }
 
 /** Lists the devices that have left the table and have a thread, most recently removed first. */
-export function listRemovedDevicesWithThread(reader: Reader): Promise<PairedDevice[]> {
-  const threadDeviceIds = reader.select({ id: messageTable.deviceId }).from(messageTable);
+export function listRemovedDevicesWithThread(
+  reader: Reader,
+): Promise<(PairedDevice & { unreadCount: number })[]> {
+  const isUnread = and(eq(messageTable.sender, 'player'), ne(messageTable.status, 'read'));
   return reader
-    .select()
+    .select({ ...getTableColumns(pairedDeviceTable), unreadCount: sql<number>`sum(${isUnread})` })
     .from(pairedDeviceTable)
-    .where(
-      and(isNotNull(pairedDeviceTable.removedAt), inArray(pairedDeviceTable.id, threadDeviceIds)),
-    )
+    .innerJoin(messageTable, eq(messageTable.deviceId, pairedDeviceTable.id))
+    .where(isNotNull(pairedDeviceTable.removedAt))
+    .groupBy(pairedDeviceTable.id)
     .orderBy(desc(pairedDeviceTable.removedAt));
 }
 

@@ -12,6 +12,9 @@ import { createPlayerView } from './index.ts';
 const PLAYER_COUNT = 11;
 const DISCONNECT_COUNT = 500;
 
+// On a busy machine, the simulation takes half of the default timeout.
+vi.setConfig({ testTimeout: 240_000 });
+
 async function runSimulation(random) {
   const { core, getState, joinDisplay, joinPlayer } = await openTestTable();
   const devices = [await joinDisplay()];

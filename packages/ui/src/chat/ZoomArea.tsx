@@ -1,13 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMeasuredSize } from '../primitives/index.ts';
-import { usePinchZoom } from '../scene/usePinchZoom.ts';
-
-// Stops a browser from zooming the page instead. Native views ignore it.
-const BROWSER_TOUCH_STYLE: object = { touchAction: 'none' };
+import { PINCH_AREA_STYLE, usePinchZoom } from '../scene/usePinchZoom.ts';
 
 const styles = StyleSheet.create({
-  area: { flex: 1, overflow: 'hidden', ...BROWSER_TOUCH_STYLE },
+  area: { flex: 1, ...PINCH_AREA_STYLE },
   origin: { flex: 1, transformOrigin: 'top left', pointerEvents: 'none' },
 });
 

@@ -1,8 +1,14 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { commonStyles, Header, IconButton, MaxFontScaleContext } from '../primitives/index.ts';
-import { MAX_BAR_FONT_SCALE, useIsLandscape } from './pageLayout.ts';
+import {
+  commonStyles,
+  Header,
+  IconButton,
+  MAX_HEADER_FONT_SCALE,
+  MaxFontScaleContext,
+} from '../primitives/index.ts';
+import { useIsLandscape } from './pageLayout.ts';
 
 const styles = StyleSheet.create({
   column: { width: '100%', maxWidth: 860, alignSelf: 'center' },
@@ -28,8 +34,9 @@ export function PageFrame(props: PageFrameProps): ReactNode {
 
   return (
     <View style={[commonStyles.fill, !isFullWidth && styles.column]}>
-      <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+      <MaxFontScaleContext value={MAX_HEADER_FONT_SCALE}>
         <Header
+          isCompact={isLandscape}
           title={title}
           subtitle={xCardReceipt}
           leading={<IconButton label="Back" icon={ChevronLeft} onPress={onBack} />}

@@ -3,9 +3,16 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { PersonalRoll } from '../dice/index.ts';
 import { formatRoundTitle } from '../playerView/combatRows.ts';
-import { commonStyles, Header, MaxFontScaleContext, Row, Text } from '../primitives/index.ts';
+import {
+  commonStyles,
+  Header,
+  MAX_HEADER_FONT_SCALE,
+  MaxFontScaleContext,
+  Row,
+  Text,
+} from '../primitives/index.ts';
 import { createStyleHook, SCREEN_PADDING } from '../theme/index.ts';
-import { MAX_BAR_FONT_SCALE, SIDE_COLUMN_WIDTH, useIsLandscape } from './pageLayout.ts';
+import { SIDE_COLUMN_WIDTH, useIsLandscape } from './pageLayout.ts';
 import { SharedPicture } from './SharedPicture.tsx';
 import { TurnOrderList } from './TurnOrderList.tsx';
 
@@ -48,8 +55,8 @@ export function TablePage(props: TablePageProps): ReactNode {
 
   return (
     <>
-      <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
-        <Header title={getTitle(view)} subtitle={subtitle}>
+      <MaxFontScaleContext value={MAX_HEADER_FONT_SCALE}>
+        <Header isCompact={isLandscape} title={getTitle(view)} subtitle={subtitle}>
           {isLandscape && <Row>{mainActions}</Row>}
           {headerActions}
         </Header>
@@ -73,7 +80,7 @@ export function TablePage(props: TablePageProps): ReactNode {
         {view.roll && <PersonalRoll roll={view.roll} />}
       </View>
       {!isLandscape && (
-        <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+        <MaxFontScaleContext value={MAX_HEADER_FONT_SCALE}>
           {xCardReceipt !== undefined && (
             <Text role="status" variant="caption" color="textMuted" style={styles.receipt}>
               {xCardReceipt}

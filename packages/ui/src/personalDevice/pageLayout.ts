@@ -3,9 +3,6 @@ import { useWindowDimensions } from 'react-native';
 /** The width of the notices and the turn order in landscape, where they are beside the content. */
 export const SIDE_COLUMN_WIDTH = 340;
 
-/** The header and the footer do not scroll, and must leave room for the content. */
-export const MAX_BAR_FONT_SCALE = 1.3;
-
 // In a browser, the keyboard can make the window of an upright phone wider than it is high.
 const MIN_LANDSCAPE_WIDTH = 600;
 

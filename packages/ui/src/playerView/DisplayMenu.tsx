@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Button, Card, commonStyles, Text } from '../primitives/index.ts';
 import { applyOpacity, createStyleHook } from '../theme/index.ts';
+import { useControlScale } from './displayScale.ts';
 
 const useStyles = createStyleHook(({ colors }) => ({
   backdrop: { padding: 16, backgroundColor: applyOpacity(colors.scrim, 0.66) },
@@ -24,10 +25,17 @@ export function DisplayMenu({
   onClose,
 }: DisplayMenuProps): ReactNode {
   const styles = useStyles();
+  const scale = useControlScale();
+
   return (
     <View style={[StyleSheet.absoluteFill, commonStyles.center, styles.backdrop]}>
       <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-      <Card role="dialog" aria-modal aria-label="This device" style={styles.menu}>
+      <Card
+        role="dialog"
+        aria-modal
+        aria-label="This device"
+        style={[styles.menu, { transform: [{ scale }] }]}
+      >
         <Text role="heading" variant="heading">
           {deviceName}
         </Text>

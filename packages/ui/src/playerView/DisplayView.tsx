@@ -10,7 +10,7 @@ import { useTheme } from '../theme/index.ts';
 import { DisplayArtwork } from './DisplayArtwork.tsx';
 import { DisplayInitiative } from './DisplayInitiative.tsx';
 import { DisplayOverlays } from './DisplayOverlays.tsx';
-import { createDisplayStyleHook, DisplayScaleContext, REFERENCE_SIZE } from './displayScale.ts';
+import { createDisplayStyleHook, DisplayScaleContext, getDisplayScale } from './displayScale.ts';
 
 const useStyles = createDisplayStyleHook((theme, scale) => ({
   layers: { flex: 1, flexDirection: 'row', backgroundColor: theme.colors.displayBackground },
@@ -49,7 +49,6 @@ function DisplayLayers({ view }: { view: PlayerView }): ReactNode {
 /** The Player View of a table display. It has the same layout at any `size`. */
 export function DisplayView({ view, size }: { view: PlayerView; size: Size }): ReactNode {
   const { colors } = useTheme();
-  const scale = Math.min(size.width / REFERENCE_SIZE.width, size.height / REFERENCE_SIZE.height);
 
   return (
     <View
@@ -57,7 +56,7 @@ export function DisplayView({ view, size }: { view: PlayerView; size: Size }): R
       style={[commonStyles.fill, { backgroundColor: colors.scrim }]}
     >
       {!view.isBlanked && (
-        <DisplayScaleContext value={scale}>
+        <DisplayScaleContext value={getDisplayScale(size)}>
           <MaxFontScaleContext value={1}>
             <DisplayWidthContext value={size.width}>
               <DisplayLayers view={view} />

@@ -3,6 +3,7 @@ import { ScrollView } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { Column, commonStyles, Text } from '../primitives/index.ts';
 import { createStyleHook, useTheme } from '../theme/index.ts';
+import { useControlScale } from './displayScale.ts';
 
 // The edges of a d20 seen face on, in a 120 × 120 view box.
 const DIE_OUTLINE = 'M60 28 88 44V76L60 92 32 76V44Z';
@@ -36,28 +37,32 @@ function Emblem(): ReactNode {
 
 interface JoinPageProps {
   title: string;
-  message: string;
+  message?: string;
   children: ReactNode;
 }
 
 /** The frame of each step before a device shows the table. */
 export function JoinPage({ title, message, children }: JoinPageProps): ReactNode {
   const styles = useStyles();
+  const scale = useControlScale();
+
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       style={styles.page}
       contentContainerStyle={[commonStyles.center, styles.content]}
     >
-      <Column gap={24} style={styles.column}>
+      <Column gap={16} style={[styles.column, { transform: [{ scale }] }]}>
         <Column style={commonStyles.center}>
           <Emblem />
           <Text role="heading" variant="title" isCentered>
             {title}
           </Text>
-          <Text color="textMuted" isCentered>
-            {message}
-          </Text>
+          {message !== undefined && (
+            <Text color="textMuted" isCentered>
+              {message}
+            </Text>
+          )}
         </Column>
         <Column gap={12}>{children}</Column>
       </Column>

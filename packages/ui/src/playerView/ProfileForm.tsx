@@ -15,6 +15,7 @@ import {
   IconBadge,
   ListRow,
   Row,
+  Text,
   TextField,
 } from '../primitives/index.ts';
 
@@ -39,6 +40,9 @@ export function ProfileForm({ initialName, onSubmit }: ProfileFormProps): ReactN
   if (!isPlayer) {
     return (
       <Column>
+        <Text variant="controlSmall" color="textMuted">
+          How will this screen be used?
+        </Text>
         <ListRow
           title="I’m a player"
           subtitle="Follow the game on my own screen"
@@ -62,6 +66,7 @@ export function ProfileForm({ initialName, onSubmit }: ProfileFormProps): ReactN
       <TextField
         autoFocus
         label="Your name"
+        hint="What should the GM call you?"
         autoCapitalize="words"
         enterKeyHint="go"
         maxLength={MAX_DEVICE_NAME_LENGTH}

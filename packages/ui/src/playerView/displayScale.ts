@@ -1,4 +1,6 @@
+import type { Size } from '@tableside/core/drawing';
 import { createContext, use, useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useTheme, type NamedStyles, type Theme } from '../theme/index.ts';
 
 /** The display is laid out for this size, and scaled to any other. */
@@ -6,6 +8,18 @@ export const REFERENCE_SIZE = { width: 1920, height: 1080 };
 
 /** 5% of `REFERENCE_SIZE`, which TVs with overscan may crop. */
 export const DISPLAY_MARGIN = { horizontal: 96, vertical: 54 };
+
+/** At `REFERENCE_SIZE`, this makes a phone's text readable from three metres. */
+const CONTROL_SCALE = 2;
+
+export function getDisplayScale({ width, height }: Size): number {
+  return Math.min(width / REFERENCE_SIZE.width, height / REFERENCE_SIZE.height);
+}
+
+/** Returns the factor that enlarges a phone's controls on a TV. It is 1 on a phone. */
+export function useControlScale(): number {
+  return Math.max(1, CONTROL_SCALE * getDisplayScale(useWindowDimensions()));
+}
 
 export const DisplayScaleContext = createContext(1);
 

@@ -12,16 +12,12 @@ import { createContext, use, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useMeasuredSize } from '../primitives/index.ts';
 import { ScenePicture } from './ScenePicture.tsx';
-import { usePinchZoom } from './usePinchZoom.ts';
+import { PINCH_AREA_STYLE, usePinchZoom } from './usePinchZoom.ts';
 
 /** The width of the whole table display, or null on a screen that true scale does not apply to. */
 export const DisplayWidthContext = createContext<number | null>(null);
 
-// Stops a browser from zooming the page instead of the scene. Native views ignore it.
-const BROWSER_TOUCH_STYLE: object = { touchAction: 'none' };
-
 const styles = StyleSheet.create({
-  container: { overflow: 'hidden', ...BROWSER_TOUCH_STYLE },
   origin: { position: 'absolute', left: 0, top: 0, pointerEvents: 'none' },
   picture: { position: 'absolute', overflow: 'hidden' },
 });
@@ -88,7 +84,7 @@ export function SceneView({ scene, style }: SceneViewProps): ReactNode {
       accessible
       role="img"
       aria-label="Scene"
-      style={[styles.container, style]}
+      style={[PINCH_AREA_STYLE, style]}
       onLayout={handleLayout}
       {...responderProps}
     >

@@ -12,6 +12,9 @@ import type { GestureResponderEvent, ViewProps, ViewStyle } from 'react-native';
 const MAX_ZOOM_SCALE = 6;
 const NO_ZOOM: ViewTransform = { scale: 1, offsetX: 0, offsetY: 0 };
 
+/** `touchAction` stops a browser from zooming the page instead. Native views ignore it. */
+export const PINCH_AREA_STYLE: object = { overflow: 'hidden', touchAction: 'none' };
+
 interface Pinch {
   center: Point;
   /** The distance between two fingers, or null for one finger. */

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { listRemovedDevicesWithThread } from '@tableside/core/messages';
 import { formatTimeAgo } from '@tableside/core/text';
+import { CountBadge } from '@tableside/ui/chat';
 import { ScrollArea, useWindowLayout } from '@tableside/ui/layout';
 import {
   Button,
@@ -70,12 +71,13 @@ export function MessagesSegment({ getDraftStore }: { getDraftStore: GetDraftStor
           </Column>
           {formerPlayers.length > 0 && (
             <Section title="No longer at the table">
-              {formerPlayers.map(({ id, displayName, removedAt }) => (
+              {formerPlayers.map(({ id, displayName, removedAt, unreadCount }) => (
                 <ListRow
                   key={id}
                   title={displayName}
                   subtitle={`Left ${formatTimeAgo(removedAt ?? now, now)}`}
                   leading={<IconBadge icon={Archive} color="textMuted" />}
+                  trailing={<CountBadge count={unreadCount} />}
                   isSelected={id === openedId}
                   onPress={() => setOpenedId(id)}
                 />

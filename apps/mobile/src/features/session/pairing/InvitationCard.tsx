@@ -11,6 +11,7 @@ const useStyles = createStyleHook(({ colors, borderRadius }) => ({
   quietZone: { padding: 13, borderRadius, backgroundColor: colors.documentBackground },
   details: { flexGrow: 1, maxWidth: '100%' },
   code: { fontSize: 24, letterSpacing: 2.5, marginTop: 4 },
+  typedAddress: { width: '100%', lineHeight: 21 },
 }));
 
 export function InvitationCard({ invitation }: { invitation: Invitation }): ReactNode {
@@ -37,13 +38,20 @@ export function InvitationCard({ invitation }: { invitation: Invitation }): Reac
         <Text variant="caption" color="textMuted">
           {'Any camera works.\nNo app needed.'}
         </Text>
-        <Text selectable variant="numeral" color="accent" style={styles.code}>
+        <Text
+          selectable
+          aria-label={`Code ${[...invitation.sessionCode].join(' ')}`}
+          variant="numeral"
+          color="accent"
+          style={styles.code}
+        >
           {invitation.sessionCode}
         </Text>
-        <Text selectable variant="caption" color="textMuted">
-          {formatHostAddress(invitation)}
-        </Text>
       </Column>
+      <Text selectable variant="caption" color="textMuted" style={styles.typedAddress}>
+        On a TV, open <Text variant="label">{formatHostAddress(invitation)}</Text> and type the
+        code.
+      </Text>
     </Card>
   );
 }

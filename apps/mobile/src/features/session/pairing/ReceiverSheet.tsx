@@ -72,7 +72,11 @@ export function ReceiverSheet({ invitation, onClose }: ReceiverSheetProps): Reac
   }
 
   return (
-    <Sheet title="Pair a receiver" subtitle="Scan the QR code on the TV" onClose={onClose}>
+    <Sheet
+      title="Pair a receiver"
+      subtitle="For a Raspberry Pi or computer that runs the Tableside receiver. Scan the code on its screen."
+      onClose={onClose}
+    >
       {step === 'pairing' ? (
         <LoadingState message="Pairing the TV…" />
       ) : (
