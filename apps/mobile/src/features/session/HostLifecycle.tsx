@@ -1,5 +1,6 @@
 import { useForegroundChange } from '@tableside/ui/layout';
 import { useEffect } from 'react';
+import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 import { useAppCore, useKeepAwake } from '../../hooks/index.ts';
 
@@ -13,7 +14,9 @@ export function HostLifecycle(): null {
   }, [host]);
 
   useForegroundChange((isInForeground) => {
-    if (isInForeground) void host.start();
+    // iOS can close the listener of a suspended app. Android keeps it, and reports the background
+    // for every picker and permission dialog.
+    if (isInForeground) void host.start({ keepsListener: Platform.OS === 'android' });
   });
 
   // The OS suspends the host when the screen locks, and a lost device could then not return.
