@@ -80,7 +80,12 @@ defineScenario(
       },
     });
     const { gm } = table;
-    const display = await table.joinDisplay(viewport);
+    const display = await table.openDevice(viewport);
+    await display.goto(await table.getInvitationUrl());
+    await display.getByText('Join the table').waitFor();
+    await capturePage(display, 'join');
+    await pressControl(display, /^This is the table display/);
+    await display.getByLabel('Display menu').waitFor();
     await capturePage(display, 'combat');
     await pressControl(gm, 'Canvas', 'tab');
     await pressControl(gm, 'Live', 'switch');

@@ -62,6 +62,9 @@ export function ReadyCheck({ client, tableBreak }: ReadyCheckProps): ReactNode {
           />
         ))}
       </Row>
+      <Text variant="caption" color="textMuted" isCentered>
+        It ends once everyone has answered.
+      </Text>
     </PromptCard>
   );
 }

@@ -8,7 +8,7 @@ export const JOIN_FAILURE_MESSAGES: Record<JoinFailure, string> = {
   tableFull: 'This table is full. Ask the GM to remove a device.',
   versionMismatch:
     'This device and the GM’s run different versions of Tableside. Update both, or open the GM’s address in a browser.',
-  notPaired: 'This device is no longer at the table. Join again with the GM’s code.',
+  notPaired: 'This device is no longer at the table. To join again, scan or type the GM’s code.',
   unreachable:
     'Can’t reach the GM’s device. Check the address, and that you are both on the same network.',
 };

@@ -59,6 +59,7 @@ export function JoinScreen({ client, state }: JoinScreenProps): ReactNode {
   }
 
   const errorMessage = scanError ?? (state.failure && JOIN_FAILURE_MESSAGES[state.failure]);
+  const isSignedOut = scanError === null && state.failure === 'notPaired';
   return (
     <Screen
       title="Join a table"
@@ -73,7 +74,9 @@ export function JoinScreen({ client, state }: JoinScreenProps): ReactNode {
       }
     >
       <ScrollArea gap={8}>
-        {errorMessage !== null && <Notice level="danger" message={errorMessage} />}
+        {errorMessage !== null && (
+          <Notice level={isSignedOut ? 'info' : 'danger'} message={errorMessage} />
+        )}
         {state.failure === 'unreachable' && <LocalNetworkNotice />}
         <QrScannerPanel onScan={handleScan} />
         <Button label="Type the address" icon={Keyboard} onPress={() => setStep('typeAddress')} />

@@ -13,7 +13,7 @@ import type { ThemeColor } from '@tableside/ui/theme';
 import MonitorOff from 'lucide-react-native/icons/monitor-off';
 import type { ReactNode } from 'react';
 import { useCommand } from '../../../hooks/index.ts';
-import { useTableState } from '../../displayBar/tableHooks.ts';
+import { useConnectedDevices, useTableState } from '../../displayBar/tableHooks.ts';
 import { DeviceAvatar } from '../DeviceAvatar.tsx';
 
 const EXTENSION_MINUTES = [1, 5];
@@ -35,6 +35,9 @@ export function RunningBreakSheet({ tableBreak, onClose }: RunningBreakSheetProp
   const runExtend = useCommand(extendBreak);
   const runFinish = useCommand(finishBreak);
   const readyCount = selectParticipants(tableBreak, 'ready').length;
+  // The host adds the connected players to `participants` just after the break has started.
+  const connectedPlayers = useConnectedDevices().filter(({ kind }) => kind === 'player');
+  const participantCount = Math.max(participants.length, connectedPlayers.length);
 
   return (
     <Sheet
@@ -61,8 +64,8 @@ export function RunningBreakSheet({ tableBreak, onClose }: RunningBreakSheetProp
       <Column gap={0} style={commonStyles.center}>
         <CountdownText endsAt={tableBreak.endsAt} fontSize={64} />
         <Text variant="label" color="textMuted">
-          {participants.length > 0
-            ? formatReadyTally(readyCount, participants.length)
+          {participantCount > 0
+            ? formatReadyTally(readyCount, participantCount)
             : 'No players are connected'}
         </Text>
       </Column>

@@ -18,7 +18,7 @@ import { DeviceAvatar } from '../DeviceAvatar.tsx';
 import { RELATIVE_TIME_INTERVAL_MS, useCharacterLink, useConnectedIds } from '../sessionHooks.ts';
 import { DeviceSheet } from './DeviceSheet.tsx';
 
-const KIND_LABELS = { display: 'Display', player: 'Player' };
+const UNLINKED_SUBTITLES = { display: 'Display', player: 'Tap to link a character' };
 
 const useStyles = createStyleHook(({ colors, borderRadius }) => ({
   withSuggestion: { borderRadius, backgroundColor: colors.activeSurface },
@@ -43,7 +43,7 @@ function DeviceRow({ device, onPress }: { device: PairedDevice; onPress: () => v
     <View style={suggestion && styles.withSuggestion}>
       <ListRow
         title={formatDeviceName(device, devices)}
-        subtitle={link?.characterName ?? KIND_LABELS[device.kind]}
+        subtitle={link?.characterName ?? UNLINKED_SUBTITLES[device.kind]}
         leading={<DeviceAvatar deviceId={device.id} kind={device.kind} />}
         trailing={
           <Text variant="caption" color={isConnected ? 'success' : 'warning'}>

@@ -137,7 +137,7 @@ test('one tap reattaches a device that has scanned again', async () => {
 
   await pressControl('Reattach');
 
-  await waitFor(() => expect(screen.getAllByText(/Player one/)).toHaveLength(1));
+  await waitFor(() => expect(screen.queryAllByText(/Player one/)).toHaveLength(1));
 });
 
 test('scanning a receiver sends it the invitation with its code', async () => {

@@ -1,13 +1,8 @@
 import { getHandoutName } from '@tableside/core/playerView';
-import {
-  restoreSharedHandout,
-  revokeSharedHandout,
-  type RevokedHandout,
-  type SharedHandout,
-} from '@tableside/core/sharedHandouts';
+import type { SharedHandout } from '@tableside/core/sharedHandouts';
 import { formatDeviceName } from '@tableside/core/tableSession';
 import { ImageViewer } from '@tableside/ui/chat';
-import { Sheet, useToast } from '@tableside/ui/layout';
+import { Sheet } from '@tableside/ui/layout';
 import { HandoutRow } from '@tableside/ui/personalDevice';
 import { Button, IconButton, Section } from '@tableside/ui/primitives';
 import { createStyleHook } from '@tableside/ui/theme';
@@ -15,11 +10,12 @@ import ImageUp from 'lucide-react-native/icons/image-up';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { ImageImportButtons } from '../../../components/ImageImportButtons.tsx';
-import { useCommand, useServices } from '../../../hooks/index.ts';
+import { useServices } from '../../../hooks/index.ts';
 import { useTableState } from '../../displayBar/tableHooks.ts';
 import { HandoutControls } from '../../handouts/HandoutControls.tsx';
 import { usePlayerDevices } from '../sessionHooks.ts';
 import { RecipientSheet } from './RecipientSheet.tsx';
+import { useTakeBack } from './useTakeBack.ts';
 
 const useStyles = createStyleHook(({ borderRadius }) => ({
   preview: { overflow: 'hidden', borderRadius },
@@ -27,20 +23,10 @@ const useStyles = createStyleHook(({ borderRadius }) => ({
 
 function SharedHandoutRow({ shared }: { shared: SharedHandout }): ReactNode {
   const players = usePlayerDevices();
-  const runRevoke = useCommand(revokeSharedHandout);
-  const runRestore = useCommand(restoreSharedHandout);
-  const showToast = useToast();
+  const takeBack = useTakeBack();
   const recipientNames = players
     .filter(({ id }) => shared.recipientIds.includes(id))
     .map((player) => formatDeviceName(player, players));
-
-  function offerUndo(revoked: RevokedHandout | null): void {
-    if (revoked === null) return;
-    showToast({
-      message: 'Taken back',
-      action: { label: 'Undo', onPress: () => runRestore(revoked) },
-    });
-  }
 
   return (
     <HandoutRow
@@ -54,7 +40,7 @@ function SharedHandoutRow({ shared }: { shared: SharedHandout }): ReactNode {
           label="Take back"
           aria-label={`Take back ${getHandoutName(shared.handout)}`}
           variant="quiet"
-          onPress={() => runRevoke(shared.id, offerUndo)}
+          onPress={() => takeBack(shared.id)}
         />
       }
     />
