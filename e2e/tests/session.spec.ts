@@ -1,7 +1,9 @@
 import { showHandout } from '@tableside/core/handouts';
+import { endTableSession } from '@tableside/core/sessionHost';
 import { createSampleCampaign } from '@tableside/dev/sampleCampaign';
-import { createActiveCampaign, LOOPBACK_HOST, startFaultProxy } from '@tableside/test';
+import { createActiveCampaign, LOOPBACK_HOST, runCleanups, startFaultProxy } from '@tableside/test';
 import { startTestReceiver } from '../../apps/receiver/src/testing/testReceiver.ts';
+import { hostTable } from '../support/hostedTable.ts';
 import {
   dragThroughCanvasCenter,
   expect,
@@ -20,6 +22,8 @@ import {
 } from '../support/session.ts';
 
 const MARKUP = '<img src=x onerror=alert(1)><b>hi</b>';
+
+test.afterEach(runCleanups);
 
 async function openSessionTab(startTable, seedData = createActiveCampaign) {
   // A receiver connects to this address from Node, where table.test is not mapped to loopback.
@@ -141,6 +145,31 @@ test('a tab with a revoked token does not sign out a tab that has joined since',
   await player.reload();
 
   await expect(player.getByRole('button', { name: 'X-card' })).toBeVisible();
+});
+
+test('a browser that was signed out rejoins under its name with the new code', async ({ page }) => {
+  const { core, invitationUrl } = await hostTable('dnd5e');
+  await joinAsPlayer(page, invitationUrl, 'Player one');
+  await core.runCommand(endTableSession);
+
+  await fillField(page, 'Code', core.host.tableStore.getState().sessionCode);
+  await pressControl(page, 'Continue');
+  await pressControl(page, 'Join table');
+
+  await expect(page.getByText('Joined as Player one')).toBeVisible();
+});
+
+test('a browser with a revoked token joins by scanning the new code', async ({ page }) => {
+  const { core, invitationUrl } = await hostTable('dnd5e');
+  const getSessionCode = () => core.host.tableStore.getState().sessionCode;
+  const previousCode = getSessionCode();
+  await joinAsPlayer(page, invitationUrl, 'Player one');
+  await page.goto('about:blank');
+  await core.runCommand(endTableSession);
+
+  await joinAsPlayer(page, invitationUrl.replace(previousCode, getSessionCode()), 'Player two');
+
+  await expect(page.getByText('Joined as Player two')).toBeVisible();
 });
 
 test('markup in a name, message, alert or handout title shows as text', async ({ startTable }) => {

@@ -11,10 +11,20 @@ interface BrowserJoinProps {
   client: SessionClient;
   state: Exclude<SessionState, PairedState>;
   invitedCode: string | null;
+  /** Null unless this page has shown the table since it was loaded. */
+  previousProfile: DeviceProfile | null;
 }
 
-export function BrowserJoin({ client, state, invitedCode }: BrowserJoinProps): ReactNode {
-  const [sessionCode, setSessionCode] = useState(invitedCode);
+export function BrowserJoin({
+  client,
+  state,
+  invitedCode,
+  previousProfile,
+}: BrowserJoinProps): ReactNode {
+  const isSignedOut = state.status === 'unpaired' && state.failure === 'notPaired';
+  // Ending the session replaces the code. A page that has just been loaded can have the new one.
+  const isInvitationStale = isSignedOut && previousProfile !== null;
+  const [sessionCode, setSessionCode] = useState(isInvitationStale ? null : invitedCode);
   const [profile, setProfile] = useState<DeviceProfile | null>(null);
 
   /** Stores the answers so far, and joins once both are known. */
@@ -45,25 +55,29 @@ export function BrowserJoin({ client, state, invitedCode }: BrowserJoinProps): R
     );
   }
 
-  const notice = state.failure && (
-    <Notice level="danger" message={JOIN_FAILURE_MESSAGES[state.failure]} />
-  );
   const hasAttemptFailed = profile !== null;
 
   if (sessionCode === null || hasAttemptFailed) {
     return (
       <JoinPage title="Join the table" message="The code is on the GM’s Session tab.">
-        {notice}
-        <SessionCodeForm onSubmit={(typedCode) => submitAnswers(typedCode, profile)} />
+        {state.failure && (
+          <Notice
+            level={isSignedOut ? 'info' : 'danger'}
+            message={JOIN_FAILURE_MESSAGES[state.failure]}
+          />
+        )}
+        <SessionCodeForm
+          initialCode={sessionCode ?? ''}
+          onSubmit={(typedCode) => submitAnswers(typedCode, profile)}
+        />
       </JoinPage>
     );
   }
 
   return (
     <JoinPage title="Join the table">
-      {notice}
       <ProfileForm
-        initialName=""
+        initialName={previousProfile?.kind === 'player' ? previousProfile.displayName : ''}
         onSubmit={(nextProfile) => submitAnswers(sessionCode, nextProfile)}
       />
     </JoinPage>

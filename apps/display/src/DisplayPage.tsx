@@ -1,11 +1,11 @@
 import { DEFAULT_GAME_SYSTEM_ID } from '@tableside/core/gameSystems';
-import type { Invitation } from '@tableside/core/pairing';
+import type { DeviceProfile, Invitation } from '@tableside/core/pairing';
 import type { SessionClient } from '@tableside/core/sessionClient';
 import { PairedView } from '@tableside/ui/playerView';
 import { EntranceContext } from '@tableside/ui/primitives';
 import { SceneRendererContext } from '@tableside/ui/scene';
 import { ThemeProvider } from '@tableside/ui/theme';
-import { Fragment, type ReactNode } from 'react';
+import { Fragment, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { BrowserJoin } from './BrowserJoin.tsx';
 import { CssEntrance } from './CssEntrance.tsx';
@@ -21,6 +21,9 @@ interface DisplayPageProps {
 
 export function DisplayPage({ client, invitation }: DisplayPageProps): ReactNode {
   const state = useStore(client.store);
+  const [previousProfile, setPreviousProfile] = useState<DeviceProfile | null>(null);
+  const profile = state.status === 'paired' && state.replica?.view.device;
+  if (profile && profile !== previousProfile) setPreviousProfile(profile);
 
   return (
     <ThemeProvider systemId={invitation?.sys ?? DEFAULT_GAME_SYSTEM_ID}>
@@ -39,6 +42,7 @@ export function DisplayPage({ client, invitation }: DisplayPageProps): ReactNode
               client={client}
               state={state}
               invitedCode={invitation?.sessionCode ?? null}
+              previousProfile={previousProfile}
             />
           )}
         </EntranceContext>

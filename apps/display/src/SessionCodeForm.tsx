@@ -3,12 +3,13 @@ import { INVALID_CODE_MESSAGE } from '@tableside/ui/playerView';
 import { Button, TextField } from '@tableside/ui/primitives';
 import { useState, type ReactNode } from 'react';
 
-export function SessionCodeForm({
-  onSubmit,
-}: {
+interface SessionCodeFormProps {
+  initialCode: string;
   onSubmit: (sessionCode: string) => void;
-}): ReactNode {
-  const [text, setText] = useState('');
+}
+
+export function SessionCodeForm({ initialCode, onSubmit }: SessionCodeFormProps): ReactNode {
+  const [text, setText] = useState(initialCode);
   const [error, setError] = useState<string>();
 
   function submitCode(): void {

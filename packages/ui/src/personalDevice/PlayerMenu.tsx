@@ -6,7 +6,16 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Button, IconBadge, ListRow, Text } from '../primitives/index.ts';
 import { SCREEN_PADDING } from '../theme/index.ts';
 
-const styles = StyleSheet.create({ content: { gap: 12, padding: SCREEN_PADDING, paddingTop: 8 } });
+const styles = StyleSheet.create({
+  content: {
+    width: '100%',
+    maxWidth: 480,
+    alignSelf: 'center',
+    gap: 12,
+    padding: SCREEN_PADDING,
+    paddingTop: 8,
+  },
+});
 
 interface PlayerMenuProps {
   view: PlayerView;

@@ -5,6 +5,9 @@ import { PersonalInitiative } from '../playerView/PersonalInitiative.tsx';
 import { useMeasuredSize } from '../primitives/index.ts';
 import { SCREEN_PADDING } from '../theme/index.ts';
 
+/** An estimate that includes the padding. */
+const HEADING_HEIGHT = 44;
+
 const styles = StyleSheet.create({ content: { padding: SCREEN_PADDING, paddingTop: 8 } });
 
 interface TurnOrderListProps extends Pick<ViewProps, 'style'> {
@@ -20,8 +23,8 @@ export function TurnOrderList({
   const [size, handleLayout] = useMeasuredSize();
   const [contentHeight, setContentHeight] = useState(0);
   const activeIndex = combat.rows.findIndex(({ id }) => id === combat.activeRowId);
-  // An estimate that counts the heading as one more row of equal height.
-  const activeRowBottom = (contentHeight * (activeIndex + 2)) / (combat.rows.length + 1);
+  const meanRowHeight = (contentHeight - HEADING_HEIGHT) / combat.rows.length;
+  const activeRowBottom = HEADING_HEIGHT + meanRowHeight * (activeIndex + 1);
   const scrollOffset = size ? Math.max(0, activeRowBottom - size.height) : 0;
 
   useEffect(() => {

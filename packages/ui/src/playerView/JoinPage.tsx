@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { Column, commonStyles, Text } from '../primitives/index.ts';
 import { createStyleHook, useTheme } from '../theme/index.ts';
@@ -9,6 +9,9 @@ import { useControlScale } from './displayScale.ts';
 const DIE_OUTLINE = 'M60 28 88 44V76L60 92 32 76V44Z';
 const DIE_EDGES =
   'M60 41 77 70H43ZM60 28V41L88 44 77 70 88 76M60 41 32 44 43 70 32 76M43 70 60 92 77 70';
+
+// A phone in landscape, or with its keyboard open, needs the height for the controls.
+const MIN_EMBLEM_WINDOW_HEIGHT = 480;
 
 const useStyles = createStyleHook(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.background },
@@ -45,6 +48,7 @@ interface JoinPageProps {
 export function JoinPage({ title, message, children }: JoinPageProps): ReactNode {
   const styles = useStyles();
   const scale = useControlScale();
+  const hasEmblem = useWindowDimensions().height >= MIN_EMBLEM_WINDOW_HEIGHT;
 
   return (
     <ScrollView
@@ -54,7 +58,7 @@ export function JoinPage({ title, message, children }: JoinPageProps): ReactNode
     >
       <Column gap={16} style={[styles.column, { transform: [{ scale }] }]}>
         <Column style={commonStyles.center}>
-          <Emblem />
+          {hasEmblem && <Emblem />}
           <Text role="heading" variant="title" isCentered>
             {title}
           </Text>
