@@ -95,6 +95,9 @@ defineScenario(
     await pressControl(gm, 'Fight options');
     await pressControl(gm, 'Hide');
     await capturePage(display, 'idle');
+    await display.reload();
+    await display.getByText('Press any key').waitFor();
+    await capturePage(display, 'keepAwake');
     await gm.close();
     await capturePage(display, 'reconnecting');
   },

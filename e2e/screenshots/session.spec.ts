@@ -181,7 +181,7 @@ defineScenario('privateHandout', async (context) => {
   await capturePage(gm, 'recipients');
   await pressControl(gm, 'Send to 1 player');
   await capturePage(player, 'playerUnread');
-  await pressControl(player, 'Message the GM');
+  await pressControl(player, '1 new message');
   await sendMessage(player, LONGEST_ALERT.text);
   await capturePage(player, 'playerThread');
 

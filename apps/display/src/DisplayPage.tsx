@@ -10,6 +10,7 @@ import { useStore } from 'zustand';
 import { BrowserJoin } from './BrowserJoin.tsx';
 import { CssEntrance } from './CssEntrance.tsx';
 import { FullScreenButton } from './FullScreenButton.tsx';
+import { KeepAwakePrompt } from './KeepAwakePrompt.tsx';
 import { LazyPersonalDevice } from './personalDevice/LazyPersonalDevice.tsx';
 import { Canvas2dRenderer } from './scene/Canvas2dRenderer.tsx';
 
@@ -22,8 +23,8 @@ interface DisplayPageProps {
 export function DisplayPage({ client, invitation }: DisplayPageProps): ReactNode {
   const state = useStore(client.store);
   const [previousProfile, setPreviousProfile] = useState<DeviceProfile | null>(null);
-  const profile = state.status === 'paired' && state.replica?.view.device;
-  if (profile && profile !== previousProfile) setPreviousProfile(profile);
+  const liveView = state.status === 'paired' && state.isConnected ? state.replica?.view : undefined;
+  if (liveView && liveView.device !== previousProfile) setPreviousProfile(liveView.device);
 
   return (
     <ThemeProvider systemId={invitation?.sys ?? DEFAULT_GAME_SYSTEM_ID}>
@@ -45,6 +46,7 @@ export function DisplayPage({ client, invitation }: DisplayPageProps): ReactNode
               previousProfile={previousProfile}
             />
           )}
+          {liveView?.device.kind === 'display' && !liveView.isBlanked && <KeepAwakePrompt />}
         </EntranceContext>
       </SceneRendererContext>
     </ThemeProvider>

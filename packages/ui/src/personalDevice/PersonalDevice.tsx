@@ -1,11 +1,12 @@
 import { listUnreadMessages, type UploadImage } from '@tableside/core/chat';
+import { formatCount } from '@tableside/core/text';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ComponentType, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { CountBadge, createDraftStore, ImageViewer } from '../chat/index.ts';
+import { createDraftStore, ImageViewer } from '../chat/index.ts';
 import type { PersonalDeviceProps } from '../playerView/index.ts';
 import { Button, IconButton } from '../primitives/index.ts';
 import { createStyleHook } from '../theme/index.ts';
@@ -42,7 +43,6 @@ const PAGE_TITLES: Record<Page['kind'], string> = {
 const useStyles = createStyleHook(({ colors }) => ({
   container: { flex: 1, backgroundColor: colors.background },
   chatButton: { flexGrow: 1, flexShrink: 1 },
-  badge: { position: 'absolute', top: -6, right: 6 },
 }));
 
 function ChatButton({
@@ -52,12 +52,10 @@ function ChatButton({
   unreadCount: number;
   onPress: () => void;
 }): ReactNode {
-  const styles = useStyles();
+  const buttonProps = { icon: MessageCircle, style: useStyles().chatButton, onPress };
+  if (unreadCount === 0) return <Button label="Message the GM" {...buttonProps} />;
   return (
-    <View style={styles.chatButton}>
-      <Button label="Message the GM" icon={MessageCircle} onPress={onPress} />
-      <CountBadge count={unreadCount} style={styles.badge} />
-    </View>
+    <Button label={formatCount(unreadCount, 'new message')} variant="primary" {...buttonProps} />
   );
 }
 

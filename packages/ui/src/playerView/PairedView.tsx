@@ -1,14 +1,15 @@
 import type { PlayerView } from '@tableside/core/playerView';
 import { getImageUrl, type PairedState, type SessionClient } from '@tableside/core/sessionClient';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useCallback, useState, type ComponentType, type ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ArtProvider } from '../art/index.ts';
 import { commonStyles } from '../primitives/index.ts';
 import { ThemeProvider } from '../theme/index.ts';
 import { ConnectingPage } from './ConnectingPage.tsx';
+import { DisplayMark } from './DisplayMark.tsx';
 import { DisplayMenu } from './DisplayMenu.tsx';
 import { DisplayView } from './DisplayView.tsx';
-import { ReconnectingMark } from './ReconnectingMark.tsx';
 
 export interface PersonalDeviceProps {
   client: SessionClient;
@@ -31,7 +32,7 @@ function TableDisplay({ client, view, isConnected, menuItems }: PersonalDevicePr
         style={StyleSheet.absoluteFill}
         onPress={() => setIsMenuOpen(true)}
       />
-      {!isConnected && <ReconnectingMark />}
+      {!isConnected && <DisplayMark icon={WifiOff} label="Reconnecting" />}
       {isMenuOpen && (
         <DisplayMenu
           deviceName={view.device.displayName}

@@ -1,5 +1,6 @@
 export * from './AlertCard.tsx';
 export { formatReadyTally } from './DisplayBreak.tsx';
+export * from './DisplayMark.tsx';
 export { DisplayScaleContext } from './displayScale.ts';
 export * from './DisplayView.tsx';
 export { HEALTH_BANDS } from './HealthBandLabel.tsx';

@@ -267,7 +267,7 @@ test('a private handout opens from the chat', async () => {
   const handout = { kind: 'document', title: 'A letter', html: '<p>Meet me at the well.</p>' };
   await core.runCommand(sendPrivateHandout, { campaignId, handout, deviceIds: [deviceId] });
 
-  await pressControl('Message the GM');
+  await pressControl('1 new message');
   await pressControl('Open A letter');
 
   expect(await screen.findByText('Meet me at the well.')).toBeOnTheScreen();

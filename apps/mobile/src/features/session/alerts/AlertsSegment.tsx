@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
   shortCell: { width: '50%' },
   wideCell: { width: '33.3%' },
   footer: { paddingHorizontal: SCREEN_PADDING, paddingTop: 8, paddingBottom: 10 },
-  wideFooter: { width: 434, alignSelf: 'flex-end' },
+  wideFooter: { width: 434, alignSelf: 'center' },
 });
 
 function CurrentAlertSection(): ReactNode {

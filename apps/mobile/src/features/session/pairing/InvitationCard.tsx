@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import QrCode from 'react-native-qrcode-svg';
 
 const useStyles = createStyleHook(({ colors, borderRadius }) => ({
-  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 14 },
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 14, rowGap: 8 },
   quietZone: { padding: 13, borderRadius, backgroundColor: colors.documentBackground },
   details: { flexGrow: 1, maxWidth: '100%' },
   code: { fontSize: 24, letterSpacing: 2.5, marginTop: 4 },
@@ -49,8 +49,7 @@ export function InvitationCard({ invitation }: { invitation: Invitation }): Reac
         </Text>
       </Column>
       <Text selectable variant="caption" color="textMuted" style={styles.typedAddress}>
-        On a TV, open <Text variant="label">{formatHostAddress(invitation)}</Text> and type the
-        code.
+        On a TV, open <Text variant="label">{formatHostAddress(invitation)}</Text>
       </Text>
     </Card>
   );

@@ -4,7 +4,6 @@ import { useToast } from '@tableside/ui/layout';
 import { Button, Chip, Column, EmptyState, LoadingState, Row } from '@tableside/ui/primitives';
 import Network from 'lucide-react-native/icons/network';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import Tv from 'lucide-react-native/icons/tv';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
@@ -76,14 +75,13 @@ export function InvitationPanel(): ReactNode {
         <>
           <InvitationCard invitation={invitation} />
           <Row wraps gap={6} style={styles.chips}>
-            <Chip label="Pair a receiver" icon={Tv} onPress={() => setIsPairingReceiver(true)} />
+            <Chip label="Pair a receiver" onPress={() => setIsPairingReceiver(true)} />
             <Chip
               label="Address"
               aria-label="Change address"
-              icon={Network}
               onPress={() => setIsChoosingAddress(true)}
             />
-            <Chip label="New code" icon={RefreshCw} onPress={issueCode} />
+            <Chip label="New code" onPress={issueCode} />
           </Row>
         </>
       )}

@@ -1,7 +1,6 @@
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { Icon, Row, Text } from '../primitives/index.ts';
+import { Icon, Row, Text, type IconComponent } from '../primitives/index.ts';
 import { createStyleHook } from '../theme/index.ts';
 import { REFERENCE_SIZE } from './displayScale.ts';
 
@@ -16,16 +15,17 @@ const useStyles = createStyleHook(({ colors, chipRadius }) => ({
   },
 }));
 
-export function ReconnectingMark(): ReactNode {
+/** A small warning in a corner of the table display. */
+export function DisplayMark({ icon, label }: { icon: IconComponent; label: string }): ReactNode {
   const styles = useStyles();
   const fontSize = Math.max(13, (28 * useWindowDimensions().width) / REFERENCE_SIZE.width);
   const padding = { paddingHorizontal: fontSize * 0.8, paddingVertical: fontSize * 0.4 };
 
   return (
     <Row accessible role="status" gap={fontSize / 2} style={[styles.mark, padding]}>
-      <Icon icon={WifiOff} size={fontSize} color="warning" />
+      <Icon icon={icon} size={fontSize} color="warning" />
       <Text variant="controlSmall" color="warning" style={{ fontSize, lineHeight: fontSize * 1.3 }}>
-        Reconnecting
+        {label}
       </Text>
     </Row>
   );
