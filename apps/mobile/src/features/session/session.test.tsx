@@ -20,7 +20,7 @@ async function renderXCardLog() {
   const { player } = await renderSession();
   player.sendXCard();
   await pressControl('X-card', 'tab');
-  await screen.findByText('Not acknowledged');
+  await screen.findByText('Show sender');
 }
 
 async function selectImageRecipient() {
@@ -236,6 +236,16 @@ test('a private image is not offered to everyone when its only recipient leaves'
 
   await screen.findByText('Everyone you chose has left the table.');
   expect(screen.queryByText('Show everyone')).toBeNull();
+});
+
+test('Send to chosen players does not offer to show the handout to everyone', async () => {
+  await renderSession({ initialTab: 'Toolkit' });
+  await pressControl(/^Bestiary/);
+  await pressControl(/^Aboleth/);
+
+  await pressControl('Send to chosen players');
+
+  expect(await screen.findByRole('button', { name: 'Choose players' })).toBeDisabled();
 });
 
 test('a linked phone is told its character', async () => {

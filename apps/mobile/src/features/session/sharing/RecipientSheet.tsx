@@ -22,6 +22,8 @@ function extractArtHandout(handout: Handout): Handout | null {
 
 interface RecipientSheetProps {
   handout: Handout;
+  /** Offers "Show everyone" until a player is chosen. */
+  canShowEveryone?: boolean;
   /** A preview of the handout. */
   children?: ReactNode;
   onClose: () => void;
@@ -30,6 +32,7 @@ interface RecipientSheetProps {
 /** Sends a handout to the whole table, or to the chosen players alone. */
 export function RecipientSheet({
   handout: fullHandout,
+  canShowEveryone,
   children,
   onClose,
 }: RecipientSheetProps): ReactNode {
@@ -73,7 +76,7 @@ export function RecipientSheet({
       subtitle={handout.kind === 'art' ? handout.name : handout.title}
       onClose={onClose}
       footer={
-        selectedIds.length === 0 ? (
+        canShowEveryone && selectedIds.length === 0 ? (
           <Button
             label="Show everyone"
             icon={Cast}
@@ -83,10 +86,14 @@ export function RecipientSheet({
           />
         ) : (
           <Button
-            label={`Send to ${formatCount(deviceIds.length, 'player')}`}
+            label={
+              deviceIds.length === 0
+                ? 'Choose players'
+                : `Send to ${formatCount(deviceIds.length, 'player')}`
+            }
             variant="primary"
             icon={Lock}
-            disabled={haveRecipientsLeft}
+            disabled={deviceIds.length === 0}
             isBusy={isPending}
             style={commonStyles.fill}
             onPress={() => mutate('selected')}

@@ -72,7 +72,11 @@ function SharingSheet({ onClose }: { onClose: () => void }): ReactNode {
         )}
       </Sheet>
       {imagePath !== null && (
-        <RecipientSheet handout={{ kind: 'image', imagePath }} onClose={() => setImagePath(null)}>
+        <RecipientSheet
+          canShowEveryone
+          handout={{ kind: 'image', imagePath }}
+          onClose={() => setImagePath(null)}
+        >
           <View style={[styles.preview, { height: previewHeight }]}>
             <ImageViewer uri={fileStore.getUri(imagePath)} />
           </View>

@@ -10,8 +10,6 @@ import {
   Row,
   Text,
 } from '@tableside/ui/primitives';
-import Eye from 'lucide-react-native/icons/eye';
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -27,7 +25,7 @@ const styles = StyleSheet.create({
 
 function SignalRow({ signal, now }: { signal: SafetySignal; now: number }): ReactNode {
   const [isSenderShown, setIsSenderShown] = useState(false);
-  const status = signal.acknowledged ? 'Acknowledged' : 'Not acknowledged';
+  const status = signal.acknowledged ? 'Seen' : 'New';
   return (
     <ListRow
       title={capitalizeText(formatTimeAgo(signal.sentAt, now))}
@@ -36,7 +34,6 @@ function SignalRow({ signal, now }: { signal: SafetySignal; now: number }): Reac
       actions={
         <Chip
           label={isSenderShown ? 'Hide sender' : 'Show sender'}
-          icon={isSenderShown ? EyeOff : Eye}
           onPress={() => setIsSenderShown(!isSenderShown)}
         />
       }
