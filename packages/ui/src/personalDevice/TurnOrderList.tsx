@@ -2,11 +2,13 @@ import type { PlayerView } from '@tableside/core/playerView';
 import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, type ViewProps } from 'react-native';
 import { PersonalInitiative } from '../playerView/PersonalInitiative.tsx';
-import { useMeasuredSize } from '../primitives/index.ts';
+import { MaxFontScaleContext, useMeasuredSize } from '../primitives/index.ts';
 import { SCREEN_PADDING } from '../theme/index.ts';
 
 /** An estimate that includes the padding. */
 const HEADING_HEIGHT = 44;
+/** With larger text, a name and its health band do not fit side by side. */
+const MAX_ROW_FONT_SCALE = 1.5;
 
 const styles = StyleSheet.create({ content: { padding: SCREEN_PADDING, paddingTop: 8 } });
 
@@ -39,7 +41,12 @@ export function TurnOrderList({
       onLayout={handleLayout}
       onContentSizeChange={(_width, height) => setContentHeight(height)}
     >
-      <PersonalInitiative combat={combat} turnsUntilActive={character?.turnsUntilActive ?? null} />
+      <MaxFontScaleContext value={MAX_ROW_FONT_SCALE}>
+        <PersonalInitiative
+          combat={combat}
+          turnsUntilActive={character?.turnsUntilActive ?? null}
+        />
+      </MaxFontScaleContext>
     </ScrollView>
   );
 }
