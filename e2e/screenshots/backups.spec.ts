@@ -16,6 +16,8 @@ defineScenario('backups', async ({ system, startTable, capturePage }) => {
   const pendingDownload = gm.waitForEvent('download');
   await pressControl(gm, /Never exported/);
   const archivePath = await (await pendingDownload).path();
+  await capturePage(gm, 'exportConfirmation');
+  await pressControl(gm, 'Yes, it’s saved');
   await gm.getByText('Last exported today').waitFor();
   await capturePage(gm, 'settings');
   await gm.getByText('was exported').waitFor({ state: 'hidden' });
@@ -83,4 +85,6 @@ defineScenario('recovery', async ({ system, startTable, capturePage }) => {
   });
   await gm.getByText('Made by you').waitFor();
   await capturePage(gm, 'damagedDatabase');
+  await pressControl(gm, 'Start over');
+  await capturePage(gm, 'startOver');
 });

@@ -16,5 +16,6 @@ export function createTextFile(name: string, text: string): ExternalFile {
     mimeType: null,
     byteLength: bytes.length,
     readBytes: async () => bytes,
+    readRange: async (offset, byteCount) => bytes.slice(offset, offset + byteCount),
   };
 }

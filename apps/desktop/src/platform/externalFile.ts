@@ -7,5 +7,7 @@ export function createExternalFile(file: File): ExternalFile {
     mimeType: file.type || null,
     byteLength: file.size,
     readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+    readRange: async (offset, byteCount) =>
+      new Uint8Array(await file.slice(offset, offset + byteCount).arrayBuffer()),
   };
 }

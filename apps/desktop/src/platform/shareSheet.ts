@@ -1,17 +1,15 @@
 import type { FileStore, ShareSheet } from '@tableside/core/services';
 
-/** No event reports that the browser has finished reading a download's URL. */
-const OBJECT_URL_LIFETIME_MS = 60_000;
-
+/** The browser downloads the file from the process, so the page never holds it in memory. */
 export function createShareSheet(fileStore: FileStore): ShareSheet {
   return {
-    async shareFile(relativePath, mimeType) {
-      const bytes = await fileStore.readFile(relativePath);
+    async shareFile(relativePath) {
       const link = document.createElement('a');
-      link.href = URL.createObjectURL(new Blob([bytes as BlobPart], { type: mimeType }));
+      link.href = fileStore.getUri(relativePath);
       link.download = relativePath.slice(relativePath.lastIndexOf('/') + 1);
       link.click();
-      setTimeout(() => URL.revokeObjectURL(link.href), OBJECT_URL_LIFETIME_MS);
+      // No event reports whether a download was saved or cancelled.
+      return 'unknown';
     },
   };
 }

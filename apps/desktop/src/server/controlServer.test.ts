@@ -85,6 +85,19 @@ test('a file that is not an image gets status 404', async () => {
   expect((await fetch(await startWithFile('notes.html'))).status).toBe(404);
 });
 
+test('getUri returns a URI that serves an exported archive', async () => {
+  const response = await fetch(await startWithFile('exports/Król 2.tableside'));
+
+  expect(await response.bytes()).toEqual(Uint8Array.of(1, 2, 3));
+});
+
+test('an archive path that leaves the exports directory gets status 404', async () => {
+  const uri = await startWithFile('notes.html');
+  uri.pathname = '/files/exports/..%2Fnotes.html';
+
+  expect((await fetch(uri)).status).toBe(404);
+});
+
 test('a data directory cannot be used by two servers', async () => {
   const { dataDirectory } = await startDesktop();
 

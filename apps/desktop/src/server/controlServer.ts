@@ -11,6 +11,7 @@ import {
   FILES_PATH_PREFIX,
   SECRET_PARAMETER,
 } from '../control/protocol.ts';
+import { ARCHIVE_PATH_PREFIX, serveArchive } from './archiveRoute.ts';
 import { lockDataDirectory } from './dataDirectoryLock.ts';
 import { serveImage } from './imageRoute.ts';
 import { createProcessServices } from './processServices.ts';
@@ -67,13 +68,18 @@ export async function startControlServer(
     maxPayload: MAX_CONTROL_MESSAGE_BYTES,
   });
 
+  function serveFile(relativePath: string, response: ServerResponse): Promise<void> {
+    return relativePath.startsWith(ARCHIVE_PATH_PREFIX)
+      ? serveArchive(options.dataDirectory, relativePath, response)
+      : serveImage(services.fileStore, relativePath, response);
+  }
+
   function routeRequest(request: IncomingMessage, response: ServerResponse): void {
     const isFileRequest = getPath(request).startsWith(FILES_PATH_PREFIX);
     if (!hasLoopbackHost(request) || (isFileRequest && !hasSecret(request, secret))) {
       response.writeHead(403).end();
     } else if (isFileRequest) {
-      const relativePath = getPath(request).slice(FILES_PATH_PREFIX.length);
-      void serveImage(services.fileStore, relativePath, response);
+      void serveFile(getPath(request).slice(FILES_PATH_PREFIX.length), response);
     } else {
       webHandler.handleRequest(request, response);
     }

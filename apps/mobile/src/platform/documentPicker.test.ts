@@ -38,6 +38,12 @@ test('pickDocuments accepts a name that resembles a malformed URL', async () => 
   expect(file.name).toBe('Cave: 50%.png');
 });
 
+test('readRange returns the bytes from offset', async () => {
+  const [file] = await documentPicker.pickDocuments({ allowsMultiple: false });
+
+  expect(await file.readRange(1, 1)).toEqual(Uint8Array.of(125));
+});
+
 test('allowsMultiple enables multiple selection', async () => {
   await documentPicker.pickDocuments({ allowsMultiple: true });
 

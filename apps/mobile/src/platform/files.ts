@@ -64,11 +64,28 @@ export async function replaceFile(
   }
 }
 
+async function readFileRange(file: File, offset: number, byteCount: number): Promise<Uint8Array> {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    handle.offset = offset;
+    return await handle.readBytes(byteCount);
+  } finally {
+    handle.close();
+  }
+}
+
 export function createExternalFile(
   uri: string,
   name: string,
   mimeType: string | null,
 ): ExternalFile {
   const file = new File(uri);
-  return { uri, name, mimeType, byteLength: file.size, readBytes: () => file.bytes() };
+  return {
+    uri,
+    name,
+    mimeType,
+    byteLength: file.size,
+    readBytes: () => file.bytes(),
+    readRange: (offset, byteCount) => readFileRange(file, offset, byteCount),
+  };
 }

@@ -55,7 +55,7 @@ export function createTestServices(coreServices = createTestCoreServices()): Tes
     },
     documentPicker: { pickDocuments: async () => [] },
     incomingShares: { subscribe: () => () => {} },
-    shareSheet: { shareFile: async () => {} },
+    shareSheet: { shareFile: async () => 'shared' },
     haptics: { play() {} },
     keepAwake: {
       acquire() {

@@ -5,12 +5,12 @@ import { toSnakeCase } from 'drizzle-orm/casing';
 import { unzipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { addCustomMonster, findMonster, updateCustomMonster } from '../bestiary/index.ts';
-import { listCampaigns } from '../campaign/index.ts';
+import { listCampaigns, updateCampaign } from '../campaign/index.ts';
 import { listTables } from '../database/index.ts';
 import { listEncounters } from '../encounters/index.ts';
 import { DAY_MS } from '../entitlement/index.ts';
 import { listLoot } from '../loot/index.ts';
-import { getCharacter } from '../party/index.ts';
+import { getCharacter, listCharacters, revertRest } from '../party/index.ts';
 import { COLUMN_SCHEMAS } from './columnSchemas.ts';
 import {
   exportCampaign,
@@ -118,6 +118,14 @@ test('a campaign can be exported after the trial', async () => {
   expect(Object.keys(unzipSync(await exportBytes(core, campaign)))).toContain('manifest.json');
 });
 
+test('a record that an import would refuse is not exported', async () => {
+  const { core, campaign } = await createSourceDevice();
+  const [character] = await listCharacters(core.reader, campaign.id);
+  await core.runCommand(revertRest, [{ ...character, hp: -1 }]);
+
+  await expect(exportBytes(core, campaign)).rejects.toThrow('characters has an invalid hp');
+});
+
 test('a cancelled export leaves no file', async () => {
   const { core, campaign } = await createSourceDevice();
   function cancelHalfway(fraction) {
@@ -133,7 +141,7 @@ test.each([
   ['The Sunken Crown', 'The Sunken Crown.tableside'],
   ['../Act 2: 50% done?', 'Act 2 50 done.tableside'],
   ['???', 'Campaign.tableside'],
-])('the archive of "%s" is named "%s"', (campaignName, expectedName) => {
+])('the archive of %j is named %j', (campaignName, expectedName) => {
   expect(getArchiveFileName(campaignName)).toBe(expectedName);
 });
 
@@ -164,6 +172,15 @@ test('keepBoth adds a copy', async () => {
 
   const names = (await listCampaigns(core.reader)).map(({ name }) => name);
   expect(names.sort()).toEqual(['The Sunken Crown', 'The Sunken Crown (copy)']);
+});
+
+test('the shortened name of a copy does not split a surrogate pair', async () => {
+  const { core, campaign } = await createSourceDevice();
+  await core.runCommand(updateCampaign, { ...campaign, name: '𝔄'.repeat(30) });
+
+  const copy = await importBytes(core, await exportBytes(core, campaign), 'keepBoth');
+
+  expect(copy.name).toBe(`${'𝔄'.repeat(26)} (copy)`);
 });
 
 test('the loot of a copy is claimed by the characters of the copy', async () => {

@@ -1,34 +1,31 @@
 import { strFromU8 } from 'fflate';
 import { MIGRATIONS } from '../database/index.ts';
 import { UserFacingError } from '../errors/index.ts';
-import type { ExternalFile } from '../services/index.ts';
 import {
   ARCHIVE_EXTENSION,
   ARCHIVE_VERSION,
-  checkByteCount,
   createDamagedError,
+  createIncompleteError,
   MANIFEST_PATH,
   manifestHeaderSchema,
   manifestSchema,
-  MAX_ARCHIVE_BYTES,
+  type ArchiveSource,
   type Manifest,
+  type ProgressListener,
 } from './format.ts';
-import type { ZipEntry } from './zipDirectory.ts';
-import { computeChecksum, hasZipSignature, listZipEntries, unpackEntry } from './zipReader.ts';
+import { hasZipSignature, listZipEntries, unpackEntry } from './zipReader.ts';
+import type { ZipEntry } from './zipRecords.ts';
 
 const UNRECOGNISED_MESSAGE = `This is not a Tableside campaign. Choose a file that ends in ${ARCHIVE_EXTENSION}.`;
 const NESTED_ARCHIVE_MESSAGE = `This is a ZIP file with a campaign inside. Unzip it, then choose the file that ends in ${ARCHIVE_EXTENSION}.`;
 const NEWER_VERSION_MESSAGE =
   'This campaign was exported by a newer version of Tableside. Update the app to import it.';
-const UNREADABLE_MESSAGE =
-  'This file could not be read. It may have been moved, or be too large for this device.';
-
-export type ArchiveSource = Pick<ExternalFile, 'byteLength' | 'readBytes'>;
+const UNREADABLE_MESSAGE = 'This file could not be read. It may have been moved or deleted.';
 
 export interface ArchiveFile {
   manifest: Manifest;
   /** Throws if the entry at `path` is missing or does not match its checksum. */
-  readEntry(path: string): Uint8Array;
+  readEntry(path: string, onProgress?: ProgressListener): Promise<Uint8Array>;
 }
 
 export function parseJsonEntry(path: string, bytes: Uint8Array): unknown {
@@ -59,26 +56,37 @@ function getManifestEntry(entries: readonly ZipEntry[]): ZipEntry {
   throw new UserFacingError(hasNestedArchive ? NESTED_ARCHIVE_MESSAGE : UNRECOGNISED_MESSAGE);
 }
 
-export async function openArchiveFile(source: ArchiveSource): Promise<ArchiveFile> {
-  checkByteCount(source.byteLength, MAX_ARCHIVE_BYTES);
-  const zipBytes = await source.readBytes().catch((cause: unknown) => {
-    throw new UserFacingError(UNREADABLE_MESSAGE, { cause });
-  });
+/** The returned source reads a whole range, or rejects with a message for the user. */
+function createCheckedSource(source: ArchiveSource): ArchiveSource {
+  return {
+    byteLength: source.byteLength,
+    async readRange(offset, byteCount) {
+      if (offset + byteCount > source.byteLength) throw createIncompleteError();
+      return source.readRange(offset, byteCount).catch((cause: unknown) => {
+        throw new UserFacingError(UNREADABLE_MESSAGE, { cause });
+      });
+    },
+  };
+}
 
-  if (!hasZipSignature(zipBytes)) throw new UserFacingError(UNRECOGNISED_MESSAGE);
+/** Reads only the directory and the manifest of `pickedFile`. */
+export async function openArchiveFile(pickedFile: ArchiveSource): Promise<ArchiveFile> {
+  const source = createCheckedSource(pickedFile);
+  if (!(await hasZipSignature(source))) throw new UserFacingError(UNRECOGNISED_MESSAGE);
 
-  const entries = listZipEntries(zipBytes);
+  const entries = await listZipEntries(source);
   const manifestEntry = getManifestEntry([...entries.values()]);
-  const manifest = parseManifest(parseJsonEntry(MANIFEST_PATH, unpackEntry(manifestEntry)));
+  const { bytes: manifestBytes } = await unpackEntry(source, manifestEntry);
+  const manifest = parseManifest(parseJsonEntry(MANIFEST_PATH, manifestBytes));
   const pathPrefix = manifestEntry.path.slice(0, -MANIFEST_PATH.length);
 
-  function readEntry(path: string): Uint8Array {
+  async function readEntry(path: string, onProgress?: ProgressListener): Promise<Uint8Array> {
     const subject = path.endsWith('.json') ? path : 'a picture';
     const entry = entries.get(pathPrefix + path);
     if (entry === undefined) throw createDamagedError(`${subject} is missing`);
 
-    const bytes = unpackEntry(entry);
-    if (computeChecksum(bytes) !== manifest.checksums[path]) {
+    const { bytes, checksum } = await unpackEntry(source, entry, onProgress);
+    if (checksum !== manifest.checksums[path]) {
       throw createDamagedError(`${subject} has changed since the export`);
     }
     return bytes;

@@ -59,3 +59,18 @@ export const COLUMN_SCHEMAS: Record<string, Record<string, z.ZodType>> = {
   monster_pictures: { image_path: imagePathSchema },
   npcs: { art: artColumn },
 };
+
+/** Names the first value of `rows` that does not satisfy `shape`, or returns null. */
+export function describeInvalidRow(
+  tableName: string,
+  rows: readonly unknown[],
+  shape: z.ZodRawShape,
+): string | null {
+  const rowSchema = z.object(shape);
+  for (const [index, row] of rows.entries()) {
+    const issue = rowSchema.safeParse(row).error?.issues[0];
+    if (issue === undefined) continue;
+    return `record ${index + 1} of ${tableName} has an invalid ${String(issue.path[0] ?? 'value')}`;
+  }
+  return null;
+}

@@ -1,17 +1,12 @@
 import { z } from 'zod';
 import { UserFacingError } from '../errors/index.ts';
+import type { ExternalFile } from '../services/index.ts';
 
 export const ARCHIVE_FORMAT = 'tableside-campaign';
 export const ARCHIVE_VERSION = 1;
 export const ARCHIVE_EXTENSION = '.tableside';
 export const ARCHIVE_MIME_TYPE = 'application/octet-stream';
 export const MANIFEST_PATH = 'manifest.json';
-
-export const MEGABYTE = 1_000_000;
-/** Applies to the archive and to the sum of its unpacked files. */
-export const MAX_ARCHIVE_BYTES = 500 * MEGABYTE;
-export const MAX_ENTRY_BYTES = 100 * MEGABYTE;
-export const MAX_ENTRY_COUNT = 10_000;
 
 // A larger number is not a valid date.
 const MAX_NUMBER = 8.64e15;
@@ -32,6 +27,8 @@ export const manifestSchema = manifestHeaderSchema.extend({
 });
 export type Manifest = z.infer<typeof manifestSchema>;
 
+export type ArchiveSource = Pick<ExternalFile, 'byteLength' | 'readRange'>;
+
 /** Receives the completed fraction, from 0 to 1. If it throws, the work stops with that error. */
 export type ProgressListener = (fraction: number) => void;
 
@@ -45,18 +42,6 @@ export function createDamagedError(reason: string, cause?: unknown): UserFacingE
   });
 }
 
-function formatMegabytes(byteCount: number): string {
-  return `${Math.ceil(byteCount / MEGABYTE)} MB`;
-}
-
-export function checkByteCount(byteCount: number, maxByteCount: number, subject = 'it'): void {
-  if (byteCount <= maxByteCount) return;
-  throw new UserFacingError(
-    `This campaign is too large: ${subject} takes ${formatMegabytes(byteCount)}, and the limit is ${formatMegabytes(maxByteCount)}.`,
-  );
-}
-
-export function checkEntryCount(entryCount: number): void {
-  if (entryCount <= MAX_ENTRY_COUNT) return;
-  throw new UserFacingError(`This campaign is too large: it has over ${MAX_ENTRY_COUNT} files.`);
+export function createIncompleteError(cause?: unknown): UserFacingError {
+  return createDamagedError('it is incomplete or cannot be unpacked', cause);
 }

@@ -22,9 +22,11 @@ export async function importCampaign(
   const writtenPaths: string[] = [];
 
   try {
-    for (const path of newImagePaths) {
-      onProgress(writtenPaths.length / newImagePaths.length);
-      await fileStore.writeFile(path, archive.file.readEntry(path));
+    for (const [index, path] of newImagePaths.entries()) {
+      const bytes = await archive.file.readEntry(path, (fraction) =>
+        onProgress((index + fraction) / newImagePaths.length),
+      );
+      await fileStore.writeFile(path, bytes);
       writtenPaths.push(path);
     }
     onProgress(1);

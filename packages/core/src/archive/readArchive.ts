@@ -12,12 +12,7 @@ import {
   type TableInfo,
 } from '../database/index.ts';
 import { imagePathSchema } from '../images/index.ts';
-import {
-  openArchiveFile,
-  parseJsonEntry,
-  type ArchiveFile,
-  type ArchiveSource,
-} from './archiveFile.ts';
+import { openArchiveFile, parseJsonEntry, type ArchiveFile } from './archiveFile.ts';
 import {
   getPrimaryKey,
   insertRows,
@@ -26,8 +21,14 @@ import {
   type Row,
   type TableRows,
 } from './campaignRows.ts';
-import { COLUMN_SCHEMAS } from './columnSchemas.ts';
-import { createDamagedError, getTablePath, numberSchema, type ProgressListener } from './format.ts';
+import { COLUMN_SCHEMAS, describeInvalidRow } from './columnSchemas.ts';
+import {
+  createDamagedError,
+  getTablePath,
+  numberSchema,
+  type ArchiveSource,
+  type ProgressListener,
+} from './format.ts';
 
 const PENDING_IMPORT_PATH = 'pending-import.sqlite';
 
@@ -47,18 +48,13 @@ function createTypeSchema({ isText, isNullable }: ColumnInfo): z.ZodType {
 function checkRows(tableName: string, rows: unknown, shape: z.ZodRawShape): asserts rows is Row[] {
   if (!Array.isArray(rows)) throw createDamagedError(`${getTablePath(tableName)} is not a list`);
 
-  const rowSchema = z.object(shape);
-  for (const [index, row] of rows.entries()) {
-    const issue = rowSchema.safeParse(row).error?.issues[0];
-    if (issue === undefined) continue;
-    const columnName = String(issue.path[0] ?? 'value');
-    throw createDamagedError(`record ${index + 1} of ${tableName} has an invalid ${columnName}`);
-  }
+  const reason = describeInvalidRow(tableName, rows, shape);
+  if (reason !== null) throw createDamagedError(reason);
 }
 
-function readTableRows(file: ArchiveFile, table: TableInfo): TableRows {
+async function readTableRows(file: ArchiveFile, table: TableInfo): Promise<TableRows> {
   const path = getTablePath(table.name);
-  const rows = parseJsonEntry(path, file.readEntry(path));
+  const rows = parseJsonEntry(path, await file.readEntry(path));
   const typeSchemas = table.columns.map(
     (column) => [column.name, createTypeSchema(column)] as const,
   );
@@ -79,7 +75,7 @@ async function loadRows(
   await database.runTransaction(async (transaction) => {
     const tables = await listArchivedTables(transaction);
     for (const [index, table] of tables.entries()) {
-      await insertRows(transaction, readTableRows(file, table));
+      await insertRows(transaction, await readTableRows(file, table));
       onProgress((index + 1) / tables.length);
     }
   });
@@ -116,8 +112,9 @@ export async function readArchive(
     await loadRows(database, file, onProgress);
     const tables = await validateRows(database);
     const [campaign, otherCampaign] = await listCampaigns(database.reader);
-    if (!campaign || otherCampaign)
+    if (!campaign || otherCampaign) {
       throw createDamagedError('it does not hold exactly one campaign');
+    }
     return { file, campaign, tables, imagePaths };
   }).finally(() => deleteDatabase(fileStore, PENDING_IMPORT_PATH));
 }

@@ -17,6 +17,7 @@ import { deleteOrphanRows, listDeviceTables } from './deviceTables.ts';
 import type { CampaignArchive } from './readArchive.ts';
 
 const ID_PATTERN = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
+const TRAILING_HIGH_SURROGATE_PATTERN = /[\ud800-\udbff]$/;
 const COPY_SUFFIX = ' (copy)';
 
 /** `add` is for a campaign that this device does not have. The others are the GM's choice. */
@@ -26,8 +27,15 @@ export type ImportMode = 'add' | 'keepBoth' | 'replace';
 type IdMap = Map<string, string>;
 
 function replaceIds({ table, rows }: TableRows, idMap: IdMap): TableRows {
-  const json = JSON.stringify(rows).replace(ID_PATTERN, (id) => idMap.get(id) ?? id);
-  return { table, rows: JSON.parse(json) as Row[] };
+  if (idMap.size === 0) return { table, rows };
+  const replaceRowIds = (row: Row): Row =>
+    JSON.parse(JSON.stringify(row).replace(ID_PATTERN, (id) => idMap.get(id) ?? id)) as Row;
+  return { table, rows: rows.map(replaceRowIds) };
+}
+
+function createCopyName(name: string): string {
+  const prefix = name.slice(0, MAX_NAME_LENGTH - COPY_SUFFIX.length);
+  return prefix.replace(TRAILING_HIGH_SURROGATE_PATTERN, '') + COPY_SUFFIX;
 }
 
 /**
@@ -64,25 +72,26 @@ async function insertArchive(
   const idMap: IdMap = new Map();
   const ownTables = archive.tables.filter(({ table }) => !isSharedTable(table));
   const copiedRows = mode === 'keepBoth' ? ownTables.flatMap(({ rows }) => rows) : [];
-  for (const { id } of copiedRows)
+  for (const { id } of copiedRows) {
     if (typeof id === 'string') idMap.set(id, createId(context.random));
+  }
 
   for (const { table, rows } of archive.tables.filter(({ table }) => isSharedTable(table))) {
     const newRows =
       mode === 'replace' ? rows : await selectNewSharedRows(context, { table, rows }, idMap);
     await insertRows(context.transaction, replaceIds({ table, rows: newRows }, idMap), 'REPLACE');
   }
-  for (const tableRows of ownTables)
+  for (const tableRows of ownTables) {
     await insertRows(context.transaction, replaceIds(tableRows, idMap));
+  }
   return idMap.get(archive.campaign.id) ?? archive.campaign.id;
 }
 
 async function insertCopy(context: CommandContext, archive: CampaignArchive): Promise<string> {
   const campaignId = await insertArchive(context, archive, 'keepBoth');
-  const name = archive.campaign.name.slice(0, MAX_NAME_LENGTH - COPY_SUFFIX.length) + COPY_SUFFIX;
   await context.transaction
     .update(campaignTable)
-    .set({ name })
+    .set({ name: createCopyName(archive.campaign.name) })
     .where(eq(campaignTable.id, campaignId));
   return campaignId;
 }

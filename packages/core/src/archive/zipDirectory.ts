@@ -1,79 +1,91 @@
 import { strFromU8 } from 'fflate';
+import { createIncompleteError, type ArchiveSource } from './format.ts';
+import { checkEntryCount } from './limits.ts';
+import {
+  decodeInteger,
+  decodeRecord,
+  DIRECTORY_HEADER,
+  END_RECORD,
+  hasRecord,
+  ZIP64_END_RECORD,
+  ZIP64_EXTRA_FIELD_ID,
+  ZIP64_LOCATOR,
+  ZIP64_PLACEHOLDER,
+  type ZipEntry,
+} from './zipRecords.ts';
 
-const END_RECORD = { signature: 0x06054b50, byteCount: 22, entryCount: 10, directoryOffset: 16 };
 const MAX_COMMENT_BYTES = 0xffff;
-const DIRECTORY_HEADER = {
-  signature: 0x02014b50,
-  byteCount: 46,
-  method: 10,
-  packedSize: 20,
-  unpackedSize: 24,
-  nameLength: 28,
-  extraLength: 30,
-  commentLength: 32,
-  localHeaderOffset: 42,
-};
-const LOCAL_HEADER = { byteCount: 30, nameLength: 26, extraLength: 28 };
-const STORED_METHOD = 0;
+const MAX_TRAILER_BYTES = ZIP64_LOCATOR.byteCount + END_RECORD.byteCount + MAX_COMMENT_BYTES;
+const MAX_DIRECTORY_BYTES_PER_ENTRY = 2048;
 
-export interface ZipEntry {
-  path: string;
-  isCompressed: boolean;
-  packedBytes: Uint8Array;
-  /** As the directory declares it. Unpacking has to verify it. */
-  unpackedByteCount: number;
+/** The fields that a ZIP64 extra field can hold, in file order. */
+const ZIP64_FIELD_NAMES = ['unpackedByteCount', 'packedByteCount', 'localHeaderOffset'] as const;
+
+interface DirectoryLocation {
+  entryCount: number;
+  directoryOffset: number;
+  directoryByteCount: number;
 }
 
-function findEndRecordOffset(view: DataView): number {
-  const maxOffset = view.byteLength - END_RECORD.byteCount;
-  for (let offset = maxOffset; offset >= Math.max(0, maxOffset - MAX_COMMENT_BYTES); offset--) {
-    if (view.getUint32(offset, true) === END_RECORD.signature) return offset;
+async function readDirectoryLocation(source: ArchiveSource): Promise<DirectoryLocation> {
+  const trailerByteCount = Math.min(source.byteLength, MAX_TRAILER_BYTES);
+  const trailer = await source.readRange(source.byteLength - trailerByteCount, trailerByteCount);
+
+  let endOffset = trailer.length - END_RECORD.byteCount;
+  while (endOffset >= 0 && !hasRecord(END_RECORD, trailer, endOffset)) endOffset--;
+
+  const locatorOffset = endOffset - ZIP64_LOCATOR.byteCount;
+  if (!hasRecord(ZIP64_LOCATOR, trailer, locatorOffset)) {
+    return decodeRecord(END_RECORD, trailer, endOffset);
   }
-  throw new RangeError('zipBytes has no end of central directory record');
+  const { endRecordOffset } = decodeRecord(ZIP64_LOCATOR, trailer, locatorOffset);
+  const recordBytes = await source.readRange(endRecordOffset, ZIP64_END_RECORD.byteCount);
+  return decodeRecord(ZIP64_END_RECORD, recordBytes);
 }
 
-/**
- * Reads the central directory, whose field offsets are the constants above. fflate's `unzipSync`
- * is not used, because it neither exposes the packed bytes nor stops at the declared size.
- */
-export function readZipDirectory(zipBytes: Uint8Array): ZipEntry[] {
-  const view = new DataView(zipBytes.buffer, zipBytes.byteOffset, zipBytes.byteLength);
-  const readUint16 = (offset: number): number => view.getUint16(offset, true);
-  const readUint32 = (offset: number): number => view.getUint32(offset, true);
-  const readBytes = (offset: number, byteCount: number): Uint8Array =>
-    zipBytes.subarray(offset, offset + byteCount);
-
-  function readEntry(offset: number): ZipEntry {
-    if (readUint32(offset) !== DIRECTORY_HEADER.signature) {
-      throw new RangeError(`zipBytes has no directory header at offset ${offset}`);
+/** Each extra field is a 2-byte id, a 2-byte length and its data. */
+function findZip64Data(extraFields: Uint8Array): Uint8Array {
+  let offset = 0;
+  while (offset < extraFields.length) {
+    const dataOffset = offset + 4;
+    const endOffset = dataOffset + decodeInteger(extraFields, offset + 2, 2);
+    if (decodeInteger(extraFields, offset, 2) === ZIP64_EXTRA_FIELD_ID) {
+      return extraFields.subarray(dataOffset, endOffset);
     }
-    const nameLength = readUint16(offset + DIRECTORY_HEADER.nameLength);
-    const name = strFromU8(readBytes(offset + DIRECTORY_HEADER.byteCount, nameLength), true);
-    const localOffset = readUint32(offset + DIRECTORY_HEADER.localHeaderOffset);
-    const dataOffset =
-      localOffset +
-      LOCAL_HEADER.byteCount +
-      readUint16(localOffset + LOCAL_HEADER.nameLength) +
-      readUint16(localOffset + LOCAL_HEADER.extraLength);
-    return {
-      // PowerShell's Compress-Archive writes backslashes.
-      path: name.replaceAll('\\', '/'),
-      isCompressed: readUint16(offset + DIRECTORY_HEADER.method) !== STORED_METHOD,
-      packedBytes: readBytes(dataOffset, readUint32(offset + DIRECTORY_HEADER.packedSize)),
-      unpackedByteCount: readUint32(offset + DIRECTORY_HEADER.unpackedSize),
-    };
+    offset = endOffset;
   }
+  throw createIncompleteError();
+}
 
-  const endOffset = findEndRecordOffset(view);
+function resolveZip64Fields(entry: ZipEntry, extraFields: Uint8Array): ZipEntry {
+  const resolvedEntry = { ...entry };
+  const fieldNames = ZIP64_FIELD_NAMES.filter((name) => entry[name] === ZIP64_PLACEHOLDER);
+  for (const [index, name] of fieldNames.entries()) {
+    resolvedEntry[name] = decodeInteger(findZip64Data(extraFields), index * 8, 8);
+  }
+  return resolvedEntry;
+}
+
+/** Reads the central directory. Its sizes are declarations, which unpacking has to verify. */
+export async function readZipDirectory(source: ArchiveSource): Promise<ZipEntry[]> {
+  const { entryCount, directoryOffset, directoryByteCount } = await readDirectoryLocation(source);
+  checkEntryCount(entryCount);
+  if (directoryByteCount > entryCount * MAX_DIRECTORY_BYTES_PER_ENTRY)
+    throw createIncompleteError();
+
+  const directory = await source.readRange(directoryOffset, directoryByteCount);
   const entries: ZipEntry[] = [];
-  let offset = readUint32(endOffset + END_RECORD.directoryOffset);
-  while (entries.length < readUint16(endOffset + END_RECORD.entryCount)) {
-    entries.push(readEntry(offset));
-    offset +=
-      DIRECTORY_HEADER.byteCount +
-      readUint16(offset + DIRECTORY_HEADER.nameLength) +
-      readUint16(offset + DIRECTORY_HEADER.extraLength) +
-      readUint16(offset + DIRECTORY_HEADER.commentLength);
+  let offset = 0;
+  while (entries.length < entryCount) {
+    const header = decodeRecord(DIRECTORY_HEADER, directory, offset);
+    const nameOffset = offset + DIRECTORY_HEADER.byteCount;
+    const extraOffset = nameOffset + header.nameLength;
+    const commentOffset = extraOffset + header.extraLength;
+    const name = strFromU8(directory.subarray(nameOffset, extraOffset), true);
+    // PowerShell's Compress-Archive writes backslashes.
+    const entry = { ...header, path: name.replaceAll('\\', '/') };
+    entries.push(resolveZip64Fields(entry, directory.subarray(extraOffset, commentOffset)));
+    offset = commentOffset + header.commentLength;
   }
   return entries;
 }

@@ -7,6 +7,8 @@ export interface ExternalFile {
   mimeType: string | null;
   byteLength: number;
   readBytes(): Promise<Uint8Array>;
+  /** Returns fewer than `byteCount` bytes at the end of the file. */
+  readRange(offset: number, byteCount: number): Promise<Uint8Array>;
 }
 
 export type ImageSource = 'camera' | 'library';
@@ -49,7 +51,10 @@ export interface IncomingShares {
   subscribe(listener: (files: ExternalFile[]) => void): Unsubscribe;
 }
 
+/** `unknown` is the outcome on a platform that does not report one. */
+export type ShareOutcome = 'shared' | 'dismissed' | 'unknown';
+
 export interface ShareSheet {
-  /** Offers the `FileStore` file at `relativePath` to other apps, or saves it on a desktop. */
-  shareFile(relativePath: string, mimeType: string): Promise<void>;
+  /** Offers the exported archive at `relativePath` to other apps, or saves it on a desktop. */
+  shareFile(relativePath: string, mimeType: string): Promise<ShareOutcome>;
 }

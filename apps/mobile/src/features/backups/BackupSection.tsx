@@ -42,20 +42,21 @@ export function BackupSection(): ReactNode {
         trailing={chevron}
         onPress={() => navigation.navigate('Backups')}
       />
-      {campaigns?.map((campaign) => (
-        <ListRow
-          key={campaign.id}
-          title={campaign.name}
-          subtitle={describeLastExport(campaign)}
-          leading={<Portrait art={campaign.cover} size={44} />}
-          trailing={
-            <Text variant="controlSmall" color="accent">
-              Export
-            </Text>
-          }
-          onPress={() => setExportedCampaign(campaign)}
-        />
-      ))}
+      {campaignExports &&
+        campaigns?.map((campaign) => (
+          <ListRow
+            key={campaign.id}
+            title={campaign.name}
+            subtitle={describeLastExport(campaign)}
+            leading={<Portrait art={campaign.cover} size={44} />}
+            trailing={
+              <Text variant="controlSmall" color="accent">
+                Export
+              </Text>
+            }
+            onPress={() => setExportedCampaign(campaign)}
+          />
+        ))}
       <ListRow
         title="Import campaign"
         subtitle="From a file exported on any device"

@@ -4,39 +4,68 @@ import { screen } from '@testing-library/react-native';
 import { createTestServices, launchApp, pressControl, renderApp } from '../../testing/index.ts';
 
 /** The document picker returns `pickedBytes`, or else the file that was last shared. */
-function createSharingServices(pickedBytes) {
+function createSharingServices({ pickedBytes, shareOutcomes }) {
   const services = createTestServices();
   let bytes = pickedBytes;
+  const readRange = async (offset, byteCount) => bytes.slice(offset, offset + byteCount);
   return {
     ...services,
     shareSheet: {
       async shareFile(path) {
         bytes = await services.fileStore.readFile(path);
+        return shareOutcomes.shift();
       },
     },
     documentPicker: {
-      pickDocuments: async () => [
-        { name: 'a.tableside', byteLength: bytes.length, readBytes: async () => bytes },
-      ],
+      pickDocuments: async () => [{ name: 'a.tableside', byteLength: bytes.length, readRange }],
     },
   };
 }
 
-async function exportFromSettings() {
-  await renderApp({ services: createSharingServices() });
+async function exportFromSettings(...shareOutcomes) {
+  await renderApp({ services: createSharingServices({ shareOutcomes }) });
   await pressControl('Settings');
   await pressControl(/Never exported/);
-  await screen.findByText('“Test Campaign” was exported');
 }
 
 test('Settings shows when a campaign was last exported', async () => {
-  await exportFromSettings();
+  await exportFromSettings('shared');
+
+  expect(await screen.findByText('Last exported today')).toBeOnTheScreen();
+});
+
+test.each([
+  ['dismissed', 'The file has not been sent or saved.'],
+  ['unknown', 'Is the file saved?'],
+])('a share with the outcome "%s" is not recorded as an export', async (outcome, expectedText) => {
+  await exportFromSettings(outcome);
+  await screen.findByText(expectedText);
+
+  await pressControl('Close');
+
+  expect(await screen.findByText('Never exported')).toBeOnTheScreen();
+});
+
+test('a share that the GM confirms is recorded as an export', async () => {
+  await exportFromSettings('unknown');
+
+  await pressControl('Yes, it’s saved');
+
+  expect(await screen.findByText('Last exported today')).toBeOnTheScreen();
+});
+
+test('Try again shares the archive after a dismissal', async () => {
+  await exportFromSettings('dismissed', 'shared');
+  await screen.findByText('The file has not been sent or saved.');
+
+  await pressControl('Try again');
 
   expect(await screen.findByText('Last exported today')).toBeOnTheScreen();
 });
 
 test('Keep both opens a copy of a campaign that is already there', async () => {
-  await exportFromSettings();
+  await exportFromSettings('shared');
+  await screen.findByText('Last exported today');
   await pressControl(/^Import campaign/);
 
   await pressControl('Keep both');
@@ -45,7 +74,7 @@ test('Keep both opens a copy of a campaign that is already there', async () => {
 });
 
 test('an import names the cause when the file is not a campaign', async () => {
-  await renderApp({ services: createSharingServices(Uint8Array.of(1, 2, 3)) });
+  await renderApp({ services: createSharingServices({ pickedBytes: Uint8Array.of(1, 2, 3) }) });
   await pressControl('Settings');
 
   await pressControl(/^Import campaign/);
@@ -53,8 +82,13 @@ test('an import names the cause when the file is not a campaign', async () => {
   expect(await screen.findByText(/This is not a Tableside campaign/)).toBeOnTheScreen();
 });
 
-test('a backup from Settings brings back a deleted NPC', async () => {
-  await renderApp({ seedData: (core, campaign) => addTestNpc(core, campaign) });
+test('restoring a backup from Settings recovers a deleted NPC', async () => {
+  await renderApp({
+    async seedData(core, campaign) {
+      await addTestNpc(core, campaign);
+      await core.backupScheduler.backUpNow('daily');
+    },
+  });
   await pressControl('NPCs', 'tab');
   await pressControl(/^Garrick/);
   await pressControl('Delete NPC');

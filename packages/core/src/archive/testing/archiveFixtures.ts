@@ -1,3 +1,4 @@
+import { crc32 } from 'node:zlib';
 import { createSampleCampaign } from '@tableside/dev/sampleCampaign';
 import {
   addTestNpc,
@@ -19,8 +20,8 @@ import { saveEncounter } from '../../encounters/index.ts';
 import type { GameSystemId } from '../../gameSystems/index.ts';
 import { listStoredImages } from '../../images/index.ts';
 import { selectRows } from '../campaignRows.ts';
+import type { ArchiveSource } from '../format.ts';
 import { exportCampaign, importCampaign, readArchive, type ImportMode } from '../index.ts';
-import { computeChecksum } from '../zipReader.ts';
 
 /** The tables that describe a device or its table session, and so are in no archive. */
 export const UNEXPORTED_TABLE_NAMES = [
@@ -75,10 +76,24 @@ export async function exportBytes(core: TestCore, campaign: Campaign): Promise<U
   return core.services.fileStore.readFile(path);
 }
 
-export async function importBytes(core: TestCore, bytes: Uint8Array, mode: ImportMode = 'add') {
-  const source = { byteLength: bytes.length, readBytes: async () => bytes };
+export function createArchiveSource(bytes: Uint8Array): ArchiveSource {
+  return {
+    byteLength: bytes.length,
+    readRange: async (offset, byteCount) => bytes.slice(offset, offset + byteCount),
+  };
+}
+
+export async function importSource(
+  core: TestCore,
+  source: ArchiveSource,
+  mode: ImportMode = 'add',
+) {
   const archive = await readArchive(core.services, source, ignoreProgress);
   return importCampaign({ ...core.services, ...core }, archive, mode, ignoreProgress);
+}
+
+export function importBytes(core: TestCore, bytes: Uint8Array, mode?: ImportMode) {
+  return importSource(core, createArchiveSource(bytes), mode);
 }
 
 /** Returns every row and image on the device, apart from `UNEXPORTED_TABLE_NAMES`. */
@@ -104,7 +119,7 @@ export function editJsonEntry(bytes: Uint8Array, path: string, edit: (value: unk
       JSON.parse(strFromU8(entries[entryPath] as Uint8Array));
     const editedBytes = strToU8(JSON.stringify(edit(parseEntry(path))));
     const manifest = parseEntry('manifest.json');
-    manifest.checksums[path] = computeChecksum(editedBytes);
+    manifest.checksums[path] = crc32(editedBytes);
     return { ...entries, 'manifest.json': strToU8(JSON.stringify(manifest)), [path]: editedBytes };
   });
 }

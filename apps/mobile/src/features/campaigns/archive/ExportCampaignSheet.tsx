@@ -1,30 +1,28 @@
-import {
-  ARCHIVE_MIME_TYPE,
-  exportCampaign,
-  markCampaignExported,
-  type ProgressListener,
-} from '@tableside/core/archive';
+import { exportCampaign, type ProgressListener } from '@tableside/core/archive';
 import type { Campaign } from '@tableside/core/campaign';
-import { useToast } from '@tableside/ui/layout';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useAppCore, useServices } from '../../../hooks/index.ts';
 import { ProgressSheet } from './ProgressSheet.tsx';
+import { ShareArchiveSheet } from './ShareArchiveSheet.tsx';
 
 interface ExportCampaignSheetProps {
   campaign: Campaign;
   onClose: () => void;
 }
 
+/** Writes the archive of `campaign`, then shares it. */
 export function ExportCampaignSheet({ campaign, onClose }: ExportCampaignSheetProps): ReactNode {
   const { runCommand, journalAutosave } = useAppCore();
-  const { fileStore, clock, shareSheet } = useServices();
-  const showToast = useToast();
+  const { fileStore, clock } = useServices();
+  const [archivePath, setArchivePath] = useState<string | null>(null);
 
-  async function shareArchive(onProgress: ProgressListener): Promise<void> {
+  async function writeArchive(onProgress: ProgressListener): Promise<string> {
     await journalAutosave.saveDrafts();
-    const path = await exportCampaign({ runCommand, fileStore, clock }, campaign, onProgress);
-    await shareSheet.shareFile(path, ARCHIVE_MIME_TYPE);
-    await runCommand(markCampaignExported, campaign.id);
+    return exportCampaign({ runCommand, fileStore, clock }, campaign, onProgress);
+  }
+
+  if (archivePath !== null) {
+    return <ShareArchiveSheet campaign={campaign} archivePath={archivePath} onClose={onClose} />;
   }
 
   return (
@@ -32,11 +30,8 @@ export function ExportCampaignSheet({ campaign, onClose }: ExportCampaignSheetPr
       title="Export campaign"
       subtitle={campaign.name}
       progressLabel="Packing records and pictures"
-      runTask={shareArchive}
-      onSuccess={() => {
-        onClose();
-        showToast({ message: `“${campaign.name}” was exported` });
-      }}
+      runTask={writeArchive}
+      onSuccess={setArchivePath}
       onClose={onClose}
     />
   );
