@@ -36,9 +36,10 @@ export function startBackupScheduler(options: BackupSchedulerOptions): BackupSch
   }
 
   async function backUpIfDue(): Promise<void> {
+    if ((await reader.$count(campaignTable)) === 0) return;
     const lastBackup = (await listBackups(fileStore)).find(({ reason }) => reason === 'daily');
     if (lastBackup && isSameDay(lastBackup.createdAt, clock.now())) return;
-    if ((await reader.$count(campaignTable)) > 0) await backUpDatabase('daily');
+    await backUpDatabase('daily');
   }
 
   /** Returns a function that queues `task`, unless it is queued already. */
@@ -61,8 +62,8 @@ export function startBackupScheduler(options: BackupSchedulerOptions): BackupSch
     writeEntitlementCopy(fileStore, entitlement.store.getState()),
   );
 
-  copyEntitlement();
   checkSchedule();
+  copyEntitlement();
   const unsubscribe = entitlement.store.subscribe(copyEntitlement);
   const stopInterval = startInterval(clock, checkSchedule, CHECK_INTERVAL_MS);
 

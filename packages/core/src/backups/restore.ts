@@ -63,6 +63,10 @@ async function copyDeviceTables({ reader, runTransaction }: Database): Promise<v
       await transaction.run(sql`INSERT INTO main.${table} SELECT * FROM previous.${table}`);
     }
     await deleteOrphanRows(transaction);
+    // The backup may have been made in Player Mode.
+    await transaction.run(
+      sql`UPDATE main.settings SET role = coalesce((SELECT role FROM previous.settings), role)`,
+    );
   });
 }
 
