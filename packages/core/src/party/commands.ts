@@ -1,5 +1,6 @@
 import { eq, inArray } from 'drizzle-orm';
 import { getCampaign } from '../campaign/index.ts';
+import { characterLinkTable } from '../characterLinks/tables.ts';
 import { defineCommand } from '../commands/index.ts';
 import type { Reader } from '../database/index.ts';
 import { lootItemTable } from '../loot/index.ts';
@@ -77,14 +78,15 @@ export const updateCharacter = defineCommand({
 export interface CharacterDeletion {
   character: PlayerCharacter;
   claimedItemIds: string[];
+  deviceLinks: (typeof characterLinkTable.$inferSelect)[];
 }
 
 /**
- * The foreign key unclaims the character's loot. Returns the input with which `restoreCharacter`
- * reverts the deletion.
+ * Foreign keys unclaim the character's loot and unlink its players. Returns the input with which
+ * `restoreCharacter` reverts the deletion.
  */
 export const deleteCharacter = defineCommand({
-  topics: ['party', 'loot'],
+  topics: ['party', 'loot', 'characterLinks'],
   isAllowedWhenLocked: true,
   async execute({ transaction }, characterId: string): Promise<CharacterDeletion> {
     const character = await getCharacter(transaction, characterId);
@@ -92,16 +94,22 @@ export const deleteCharacter = defineCommand({
       .select({ id: lootItemTable.id })
       .from(lootItemTable)
       .where(eq(lootItemTable.claimedBy, characterId));
+    const deviceLinks = await transaction
+      .select()
+      .from(characterLinkTable)
+      .where(eq(characterLinkTable.characterId, characterId));
     await transaction.delete(characterTable).where(eq(characterTable.id, characterId));
-    return { character, claimedItemIds: claimedItems.map(({ id }) => id) };
+    return { character, claimedItemIds: claimedItems.map(({ id }) => id), deviceLinks };
   },
 });
 
 export const restoreCharacter = defineCommand({
-  topics: ['party', 'loot'],
+  topics: ['party', 'loot', 'characterLinks'],
   isAllowedWhenLocked: true,
-  async execute({ transaction }, { character, claimedItemIds }: CharacterDeletion): Promise<void> {
+  async execute({ transaction }, deletion: CharacterDeletion): Promise<void> {
+    const { character, claimedItemIds, deviceLinks } = deletion;
     await transaction.insert(characterTable).values(character);
+    for (const link of deviceLinks) await transaction.insert(characterLinkTable).values(link);
     await transaction
       .update(lootItemTable)
       .set({ claimedBy: character.id })

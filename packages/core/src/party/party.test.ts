@@ -1,11 +1,19 @@
-import { addTestCharacter, createActiveCampaign, openTestCore } from '@tableside/test';
+import {
+  addTestCharacter,
+  createActiveCampaign,
+  openTestCore,
+  openTestTable,
+} from '@tableside/test';
 import { expect, test } from 'vitest';
+import { linkCharacter, listCharacterLinks } from '../characterLinks/index.ts';
 import { getGameSystem } from '../gameSystems/index.ts';
 import {
   applyRest,
   completeSheet,
+  deleteCharacter,
   getCharacter,
   proposeRecovery,
+  restoreCharacter,
   revertRest,
   updateCharacter,
 } from './index.ts';
@@ -86,6 +94,19 @@ test('revertRest restores hp', async () => {
   await core.runCommand(revertRest, await runRest(5));
 
   expect((await readCharacter()).hp).toBe(3);
+});
+
+test('restoreCharacter links the character to its player again', async () => {
+  const { core, campaign, joinPlayer } = await openTestTable();
+  const { deviceId } = await joinPlayer();
+  const { id: characterId } = await addTestCharacter(core, campaign, 'Borin');
+  await core.runCommand(linkCharacter, { campaignId: campaign.id, deviceId, characterId });
+
+  await core.runCommand(restoreCharacter, await core.runCommand(deleteCharacter, characterId));
+
+  expect(await listCharacterLinks(core.reader, campaign.id)).toMatchObject([
+    { deviceId, characterId },
+  ]);
 });
 
 test('completeSheet lists the fields that hold a default', () => {
