@@ -52,7 +52,7 @@ test.each([
   expect(parseMoney(currency, text)).toBe(expectedAmount);
 });
 
-test.each(['', 'priceless', '2d6 gp', '10-20 gp', '-5 gp', '5 camels', '5k gp'])(
+test.each(['', 'priceless', '2d6 gp', '10-20 gp', '-5 gp', '5 camels', '5k gp', '0.125 gp'])(
   'parseMoney returns null for "%s"',
   (text) => {
     expect(parseMoney(currency, text)).toBeNull();

@@ -1,7 +1,7 @@
 import type { Currency, Denomination } from '../gameSystems/index.ts';
 
 // Digits grouped in threes or ungrouped, up to two decimals, then the unit: "1,250 gp", "2,5 gp".
-const TERM_PATTERN = /^(\d{1,3}(?:[,. ']\d{3})+|\d+)(?:[.,](\d{1,2}))?\s*([a-z ]*)$/;
+const TERM_PATTERN = /^([1-9]\d{0,2}(?:[,. ']\d{3})+|\d+)(?:[.,](\d{1,2}))?\s*([a-z ]*)$/;
 const TERM_BOUNDARY_PATTERN = /([a-z])[\s,+]*(?:and\s)?(?=\d)/g;
 
 export function findDenomination(currency: Currency, unitText: string): Denomination | undefined {
