@@ -18,6 +18,13 @@ defineScenario('firstRun', async ({ system, startTable, capturePage }) => {
     await pressControl(gm, tabName, 'tab');
     await capturePage(gm, `empty${tabName}`);
   }
+  await pressControl(gm, 'All campaigns');
+  await capturePage(gm, 'longName');
+  await pressControl(gm, /^Options for/);
+  await pressControl(gm, 'Edit name and cover');
+  await capturePage(gm, 'editCampaign');
+  await pressControl(gm, 'Save');
+  await capturePage(gm, 'editConfirmation');
 });
 
 defineScenario('campaigns', async ({ system, startTable, capturePage }) => {
@@ -40,4 +47,6 @@ defineScenario('campaigns', async ({ system, startTable, capturePage }) => {
   await pressControl(gm, 'Close');
   await pressControl(gm, 'Settings');
   await capturePage(gm, 'settings');
+  await pressControl(gm, /^Switch to Player Mode/);
+  await capturePage(gm, 'switchRole');
 });

@@ -1,5 +1,5 @@
 import { createSampleCampaign } from '@tableside/dev/sampleCampaign';
-import { pressControl } from '../support/index.ts';
+import { fillField, pressControl } from '../support/index.ts';
 import { defineScenario } from './capture.ts';
 
 defineScenario('party', async ({ system, startTable, capturePage }) => {
@@ -20,4 +20,13 @@ defineScenario('party', async ({ system, startTable, capturePage }) => {
   await pressControl(gm, 'Done');
   await pressControl(gm, 'Delete character');
   await capturePage(gm, 'undoToast');
+  await pressControl(gm, 'Undo');
+  await pressControl(gm, 'Add character');
+  await fillField(gm, 'Name', 'Bartholomew Featherstonehaugh-Cholmondeley, the Twice Hanged');
+  await fillField(gm, 'Class', 'Oathbreaker paladin and part-time cartographer');
+  await fillField(gm, 'Max HP', '9999');
+  await pressControl(gm, 'Add to party');
+  await gm.getByText(/^Bartholomew/).waitFor();
+  await gm.getByRole('button', { name: 'Import file' }).scrollIntoViewIfNeeded();
+  await capturePage(gm, 'longName');
 });

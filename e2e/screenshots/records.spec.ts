@@ -1,10 +1,11 @@
 import { createSampleCampaign } from '@tableside/dev/sampleCampaign';
-import { createActiveCampaign } from '@tableside/test';
+import { addTestLoot, addTestNpc, createActiveCampaign } from '@tableside/test';
 import { fillField, pressControl } from '../support/index.ts';
 import { defineScenario } from './capture.ts';
 
 const SEGMENT_NAMES = ['Journal', 'NPCs', 'Loot', 'Party'];
 const ENTRY_NAME = /^(Session 4|Boarding at dusk Just now)/;
+const LONG_NAME = 'Archchancellor Maximiliana Featherstonehaugh of the Low Fens';
 
 defineScenario('journal', async ({ system, startTable, capturePage }) => {
   const { gm } = await startTable({ seedData: (core) => createSampleCampaign(core, system) });
@@ -24,7 +25,12 @@ defineScenario('journal', async ({ system, startTable, capturePage }) => {
 });
 
 defineScenario('npcs', async ({ system, startTable, capturePage }) => {
-  const { gm } = await startTable({ seedData: (core) => createSampleCampaign(core, system) });
+  const { gm } = await startTable({
+    async seedData(core) {
+      const role = 'Keeper of the seals, the tolls and the last dry cellar in the city';
+      await addTestNpc(core, await createSampleCampaign(core, system), { name: LONG_NAME, role });
+    },
+  });
   await pressControl(gm, 'NPCs', 'tab');
   await capturePage(gm, 'list');
   await fillField(gm, 'Search NPCs', 'zeppelin');
@@ -38,7 +44,12 @@ defineScenario('npcs', async ({ system, startTable, capturePage }) => {
 });
 
 defineScenario('loot', async ({ system, startTable, capturePage }) => {
-  const { gm } = await startTable({ seedData: (core) => createSampleCampaign(core, system) });
+  const { gm } = await startTable({
+    async seedData(core) {
+      const item = { name: `Bond signed by ${LONG_NAME}`, qty: 9_999_999, value: '125' };
+      await addTestLoot(core, await createSampleCampaign(core, system), item);
+    },
+  });
   await pressControl(gm, 'Loot', 'tab');
   await capturePage(gm, 'list');
   await fillField(gm, 'Search loot', 'zeppelin');
@@ -53,6 +64,7 @@ defineScenario('loot', async ({ system, startTable, capturePage }) => {
   await pressControl(gm, 'Roll loot');
   await capturePage(gm, 'roll');
   await gm.getByRole('dialog').getByRole('button').nth(2).click();
+  await gm.getByRole('dialog', { name: 'Review loot' }).getByRole('button').nth(1).click();
   await capturePage(gm, 'review');
   await pressControl(gm, 'Close');
   await pressControl(gm, /^(The king’s signet|Barnacled pistol)/);

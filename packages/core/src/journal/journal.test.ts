@@ -57,12 +57,12 @@ test('a draft whose save failed is stored by the next save', async () => {
 
 test('closing the core stores a pending draft', async () => {
   const { core, editBody } = await openJournal();
-  editBody('<p>Last words</p>');
+  editBody('<p>Pending text</p>');
 
   await core.close();
 
   const { reader } = await openTestCore(core.services);
-  expect((await findJournalEntry(reader, 'entry')).plainText).toBe('Last words');
+  expect((await findJournalEntry(reader, 'entry')).plainText).toBe('Pending text');
 });
 
 test('a body over the limit fails with its cause', async () => {

@@ -5,7 +5,7 @@ const WRAPPER_TAG_PATTERN = /<\/?(?:html|span)\b[^<>]*>/gi;
 const IMAGE_TAG_PATTERN = /<im(?:g|age)\b[^<>]*>?/gi;
 
 /**
- * Removes what a paste can bring along: spans with colours and fonts, and images, which the editor
+ * Removes pasted markup from `html`: spans with colours and fonts, and images, which the editor
  * would load from the internet. `sanitizeHtml` is not used, because it also removes blank lines.
  */
 export function normalizeEditorHtml(html: string): string {

@@ -3,7 +3,7 @@ import type { Reader } from '../database/index.ts';
 import type { JournalEntry, JournalSummary } from './journalEntry.ts';
 import { journalEntryTable } from './tables.ts';
 
-export const JOURNAL_EXCERPT_LENGTH = 160;
+const JOURNAL_EXCERPT_LENGTH = 160;
 
 const { id, title, plainText, updatedAt } = journalEntryTable;
 

@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import { defineCommand } from '../commands/index.ts';
 import { createId } from '../random/index.ts';
 import { npcDraftSchema, type Npc, type NpcDraft } from './npc.ts';
-import { getNpc } from './queries.ts';
+import { findNpc } from './queries.ts';
 import { npcTable } from './tables.ts';
 
 export const addNpc = defineCommand({
@@ -35,7 +35,8 @@ export const deleteNpc = defineCommand({
   topics: ['npcs'],
   isAllowedWhenLocked: true,
   async execute({ transaction }, npcId: string): Promise<Npc> {
-    const npc = await getNpc(transaction, npcId);
+    const npc = await findNpc(transaction, npcId);
+    if (npc === null) throw new RangeError(`npcId ${npcId} does not exist`);
     await transaction.delete(npcTable).where(eq(npcTable.id, npcId));
     return npc;
   },

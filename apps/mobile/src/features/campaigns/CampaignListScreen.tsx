@@ -3,6 +3,7 @@ import { updateSettings } from '@tableside/core/settings';
 import { Screen, ScrollArea, useWindowLayout } from '@tableside/ui/layout';
 import {
   Button,
+  Column,
   commonStyles,
   EmptyState,
   IconButton,
@@ -90,9 +91,11 @@ export function CampaignListScreen({ navigation }: RootScreenProps<'Campaigns'>)
       {campaigns === undefined && <LoadingState />}
       {campaigns?.length === 0 && (
         <EmptyState figure="treasure-map" title="Where does the story begin?">
-          {createButton}
-          <Button label="Import campaign" icon={FolderInput} onPress={pickArchive} />
-          {campaignListFooter}
+          <Column>
+            {createButton}
+            <Button label="Import campaign" icon={FolderInput} onPress={pickArchive} />
+            {campaignListFooter}
+          </Column>
         </EmptyState>
       )}
       {hasCampaigns && (

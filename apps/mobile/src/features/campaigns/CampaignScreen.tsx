@@ -2,6 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { formatCount } from '@tableside/core/text';
 import { Screen, useWindowLayout } from '@tableside/ui/layout';
 import { IconButton, SegmentBar, type ChipOption } from '@tableside/ui/primitives';
+import { SCREEN_PADDING } from '@tableside/ui/theme';
 import Library from 'lucide-react-native/icons/library-big';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ComponentType, ReactNode } from 'react';
@@ -30,8 +31,11 @@ const SEGMENT_COMPONENTS: Record<CampaignSegment, ComponentType<SegmentProps>> =
   party: PartySegment,
 };
 
-// It balances the bar's bottom padding, so that the segments align with the header's buttons.
-const styles = StyleSheet.create({ headerSegments: { paddingTop: 8 } });
+const styles = StyleSheet.create({
+  // It equals the bar's bottom padding, so that the segments align with the header's buttons.
+  headerSegments: { paddingTop: 8 },
+  notice: { paddingHorizontal: SCREEN_PADDING, paddingBottom: 8 },
+});
 
 export function CampaignScreen({
   route,
@@ -66,7 +70,7 @@ export function CampaignScreen({
       }
     >
       {!isShort && segmentBar}
-      <LockedNotice />
+      <LockedNotice style={styles.notice} />
       <Segment
         selectedId={route.params?.recordId}
         onSelect={(recordId) => navigation.replaceParams({ segment, recordId })}

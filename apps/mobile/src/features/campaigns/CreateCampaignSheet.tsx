@@ -48,7 +48,7 @@ export function CreateCampaignSheet({ onClose }: { onClose: () => void }): React
       onSubmit={createAndSelectCampaign}
       onClose={onClose}
     >
-      <FormTextField name="name" label="Name" autoCapitalize="words" />
+      <FormTextField autoFocus name="name" label="Name" autoCapitalize="words" />
       <SystemPicker label="System" systemId={systemId} onChange={changeSystem} />
       <CoverField systemId={systemId} />
     </FormSheet>

@@ -27,6 +27,11 @@ export function FirstRunScreen(): ReactNode {
   const insets = useSafeAreaInsets();
   const { defaultSystem } = useWorkspace().settings;
   const saveSettings = useCommand(updateSettings);
+  const safeAreaMargins = {
+    marginTop: hasRail ? insets.top : 0,
+    marginRight: insets.right,
+    marginBottom: insets.bottom,
+  };
 
   return (
     <ScrollView
@@ -37,10 +42,7 @@ export function FirstRunScreen(): ReactNode {
       <View style={styles.artwork}>
         <Illustration art={getGameSystem(defaultSystem).emblem} style={StyleSheet.absoluteFill} />
       </View>
-      <Column
-        gap={20}
-        style={[styles.form, hasRail && styles.sideForm, { marginBottom: insets.bottom }]}
-      >
+      <Column gap={20} style={[styles.form, hasRail && styles.sideForm, safeAreaMargins]}>
         <View>
           <Text role="heading" variant="hero" maxFontSizeMultiplier={1.3}>
             Tableside

@@ -4,7 +4,7 @@ import {
   type JournalContent,
   type JournalDraft,
 } from '@tableside/core/journal';
-import { useForegroundChange } from '@tableside/ui/layout';
+import { useForegroundChange, useHasRoomForHeader } from '@tableside/ui/layout';
 import { Column, commonStyles, IconButton, Row } from '@tableside/ui/primitives';
 import { SCREEN_PADDING } from '@tableside/ui/theme';
 import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
@@ -40,25 +40,35 @@ export function JournalEditor({ initialDraft, onDeleted }: JournalEditorProps): 
   const saveError = useStore(store, (drafts) => drafts.get(initialDraft.id)?.error ?? null);
   const isEditable = useAccessStatus().kind !== 'expired';
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
+  const hasRoomForHeader = useHasRoomForHeader();
+  const [isBodyFocused, setIsBodyFocused] = useState(false);
   const [draft, setDraft] = useState(initialDraft);
   const [initialHtml] = useState(() => formatEditorHtml(initialDraft.body));
   const [formatState, setFormatState] = useState<OnChangeStateEvent | null>(null);
   const bodyRef = useRef<EnrichedTextInputInstance>(null);
   const wasBodyFocusedRef = useRef(false);
+  // Several native events can arrive before the next render.
+  const latestDraftRef = useRef(initialDraft);
 
   useForegroundChange(() => void saveDrafts());
   useEffect(() => () => void saveDrafts(), [saveDrafts]);
 
   function changeContent(changes: Partial<JournalContent>): void {
-    setDraft({ ...draft, ...changes });
-    editEntry({ ...draft, ...changes });
+    latestDraftRef.current = { ...latestDraftRef.current, ...changes };
+    setDraft(latestDraftRef.current);
+    editEntry(latestDraftRef.current);
   }
 
   function changeBody(html: string): void {
     // While it loads, the editor reports an empty document, which must not replace the entry.
     if (!wasBodyFocusedRef.current) return;
     const body = normalizeEditorHtml(html);
-    if (body !== draft.body) changeContent({ body });
+    if (body !== latestDraftRef.current.body) changeContent({ body });
+  }
+
+  function handleBodyFocus(): void {
+    wasBodyFocusedRef.current = true;
+    setIsBodyFocused(true);
   }
 
   function focusBody(): void {
@@ -82,6 +92,7 @@ export function JournalEditor({ initialDraft, onDeleted }: JournalEditorProps): 
           />
         )}
         <JournalPage
+          isTitleHidden={!hasRoomForHeader && isBodyFocused}
           titleProps={{
             value: draft.title,
             editable: isEditable,
@@ -93,7 +104,8 @@ export function JournalEditor({ initialDraft, onDeleted }: JournalEditorProps): 
             ref: bodyRef,
             defaultValue: initialHtml,
             editable: isEditable,
-            onFocus: () => (wasBodyFocusedRef.current = true),
+            onFocus: handleBodyFocus,
+            onBlur: () => setIsBodyFocused(false),
             onChangeHtml: ({ nativeEvent }) => changeBody(nativeEvent.value),
             onChangeState: ({ nativeEvent }) => setFormatState(nativeEvent),
           }}

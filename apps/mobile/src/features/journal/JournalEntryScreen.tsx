@@ -22,7 +22,7 @@ export function JournalEntryScreen({
   const saveStatus = useStore(store, (drafts) => describeSaveStatus(drafts.get(entryId), isLocked));
 
   return (
-    <Screen title="Journal" subtitle={saveStatus} onBack={navigation.goBack}>
+    <Screen canHideHeader title="Journal" subtitle={saveStatus} onBack={navigation.goBack}>
       <JournalEntryPane entryId={entryId} onDeleted={navigation.goBack} />
     </Screen>
   );

@@ -68,12 +68,14 @@ const useStyles = createStyleHook((theme) => ({
 }));
 
 interface JournalPageProps {
+  /** Gives the title's height to the body, above the keyboard of a phone in landscape. */
+  isTitleHidden: boolean;
   titleProps: TitleInputProps;
   bodyProps: EnrichedTextInputProps;
 }
 
 /** The parchment with an entry's title and body inputs. */
-export function JournalPage({ titleProps, bodyProps }: JournalPageProps): ReactNode {
+export function JournalPage({ isTitleHidden, titleProps, bodyProps }: JournalPageProps): ReactNode {
   const theme = useTheme();
   const styles = useStyles();
   const inputColors = {
@@ -84,9 +86,11 @@ export function JournalPage({ titleProps, bodyProps }: JournalPageProps): ReactN
   return (
     <View style={styles.page}>
       <View style={styles.column}>
-        <View style={styles.title}>
-          <TitleInput {...inputColors} {...titleProps} />
-        </View>
+        {!isTitleHidden && (
+          <View style={styles.title}>
+            <TitleInput {...inputColors} {...titleProps} />
+          </View>
+        )}
         <EnrichedTextInput
           accessibilityLabel="Entry text"
           placeholder="What happened, and what comes next?"

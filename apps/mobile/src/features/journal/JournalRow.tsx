@@ -1,8 +1,5 @@
-import {
-  formatJournalTitle,
-  JOURNAL_EXCERPT_LENGTH,
-  type JournalSummary,
-} from '@tableside/core/journal';
+import { formatJournalTitle, type JournalSummary } from '@tableside/core/journal';
+import { getExcerpt } from '@tableside/core/search';
 import { capitalizeText, formatTimeAgo } from '@tableside/core/text';
 import { commonStyles, Row, Text, Touchable } from '@tableside/ui/primitives';
 import { createStyleHook } from '@tableside/ui/theme';
@@ -17,13 +14,17 @@ const useStyles = createStyleHook(({ colors, borderRadius }) => ({
 
 interface JournalRowProps {
   entry: JournalSummary;
+  /** The search text, around which the excerpt is taken. */
+  query: string;
   now: number;
   isSelected: boolean;
   onPress: () => void;
 }
 
-export function JournalRow({ entry, now, isSelected, onPress }: JournalRowProps): ReactNode {
+export function JournalRow({ entry, query, now, isSelected, onPress }: JournalRowProps): ReactNode {
   const styles = useStyles();
+  const excerpt = query === '' ? entry.plainText : getExcerpt(entry.plainText, query);
+
   return (
     <Touchable
       aria-selected={isSelected}
@@ -39,7 +40,7 @@ export function JournalRow({ entry, now, isSelected, onPress }: JournalRowProps)
         </Text>
       </Row>
       <Text variant="document" color="textMuted" numberOfLines={2}>
-        {entry.plainText.slice(0, JOURNAL_EXCERPT_LENGTH) || 'No text yet'}
+        {excerpt || 'No text yet'}
       </Text>
     </Touchable>
   );

@@ -1,20 +1,24 @@
-import type { JournalSummary } from '@tableside/core/journal';
+import { listJournalExcerpts, type JournalSummary } from '@tableside/core/journal';
 import { createId } from '@tableside/core/random';
 import { useWindowLayout } from '@tableside/ui/layout';
+import { Button } from '@tableside/ui/primitives';
 import { SCREEN_PADDING } from '@tableside/ui/theme';
 import Plus from 'lucide-react-native/icons/plus';
+import Users from 'lucide-react-native/icons/users';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useActiveCampaign, useAppCore, useCurrentTime, useServices } from '../../hooks/index.ts';
 import { GuardedButton } from '../campaigns/records/GuardedButton.tsx';
 import { RecordBrowser, type SegmentProps } from '../campaigns/records/RecordBrowser.tsx';
-import { useRecordSearch } from '../campaigns/records/useRecordSearch.ts';
+import { useRecordPages } from '../campaigns/records/useRecords.ts';
+import { useRecordSearch, type SearchFields } from '../campaigns/records/useRecordSearch.ts';
 import { useOpenCampaignRecord } from '../campaigns/useOpenCampaignRecord.ts';
+import { useParty } from '../party/useParty.ts';
 import { JournalEntryPane } from './JournalEntryPane.tsx';
 import { ESTIMATED_ROW_HEIGHT, JournalRow } from './JournalRow.tsx';
 import { SaveFailureNotice } from './SaveFailureNotice.tsx';
-import { useJournal, useJournalExcerpts } from './useJournal.ts';
+import { useJournal } from './useJournal.ts';
 
 const TIME_LABEL_INTERVAL_MS = 60_000;
 
@@ -23,9 +27,10 @@ const styles = StyleSheet.create({
   editorPane: { flex: 1, paddingTop: SCREEN_PADDING },
 });
 
-function getSearchText({ title, plainText }: JournalSummary): string {
-  return `${title} ${plainText}`;
-}
+const SEARCH_FIELDS: SearchFields<JournalSummary> = {
+  getName: ({ title }) => title,
+  getDetails: ({ plainText }) => plainText,
+};
 
 export function JournalSegment({ selectedId, onSelect }: SegmentProps): ReactNode {
   const { random } = useServices();
@@ -37,8 +42,9 @@ export function JournalSegment({ selectedId, onSelect }: SegmentProps): ReactNod
   const [query, setQuery] = useState('');
 
   const isSearching = query !== '';
-  const { excerpts, loadNextPage } = useJournalExcerpts();
-  const matches = useRecordSearch(useJournal(isSearching), query, getSearchText);
+  const { records: excerpts, loadNextPage } = useRecordPages('journal', listJournalExcerpts);
+  const isPartyEmpty = useParty()?.length === 0;
+  const matches = useRecordSearch(useJournal(isSearching), query, SEARCH_FIELDS);
 
   // A narrow window edits on its own screen. If the selection stayed, a rotation would open a second
   // editor under that screen, and its outdated text would overwrite the entry.
@@ -73,16 +79,22 @@ export function JournalSegment({ selectedId, onSelect }: SegmentProps): ReactNod
         emptyTitle="What is the story so far?"
         selectionPrompt="Choose an entry to read or edit"
         createButtons={
-          <GuardedButton
-            label="New entry"
-            variant="primary"
-            icon={Plus}
-            onPress={() => openRecord('journal', createId(random))}
-          />
+          <>
+            <GuardedButton
+              label="New entry"
+              variant="primary"
+              icon={Plus}
+              onPress={() => openRecord('journal', createId(random))}
+            />
+            {isPartyEmpty && excerpts?.length === 0 && (
+              <Button label="Set up the party" icon={Users} onPress={() => openRecord('party')} />
+            )}
+          </>
         }
         renderItem={(entry) => (
           <JournalRow
             entry={entry}
+            query={query}
             now={now}
             isSelected={entry.id === paneEntryId}
             onPress={() => openRecord('journal', entry.id)}

@@ -72,21 +72,21 @@ export function LootDetail({ item, party, onEdit, onClose }: LootDetailProps): R
       onClose={onClose}
     >
       <Row wraps gap={6}>
-        <LootStat label="Quantity" value={String(item.qty)} />
+        <LootStat label="Quantity" value={item.qty.toLocaleString('en-US')} />
         {item.value !== '' && <LootStat label="Value each" value={item.value} />}
         {amount !== null && <LootStat label="Total" value={formatMoney(currency, amount)} />}
       </Row>
-      {item.notes !== '' && (
-        <FormField label="Notes">
-          <Text selectable>{item.notes}</Text>
-        </FormField>
-      )}
       <ChoiceField
         label="Claimed by"
         options={listClaimOptions(party)}
         value={item.claimedBy}
         onChange={(claimedBy) => runUpdate({ itemId: item.id, draft: { ...item, claimedBy } })}
       />
+      {item.notes !== '' && (
+        <FormField label="Notes">
+          <Text selectable>{item.notes}</Text>
+        </FormField>
+      )}
     </RecordDetail>
   );
 }

@@ -41,6 +41,7 @@ export function LootFormSheet({ item, party, onClose }: LootFormSheetProps): Rea
       <FormTextField
         name="name"
         label="Name"
+        autoFocus={item.name === ''}
         placeholder={`An item, or coins such as 120 ${currency.defaultUnit}`}
       />
       <AmountFields />

@@ -7,7 +7,9 @@ import {
   type LootRoll,
 } from '@tableside/core/loot';
 import { formatCount } from '@tableside/core/text';
-import { Button, Column } from '@tableside/ui/primitives';
+import { useToast } from '@tableside/ui/layout';
+import { Button, Column, IconButton } from '@tableside/ui/primitives';
+import Dices from 'lucide-react-native/icons/dices';
 import type { ReactNode } from 'react';
 import { useFieldArray, useForm } from 'react-hook-form';
 import { z } from 'zod';
@@ -20,6 +22,8 @@ const reviewSchema = z.object({ drafts: z.array(lootDraftSchema) });
 
 interface LootReviewSheetProps {
   roll: LootRoll;
+  /** Adds a button that replaces the items with another roll. */
+  rollLoot?: () => LootRoll;
   onAdded?: (firstItem: LootItem) => void;
   onBack: () => void;
   onClose: () => void;
@@ -28,12 +32,14 @@ interface LootReviewSheetProps {
 /** The review step for every source of rolled loot. Nothing is stored before the GM confirms. */
 export function LootReviewSheet({
   roll,
+  rollLoot,
   onAdded,
   onBack,
   onClose,
 }: LootReviewSheetProps): ReactNode {
   const { runCommand } = useAppCore();
   const campaignId = useActiveCampaign().id;
+  const showToast = useToast();
   const form = useForm({
     resolver: zodResolver(reviewSchema),
     defaultValues: { drafts: createLootDrafts(roll) },
@@ -44,6 +50,7 @@ export function LootReviewSheet({
     const [firstItem] = await runCommand(addLoot, { campaignId, drafts });
     if (firstItem) onAdded?.(firstItem);
     onClose();
+    showToast({ message: `${formatCount(drafts.length, 'item')} added to Loot` });
   }
 
   return (
@@ -52,7 +59,20 @@ export function LootReviewSheet({
       title="Review loot"
       subtitle={`${LOOT_SOURCE_LABELS[roll.source]}. Change anything before you add it.`}
       submitLabel={`Add ${formatCount(fields.length, 'item')}`}
-      secondaryAction={<Button label="Back" onPress={onBack} />}
+      secondaryAction={
+        <>
+          <Button label="Back" onPress={onBack} />
+          {rollLoot && (
+            <IconButton
+              label="Roll again"
+              icon={Dices}
+              variant="secondary"
+              size={48}
+              onPress={() => form.reset({ drafts: createLootDrafts(rollLoot()) })}
+            />
+          )}
+        </>
+      }
       onSubmit={saveItems}
       onClose={onClose}
     >

@@ -5,7 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { GuardedButton } from '../campaigns/records/GuardedButton.tsx';
 import { RecordBrowser, type SegmentProps } from '../campaigns/records/RecordBrowser.tsx';
-import { useRecordSearch } from '../campaigns/records/useRecordSearch.ts';
+import { useRecordSearch, type SearchFields } from '../campaigns/records/useRecordSearch.ts';
 import { useParty } from '../party/useParty.ts';
 import { LootDetail } from './LootDetail.tsx';
 import { LootFormSheet, type EditedLoot } from './LootFormSheet.tsx';
@@ -24,9 +24,10 @@ const EMPTY_DRAFT: LootDraft = {
   source: 'manual',
 };
 
-function getSearchText({ name, notes }: LootItem): string {
-  return `${name} ${notes}`;
-}
+const SEARCH_FIELDS: SearchFields<LootItem> = {
+  getName: ({ name }) => name,
+  getDetails: ({ notes }) => notes,
+};
 
 export function LootSegment({ selectedId, onSelect }: SegmentProps): ReactNode {
   const items = useLoot();
@@ -35,7 +36,7 @@ export function LootSegment({ selectedId, onSelect }: SegmentProps): ReactNode {
   const [filter, setFilter] = useState<ClaimFilter | null>(null);
   const [editedItem, setEditedItem] = useState<EditedLoot | null>(null);
   const [openSheet, setOpenSheet] = useState<'roll' | 'split' | null>(null);
-  const matches = useRecordSearch(items, query, getSearchText);
+  const matches = useRecordSearch(items, query, SEARCH_FIELDS);
   if (items === undefined || party === undefined) return <LoadingState />;
 
   const selectedItem = items.find(({ id }) => id === selectedId);

@@ -22,6 +22,14 @@ const styles = StyleSheet.create({
 /** Limits the list to the items with this `claimedBy`. */
 export type ClaimFilter = Pick<LootItem, 'claimedBy'>;
 
+function describeEmptyFilter(
+  { claimedBy }: ClaimFilter,
+  party: readonly PlayerCharacter[],
+): string {
+  const owner = party.find(({ id }) => id === claimedBy);
+  return owner ? `${owner.sheet.name} has no loot yet.` : 'Everything has been claimed.';
+}
+
 interface LootTotalsProps {
   items: readonly LootItem[];
   party: readonly PlayerCharacter[];
@@ -42,7 +50,7 @@ export function LootTotals(props: LootTotalsProps): ReactNode {
   return (
     <Card style={styles.card}>
       <Row wraps>
-        <View accessible style={commonStyles.grow}>
+        <View accessible style={[commonStyles.grow, commonStyles.shrink]}>
           <Text variant="overline" color="textMuted">
             Party total
           </Text>
@@ -74,6 +82,9 @@ export function LootTotals(props: LootTotalsProps): ReactNode {
           );
         })}
       </ChipGroup>
+      {filter && items.every(({ claimedBy }) => claimedBy !== filter.claimedBy) && (
+        <Text color="textMuted">{describeEmptyFilter(filter, party)}</Text>
+      )}
     </Card>
   );
 }

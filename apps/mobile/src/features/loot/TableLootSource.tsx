@@ -8,18 +8,25 @@ import type { ReactNode } from 'react';
 import { useServices } from '../../hooks/index.ts';
 import { useGenerator } from '../toolkit/packHooks.ts';
 
+export interface TableRoll {
+  roll: LootRoll;
+  /** Rolls on the same table again. */
+  rollLoot: () => LootRoll;
+}
+
 /** One row for each of the game system's treasure tables. */
-export function TableLootSource({ onRoll }: { onRoll: (roll: LootRoll) => void }): ReactNode {
+export function TableLootSource({ onRoll }: { onRoll: (result: TableRoll) => void }): ReactNode {
   const treasureGenerator = useGenerator('treasure');
   const { random } = useServices();
   if (!treasureGenerator) return <LoadingState />;
 
   function rollTreasure(generator: Generator, tierIndex: number): void {
-    const treasure = generateTreasure(generator, tierIndex, createDieRoller(random));
-    onRoll({
-      source: 'table',
-      items: treasure.map(({ name, quantity, value }) => ({ name, qty: quantity, value })),
-    });
+    function rollLoot(): LootRoll {
+      const treasure = generateTreasure(generator, tierIndex, createDieRoller(random));
+      const items = treasure.map(({ name, quantity, value }) => ({ name, qty: quantity, value }));
+      return { source: 'table', items };
+    }
+    onRoll({ roll: rollLoot(), rollLoot });
   }
 
   const tierNames = treasureGenerator.variants?.names ?? ['Treasure'];

@@ -38,7 +38,7 @@ export function NpcFormSheet({ npc, onClose }: { npc: EditedNpc; onClose: () => 
       secondaryAction={
         canReroll && (
           <Button
-            label={form.formState.defaultValues?.name ? 'Roll again' : 'Roll one'}
+            label={form.formState.defaultValues?.name ? 'Regenerate' : 'Generate'}
             icon={Dices}
             onPress={() => form.reset(generateNpc())}
           />
@@ -48,7 +48,7 @@ export function NpcFormSheet({ npc, onClose }: { npc: EditedNpc; onClose: () => 
       onClose={onClose}
     >
       <PortraitField />
-      <FormTextField name="name" label="Name" autoCapitalize="words" />
+      <FormTextField name="name" label="Name" autoFocus={npc.name === ''} autoCapitalize="words" />
       <FormTextField name="role" label="Role" placeholder="Innkeeper, rival, patron" />
       <FormTextField
         multiline

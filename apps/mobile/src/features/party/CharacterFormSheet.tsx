@@ -7,6 +7,7 @@ import { useForm, type FieldPath } from 'react-hook-form';
 import { FormSheet } from '../../components/FormSheet.tsx';
 import { GeneratedFields } from '../../components/GeneratedFields.tsx';
 import { useGameSystem } from '../../hooks/index.ts';
+import { LockedNotice } from '../campaigns/records/LockedNotice.tsx';
 import { PortraitField } from '../campaigns/records/PortraitField.tsx';
 import { StatusFields } from './StatusFields.tsx';
 
@@ -42,8 +43,9 @@ export function CharacterFormSheet({
   const markUnreadFields = useEffectEvent(() => {
     for (const path of unreadPaths) {
       const name = `sheet.${path}` as FieldPath<CharacterDraft>;
-      if (!keepsUnreadValues && typeof form.getValues(name) === 'number')
+      if (!keepsUnreadValues && typeof form.getValues(name) === 'number') {
         form.setValue(name, null, { shouldDirty: true });
+      }
       form.setError(name, { message: 'Not read' });
     }
   });
@@ -54,6 +56,7 @@ export function CharacterFormSheet({
 
   return (
     <FormSheet form={form} {...sheetProps}>
+      <LockedNotice />
       {unreadPaths.length > 0 && (
         <Notice
           level="warning"

@@ -1,11 +1,15 @@
 import { ScrollArea, useWindowLayout } from '@tableside/ui/layout';
-import { EmptyState, LoadingState, Row } from '@tableside/ui/primitives';
+import { EmptyState, IconButton, LoadingState, Row } from '@tableside/ui/primitives';
 import { createStyleHook, SCREEN_PADDING } from '@tableside/ui/theme';
-import type { ReactNode } from 'react';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useUnlockGuard } from '../../hooks/index.ts';
+import { GuardedButton } from '../campaigns/records/GuardedButton.tsx';
 import type { SegmentProps } from '../campaigns/records/RecordBrowser.tsx';
-import { AddCharacterButtons } from './AddCharacterButtons.tsx';
+import { AddCharacterSheet } from './AddCharacterSheet.tsx';
 import { CharacterCard } from './CharacterCard.tsx';
+import { CharacterSourceButtons } from './CharacterSourceButtons.tsx';
 import { EditCharacterSheet } from './EditCharacterSheet.tsx';
 import { RestButtons } from './RestButtons.tsx';
 import { useParty } from './useParty.ts';
@@ -26,34 +30,51 @@ export function PartySegment({ selectedId, onSelect }: SegmentProps): ReactNode 
   const styles = useStyles();
   const party = useParty();
   const { hasRail } = useWindowLayout();
+  const guardEditor = useUnlockGuard();
+  const [isAdding, setIsAdding] = useState(false);
   if (party === undefined) return <LoadingState />;
 
-  if (party.length === 0) {
-    return (
-      <EmptyState figure="three-friends" title="Who sits at your table?">
-        <AddCharacterButtons />
-      </EmptyState>
-    );
-  }
-
+  const openAddSheet = (): void => setIsAdding(true);
   const selectedCharacter = party.find(({ id }) => id === selectedId);
+
   return (
     <>
-      <ScrollArea gap={2}>
-        <View style={styles.grid}>
-          {party.map((character) => (
-            <View key={character.id} style={[styles.cell, { width: hasRail ? '50%' : '100%' }]}>
-              <CharacterCard character={character} onPress={() => onSelect(character.id)} />
+      {party.length === 0 ? (
+        <EmptyState figure="three-friends" title="Who sits at your table?">
+          <GuardedButton
+            label="Add character"
+            variant="primary"
+            icon={Plus}
+            onPress={openAddSheet}
+          />
+          <CharacterSourceButtons />
+        </EmptyState>
+      ) : (
+        <>
+          <ScrollArea gap={2}>
+            <View style={styles.grid}>
+              {party.map((character) => (
+                <View key={character.id} style={[styles.cell, { width: hasRail ? '50%' : '100%' }]}>
+                  <CharacterCard character={character} onPress={() => onSelect(character.id)} />
+                </View>
+              ))}
             </View>
-          ))}
-        </View>
-        <Row wraps>
-          <AddCharacterButtons />
-        </Row>
-      </ScrollArea>
-      <Row wraps style={styles.footer}>
-        <RestButtons />
-      </Row>
+            <Row wraps>
+              <CharacterSourceButtons />
+            </Row>
+          </ScrollArea>
+          <Row wraps style={styles.footer}>
+            <RestButtons />
+            <IconButton
+              label="Add character"
+              variant="primary"
+              icon={Plus}
+              onPress={() => guardEditor(openAddSheet)}
+            />
+          </Row>
+        </>
+      )}
+      {isAdding && <AddCharacterSheet onClose={() => setIsAdding(false)} />}
       {selectedCharacter && (
         <EditCharacterSheet character={selectedCharacter} onClose={() => onSelect(undefined)} />
       )}

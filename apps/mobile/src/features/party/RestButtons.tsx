@@ -46,6 +46,7 @@ export function RestButtons(): ReactNode {
       {rests.map((rest) => (
         <GuardedButton
           key={rest.name}
+          isCompact
           label={rest.name}
           icon={REST_ICONS[rest.duration]}
           onPress={() => requestRest(rest)}

@@ -16,6 +16,13 @@ async function renderParty(options) {
   return app;
 }
 
+async function setCurrentHp(hp) {
+  await pressControl(/Borin/);
+  await fillField('Current HP', hp);
+  await pressControl('Save');
+  await screen.findByRole('button', { name: new RegExp(`${hp} ?/ 10`) });
+}
+
 test('an added character appears in the party', async () => {
   await renderParty();
 
@@ -57,12 +64,28 @@ test('Undo restores a deleted character', async () => {
   expect(await screen.findByRole('button', { name: /Borin/ })).toBeOnTheScreen();
 });
 
-async function setCurrentHp(hp) {
+test.each([
+  ['an empty', undefined],
+  ['a filled', seedData],
+])(
+  'Add character in %s party opens the unlock sheet after the trial',
+  async (_state, seedParty) => {
+    await renderParty({ seedData: seedParty, trialDay: 8 });
+
+    await pressControl('Add character');
+
+    expect(await screen.findByRole('heading', { name: 'Unlock Tableside' })).toBeOnTheScreen();
+  },
+);
+
+test('after the trial, the character form says that it is locked', async () => {
+  await renderParty({ seedData, trialDay: 8 });
+
   await pressControl(/Borin/);
-  await fillField('Current HP', hp);
-  await pressControl('Save');
-  await screen.findByRole('button', { name: new RegExp(`${hp} ?/ 10`) });
-}
+  await screen.findByRole('heading', { name: 'Edit character' });
+
+  expect(screen.getByText(/^Your trial has ended/)).toBeOnTheScreen();
+});
 
 test('a condition from the form appears on the card', async () => {
   await renderParty({ seedData });

@@ -1,19 +1,14 @@
 import { Notice } from '@tableside/ui/primitives';
-import { SCREEN_PADDING } from '@tableside/ui/theme';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { useAccessStatus } from '../../unlock/accessStatus.ts';
 
-const styles = StyleSheet.create({
-  container: { paddingHorizontal: SCREEN_PADDING, paddingBottom: 8 },
-});
-
 /** Renders nothing until the trial has expired. */
-export function LockedNotice(): ReactNode {
+export function LockedNotice({ style }: Pick<ViewProps, 'style'>): ReactNode {
   if (useAccessStatus().kind !== 'expired') return null;
   return (
-    <View style={styles.container}>
+    <View style={style}>
       <Notice
         level="warning"
         icon={Lock}

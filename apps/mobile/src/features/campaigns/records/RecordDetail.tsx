@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { MAX_COLUMN_WIDTH, Pane, ScrollArea, Sheet, useWindowLayout } from '@tableside/ui/layout';
 import { ItemColorContext } from '@tableside/ui/primitives';
 import type { ReactNode } from 'react';
@@ -12,7 +13,12 @@ interface RecordDetailProps {
 
 /** The `detail` of a `RecordBrowser`: a pane in a wide window, and otherwise a sheet. */
 export function RecordDetail({ onClose, children, ...props }: RecordDetailProps): ReactNode {
-  if (!useWindowLayout().isWide) {
+  const isFocused = useIsFocused();
+  const { isWide } = useWindowLayout();
+
+  if (!isWide) {
+    // The tab stays mounted, so after a rotation the sheet would cover another screen.
+    if (!isFocused) return null;
     return (
       <Sheet {...props} onClose={onClose}>
         {children}

@@ -1,17 +1,23 @@
 import { createSearchIndex } from '@tableside/core/search';
 import { useDeferredValue, useMemo } from 'react';
 
+export interface SearchFields<Item> {
+  /** A match in the name ranks first, and may have a typo. */
+  getName: (item: Item) => string;
+  getDetails: (item: Item) => string;
+}
+
 /** Returns the `items` that match `query`. No index is built while `query` is empty. */
 export function useRecordSearch<Item>(
   items: readonly Item[] | undefined,
   query: string,
-  getText: (item: Item) => string,
+  { getName, getDetails }: SearchFields<Item>,
 ): readonly Item[] | undefined {
   const deferredQuery = useDeferredValue(query);
   const isSearching = deferredQuery !== '';
   const searchItems = useMemo(
-    () => (isSearching && items ? createSearchIndex(items, getText) : null),
-    [isSearching, items, getText],
+    () => (isSearching && items ? createSearchIndex(items, getName, getDetails) : null),
+    [isSearching, items, getName, getDetails],
   );
   return useMemo(() => searchItems?.(deferredQuery) ?? items, [searchItems, deferredQuery, items]);
 }
