@@ -16,6 +16,9 @@ defineScenario('journal', async ({ system, startTable, capturePage }) => {
   await pressControl(gm, ENTRY_NAME);
   await gm.locator('[contenteditable] li').first().click();
   await capturePage(gm, 'editor');
+  await pressControl(gm, 'Send as handout');
+  await capturePage(gm, 'sendConfirmation');
+  await pressControl(gm, 'Cancel');
   await fillField(gm, 'Title', 'The long and unhappy account of how the crown went to the river');
   await gm.keyboard.press('Enter');
   await gm.locator('[contenteditable]:focus').waitFor();

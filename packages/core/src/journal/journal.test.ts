@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import {
   AUTOSAVE_DELAY_MS,
   findJournalEntry,
+  formatEditorHtml,
   listJournalExcerpts,
   MAX_JOURNAL_BODY_LENGTH,
   normalizeEditorHtml,
@@ -86,6 +87,16 @@ test('normalizeEditorHtml removes a pasted image', () => {
 
 test('normalizeEditorHtml removes a pasted colour', () => {
   expect(normalizeEditorHtml('<p><span style="color:#fff">Pale</span></p>')).toBe('<p>Pale</p>');
+});
+
+test('normalizeEditorHtml decodes only the references of non-ASCII characters', () => {
+  expect(normalizeEditorHtml('<p>&#1071;&#60;&#9999999;</p>')).toBe('<p>Я&#60;&#9999999;</p>');
+});
+
+test('formatEditorHtml writes only references that the iOS editor decodes', () => {
+  expect(formatEditorHtml('<p>&quot;A&nbsp;&amp;nbsp;</p>')).toBe(
+    '<html>\n<p>&#34;A&#160;&amp;nbsp;</p>\n</html>',
+  );
 });
 
 test('listJournalExcerpts returns only the most recently edited entries', async () => {

@@ -105,6 +105,15 @@ test('splitCoins copies the notes of the coins to each share', async () => {
   expect(items.map(({ notes }) => notes)).toEqual(['Counterfeit', 'Counterfeit', 'Counterfeit']);
 });
 
+test('splitCoins copies the source of the coins to each share', async () => {
+  const { core, campaign, runSplit } = await createParty({ name: '30 gp', source: 'table' });
+
+  await runSplit();
+
+  const items = await listLoot(core.reader, campaign.id);
+  expect(items.map(({ source }) => source)).toEqual(['table', 'table', 'table']);
+});
+
 test('a second split adds to the same purse', async () => {
   const { core, campaign, characterId, listClaims, runSplit } = await createParty({
     name: '30 gp',

@@ -44,7 +44,7 @@ export const splitCoins = defineCommand({
         value: formatMoney(currency, amount),
         notes,
         claimedBy,
-        source: 'manual',
+        source: coinItems[0]?.source ?? 'manual',
         createdAt: now,
       };
     }

@@ -28,3 +28,7 @@ export interface PlayerCharacter extends CharacterDraft {
 export function selectConditionsAtHp(conditions: readonly string[], hp: number): string[] {
   return conditions.filter((name) => hp === 0 || !isZeroHpCondition(name));
 }
+
+export function isCharacterDead({ conditions }: PlayerCharacter): boolean {
+  return conditions.includes('Dead');
+}

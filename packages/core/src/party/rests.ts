@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import { defineCommand } from '../commands/index.ts';
 import type { CharacterSheet, Rest, RestResult } from '../gameSystems/index.ts';
 import type { RollDie } from '../random/index.ts';
-import { selectConditionsAtHp, type PlayerCharacter } from './character.ts';
+import { isCharacterDead, selectConditionsAtHp, type PlayerCharacter } from './character.ts';
 import { getCharacter } from './queries.ts';
 import { characterTable } from './tables.ts';
 
@@ -17,7 +17,7 @@ export function proposeRecovery(
   character: PlayerCharacter,
   rollDie: RollDie,
 ): CharacterRecovery & RestResult<CharacterSheet> {
-  const result = character.conditions.includes('Dead')
+  const result = isCharacterDead(character)
     ? { healingAmount: 0, sheet: character.sheet, explanation: 'Dead' }
     : rest.getResult(character, rollDie);
   return { characterId: character.id, ...result };

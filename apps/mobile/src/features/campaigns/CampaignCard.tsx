@@ -21,7 +21,14 @@ const useStyles = createStyleHook(({ colors, borderRadius }) => ({
     borderRadius,
   },
   wideCard: { minHeight: 272 },
-  caption: { padding: 14, paddingTop: 56 },
+  // A scrim that grows with the text, which can cross the pale moon of the cover.
+  caption: {
+    marginTop: 56,
+    paddingHorizontal: 14,
+    paddingBottom: 14,
+    backgroundColor: applyOpacity(colors.scrim, 0.5),
+    boxShadow: `0 0 24px 24px ${applyOpacity(colors.scrim, 0.5)}`,
+  },
   menuButton: {
     position: 'absolute',
     top: 8,
@@ -64,9 +71,13 @@ export function CampaignCard({
         <Illustration art={cover} figurePosition="right" hasScrim style={StyleSheet.absoluteFill} />
         <View style={styles.caption}>
           <ThemeProvider systemId={system}>
-            <Text variant="title">{name}</Text>
+            <Text variant="title">
+              {name}
+            </Text>
           </ThemeProvider>
-          <Text variant="caption">{details}</Text>
+          <Text variant="caption">
+            {details}
+          </Text>
         </View>
       </Touchable>
       <IconButton

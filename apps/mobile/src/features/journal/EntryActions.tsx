@@ -5,11 +5,13 @@ import {
   restoreJournalEntry,
   type JournalDraft,
 } from '@tableside/core/journal';
-import { Button, commonStyles, Row } from '@tableside/ui/primitives';
+import { Confirmation } from '@tableside/ui/layout';
+import { Button, commonStyles } from '@tableside/ui/primitives';
 import Cast from 'lucide-react-native/icons/cast';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useAppCore } from '../../hooks/index.ts';
+import { ButtonRow } from '../campaigns/records/ButtonRow.tsx';
 import { DeleteButton } from '../campaigns/records/DeleteButton.tsx';
 import { useShowHandout } from '../handouts/useShowHandout.ts';
 import { ShareHandoutButton } from '../session/sharing/ShareHandoutButton.tsx';
@@ -23,13 +25,20 @@ export function EntryActions({ draft, onDeleted }: EntryActionsProps): ReactNode
   const { journalAutosave } = useAppCore();
   const showHandout = useShowHandout();
   const isUnsaved = useStore(journalAutosave.store, (drafts) => drafts.has(draft.id));
+  const [isConfirmingHandout, setIsConfirmingHandout] = useState(false);
+  const quotedTitle = `“${formatJournalTitle(draft.title)}”`;
+
+  function sendHandout(): void {
+    setIsConfirmingHandout(false);
+    showHandout(createJournalHandout(draft));
+  }
 
   return (
-    <Row style={commonStyles.grow}>
+    <ButtonRow style={[commonStyles.grow, commonStyles.shrink]}>
       <DeleteButton
         label="Delete entry"
         recordId={draft.id}
-        recordName={`“${formatJournalTitle(draft.title)}”`}
+        recordName={quotedTitle}
         deleteCommand={deleteJournalEntry}
         restoreCommand={restoreJournalEntry}
         prepareDeletion={journalAutosave.saveDrafts}
@@ -42,11 +51,19 @@ export function EntryActions({ draft, onDeleted }: EntryActionsProps): ReactNode
       <ShareHandoutButton createHandout={() => createJournalHandout(draft)} />
       <Button
         label="Send as handout"
-        variant="primary"
         icon={Cast}
         style={[commonStyles.grow, commonStyles.shrink]}
-        onPress={() => showHandout(createJournalHandout(draft))}
+        onPress={() => setIsConfirmingHandout(true)}
       />
-    </Row>
+      {isConfirmingHandout && (
+        <Confirmation
+          title="Show this entry to everyone?"
+          message={`All of ${quotedTitle} appears on the display and on every player’s phone, with any secrets in it.`}
+          confirmLabel="Show entry"
+          onConfirm={sendHandout}
+          onCancel={() => setIsConfirmingHandout(false)}
+        />
+      )}
+    </ButtonRow>
   );
 }

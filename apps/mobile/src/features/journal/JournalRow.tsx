@@ -31,8 +31,8 @@ export function JournalRow({ entry, query, now, isSelected, onPress }: JournalRo
       style={[styles.row, isSelected && styles.selected]}
       onPress={onPress}
     >
-      <Row>
-        <Text variant="label" numberOfLines={2} style={commonStyles.fill}>
+      <Row wraps>
+        <Text variant="label" numberOfLines={2} style={[commonStyles.grow, commonStyles.shrink]}>
           {formatJournalTitle(entry.title)}
         </Text>
         <Text variant="caption" color="textMuted">

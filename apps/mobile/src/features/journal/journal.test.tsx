@@ -223,11 +223,12 @@ test('a search result shows the line that matches', async () => {
   expect(await screen.findByText('The ferryman lies.')).toBeOnTheScreen();
 });
 
-test('Send as handout shows the formatted entry on the display', async () => {
+test('a confirmed Send as handout shows the formatted entry on the display', async () => {
   const display = await (await renderJournal()).joinTable();
   await pressControl(/^The letter/);
-
   await pressControl('Send as handout');
+
+  await pressControl('Show entry');
 
   await waitFor(() =>
     expect(display.getView().handout?.html).toBe('<p>Leave the <b>crown</b>.</p>'),

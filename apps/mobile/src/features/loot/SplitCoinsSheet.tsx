@@ -7,7 +7,7 @@ import {
   sumLootAmounts,
   type LootItem,
 } from '@tableside/core/loot';
-import type { PlayerCharacter } from '@tableside/core/party';
+import { isCharacterDead, type PlayerCharacter } from '@tableside/core/party';
 import { formatCount } from '@tableside/core/text';
 import { Portrait } from '@tableside/ui/art';
 import { SwitchRow } from '@tableside/ui/forms';
@@ -29,7 +29,9 @@ export function SplitCoinsSheet({ items, party, onClose }: SplitCoinsSheetProps)
   const { runCommand } = useAppCore();
   const runRevert = useCommand(revertLootChange);
   const showToast = useToast();
-  const [characterIds, setCharacterIds] = useState(party.map(({ id }) => id));
+  const [characterIds, setCharacterIds] = useState(
+    party.filter((character) => !isCharacterDead(character)).map(({ id }) => id),
+  );
 
   const coinAmount = sumLootAmounts(currency, selectUnclaimedCoins(currency, items));
   const { shareAmount, remainingAmount } = divideAmount(coinAmount, characterIds.length);

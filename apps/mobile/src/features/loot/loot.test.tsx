@@ -1,3 +1,4 @@
+import { updateCharacter } from '@tableside/core/party';
 import { addTestCharacter, addTestLoot } from '@tableside/test';
 import { screen } from '@testing-library/react-native';
 import { fillField, pressControl, renderApp, TABLET_WINDOW } from '../../testing/index.ts';
@@ -88,6 +89,20 @@ test('Split coins adds a share to each character’s total', async () => {
   await pressControl('Split into 2 shares');
 
   expect(await screen.findByRole('button', { name: 'Mara 112 gp 5 sp' })).toBeOnTheScreen();
+});
+
+test('a dead character starts without a share', async () => {
+  async function seedDeadCharacter(core, campaign) {
+    await seedData(core, campaign);
+    const crow = await addTestCharacter(core, campaign, 'Crow');
+    const draft = { ...crow, hp: 0, conditions: ['Dead'] };
+    await core.runCommand(updateCharacter, { characterId: crow.id, draft });
+  }
+  await renderLoot({ seedData: seedDeadCharacter });
+
+  await pressControl('Split coins');
+
+  expect(await screen.findByRole('button', { name: 'Split into 2 shares' })).toBeOnTheScreen();
 });
 
 test('rolled loot is added with the changes from its review', async () => {

@@ -16,7 +16,13 @@ const styles = StyleSheet.create({ notes: { minHeight: 168 } });
 /** A draft with an `id` edits that NPC. */
 export type EditedNpc = NpcDraft & { id?: string };
 
-export function NpcFormSheet({ npc, onClose }: { npc: EditedNpc; onClose: () => void }): ReactNode {
+interface NpcFormSheetProps {
+  npc: EditedNpc;
+  onAdded?: (npcId: string) => void;
+  onClose: () => void;
+}
+
+export function NpcFormSheet({ npc, onAdded, onClose }: NpcFormSheetProps): ReactNode {
   const { runCommand } = useAppCore();
   const campaignId = useActiveCampaign().id;
   const generateNpc = useNpcGenerator();
@@ -25,8 +31,12 @@ export function NpcFormSheet({ npc, onClose }: { npc: EditedNpc; onClose: () => 
   const canReroll = !form.formState.isDirty && !npc.id && generateNpc !== null;
 
   async function saveNpc(draft: NpcDraft): Promise<void> {
-    if (npc.id) await runCommand(updateNpc, { npcId: npc.id, draft });
-    else await runCommand(addNpc, { campaignId, draft });
+    if (npc.id) {
+      await runCommand(updateNpc, { npcId: npc.id, draft });
+    } else {
+      const { id } = await runCommand(addNpc, { campaignId, draft });
+      onAdded?.(id);
+    }
     onClose();
   }
 

@@ -31,7 +31,7 @@ export function NpcSegment({ selectedId, onSelect }: SegmentProps): ReactNode {
   const { characterArtOptions } = useGameSystem();
   const showHandout = useShowHandout();
   const generateNpc = useNpcGenerator();
-  const { isShort } = useWindowLayout();
+  const { isWide, isShort } = useWindowLayout();
   const { fontScale } = useWindowDimensions();
   const usesRows = isShort || fontScale > MAX_CARD_FONT_SCALE;
   const [query, setQuery] = useState('');
@@ -90,7 +90,13 @@ export function NpcSegment({ selectedId, onSelect }: SegmentProps): ReactNode {
           )
         }
       />
-      {editedNpc && <NpcFormSheet npc={editedNpc} onClose={() => setEditedNpc(null)} />}
+      {editedNpc && (
+        <NpcFormSheet
+          npc={editedNpc}
+          onAdded={isWide ? onSelect : undefined}
+          onClose={() => setEditedNpc(null)}
+        />
+      )}
     </>
   );
 }

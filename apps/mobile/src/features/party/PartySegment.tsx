@@ -5,6 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useUnlockGuard } from '../../hooks/index.ts';
+import { ButtonRow } from '../campaigns/records/ButtonRow.tsx';
 import { GuardedButton } from '../campaigns/records/GuardedButton.tsx';
 import type { SegmentProps } from '../campaigns/records/RecordBrowser.tsx';
 import { AddCharacterSheet } from './AddCharacterSheet.tsx';
@@ -63,7 +64,7 @@ export function PartySegment({ selectedId, onSelect }: SegmentProps): ReactNode 
               <CharacterSourceButtons />
             </Row>
           </ScrollArea>
-          <Row wraps style={styles.footer}>
+          <ButtonRow style={styles.footer}>
             <RestButtons />
             <IconButton
               label="Add character"
@@ -71,7 +72,7 @@ export function PartySegment({ selectedId, onSelect }: SegmentProps): ReactNode 
               icon={Plus}
               onPress={() => guardEditor(openAddSheet)}
             />
-          </Row>
+          </ButtonRow>
         </>
       )}
       {isAdding && <AddCharacterSheet onClose={() => setIsAdding(false)} />}

@@ -4,6 +4,7 @@ import {
   applyRest,
   getHealedHp,
   hpSchema,
+  isCharacterDead,
   proposeRecovery,
   revertRest,
   type PlayerCharacter,
@@ -45,6 +46,7 @@ function RecoveryRow({
   const recovery = useWatch<RestForm, `recoveries.${number}`>({ name: `recoveries.${index}` });
   // The field holds null or NaN while its text is not a number.
   const healedHp = getHealedHp(character, recovery.healingAmount || 0);
+  const canHeal = character.hp < maxHp && !isCharacterDead(character);
 
   return (
     <Row gap={10}>
@@ -59,13 +61,15 @@ function RecoveryRow({
           {recovery.explanation}
         </Text>
       </View>
-      <View style={styles.amount}>
-        <FormNumberField
-          name={`recoveries.${index}.healingAmount`}
-          label="Heals"
-          aria-label={`${name} heals`}
-        />
-      </View>
+      {canHeal && (
+        <View style={styles.amount}>
+          <FormNumberField
+            name={`recoveries.${index}.healingAmount`}
+            label="Heals"
+            aria-label={`${name} heals`}
+          />
+        </View>
+      )}
     </Row>
   );
 }

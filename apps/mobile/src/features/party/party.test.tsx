@@ -108,6 +108,15 @@ test('a short rest heals the entered amount', async () => {
   expect(await screen.findByRole('button', { name: /7 ?\/ 10/ })).toBeOnTheScreen();
 });
 
+test('a rest has no healing field for a character at full HP', async () => {
+  await renderParty({ seedData });
+
+  await pressControl('Short rest');
+  await screen.findByText('10 / 10 HP');
+
+  expect(screen.queryByLabelText('Borin heals')).toBeNull();
+});
+
 test('a rest during a fight starts from the HP in the fight', async () => {
   await renderParty({
     async seedData(core, campaign) {

@@ -6,6 +6,7 @@ import { createStyleHook, SCREEN_PADDING } from '@tableside/ui/theme';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ItemList, type ItemListProps } from '../../../components/ItemList.tsx';
+import { ButtonRow } from './ButtonRow.tsx';
 
 const LIST_PANE_WIDTH = 420;
 
@@ -87,14 +88,10 @@ export function RecordBrowser<Item extends { id: string }>(
           <View style={commonStyles.fill}>
             <SearchField {...search} />
           </View>
-          {isShort && <Row>{createButtons}</Row>}
+          {isShort && <ButtonRow>{createButtons}</ButtonRow>}
         </Row>
         <MatchList {...props} />
-        {!isShort && (
-          <Row wraps style={styles.footer}>
-            {createButtons}
-          </Row>
-        )}
+        {!isShort && <ButtonRow style={styles.footer}>{createButtons}</ButtonRow>}
       </View>
       {isWide ? (
         <View style={styles.detailPane}>
