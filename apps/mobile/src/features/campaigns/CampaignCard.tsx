@@ -3,7 +3,7 @@ import { getGameSystem } from '@tableside/core/gameSystems';
 import { formatRelativeDay } from '@tableside/core/text';
 import { Illustration } from '@tableside/ui/art';
 import { useWindowLayout } from '@tableside/ui/layout';
-import { IconButton, Text, Touchable } from '@tableside/ui/primitives';
+import { IconButton, MAX_HEADER_FONT_SCALE, Text, Touchable } from '@tableside/ui/primitives';
 import { applyOpacity, createStyleHook, ThemeProvider } from '@tableside/ui/theme';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
@@ -71,13 +71,11 @@ export function CampaignCard({
         <Illustration art={cover} figurePosition="right" hasScrim style={StyleSheet.absoluteFill} />
         <View style={styles.caption}>
           <ThemeProvider systemId={system}>
-            <Text variant="title">
+            <Text variant="title" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
               {name}
             </Text>
           </ThemeProvider>
-          <Text variant="caption">
-            {details}
-          </Text>
+          <Text variant="caption">{details}</Text>
         </View>
       </Touchable>
       <IconButton

@@ -19,11 +19,14 @@ const useStyles = createStyleHook(({ colors }) => ({
   artwork: { flexGrow: 1, minHeight: 190 },
   form: { padding: 20, justifyContent: 'center' },
   sideForm: { width: 460, paddingHorizontal: 44 },
+  shortForm: { paddingHorizontal: 20, paddingVertical: 8 },
+  roleButtons: { gap: 8 },
+  roleButton: { flexGrow: 1, flexShrink: 1 },
 }));
 
 export function FirstRunScreen(): ReactNode {
   const styles = useStyles();
-  const { hasRail } = useWindowLayout();
+  const { hasRail, isShort } = useWindowLayout();
   const insets = useSafeAreaInsets();
   const { defaultSystem } = useWorkspace().settings;
   const saveSettings = useCommand(updateSettings);
@@ -42,14 +45,24 @@ export function FirstRunScreen(): ReactNode {
       <View style={styles.artwork}>
         <Illustration art={getGameSystem(defaultSystem).emblem} style={StyleSheet.absoluteFill} />
       </View>
-      <Column gap={20} style={[styles.form, hasRail && styles.sideForm, safeAreaMargins]}>
+      <Column
+        gap={isShort ? 10 : 20}
+        style={[
+          styles.form,
+          hasRail && styles.sideForm,
+          isShort && styles.shortForm,
+          safeAreaMargins,
+        ]}
+      >
         <View>
           <Text role="heading" variant="hero" maxFontSizeMultiplier={1.3}>
             Tableside
           </Text>
-          <Text color="textMuted">
-            Run the game from here. The TV and your players see only what you send.
-          </Text>
+          {!isShort && (
+            <Text color="textMuted">
+              Run the game from here. The TV and your players see only what you send.
+            </Text>
+          )}
         </View>
         <SystemPicker
           label="What do you play most?"
@@ -57,17 +70,21 @@ export function FirstRunScreen(): ReactNode {
           onChange={(systemId) => saveSettings({ defaultSystem: systemId })}
         />
         <Column>
-          <Button
-            label="I’m the game master"
-            variant="primary"
-            icon={Crown}
-            onPress={() => saveSettings({ role: 'gm' })}
-          />
-          <Button
-            label="I’m a player"
-            icon={Smartphone}
-            onPress={() => saveSettings({ role: 'player' })}
-          />
+          <View style={[styles.roleButtons, isShort && styles.sideBySide]}>
+            <Button
+              label="I’m the game master"
+              variant="primary"
+              icon={Crown}
+              style={styles.roleButton}
+              onPress={() => saveSettings({ role: 'gm' })}
+            />
+            <Button
+              label="I’m a player"
+              icon={Smartphone}
+              style={styles.roleButton}
+              onPress={() => saveSettings({ role: 'player' })}
+            />
+          </View>
           <Text variant="caption" color="textMuted" isCentered>
             Everything is unlocked for {TRIAL_DAY_COUNT} days. No account needed.
           </Text>
