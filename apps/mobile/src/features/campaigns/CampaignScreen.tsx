@@ -1,7 +1,13 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { formatCount } from '@tableside/core/text';
 import { Screen, useWindowLayout } from '@tableside/ui/layout';
-import { IconButton, SegmentBar, type ChipOption } from '@tableside/ui/primitives';
+import {
+  IconButton,
+  MAX_HEADER_FONT_SCALE,
+  MaxFontScaleContext,
+  SegmentBar,
+  type ChipOption,
+} from '@tableside/ui/primitives';
 import { SCREEN_PADDING } from '@tableside/ui/theme';
 import Library from 'lucide-react-native/icons/library-big';
 import Settings from 'lucide-react-native/icons/settings';
@@ -69,8 +75,10 @@ export function CampaignScreen({
         </>
       }
     >
-      {!isShort && segmentBar}
-      <LockedNotice style={styles.notice} />
+      <MaxFontScaleContext value={MAX_HEADER_FONT_SCALE}>
+        {!isShort && segmentBar}
+        <LockedNotice style={styles.notice} />
+      </MaxFontScaleContext>
       <Segment
         selectedId={route.params?.recordId}
         onSelect={(recordId) => navigation.replaceParams({ segment, recordId })}

@@ -1,7 +1,7 @@
 import { listJournalExcerpts, type JournalSummary } from '@tableside/core/journal';
 import { createId } from '@tableside/core/random';
 import { useWindowLayout } from '@tableside/ui/layout';
-import { Button } from '@tableside/ui/primitives';
+import { Button, commonStyles } from '@tableside/ui/primitives';
 import { SCREEN_PADDING } from '@tableside/ui/theme';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
@@ -87,7 +87,12 @@ export function JournalSegment({ selectedId, onSelect }: SegmentProps): ReactNod
               onPress={() => openRecord('journal', createId(random))}
             />
             {isPartyEmpty && excerpts?.length === 0 && (
-              <Button label="Set up the party" icon={Users} onPress={() => openRecord('party')} />
+              <Button
+                label="Set up the party"
+                icon={Users}
+                style={commonStyles.grow}
+                onPress={() => openRecord('party')}
+              />
             )}
           </>
         }
