@@ -94,6 +94,8 @@ const RULE_SCENARIOS = {
     );
     await pressControl(gm, 'Initiative');
     await fillField(gm, 'Adult Red Dragon', '25');
+    // If Borin followed the dragon, his death save would hide the concentration prompt.
+    await fillField(gm, 'Borin', '1');
     await captureAfter(
       'boss',
       'Set order',
