@@ -45,7 +45,8 @@ export function Header({ title, subtitle, leading, isCompact, children }: Header
         <Text
           role="heading"
           numberOfLines={3}
-          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          // Between a pushed screen's buttons, a larger title would break inside a word.
+          maxFontSizeMultiplier={leading ? 1 : MAX_HEADER_FONT_SCALE}
           style={createTitleStyle(theme, fontSize)}
         >
           {title}
