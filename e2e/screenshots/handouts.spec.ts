@@ -63,6 +63,7 @@ defineScenario('handoutControls', async ({ system, startTable, capturePage }) =>
     .getByRole('button', { name: /^Send .* to display$/ })
     .first()
     .click();
+  await gm.getByRole('button', { name: 'Close handout' }).waitFor();
   await capturePage(gm, 'banner');
   await pressControl(gm, /^What players see/);
   await capturePage(gm, 'preview');

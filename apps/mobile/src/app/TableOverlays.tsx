@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { DiceOverlayProvider } from '../features/dice/diceContext.tsx';
 import { RollBanner } from '../features/dice/RollBanner.tsx';
-import { HandoutBanner } from '../features/handouts/HandoutBanner.tsx';
+import { HandoutBanner, HandoutBannerDismissArea } from '../features/handouts/HandoutBanner.tsx';
 import { HandoutBannerProvider } from '../features/handouts/handoutBannerContext.tsx';
 import { useWorkspace } from '../hooks/index.ts';
 
@@ -11,7 +11,7 @@ export function TableOverlays({ children }: { children: ReactNode }): ReactNode 
   return (
     <DiceOverlayProvider>
       <HandoutBannerProvider>
-        {children}
+        <HandoutBannerDismissArea>{children}</HandoutBannerDismissArea>
         {campaign && <HandoutBanner />}
         <RollBanner />
       </HandoutBannerProvider>

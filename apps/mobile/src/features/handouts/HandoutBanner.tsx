@@ -1,5 +1,5 @@
 import { useWindowLayout } from '@tableside/ui/layout';
-import { Entrance, MaxFontScaleContext } from '@tableside/ui/primitives';
+import { commonStyles, Entrance, MaxFontScaleContext } from '@tableside/ui/primitives';
 import { applyOpacity, createStyleHook, SCREEN_PADDING } from '@tableside/ui/theme';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -13,10 +13,8 @@ import { HandoutStatus } from './HandoutStatus.tsx';
 
 const SINGLE_PAGE_DURATION_MS = 5_000;
 const PAGED_DURATION_MS = 12_000;
-// Clears the tabs, the display bar and a screen's footer.
-const BOTTOM_OFFSET = 180;
-// In landscape, the tabs are in a rail.
-const SHORT_WINDOW_BOTTOM_OFFSET = 72;
+/** Above the display bar, and below a toast. */
+const BOTTOM_OFFSETS = { withTabBar: 122, withRail: 72 };
 const MAX_FONT_SCALE = 1.3;
 
 const useStyles = createStyleHook(({ colors, borderRadius }) => ({
@@ -29,23 +27,43 @@ const useStyles = createStyleHook(({ colors, borderRadius }) => ({
   },
   card: {
     width: '100%',
-    maxWidth: 400,
+    maxWidth: 440,
+    flexDirection: 'row',
+    alignItems: 'center',
     gap: 8,
-    padding: 10,
+    padding: 6,
+    paddingLeft: 12,
     borderRadius,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.accent,
     backgroundColor: colors.background,
     boxShadow: `0 6px 20px ${applyOpacity(colors.scrim, 0.5)}`,
   },
 }));
+
+/** Closes the banner on any touch in `children`, so that it never covers another screen's controls. */
+export function HandoutBannerDismissArea({ children }: { children: ReactNode }): ReactNode {
+  const store = useHandoutBannerStore();
+
+  /** Returns false, which leaves the touch to its target. */
+  function handleTouchStart(): boolean {
+    if (store.getState().isOpen) store.setState({ isOpen: false });
+    return false;
+  }
+
+  return (
+    <View style={commonStyles.fill} onStartShouldSetResponderCapture={handleTouchStart}>
+      {children}
+    </View>
+  );
+}
 
 /** Offers a handout's buttons for a few seconds after it is sent, or after a page is turned. */
 export function HandoutBanner(): ReactNode {
   const styles = useStyles();
   const { clock } = useServices();
   const insets = useSafeAreaInsets();
-  const bottomOffset = useWindowLayout().isShort ? SHORT_WINDOW_BOTTOM_OFFSET : BOTTOM_OFFSET;
+  const bottomOffset = BOTTOM_OFFSETS[useWindowLayout().hasRail ? 'withRail' : 'withTabBar'];
   const store = useHandoutBannerStore();
   const { isOpen } = useStore(store);
   const handout = useTableState((state) => state.handout);
@@ -63,8 +81,10 @@ export function HandoutBanner(): ReactNode {
     <View style={[styles.layer, { bottom: insets.bottom + bottomOffset }]}>
       <Entrance effect="slideUp" style={styles.card}>
         <MaxFontScaleContext value={MAX_FONT_SCALE}>
-          <HandoutStatus handout={handout} />
-          <HandoutButtons handout={handout} />
+          <View style={commonStyles.fill}>
+            <HandoutStatus handout={handout} />
+          </View>
+          <HandoutButtons isCompact handout={handout} />
         </MaxFontScaleContext>
       </Entrance>
     </View>

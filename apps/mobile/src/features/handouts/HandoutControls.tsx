@@ -14,14 +14,21 @@ import { HandoutStatus } from './HandoutStatus.tsx';
 
 const styles = StyleSheet.create({ status: { flexGrow: 100, flexBasis: 300 } });
 
-export function HandoutButtons({ handout }: { handout: PlayerHandout }): ReactNode {
+interface HandoutButtonsProps {
+  handout: PlayerHandout;
+  /** Makes "Close handout" an icon. */
+  isCompact?: boolean;
+}
+
+export function HandoutButtons({ handout, isCompact }: HandoutButtonsProps): ReactNode {
   const campaignId = useActiveCampaign().id;
   const turnPage = useCommand(turnHandoutPage);
   const runClose = useCommand(closeHandout);
   const { pageIndex, pageCount } = handout;
+  const closeProps = { label: 'Close handout', icon: X, onPress: (): void => runClose(campaignId) };
 
   return (
-    <Row wraps>
+    <Row wraps={!isCompact}>
       {pageCount > 1 && (
         <Row style={commonStyles.grow}>
           <IconButton
@@ -48,13 +55,11 @@ export function HandoutButtons({ handout }: { handout: PlayerHandout }): ReactNo
           />
         </Row>
       )}
-      <Button
-        isCompact
-        label="Close handout"
-        icon={X}
-        style={commonStyles.grow}
-        onPress={() => runClose(campaignId)}
-      />
+      {isCompact ? (
+        <IconButton variant="secondary" {...closeProps} />
+      ) : (
+        <Button isCompact style={commonStyles.grow} {...closeProps} />
+      )}
     </Row>
   );
 }

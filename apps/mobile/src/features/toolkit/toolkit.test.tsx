@@ -2,7 +2,7 @@ import { saveJournalEntry } from '@tableside/core/journal';
 import { addLoot, createLootDrafts } from '@tableside/core/loot';
 import { addNpc } from '@tableside/core/npcs';
 import { parseTableText, saveCustomTable } from '@tableside/core/toolkit';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import {
   fillField,
@@ -47,6 +47,19 @@ test('one tap sends a pinned panel to the display', async () => {
   await pressControl('Send Cover to display');
 
   expect((await waitForHandout(display)).title).toBe('Cover');
+});
+
+test('a touch outside the handout banner dismisses it', async () => {
+  await renderToolkit();
+  await pressControl('Send Cover to display');
+  await findButton('Close handout');
+
+  // userEvent has no capture phase.
+  for (let view = await findButton('Cover'); view; view = view.parent) {
+    await act(() => view.props.onStartShouldSetResponderCapture?.({ nativeEvent: {} }));
+  }
+
+  expect(screen.queryByRole('button', { name: 'Close handout' })).toBeNull();
 });
 
 test('a sent NPC omits its secret', async () => {
