@@ -24,19 +24,20 @@ const ENTRY_NAMES = {
 defineScenario('toolkit', async ({ system, viewport, startTable, capturePage }) => {
   const { gm } = await startTable({ seedData: (core) => createSampleCampaign(core, system) });
   const names = ENTRY_NAMES[system];
+  const openEntry = (name) => pressControl(gm, new RegExp(`^${name}`));
   const closeEntry = async () => viewport.width < 900 && (await pressControl(gm, 'Back'));
   const fillSearchField = (query) =>
     gm.getByRole('searchbox', { name: /^Search rules/ }).fill(query);
 
   await pressControl(gm, 'Toolkit', 'tab');
   await capturePage(gm, '01pinned');
-  await pressControl(gm, names.panel);
+  await openEntry(names.panel);
   await capturePage(gm, '02panel');
   await closeEntry();
-  await pressControl(gm, names.generator);
+  await openEntry(names.generator);
   await capturePage(gm, '03generator');
   await closeEntry();
-  await pressControl(gm, names.table);
+  await openEntry(names.table);
   await pressControl(gm, 'Roll d20');
   await capturePage(gm, '04table');
   await closeEntry();
@@ -51,7 +52,7 @@ defineScenario('toolkit', async ({ system, viewport, startTable, capturePage }) 
   await capturePage(gm, '07filter');
   await pressControl(gm, /^Show \d+ items/);
   await pressControl(gm, 'Generators', 'tab');
-  await pressControl(gm, 'Treasure generator');
+  await openEntry('Treasure generator');
   await capturePage(gm, '08treasure');
   await closeEntry();
 
@@ -60,11 +61,11 @@ defineScenario('toolkit', async ({ system, viewport, startTable, capturePage }) 
   await fillSearchField('xyzzy');
   await capturePage(gm, '10noMatch');
   await fillSearchField(names.document);
-  await pressControl(gm, new RegExp(`^${names.document}`));
+  await openEntry(names.document);
   await capturePage(gm, '11document');
   await closeEntry();
   await fillSearchField('Conditions');
-  await pressControl(gm, /^Conditions/);
+  await openEntry('Conditions');
   await pressControl(gm, 'Blinded', 'link');
   await capturePage(gm, '12reference');
   await pressControl(gm, 'Close');
