@@ -62,6 +62,17 @@ test('a touch outside the handout banner dismisses it', async () => {
   expect(screen.queryByRole('button', { name: 'Close handout' })).toBeNull();
 });
 
+test('Take back in the preview revokes the shown handout', async () => {
+  const player = await (await renderToolkit()).joinTable({ kind: 'player', displayName: 'Mara' });
+  await pressControl('Send Cover to display');
+  await waitForHandout(player);
+  await pressControl(/^What players see/);
+
+  await pressControl('Take back');
+
+  await waitFor(() => expect(player.getView().handout).toBeNull());
+});
+
 test('a sent NPC omits its secret', async () => {
   const display = await (await renderToolkit()).joinTable();
 
