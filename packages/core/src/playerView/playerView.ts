@@ -56,8 +56,9 @@ export const EMPTY_SHARED_CONTENT: SharedContent = {
 /** Lists the art in `view`. The host sends these figures, and no others. */
 export function listViewArt(view: PlayerView): Art[] {
   const rowArt = view.combat.rows.map((row) => row.art);
+  const tokenArt = view.scene?.overlay.mapTokens.map((token) => token.art) ?? [];
   const receivedArt = view.receivedHandouts.map(({ handout }) => handout.art);
-  return [view.campaign?.cover, view.handout?.art, ...receivedArt, ...rowArt].flatMap(
+  return [view.campaign?.cover, view.handout?.art, ...receivedArt, ...rowArt, ...tokenArt].flatMap(
     (art) => art ?? [],
   );
 }
