@@ -51,7 +51,7 @@ defineScenario('sessionEmpty', async ({ system, startTable, capturePage }) => {
     await pressControl(gm, segment, 'tab');
     await capturePage(gm, segment.toLowerCase());
   }
-  await pressControl(gm, 'Pair a receiver');
+  await pressControl(gm, 'Pair a Raspberry Pi');
   await capturePage(gm, 'receiver');
   const { address } = await (await startTestReceiver()).readInvitation();
   await submitTypedAddress(gm, address, '000000');

@@ -197,7 +197,7 @@ test('a receiver shows the table after the GM types its code', async ({ startTab
   const receiver = await startTestReceiver();
   const { address, receiverCode } = await receiver.readInvitation();
 
-  await pressControl(gm, 'Pair a receiver');
+  await pressControl(gm, 'Pair a Raspberry Pi');
   await submitTypedAddress(gm, address, receiverCode);
   await gm.getByText('The TV has joined the table.').waitFor();
 

@@ -45,7 +45,7 @@ function renderInvitation(invitation: ReceiverInvitation): string {
     <div>
       <p class="brand">Tableside</p>
       <h1>Pair this screen</h1>
-      <p>In the GM’s app, open <b>Session</b>, tap <b>Pair&nbsp;a&nbsp;receiver</b> and scan the code.</p>
+      <p>In the GM’s app, open <b>Session</b>, tap <b>Pair&nbsp;a&nbsp;Raspberry&nbsp;Pi</b> and scan the code.</p>
       <dl>
         <dt>Address</dt><dd>${formatHostAddress(invitation.address)}</dd>
         <dt>Code</dt><dd class="code">${invitation.receiverCode}</dd>

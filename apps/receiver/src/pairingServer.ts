@@ -23,7 +23,7 @@ const HELP_RESPONSE: HttpResponse = {
   status: 200,
   headers: { 'Content-Type': 'text/plain; charset=utf-8' },
   body: Buffer.from(
-    'This is a Tableside receiver. In the GM’s app, open Session and tap “Pair a receiver”.',
+    'This is a Tableside receiver. In the GM’s app, open Session and tap “Pair a Raspberry Pi”.',
   ),
 };
 

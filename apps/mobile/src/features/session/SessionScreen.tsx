@@ -16,7 +16,7 @@ import { RELATIVE_TIME_INTERVAL_MS, useTableSession, useUnreadCount } from './se
 import { ShareImageButton } from './sharing/ShareImageButton.tsx';
 import { XCardSegment } from './xCard/XCardSegment.tsx';
 
-const styles = StyleSheet.create({ headerSegments: { maxWidth: '56%', paddingTop: 8 } });
+const styles = StyleSheet.create({ headerSegments: { maxWidth: '52%', paddingTop: 8 } });
 
 export function SessionScreen({
   route,

@@ -1,9 +1,10 @@
 import { formatCountdown, useRemainingMs } from '@tableside/ui/countdown';
-import { Button, IconButton } from '@tableside/ui/primitives';
+import { Button } from '@tableside/ui/primitives';
 import Coffee from 'lucide-react-native/icons/coffee';
 import { useState, type ReactNode } from 'react';
 import { useUnlockGuard } from '../../../hooks/index.ts';
 import { useTableState } from '../../displayBar/tableHooks.ts';
+import { HeaderButton } from '../HeaderButton.tsx';
 import { RunningBreakSheet } from './RunningBreakSheet.tsx';
 import { StartBreakSheet } from './StartBreakSheet.tsx';
 
@@ -35,8 +36,9 @@ export function BreakButton(): ReactNode {
       {runningBreak ? (
         <CountdownButton endsAt={runningBreak.endsAt} onPress={openRunningSheet} />
       ) : (
-        <IconButton
+        <HeaderButton
           label="Take a break"
+          caption="Break"
           icon={Coffee}
           onPress={() => guardUnlock(() => setOpenSheet('start'))}
         />

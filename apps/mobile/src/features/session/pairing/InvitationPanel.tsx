@@ -75,7 +75,7 @@ export function InvitationPanel(): ReactNode {
         <>
           <InvitationCard invitation={invitation} />
           <Row wraps gap={6} style={styles.chips}>
-            <Chip label="Pair a receiver" onPress={() => setIsPairingReceiver(true)} />
+            <Chip label="Pair a Raspberry Pi" onPress={() => setIsPairingReceiver(true)} />
             <Chip
               label="Address"
               aria-label="Change address"

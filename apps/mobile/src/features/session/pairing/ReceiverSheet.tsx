@@ -73,8 +73,8 @@ export function ReceiverSheet({ invitation, onClose }: ReceiverSheetProps): Reac
 
   return (
     <Sheet
-      title="Pair a receiver"
-      subtitle="For a Raspberry Pi or computer that runs the Tableside receiver. Scan the code on its screen."
+      title="Pair a Raspberry Pi"
+      subtitle="Or any computer that runs the Tableside receiver. Scan the code on its screen."
       onClose={onClose}
     >
       {step === 'pairing' ? (

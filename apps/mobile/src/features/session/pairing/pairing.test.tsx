@@ -147,7 +147,7 @@ test('scanning a receiver sends it the invitation with its code', async () => {
     initialTab: 'Session',
     services: { ...createTestServices(), socketClient: { connect } },
   });
-  await pressControl('Pair a receiver');
+  await pressControl('Pair a Raspberry Pi');
 
   await fireEvent(
     await screen.findByLabelText('Camera'),

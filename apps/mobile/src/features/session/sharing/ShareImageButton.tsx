@@ -4,7 +4,7 @@ import { formatDeviceName } from '@tableside/core/tableSession';
 import { ImageViewer } from '@tableside/ui/chat';
 import { Sheet } from '@tableside/ui/layout';
 import { HandoutRow } from '@tableside/ui/personalDevice';
-import { Button, IconButton, Section } from '@tableside/ui/primitives';
+import { Button, Section } from '@tableside/ui/primitives';
 import { createStyleHook } from '@tableside/ui/theme';
 import ImageUp from 'lucide-react-native/icons/image-up';
 import { useState, type ReactNode } from 'react';
@@ -13,6 +13,7 @@ import { ImageImportButtons } from '../../../components/ImageImportButtons.tsx';
 import { useServices } from '../../../hooks/index.ts';
 import { useTableState } from '../../displayBar/tableHooks.ts';
 import { HandoutControls } from '../../handouts/HandoutControls.tsx';
+import { HeaderButton } from '../HeaderButton.tsx';
 import { usePlayerDevices } from '../sessionHooks.ts';
 import { RecipientSheet } from './RecipientSheet.tsx';
 import { useTakeBack } from './useTakeBack.ts';
@@ -90,7 +91,12 @@ export function ShareImageButton(): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <IconButton label="Share an image" icon={ImageUp} onPress={() => setIsOpen(true)} />
+      <HeaderButton
+        label="Share an image"
+        caption="Share"
+        icon={ImageUp}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && <SharingSheet onClose={() => setIsOpen(false)} />}
     </>
   );
