@@ -11,7 +11,7 @@ import {
   type TableEntry,
 } from '@tableside/core/toolkit';
 import { FormTextField } from '@tableside/ui/forms';
-import { useToast, useWindowLayout } from '@tableside/ui/layout';
+import { useToast } from '@tableside/ui/layout';
 import { Column, Notice, Text } from '@tableside/ui/primitives';
 import Dices from 'lucide-react-native/icons/dices';
 import { useDeferredValue, useMemo, type ReactNode } from 'react';
@@ -61,7 +61,6 @@ interface TableFormSheetProps {
 export function TableFormSheet({ entry, onSaved, onClose }: TableFormSheetProps): ReactNode {
   const { runCommand } = useAppCore();
   const campaignId = useActiveCampaign().id;
-  const { isShort } = useWindowLayout();
   const showToast = useToast();
   const form = useForm({
     resolver: zodResolver(tableFormSchema),
@@ -74,10 +73,10 @@ export function TableFormSheet({ entry, onSaved, onClose }: TableFormSheetProps)
   const height = clamp(windowHeight - RESERVED_HEIGHT, MIN_RESULTS_HEIGHT, MAX_RESULTS_HEIGHT);
   const previewText = useDeferredValue(form.watch('results'));
 
-  /** The error is below the field, where a short window or the keyboard hides it. */
+  /** The error is below the field, where the keyboard hides it. */
   function reportResultsError(): void {
     const message = tableTextSchema.safeParse(form.getValues('results')).error?.issues[0]?.message;
-    if (message && (isShort || Keyboard.isVisible())) showToast({ message, isError: true });
+    if (message && Keyboard.isVisible()) showToast({ message, isError: true });
   }
 
   async function saveTable({
