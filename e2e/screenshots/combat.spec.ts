@@ -43,7 +43,7 @@ defineScenario('combat', async (context) => {
     ['Poisoned', 'radio'],
     ['End of next turn', 'radio'],
   );
-  await captureAfter('alias', 'Add Poisoned', 'Give an alias');
+  await captureAfter('alias', 'Add Poisoned', /^(Goblin 2|Flogging Bosun), /, 'Give an alias');
   await captureAfter('menu', 'Close', 'Close', 'Fight options');
   await captureAfter('initiative', /^Initiative/);
   await captureAfter('log', 'Close', 'Fight options', /^Log/);
@@ -69,7 +69,7 @@ defineScenario('combatAdding', async (context) => {
     .first()
     .click();
   await captureAfter('monster', ['3', 'radio']);
-  await captureAfter('party', 'Close', ['Party', 'tab']);
+  await captureAfter('party', 'Close', [/^(Party|Crew)$/, 'tab']);
   await captureAfter('npcs', ['NPC', 'tab']);
   await captureAfter('byName', ['By name', 'tab']);
   await captureAfter('encounters', 'Close', ['Encounter', 'tab']);

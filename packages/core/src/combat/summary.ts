@@ -6,6 +6,7 @@ export interface CombatSummary {
   figures: LabelledValue[];
   characters: Combatant[];
   defeatedEnemies: Combatant[];
+  treasureTierIndex: number | undefined;
 }
 
 function listEnemies({ combatants }: Combat): Combatant[] {
@@ -22,13 +23,13 @@ export function summarizeCombat(combat: Combat): CombatSummary {
   const characters = combatants.filter(({ refType }) => refType === 'pc');
   const enemies = listEnemies(combat);
   const defeatedEnemies = enemies.filter(isDefeated);
-  const rewards = combatants[0]
-    ? getCombatRules(combatants[0]).listRewards(defeatedEnemies, characters.length)
-    : [];
+  const rules = combatants[0] && getCombatRules(combatants[0]);
+  const rewards = rules?.listRewards(defeatedEnemies, characters.length) ?? [];
   const figures = [
     { label: round === 1 ? 'Round' : 'Rounds', value: String(round) },
     { label: 'Defeated', value: `${defeatedEnemies.length}/${enemies.length}` },
     ...rewards,
   ];
-  return { figures, characters, defeatedEnemies };
+  const treasureTierIndex = rules?.getTreasureTierIndex?.(enemies);
+  return { figures, characters, defeatedEnemies, treasureTierIndex };
 }

@@ -150,6 +150,8 @@ export interface CombatRules<Sheet, Statblock, Stats, Action, Hit> {
     defeatedEnemies: readonly Combatant<Stats>[],
     characterCount: number,
   ): LabelledValue[];
+  /** Returns the index of the treasure table that suits `enemies`, if the tables have tiers. */
+  getTreasureTierIndex?(enemies: readonly Combatant<Stats>[]): number;
   /** Copies the statistics that outlast a fight to `sheet`. */
   updateSheet(sheet: Sheet, stats: Stats): Sheet;
 }

@@ -76,7 +76,7 @@ export function RunEncounterButton({
             />
             <ListRow
               title="Replace the fight"
-              subtitle="The party keeps its HP. You can undo this."
+              subtitle="Characters keep their HP. You can undo this."
               leading={<IconBadge icon={Replace} color="warning" />}
               onPress={() => loadEncounter(true)}
             />

@@ -6,8 +6,13 @@ import { ReviewSheet } from '../assistant/results/ReviewSheet.tsx';
 import { LootReviewSheet } from './LootReviewSheet.tsx';
 import { TableLootSource, type TableRoll } from './TableLootSource.tsx';
 
+interface RollLootSheetProps {
+  suggestedTierIndex?: number;
+  onClose: () => void;
+}
+
 /** Lists the sources of loot. The result of either opens the review step. */
-export function RollLootSheet({ onClose }: { onClose: () => void }): ReactNode {
+export function RollLootSheet({ suggestedTierIndex, onClose }: RollLootSheetProps): ReactNode {
   const [tableRoll, setTableRoll] = useState<TableRoll | null>(null);
   const [exchange, setExchange] = useState<AssistantExchange | null>(null);
   if (exchange) {
@@ -19,7 +24,7 @@ export function RollLootSheet({ onClose }: { onClose: () => void }): ReactNode {
 
   return (
     <Sheet title="Roll loot" subtitle="You review the result before it is added" onClose={onClose}>
-      <TableLootSource onRoll={setTableRoll} />
+      <TableLootSource suggestedTierIndex={suggestedTierIndex} onRoll={setTableRoll} />
       <AiLootSource onAnswer={setExchange} />
     </Sheet>
   );

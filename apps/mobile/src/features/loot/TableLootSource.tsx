@@ -14,8 +14,14 @@ export interface TableRoll {
   rollLoot: () => LootRoll;
 }
 
+interface TableLootSourceProps {
+  /** The table that suits the fight that has just ended. */
+  suggestedTierIndex?: number;
+  onRoll: (result: TableRoll) => void;
+}
+
 /** One row for each of the game system's treasure tables. */
-export function TableLootSource({ onRoll }: { onRoll: (result: TableRoll) => void }): ReactNode {
+export function TableLootSource({ suggestedTierIndex, onRoll }: TableLootSourceProps): ReactNode {
   const treasureGenerator = useGenerator('treasure');
   const { random } = useServices();
   if (!treasureGenerator) return <LoadingState />;
@@ -36,6 +42,8 @@ export function TableLootSource({ onRoll }: { onRoll: (result: TableRoll) => voi
         <ListRow
           key={tierName}
           title={tierName}
+          subtitle={tierIndex === suggestedTierIndex ? 'Suits this fight' : undefined}
+          isSelected={tierIndex === suggestedTierIndex}
           leading={<IconBadge icon={Dices} color="accent" />}
           trailing={<Icon icon={ChevronRight} color="textMuted" />}
           onPress={() => rollTreasure(treasureGenerator, tierIndex)}

@@ -221,3 +221,13 @@ test('the summary divides the XP of defeated enemies among the characters', () =
     { label: 'XP each', value: '225' },
   ]);
 });
+
+test.each([
+  [1100, 0],
+  [1800, 1],
+  [18_000, 3],
+])('an enemy worth %i XP suits the treasure table at index %i', (xp, expected) => {
+  const combat = createCombat([A, createCombatant('Boss', { stats: { xp } })]);
+
+  expect(summarizeCombat(combat).treasureTierIndex).toBe(expected);
+});

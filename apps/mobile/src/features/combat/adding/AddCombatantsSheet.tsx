@@ -2,6 +2,7 @@ import type { Combat } from '@tableside/core/combat';
 import { Sheet } from '@tableside/ui/layout';
 import { SegmentBar } from '@tableside/ui/primitives';
 import { useState, type ReactNode } from 'react';
+import { useGameSystem } from '../../../hooks/index.ts';
 import { MonsterBrowser } from '../../bestiary/MonsterBrowser.tsx';
 import { EncounterList } from '../../encounters/EncounterList.tsx';
 import { AddMonsterSheet } from './AddMonsterSheet.tsx';
@@ -28,11 +29,15 @@ export function AddCombatantsSheet({
   const [source, setSource] = useState<Source>('bestiary');
   const [monsterId, setMonsterId] = useState<string | null>(null);
   const [isNaming, setIsNaming] = useState(false);
+  const { sideLabels } = useGameSystem().combat;
+  const segments = SOURCES.map((segment) =>
+    segment.value === 'party' ? { ...segment, label: sideLabels.party } : segment,
+  );
 
   return (
     <Sheet isFullHeight title="Add combatants" onClose={onClose}>
-      <SegmentBar
-        segments={SOURCES}
+      <SegmentBar<Source>
+        segments={segments}
         value={source}
         onChange={(value) => (value === 'name' ? setIsNaming(true) : setSource(value))}
       />

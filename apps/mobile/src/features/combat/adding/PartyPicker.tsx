@@ -15,6 +15,7 @@ import { useGameSystem } from '../../../hooks/index.ts';
 import { AddCharacterSheet } from '../../party/AddCharacterSheet.tsx';
 import { useParty } from '../../party/useParty.ts';
 import { useCombatCommand } from '../useCombatCommand.ts';
+import { usePartyName } from '../usePartyName.ts';
 
 export function PartyPicker({
   combat,
@@ -24,6 +25,7 @@ export function PartyPicker({
   onAddAll: () => void;
 }): ReactNode {
   const gameSystem = useGameSystem();
+  const partyName = usePartyName();
   const party = useParty();
   const runAdd = useCombatCommand(addCombatants);
   const [isCreating, setIsCreating] = useState(false);
@@ -41,7 +43,7 @@ export function PartyPicker({
   return (
     <>
       {party.length === 0 ? (
-        <EmptyState figure="three-friends" title="The party is empty">
+        <EmptyState figure="three-friends" title={`The ${partyName} is empty`}>
           <Button
             label="New character"
             variant="primary"
@@ -76,7 +78,7 @@ export function PartyPicker({
           })}
           {livingCharacters.length > 0 && (
             <Button
-              label="Add whole party"
+              label={`Add whole ${partyName}`}
               variant="primary"
               icon={Users}
               onPress={() => addCharacters(livingCharacters, onAddAll)}

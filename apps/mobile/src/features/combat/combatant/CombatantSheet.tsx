@@ -92,7 +92,7 @@ export function CombatantSheet({
             </Section>
           )}
           <SystemSections combatant={combatant} />
-          <ConditionSection combat={combat} combatant={combatant} />
+          <ConditionSection combat={combat} combatant={combatant} onAdd={onClose} />
           <VisibilitySection combatant={combatant} />
         </>
       )}

@@ -33,14 +33,15 @@ function describeExpiry(combat: Combat, expiry: ConditionExpiry | null): string 
 export function ConditionSection({
   combat,
   combatant,
+  onAdd,
 }: {
   combat: Combat;
   combatant: Combatant;
+  onAdd: () => void;
 }): ReactNode {
   const styles = useStyles();
   const runRemove = useCombatCommand(removeCondition);
   const [isAdding, setIsAdding] = useState(false);
-  const closeSheet = (): void => setIsAdding(false);
 
   return (
     <Section title="Conditions">
@@ -65,8 +66,8 @@ export function ConditionSection({
         <ConditionSheet
           combat={combat}
           targets={[combatant]}
-          onAdd={closeSheet}
-          onClose={closeSheet}
+          onAdd={onAdd}
+          onClose={() => setIsAdding(false)}
         />
       )}
     </Section>

@@ -9,6 +9,7 @@ import type { ReactNode } from 'react';
 import { useGameSystem } from '../../../hooks/index.ts';
 import { InitiativeRequestRow } from '../../session/InitiativeRequestRow.tsx';
 import { useCombatCommand } from '../useCombatCommand.ts';
+import { usePartyName } from '../usePartyName.ts';
 import { VisibilityChips } from './VisibilityChips.tsx';
 
 interface FightMenuSheetProps {
@@ -25,6 +26,7 @@ export function FightMenuSheet({
   onClose,
 }: FightMenuSheetProps): ReactNode {
   const gameSystem = useGameSystem();
+  const partyName = usePartyName();
   const runAdd = useCombatCommand(addCombatants);
 
   return (
@@ -58,7 +60,7 @@ export function FightMenuSheet({
         )}
         <ListRow
           title="End fight"
-          subtitle="The party keeps its HP and conditions"
+          subtitle={`The ${partyName} keeps its HP and lasting conditions`}
           leading={<IconBadge icon={Flag} color="danger" />}
           onPress={onEndFight}
         />

@@ -17,6 +17,7 @@ import { HitPointMeter } from '../../../components/HitPointMeter.tsx';
 import { useUnlockGuard } from '../../../hooks/index.ts';
 import { RollLootSheet } from '../../loot/RollLootSheet.tsx';
 import { useCombatCommand } from '../useCombatCommand.ts';
+import { usePartyName } from '../usePartyName.ts';
 
 const useStyles = createStyleHook(({ colors, borderRadius }) => ({
   figure: { flexGrow: 1, padding: 10, borderRadius, backgroundColor: colors.background },
@@ -44,9 +45,10 @@ export function SummarySheet({
 }): ReactNode {
   const styles = useStyles();
   const guardEditor = useUnlockGuard();
+  const partyName = usePartyName();
   const runUndo = useCombatCommand<object>(undoCombatAction);
   const [isRollingLoot, setIsRollingLoot] = useState(false);
-  const { figures, characters, defeatedEnemies } = summarizeCombat(combat);
+  const { figures, characters, defeatedEnemies, treasureTierIndex } = summarizeCombat(combat);
 
   return (
     <Sheet
@@ -85,7 +87,7 @@ export function SummarySheet({
         />
       )}
       {characters.length > 0 && (
-        <Section title="Saved to the party">
+        <Section title={`Saved to the ${partyName}`}>
           {characters.map((character) => (
             <ListRow
               key={character.id}
@@ -103,7 +105,12 @@ export function SummarySheet({
         icon={Undo2}
         onPress={() => runUndo({}, onClose)}
       />
-      {isRollingLoot && <RollLootSheet onClose={() => setIsRollingLoot(false)} />}
+      {isRollingLoot && (
+        <RollLootSheet
+          suggestedTierIndex={treasureTierIndex}
+          onClose={() => setIsRollingLoot(false)}
+        />
+      )}
     </Sheet>
   );
 }

@@ -16,15 +16,17 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useParty } from '../../party/useParty.ts';
 import { useCombatCommand } from '../useCombatCommand.ts';
+import { usePartyName } from '../usePartyName.ts';
 
 function AddPartyChip(): ReactNode {
   const party = useParty()?.filter(isCharacterAlive) ?? [];
+  const partyName = usePartyName();
   const runAdd = useCombatCommand(addCombatants);
   if (party.length === 0) return null;
 
   return (
     <Chip
-      label="Add the party"
+      label={`Add the ${partyName}`}
       icon={UserPlus}
       onPress={() => runAdd({ templates: party.map(createCharacterTemplate) })}
     />
@@ -39,6 +41,7 @@ export function SetupChips({
   combat: Combat;
   onOpenInitiative: () => void;
 }): ReactNode {
+  const partyName = usePartyName();
   const saveRevealed = useCombatCommand(setRevealed);
   const hiddenCombatants = combat.combatants.filter((row) => isCreature(row) && !row.revealed);
   const hiddenCharacters = hiddenCombatants.filter(({ refType }) => refType === 'pc');
@@ -57,7 +60,7 @@ export function SetupChips({
       )}
       {hiddenCharacters.length > 0 && (
         <Chip
-          label="Reveal party"
+          label={`Reveal ${partyName}`}
           icon={Users}
           onPress={() => revealCombatants(hiddenCharacters)}
         />

@@ -53,11 +53,7 @@ function EncounterBuilder({ encounter }: { encounter: Encounter | undefined }): 
           title="Encounter"
           footer={
             <>
-              <Button
-                label="Save"
-                style={commonStyles.fill}
-                onPress={() => changeDraft({}, () => navigation.goBack())}
-              />
+              <Button label="Done" style={commonStyles.fill} onPress={navigation.goBack} />
               <RunEncounterButton
                 draft={applyDefaultName(draft)}
                 roster={roster}

@@ -24,7 +24,7 @@ export function applyDefaultName(draft: EncounterDraft): EncounterDraft {
   return { ...draft, name: draft.name.trim() || DEFAULT_ENCOUNTER_NAME };
 }
 
-export type ChangeDraft = (changes: Partial<EncounterDraft>, onSaved?: () => void) => void;
+export type ChangeDraft = (changes: Partial<EncounterDraft>) => void;
 
 /** Edits `encounter`, or a new one that is created by the first change. Every change is saved. */
 export function useEncounterDraft(encounter: Encounter | undefined): [EncounterDraft, ChangeDraft] {
@@ -35,13 +35,13 @@ export function useEncounterDraft(encounter: Encounter | undefined): [EncounterD
   const [encounterId] = useState(() => encounter?.id ?? createId(random));
   const [draft, setDraft] = useState(() => clearDefaultName(encounter ?? EMPTY_DRAFT));
 
-  const changeDraft: ChangeDraft = (changes, onSaved) =>
+  const changeDraft: ChangeDraft = (changes) =>
     guardEditor(() => {
       const nextDraft = { ...draft, ...changes };
       const namedDraft = applyDefaultName(nextDraft);
       // saveEncounter reports an invalid change. Keeping it would make every later save fail too.
       if (encounterDraftSchema.safeParse(namedDraft).success) setDraft(nextDraft);
-      runSave({ campaignId, encounterId, draft: namedDraft }, onSaved);
+      runSave({ campaignId, encounterId, draft: namedDraft });
     });
 
   return [draft, changeDraft];

@@ -1,5 +1,6 @@
 import type { CombatantTag, CombatRules, LabelledValue } from '../../combatRules.ts';
 import { sumValues } from '../../sumValues.ts';
+import { getChallengeXp } from '../challenge.ts';
 import type { Dnd5eCharacter } from '../character.ts';
 import type { Dnd5eStatblock } from '../statblock.ts';
 import { findPrompt, performAction } from './actions.ts';
@@ -9,6 +10,9 @@ import { adjustDamage, DEFAULT_DND5E_HIT, takeDamage } from './damage.ts';
 import { clearDeathSaves, DEATH_SAVE_CONDITIONS, isDying } from './deathSaves.ts';
 import { findLegendaryResistance, LEGENDARY_ACTIONS, rechargeResources } from './resources.ts';
 import type { Dnd5eAction, Dnd5eCombatant, Dnd5eHit, Dnd5eStats } from './types.ts';
+
+/** The lowest challenge rating of each treasure table after the first. */
+const TREASURE_TIER_CHALLENGES = ['5', '11', '17'];
 
 function listTags(combatant: Dnd5eCombatant): CombatantTag[] {
   const { deathSuccesses, deathFailures, resources } = combatant.stats;
@@ -35,6 +39,11 @@ function listRewards(enemies: readonly Dnd5eCombatant[], characterCount: number)
   if (characterCount < 2) return [total];
   const xpPerCharacter = Math.floor(xp / characterCount);
   return [total, { label: 'XP each', value: xpPerCharacter.toLocaleString('en-US') }];
+}
+
+function getTreasureTierIndex(enemies: readonly Dnd5eCombatant[]): number {
+  const maxXp = Math.max(0, ...enemies.map(({ stats }) => stats.xp));
+  return TREASURE_TIER_CHALLENGES.filter((challenge) => maxXp >= getChallengeXp(challenge)).length;
 }
 
 export const DND5E_COMBAT_RULES: CombatRules<
@@ -73,5 +82,6 @@ export const DND5E_COMBAT_RULES: CombatRules<
   listOffTurnChips: listLegendaryChips,
 
   listRewards,
+  getTreasureTierIndex,
   updateSheet: (sheet) => sheet,
 };
