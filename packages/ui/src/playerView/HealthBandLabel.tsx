@@ -28,7 +28,12 @@ export function HealthBandLabel({ healthBand, fontSize }: HealthBandLabelProps):
   return (
     <Row gap={fontSize * 0.3}>
       <Icon icon={icon} size={fontSize} color={color} />
-      <Text variant="controlSmall" color={color} style={{ fontSize, lineHeight: fontSize * 1.3 }}>
+      <Text
+        variant="controlSmall"
+        color={color}
+        maxFontSizeMultiplier={1.3}
+        style={{ fontSize, lineHeight: fontSize * 1.3 }}
+      >
         {label}
       </Text>
     </Row>

@@ -1,13 +1,14 @@
 import type { PlayerCombat } from '@tableside/core/playerView';
 import { memo, type ReactNode } from 'react';
 import { Portrait } from '../art/index.ts';
-import { ActiveGlow, Column, commonStyles, Row, Text } from '../primitives/index.ts';
+import { ActiveGlow, Column, Row, Text } from '../primitives/index.ts';
 import { createStyleHook } from '../theme/index.ts';
 import { formatRowLabel } from './combatRows.ts';
 import { HealthBandLabel } from './HealthBandLabel.tsx';
 
 const useStyles = createStyleHook(({ colors, borderRadius }) => ({
   title: { paddingHorizontal: 4, paddingVertical: 4 },
+  name: { flex: 1, minWidth: 0 },
   row: {
     paddingHorizontal: 12,
     paddingVertical: 10,
@@ -56,7 +57,7 @@ export const PersonalInitiative = memo(function PersonalInitiative({
               size={44}
               isDimmed={row.healthBand === 'down'}
             />
-            <Text variant="label" style={commonStyles.fill}>
+            <Text variant="label" style={styles.name}>
               {row.name}
             </Text>
             <HealthBandLabel healthBand={row.healthBand} fontSize={13} />

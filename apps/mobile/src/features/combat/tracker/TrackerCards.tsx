@@ -38,8 +38,6 @@ export function TrackerCards({ state, showsRolls, onEndFight }: TrackerCardsProp
       style={isLandscape ? styles.besideRows : styles.belowRows}
       contentContainerStyle={[styles.cards, isLandscape && styles.cardsBesideRows]}
     >
-      {hasRolls && <RollResults state={state} {...shownRolls} />}
-      <PromptCard prompts={prompts} />
       {isWon && (
         <Button
           label="No enemies left: end fight"
@@ -48,6 +46,8 @@ export function TrackerCards({ state, showsRolls, onEndFight }: TrackerCardsProp
           onPress={onEndFight}
         />
       )}
+      {hasRolls && <RollResults state={state} {...shownRolls} />}
+      <PromptCard prompts={prompts} />
     </ScrollView>
   );
 }
