@@ -40,3 +40,12 @@ export async function findRedBounds(view: Page | Locator): Promise<Rectangle | n
   if (rows.size === 0) return null;
   return { x: Math.min(...columns), y: Math.min(...rows), width: columns.size, height: rows.size };
 }
+
+/** Returns the colour of each pixel in `clip`, as six hexadecimal digits. */
+export async function listColors(page: Page, clip: Rectangle): Promise<string[]> {
+  const pixels = await sharp(await page.screenshot({ clip }))
+    .removeAlpha()
+    .raw()
+    .toBuffer();
+  return pixels.toString('hex').match(/.{6}/g) ?? [];
+}

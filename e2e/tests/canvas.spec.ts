@@ -1,4 +1,4 @@
-import { setTrueScale } from '@tableside/core/canvas';
+import { DEFAULT_VIEWPORT, setTrueScale } from '@tableside/core/canvas';
 import { listCorners } from '@tableside/core/drawing';
 import { showHandout } from '@tableside/core/handouts';
 import { getCenter } from '../support/actions.ts';
@@ -8,7 +8,12 @@ import {
   dragOnCanvas,
   transferFile,
 } from '../support/canvasActions.ts';
-import { createRedSquare, findRedBounds, seedLiveScene } from '../support/canvasFixtures.ts';
+import {
+  createRedSquare,
+  findRedBounds,
+  listColors,
+  seedLiveScene,
+} from '../support/canvasFixtures.ts';
 import { expect, joinAsDisplay, pressControl, test, VIEWPORTS } from '../support/index.ts';
 
 const TEN_CELL_SQUARE = createRedSquare({ x: 560, y: 140, width: 800, height: 800 });
@@ -47,6 +52,18 @@ test('a circle from the phone stays round and still on the TV while the phone zo
   await expect.poll(async () => (await findRedBounds(gm)).height).toBeGreaterThan(phoneHeight + 40);
   expect(circle.width / circle.height).toBeCloseTo(1, 1);
   expect(await findRedBounds(display)).toEqual(circle);
+});
+
+test('the phone outlines the view of the TV in the accent colour', async ({ startTable }) => {
+  const filledView = createRedSquare(DEFAULT_VIEWPORT);
+  const { gm } = await startTable({ seedData: (core) => seedLiveScene(core, [filledView]) });
+
+  await pressControl(gm, 'Canvas', 'tab');
+
+  // The display bar's thumbnail is red too, but narrower.
+  await expect.poll(async () => (await findRedBounds(gm))?.width).toBeGreaterThan(300);
+  const topEdge = { x: 100, y: (await findRedBounds(gm)).y - 3, width: 100, height: 4 };
+  expect(await listColors(gm, topEdge)).toContain('e6b35c');
 });
 
 test('true scale gives 40 px per square after a handout closes', async ({ startTable }) => {
