@@ -77,12 +77,7 @@ export function CampaignListScreen({ navigation }: RootScreenProps<'Campaigns'>)
         hasCampaigns && (
           <>
             {settingsButton}
-            <IconButton
-              label="Import campaign"
-              icon={FolderInput}
-              size={48}
-              onPress={pickArchive}
-            />
+            <Button label="Import" aria-label="Import campaign" onPress={pickArchive} />
             <View style={!hasRail && commonStyles.fill}>{createButton}</View>
           </>
         )

@@ -10,6 +10,7 @@ import { FormSheet } from '../../components/FormSheet.tsx';
 import { SystemPicker } from '../../components/SystemPicker.tsx';
 import { useAppCore, useServices, useWorkspace } from '../../hooks/index.ts';
 import { CoverField } from './CoverField.tsx';
+import { useSingleFlight } from './records/useSingleFlight.ts';
 
 export function CreateCampaignSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { random } = useServices();
@@ -21,6 +22,7 @@ export function CreateCampaignSheet({ onClose }: { onClose: () => void }): React
     cover: createCover(defaultSystem),
   }));
   const form = useForm({ resolver: zodResolver(campaignDraftSchema), defaultValues });
+  const submitForm = useSingleFlight(form.handleSubmit(createAndSelectCampaign));
   const systemId = form.watch('system');
 
   function createCover(coverSystemId: GameSystemId): Art {
@@ -48,7 +50,14 @@ export function CreateCampaignSheet({ onClose }: { onClose: () => void }): React
       onSubmit={createAndSelectCampaign}
       onClose={onClose}
     >
-      <FormTextField autoFocus name="name" label="Name" autoCapitalize="words" />
+      <FormTextField
+        autoFocus
+        name="name"
+        label="Name"
+        autoCapitalize="words"
+        enterKeyHint="go"
+        onSubmitEditing={submitForm}
+      />
       <SystemPicker label="System" systemId={systemId} onChange={changeSystem} />
       <CoverField systemId={systemId} />
     </FormSheet>

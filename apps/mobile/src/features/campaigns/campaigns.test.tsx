@@ -1,5 +1,5 @@
 import { THEMES } from '@tableside/ui/theme';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   createTestServices,
   fillField,
@@ -59,6 +59,15 @@ test('the campaign form rejects a blank name', async () => {
   await pressControl('Create campaign');
 
   expect(await screen.findByText('Enter a name')).toBeOnTheScreen();
+});
+
+test('Enter in the name field creates the campaign', async () => {
+  await openCreateForm();
+  await fillField('Name', 'Amber');
+
+  await fireEvent(screen.getByLabelText('Name'), 'submitEditing');
+
+  expect(await screen.findByRole('heading', { name: 'Amber' })).toBeOnTheScreen();
 });
 
 test('closing a changed form asks for confirmation', async () => {

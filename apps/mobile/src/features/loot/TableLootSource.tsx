@@ -1,12 +1,12 @@
 import type { LootRoll } from '@tableside/core/loot';
 import { createDieRoller } from '@tableside/core/random';
-import { generateTreasure, type Generator } from '@tableside/core/toolkit';
+import { runGenerator, type Generator } from '@tableside/core/toolkit';
 import { Icon, IconBadge, ListRow, LoadingState, Section } from '@tableside/ui/primitives';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Dices from 'lucide-react-native/icons/dices';
 import type { ReactNode } from 'react';
 import { useServices } from '../../hooks/index.ts';
-import { useGenerator } from '../toolkit/packHooks.ts';
+import { useGenerator, usePackEntries } from '../toolkit/packHooks.ts';
 
 export interface TableRoll {
   roll: LootRoll;
@@ -23,13 +23,19 @@ interface TableLootSourceProps {
 /** One row for each of the game system's treasure tables. */
 export function TableLootSource({ suggestedTierIndex, onRoll }: TableLootSourceProps): ReactNode {
   const treasureGenerator = useGenerator('treasure');
+  const packEntries = usePackEntries();
   const { random } = useServices();
-  if (!treasureGenerator) return <LoadingState />;
+  if (!treasureGenerator || !packEntries) return <LoadingState />;
 
   function rollTreasure(generator: Generator, tierIndex: number): void {
     function rollLoot(): LootRoll {
-      const treasure = generateTreasure(generator, tierIndex, createDieRoller(random));
-      const items = treasure.map(({ name, quantity, value }) => ({ name, qty: quantity, value }));
+      const { parts } = runGenerator(generator, createDieRoller(random), tierIndex);
+      const items = parts.map(({ text, quantity, value, entryId }) => ({
+        name: text,
+        qty: quantity,
+        value,
+        notes: packEntries?.find(({ id }) => id === entryId)?.summary,
+      }));
       return { source: 'table', items };
     }
     onRoll({ roll: rollLoot(), rollLoot });

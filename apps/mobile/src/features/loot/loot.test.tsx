@@ -145,3 +145,9 @@ test('Roll again replaces the reviewed items', async () => {
 
   expect(await screen.findByRole('button', { name: /^Remove \w+ pieces/ })).toBeOnTheScreen();
 });
+
+test('a rolled magic item has its type and rarity as notes', async () => {
+  await openLootReview();
+
+  expect(await screen.findByText(/^[\w ]+, (common|uncommon|rare)/)).toBeOnTheScreen();
+});

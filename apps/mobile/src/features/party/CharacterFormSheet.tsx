@@ -3,13 +3,22 @@ import { characterDraftSchema, type CharacterDraft } from '@tableside/core/party
 import { formatCount } from '@tableside/core/text';
 import { Notice } from '@tableside/ui/primitives';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { useForm, type FieldPath } from 'react-hook-form';
+import { useForm, useFormContext, type FieldPath } from 'react-hook-form';
 import { FormSheet } from '../../components/FormSheet.tsx';
 import { GeneratedFields } from '../../components/GeneratedFields.tsx';
 import { useGameSystem } from '../../hooks/index.ts';
 import { LockedNotice } from '../campaigns/records/LockedNotice.tsx';
 import { PortraitField } from '../campaigns/records/PortraitField.tsx';
 import { StatusFields } from './StatusFields.tsx';
+
+/** It is a child of the sheet, whose portal mounts the fields after the form's own effects. */
+function NameAutoFocus(): null {
+  const { setFocus } = useFormContext<CharacterDraft>();
+  useEffect(() => {
+    setFocus('sheet.name');
+  }, [setFocus]);
+  return null;
+}
 
 interface CharacterFormSheetProps {
   title: string;
@@ -65,6 +74,7 @@ export function CharacterFormSheet({
       )}
       <PortraitField />
       <GeneratedFields sections={characterForm} basePath="sheet" />
+      {initialDraft.sheet.name === '' && <NameAutoFocus />}
       {isFighting ? (
         <Notice message="This character is in a fight. Until it ends, set HP, conditions and whatever else changes in play on the Combat tab." />
       ) : (
