@@ -1,8 +1,9 @@
 import {
   FOG_BITMAP_EDGE_PX,
-  getBounds,
+  getCommandBounds,
   intersectRectangles,
   toScreenRectangle,
+  uniteRectangles,
   type DrawCommand,
   type Rectangle,
   type ViewTransform,
@@ -15,9 +16,14 @@ import { createCommandPainter, createTilePainter } from './painters.ts';
 const STROKE_BOX_STEP_PX = 128;
 
 /** The browser copies a whole canvas whenever it changes, so the active stroke gets a small one. */
-function getStrokeBox(commands: readonly DrawCommand[], transform: ViewTransform): Rectangle {
-  const vertices = commands.flatMap(({ contours }) => contours.flat());
-  const bounds = toScreenRectangle(getBounds(vertices), transform);
+function getStrokeBox(
+  commands: readonly DrawCommand[],
+  transform: ViewTransform,
+): Rectangle | null {
+  const sceneBounds = uniteRectangles(commands.map(getCommandBounds));
+  if (sceneBounds === null) return null;
+
+  const bounds = toScreenRectangle(sceneBounds, transform);
   const x = Math.floor(bounds.x / STROKE_BOX_STEP_PX) * STROKE_BOX_STEP_PX;
   const y = Math.floor(bounds.y / STROKE_BOX_STEP_PX) * STROKE_BOX_STEP_PX;
   return {
@@ -51,8 +57,8 @@ export const Canvas2dRenderer = memo(function Canvas2dRenderer({
   fog,
 }: SceneRendererProps): ReactNode {
   const box = { x: 0, y: 0, ...size };
-  const strokeBox =
-    activeStroke.length > 0 && intersectRectangles(getStrokeBox(activeStroke, transform), box);
+  const wholeStrokeBox = getStrokeBox(activeStroke, transform);
+  const strokeBox = wholeStrokeBox && intersectRectangles(wholeStrokeBox, box);
   const fogPixelRatio = Math.min(1, FOG_BITMAP_EDGE_PX / Math.max(size.width, size.height));
 
   return (

@@ -1,8 +1,8 @@
 import { memoizeByReference } from '../memoize/index.ts';
 import type { DrawnElement } from './elements.ts';
 import type { Rectangle, Vertex } from './geometry.ts';
-import { inflateRectangle, listCorners } from './rectangles.ts';
-import { createStrokeOutline } from './strokeOutline.ts';
+import { getBounds, inflateRectangle, listCorners } from './rectangles.ts';
+import { createStrokeOutline, type ClosedCurve } from './strokeOutline.ts';
 
 export const FOG_COLOR = '#08070a';
 /** The longest edge of the bitmap on which fog is drawn. Feathering hides its low resolution. */
@@ -17,16 +17,15 @@ const FOG_SPREAD = 2;
 /** An instruction in scene units. Skia and Canvas 2D each execute it. */
 export interface DrawCommand {
   contours: readonly (readonly Vertex[])[];
+  curves?: readonly ClosedCurve[];
   color: string;
   /** The width of a line with round caps and joins, or null to fill the contours. */
   width: number | null;
-  /** Uses the vertices of each contour as the control points of a closed curve. */
-  isSmooth?: boolean;
   /** The standard deviation of a Gaussian blur. */
   blur?: number;
 }
 
-export type PathGeometry = Pick<DrawCommand, 'contours' | 'isSmooth'>;
+export type PathGeometry = Pick<DrawCommand, 'contours' | 'curves'>;
 
 /** The path methods of Canvas 2D that `tracePath` calls. */
 export interface PathBuilder {
@@ -42,25 +41,36 @@ function tracePolyline(contour: readonly Vertex[], builder: PathBuilder): void {
   });
 }
 
-/** The curve passes through the midpoint of each pair of consecutive vertices. */
-function traceClosedCurve(contour: readonly Vertex[], builder: PathBuilder): void {
-  const first = contour[0];
-  const last = contour[contour.length - 1];
-  if (!first || !last) return;
-
-  builder.moveTo((last[0] + first[0]) / 2, (last[1] + first[1]) / 2);
-  contour.forEach((vertex, index) => {
-    const x = vertex[0];
-    const y = vertex[1];
-    const next = contour[index + 1] ?? first;
-    builder.quadraticCurveTo(x, y, (x + next[0]) / 2, (y + next[1]) / 2);
-  });
+/** The curve passes through the midpoint of each pair of consecutive control points. */
+function traceClosedCurve(curve: ClosedCurve, builder: PathBuilder): void {
+  let x = curve[curve.length - 2] ?? 0;
+  let y = curve[curve.length - 1] ?? 0;
+  for (let index = 0; index <= curve.length; index += 2) {
+    const nextX = curve[index % curve.length] ?? 0;
+    const nextY = curve[(index + 1) % curve.length] ?? 0;
+    if (index === 0) builder.moveTo((x + nextX) / 2, (y + nextY) / 2);
+    else builder.quadraticCurveTo(x, y, (x + nextX) / 2, (y + nextY) / 2);
+    x = nextX;
+    y = nextY;
+  }
 }
 
-export function tracePath({ contours, isSmooth }: PathGeometry, builder: PathBuilder): void {
-  const traceContour = isSmooth ? traceClosedCurve : tracePolyline;
-  for (const contour of contours) traceContour(contour, builder);
+export function tracePath({ contours, curves = [] }: PathGeometry, builder: PathBuilder): void {
+  for (const contour of contours) tracePolyline(contour, builder);
+  for (const curve of curves) traceClosedCurve(curve, builder);
 }
+
+export const getCommandBounds = memoizeByReference(
+  ({ contours, curves = [], width }: DrawCommand): Rectangle => {
+    const vertices = contours.flat();
+    for (const curve of curves) {
+      for (let index = 0; index < curve.length; index += 2) {
+        vertices.push([curve[index] ?? 0, curve[index + 1] ?? 0]);
+      }
+    }
+    return inflateRectangle(getBounds(vertices), width ?? 0);
+  },
+);
 
 /** `element` must come from `simplifyElement`. */
 export const createDrawCommand = memoizeByReference((element: DrawnElement): DrawCommand => {
@@ -68,10 +78,10 @@ export const createDrawCommand = memoizeByReference((element: DrawnElement): Dra
   if (element.type === 'path') return { contours: element.contours, color, width: element.width };
 
   return {
-    contours: createStrokeOutline(element),
+    contours: [],
+    curves: createStrokeOutline(element),
     color: element.tool === 'highlighter' ? color + HIGHLIGHTER_ALPHA_HEX : color,
     width: null,
-    isSmooth: true,
   };
 });
 

@@ -1,5 +1,5 @@
 import type { Stroke, StrokePoint } from './elements.ts';
-import { getSegmentLength, type Point, type Vertex } from './geometry.ts';
+import { getSegmentLength, type Point } from './geometry.ts';
 
 /** The part of a pen's diameter that depends on its pressure. */
 const PRESSURE_SENSITIVITY = 0.7;
@@ -7,6 +7,9 @@ const PRESSURE_SENSITIVITY = 0.7;
 const MIN_CURVE_COSINE = 0.17;
 /** Half the side of a regular hexagon around a circle of radius 1. */
 const HEXAGON_HALF_SIDE = Math.tan(Math.PI / 6);
+
+/** The control points of a closed curve, as x, y, x, y. One array per point would burden the garbage collector. */
+export type ClosedCurve = readonly number[];
 
 /** A unit vector along a segment, with the segment's length. */
 interface Direction extends Point {
@@ -25,17 +28,18 @@ function getRadius({ tool, width }: Stroke, point: StrokePoint): number {
 }
 
 /** Returns the control points of a round cap: five corners of the hexagon around it. */
-function createCap(point: StrokePoint, direction: Point, signedRadius: number): Vertex[] {
+function createCap(point: StrokePoint, direction: Point, signedRadius: number): number[] {
   const x = direction.x * signedRadius;
   const y = direction.y * signedRadius;
   const stepX = x * HEXAGON_HALF_SIDE;
   const stepY = y * HEXAGON_HALF_SIDE;
+  // prettier-ignore
   return [
-    [point[0] - stepX - y, point[1] - stepY + x],
-    [point[0] + stepX - y, point[1] + stepY + x],
-    [point[0] + 2 * stepX, point[1] + 2 * stepY],
-    [point[0] + stepX + y, point[1] + stepY - x],
-    [point[0] - stepX + y, point[1] - stepY - x],
+    point[0] - stepX - y, point[1] - stepY + x,
+    point[0] + stepX - y, point[1] + stepY + x,
+    point[0] + 2 * stepX, point[1] + 2 * stepY,
+    point[0] + stepX + y, point[1] + stepY - x,
+    point[0] - stepX + y, point[1] - stepY - x,
   ];
 }
 
@@ -52,10 +56,10 @@ function getMiterOffset(incoming: Direction, outgoing: Direction, radius: number
 }
 
 /**
- * Returns the control points of closed curves whose union is the stroke. Each runs from one corner
+ * Returns the curves whose union is the stroke. Each runs from one corner
  * to the next, where their round caps overlap.
  */
-export function createStrokeOutline(stroke: Stroke): Vertex[][] {
+export function createStrokeOutline(stroke: Stroke): ClosedCurve[] {
   // A dot is a segment of length 0.
   const points = stroke.points.length === 1 ? [...stroke.points, ...stroke.points] : stroke.points;
   const [firstPoint, secondPoint] = points;
@@ -63,22 +67,23 @@ export function createStrokeOutline(stroke: Stroke): Vertex[][] {
 
   let incoming = getDirection(firstPoint, secondPoint);
   let forwardEdge = createCap(firstPoint, incoming, -getRadius(stroke, firstPoint));
-  const contours: Vertex[][] = [];
-  let returnEdge: Vertex[] = [];
+  const curves: ClosedCurve[] = [];
+  let returnEdge: number[] = [];
   points.slice(1).forEach((point, previousIndex) => {
     const radius = getRadius(stroke, point);
     const next = points[previousIndex + 2];
     const outgoing = next ? getDirection(point, next) : incoming;
     const offset = next && getMiterOffset(incoming, outgoing, radius);
     if (offset) {
-      forwardEdge.push([point[0] + offset.x, point[1] + offset.y]);
-      returnEdge.push([point[0] - offset.x, point[1] - offset.y]);
+      forwardEdge.push(point[0] + offset.x, point[1] + offset.y);
+      // y is first, because this edge is reversed.
+      returnEdge.push(point[1] - offset.y, point[0] - offset.x);
     } else {
-      contours.push(forwardEdge.concat(createCap(point, incoming, radius), returnEdge.reverse()));
+      curves.push(forwardEdge.concat(createCap(point, incoming, radius), returnEdge.reverse()));
       forwardEdge = createCap(point, outgoing, -radius);
       returnEdge = [];
     }
     incoming = outgoing;
   });
-  return contours;
+  return curves;
 }

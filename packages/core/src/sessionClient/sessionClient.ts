@@ -24,6 +24,8 @@ import type {
 
 export const RETRY_DELAY_MS = 500;
 const HIDDEN_RETRY_DELAY_MS = 10_000;
+/** A large scene is drawn in a few batches while the rest of it arrives. */
+const DELTAS_PER_RENDER = 10;
 
 export interface SessionClientOptions {
   socketClient: SocketClient;
@@ -134,6 +136,7 @@ export function createSessionClient(options: SessionClientOptions): SessionClien
     closeConnection();
     let replica: ViewReplica | null = null;
     let isSynced = false;
+    let initialDeltaCount = 0;
 
     function onMessage(message: HostMessage): void {
       switch (message.t) {
@@ -155,8 +158,10 @@ export function createSessionClient(options: SessionClientOptions): SessionClien
           return publishReplica(replica, false);
         default:
           replica = replica && applyViewMessage(replica, message);
-          // A large scene arrives in many deltas, and is rendered once rather than after each.
-          if (message.t === 'canvas.delta' && !isSynced) return;
+          if (message.t === 'canvas.delta' && !isSynced) {
+            initialDeltaCount += 1;
+            if (initialDeltaCount % DELTAS_PER_RENDER !== 0) return;
+          }
           return publishReplica(replica, false);
       }
     }

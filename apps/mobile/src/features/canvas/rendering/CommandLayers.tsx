@@ -10,13 +10,11 @@ import {
   areOverlapping,
   FOG_BITMAP_EDGE_PX,
   getAppendedCommands,
-  getBounds,
-  inflateRectangle,
+  getCommandBounds,
   uniteRectangles,
   type DrawCommand,
   type Rectangle,
 } from '@tableside/core/drawing';
-import { memoizeByReference } from '@tableside/core/memoize';
 import { useMemo, type ReactNode } from 'react';
 import { PixelRatio } from 'react-native';
 import { applyView, createSurface, executeCommands, releaseSurface } from './skiaDrawing.ts';
@@ -41,10 +39,6 @@ export function createViewSurface({ view, pixelScale }: RasterView): SkSurface {
     height: Math.max(1, Math.round(view.height * pixelScale)),
   });
 }
-
-const getCommandBounds = memoizeByReference(({ contours, width }: DrawCommand) =>
-  inflateRectangle(getBounds(contours.flat()), width ?? 0),
-);
 
 interface CommandSurface {
   /** Draws only the commands that were appended since the previous call, if no other changed. */
