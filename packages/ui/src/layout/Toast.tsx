@@ -47,6 +47,8 @@ const useStyles = createStyleHook(({ colors, borderRadius }) => ({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  // Leaves a sheet's Blank button uncovered.
+  besideQuickActions: { right: 116 },
   toast: {
     minHeight: 48,
     maxWidth: 480,
@@ -73,12 +75,14 @@ function ToastView({ toast, isTopRequested, onDismiss }: ToastViewProps): ReactN
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { message, isError, action } = toast;
-  const { isShort } = useWindowLayout();
+  const { isShort, hasRail } = useWindowLayout();
   const isAtTop = isError || isShort || isTopRequested;
   const position = isAtTop ? { top: insets.top + 8 } : { bottom: insets.bottom + BOTTOM_OFFSET };
 
   return (
-    <View style={[styles.container, position]}>
+    <View
+      style={[styles.container, position, isTopRequested && !hasRail && styles.besideQuickActions]}
+    >
       <Row
         gap={12}
         style={[styles.toast, isError && styles.error, !action && styles.withoutAction]}
