@@ -16,13 +16,17 @@ async function openCampaignForm() {
 }
 
 async function renderFailingScreen() {
-  const listAddresses = jest.fn().mockRejectedValue(new Error('getifaddrs failed'));
-  const services = { ...createTestServices(), networkInterfaces: { listAddresses } };
+  const services = createTestServices();
+  const pack = await services.sqlite.openContentPack('dnd5e');
+  const { openContentPack } = services.sqlite;
+  services.sqlite.openContentPack = async (id) => (id === 'dnd5e' ? pack : openContentPack(id));
+  await renderApp({ services });
+  const packQuery = jest.spyOn(pack, 'execute').mockRejectedValue(new Error('disk I/O error'));
   // React logs every error that a boundary catches.
   jest.spyOn(console, 'error').mockImplementationOnce(() => {});
-  await renderApp({ initialTab: 'Session', services });
+  await pressControl('Toolkit', 'tab');
   await screen.findByText('Something went wrong');
-  return listAddresses;
+  return packQuery;
 }
 
 test('a wide window shows the tabs in a rail', async () => {
@@ -68,10 +72,10 @@ test('the display bar remains when a screen fails', async () => {
 });
 
 test('Try again renders a failed screen again', async () => {
-  const listAddresses = await renderFailingScreen();
-  listAddresses.mockResolvedValue([]);
+  const packQuery = await renderFailingScreen();
+  packQuery.mockRestore();
 
   await pressControl('Try again');
 
-  expect(await screen.findByText('Join a local network or hotspot')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^Bestiary/ })).toBeOnTheScreen();
 });
