@@ -1,4 +1,5 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync } from 'node:fs';
+import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import figurePaths from '@tableside/content/figures';
@@ -16,7 +17,8 @@ const PACK_DIRECTORY = path.resolve('packages/content/dist');
 
 export function createTemporaryDirectory(): string {
   const directory = mkdtempSync(path.join(tmpdir(), 'tableside-test-'));
-  addCleanup(() => rmSync(directory, { recursive: true, force: true }));
+  // A write that was already under way can add a file during the removal.
+  addCleanup(() => rm(directory, { recursive: true, force: true, maxRetries: 10 }));
   return directory;
 }
 

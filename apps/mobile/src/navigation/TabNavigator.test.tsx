@@ -2,7 +2,7 @@ import { markCampaignPlayed } from '@tableside/core/campaign';
 import { advanceTurn } from '@tableside/core/combat';
 import { addTestMonsters } from '@tableside/test';
 import { screen } from '@testing-library/react-native';
-import { pressControl, renderApp } from '../testing/index.ts';
+import { pressControl, renderApp, restartApp } from '../testing/index.ts';
 
 test('a tab keeps its segment while another tab is selected', async () => {
   await renderApp();

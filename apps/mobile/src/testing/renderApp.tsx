@@ -84,16 +84,32 @@ export async function renderOnDevice(element: ReactElement, window = PHONE_WINDO
   startLayoutEvents();
 }
 
+/** An unmounted app saves its drafts and a backup before it closes its database. */
+function waitForConnectionCount({ sqlite }: TestServices, maxCount: number): Promise<void> {
+  return waitFor(
+    () => {
+      if (sqlite.connectionCount > maxCount) {
+        throw new Error(`connectionCount ${sqlite.connectionCount} exceeds maxCount ${maxCount}`);
+      }
+    },
+    { interval: 5 },
+  );
+}
+
 /** Starts the app on whatever `services` have stored: with new services, a fresh install. */
 export async function launchApp(
   services = createTestServices(),
   window = PHONE_WINDOW,
 ): Promise<void> {
+  const { connectionCount } = services.sqlite;
+  addCleanup(() => waitForConnectionCount(services, connectionCount));
   await renderOnDevice(<App services={services} />, window);
 }
 
 export async function restartApp(services: TestServices): Promise<void> {
+  const { connectionCount } = services.sqlite;
   await screen.unmount();
+  await waitForConnectionCount(services, connectionCount - 1);
   await launchApp(services);
 }
 
