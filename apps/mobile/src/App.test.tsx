@@ -17,16 +17,23 @@ async function openCampaignForm() {
 
 async function renderFailingScreen() {
   const services = createTestServices();
-  const pack = await services.sqlite.openContentPack('dnd5e');
   const { openContentPack } = services.sqlite;
-  services.sqlite.openContentPack = async (id) => (id === 'dnd5e' ? pack : openContentPack(id));
+  const onPackQuery = jest.fn();
+  services.sqlite.openContentPack = async (systemId) => {
+    const pack = await openContentPack(systemId);
+    async function executeQuery(sql, parameters) {
+      await onPackQuery();
+      return pack.execute(sql, parameters);
+    }
+    return { ...pack, execute: executeQuery };
+  };
   await renderApp({ services });
-  const packQuery = jest.spyOn(pack, 'execute').mockRejectedValue(new Error('disk I/O error'));
+  onPackQuery.mockRejectedValue(new Error('disk I/O error'));
   // React logs every error that a boundary catches.
-  jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+  jest.spyOn(console, 'error').mockImplementation(() => {});
   await pressControl('Toolkit', 'tab');
   await screen.findByText('Something went wrong');
-  return packQuery;
+  return onPackQuery;
 }
 
 test('a wide window shows the tabs in a rail', async () => {
@@ -72,8 +79,8 @@ test('the display bar remains when a screen fails', async () => {
 });
 
 test('Try again renders a failed screen again', async () => {
-  const packQuery = await renderFailingScreen();
-  packQuery.mockRestore();
+  const onPackQuery = await renderFailingScreen();
+  onPackQuery.mockReset();
 
   await pressControl('Try again');
 
