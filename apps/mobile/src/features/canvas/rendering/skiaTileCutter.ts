@@ -44,7 +44,7 @@ function drawTile(
 
 /** Reads the tile rather than its source, whose transparent pixels could all be covered. */
 function isOpaque(tile: SkImage): boolean {
-  const pixelFormat = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Premul };
+  const pixelFormat = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
   const pixels = tile.readPixels(0, 0, { ...TILE_SIZE, ...pixelFormat }) ?? [];
   return !hasTransparentPixel(pixels);
 }
