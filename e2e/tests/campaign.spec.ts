@@ -52,6 +52,7 @@ test('an exported campaign opens on a fresh install', async ({ startTable }) => 
   await pressControl(otherGm, 'Import campaign');
   await (await pendingChooser).setFiles(archivePath);
   await pressControl(otherGm, 'Import and open');
+  await pressControl(otherGm, 'Campaign', 'tab');
 
   await expect(otherGm.getByText('Session 4: The Guard Hall')).toBeVisible();
 });
