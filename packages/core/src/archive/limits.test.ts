@@ -47,7 +47,7 @@ test('an export writes the archive in chunks', async () => {
 
   await exportBytes(core, campaign);
 
-  const byteCounts = appendFile.mock.calls.map(([_path, bytes]) => bytes.length);
+  const byteCounts = appendFile.mock.calls.map(([, bytes]) => bytes.length);
   expect(Math.max(...byteCounts)).toBeLessThan(300_000);
 });
 
@@ -58,6 +58,6 @@ test('an import reads the archive in chunks', async () => {
 
   await importSource(await openFreshDevice(), source);
 
-  const byteCounts = readRange.mock.calls.map(([_offset, byteCount]) => byteCount);
+  const byteCounts = readRange.mock.calls.map(([, byteCount]) => byteCount);
   expect(Math.max(...byteCounts)).toBeLessThan(300_000);
 });

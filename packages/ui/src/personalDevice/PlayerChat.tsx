@@ -5,7 +5,7 @@ import {
   type OutboxEntry,
   type SessionClient,
 } from '@tableside/core/sessionClient';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore, type StoreApi } from 'zustand';
 import { useArtSources } from '../art/index.ts';
