@@ -7,28 +7,19 @@ import {
 import type { TcpCallbacks } from '../control/protocol.ts';
 import type { ProcessRpc } from './processRpc.ts';
 
-/** Holds the tiles of one fog reveal, and delays Blank by about a millisecond. */
-const RELAY_BUFFER_BYTES = 256 * 1024;
+/** Holds the tiles of one fog reveal. */
+const WEB_SOCKET_WINDOW_BYTES = 128 * 1024;
 
 export function createTcpServer(rpc: ProcessRpc): TcpServer {
   const acceptorsByListenerId = new Map<string, AcceptConnection>();
   const handlersByConnectionId = new Map<string, TcpConnectionHandlers>();
-  let relayedBytes = 0;
-
-  /** Like a socket's own buffer, the relay accepts a write at once while it has room. */
-  async function writeBytes(connectionId: string, bytes: Uint8Array): Promise<void> {
-    relayedBytes += bytes.length;
-    const completion = rpc.writeTcp(connectionId, bytes).finally(() => {
-      relayedBytes -= bytes.length;
-    });
-    if (relayedBytes > RELAY_BUFFER_BYTES) await completion;
-  }
 
   const callbacks: TcpCallbacks = {
     onTcpConnection(listenerId, connectionId, remoteAddress) {
       const handlers = acceptorsByListenerId.get(listenerId)?.({
         remoteAddress,
-        write: (bytes) => writeBytes(connectionId, bytes),
+        webSocketWindowBytes: WEB_SOCKET_WINDOW_BYTES,
+        write: (bytes) => rpc.writeTcp(connectionId, bytes),
         end: (finalBytes) => void rpc.endTcp.asEvent(connectionId, finalBytes),
         destroy: () => void rpc.destroyTcp.asEvent(connectionId),
       });

@@ -12,6 +12,8 @@ export interface OutputQueue {
   isWritable(): boolean;
   /** `listener` is called when `isWritable()` changes from false to true. */
   setDrainListener(listener: () => void): void;
+  /** Downloads keep the default window, so that they cannot delay Blank. */
+  applyWebSocketWindow(): void;
   write(bytes: Uint8Array): void;
   /** Sends the queued bytes and `finalBytes`, then closes the connection. */
   end(finalBytes?: Uint8Array): void;
@@ -28,13 +30,14 @@ export function createOutputQueue(connection: TcpConnection, clock: Clock): Outp
   let state: 'open' | 'ending' | 'closed' = 'open';
   let chunks: Uint8Array[] = [];
   let finalChunk: Uint8Array = new Uint8Array(0);
+  let windowBytes = MAX_IN_FLIGHT_BYTES;
   let queuedBytes = 0;
   let inFlightBytes = 0;
   let drainListener: (() => void) | undefined;
   let cancelTimeout: CancelTimer | undefined;
 
   function isWritable(): boolean {
-    return state === 'open' && inFlightBytes + queuedBytes < MAX_IN_FLIGHT_BYTES;
+    return state === 'open' && inFlightBytes + queuedBytes < windowBytes;
   }
 
   function disposeQueue(): void {
@@ -49,12 +52,12 @@ export function createOutputQueue(connection: TcpConnection, clock: Clock): Outp
   }
 
   function dequeueChunk(): Uint8Array | undefined {
-    const availableBytes = MAX_IN_FLIGHT_BYTES - inFlightBytes;
+    const availableBytes = windowBytes - inFlightBytes;
     const [chunk] = chunks;
     if (!chunk) return undefined;
     if (chunk.length <= availableBytes) return chunks.shift();
     // Filling every small gap would split a run of large messages into ever smaller writes.
-    if (availableBytes < MAX_IN_FLIGHT_BYTES / 3) return undefined;
+    if (availableBytes < windowBytes / 3) return undefined;
     chunks[0] = chunk.subarray(availableBytes);
     return chunk.subarray(0, availableBytes);
   }
@@ -91,6 +94,9 @@ export function createOutputQueue(connection: TcpConnection, clock: Clock): Outp
     isWritable,
     setDrainListener(listener) {
       drainListener = listener;
+    },
+    applyWebSocketWindow() {
+      windowBytes = connection.webSocketWindowBytes ?? MAX_IN_FLIGHT_BYTES;
     },
     write(bytes) {
       if (state !== 'open' || bytes.length === 0) return;

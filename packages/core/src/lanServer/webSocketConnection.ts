@@ -54,6 +54,7 @@ export function serveWebSocket(
     }
   }
 
+  output.applyWebSocketWindow();
   output.setDrainListener(() => {
     flushPong();
     if (output.isWritable()) closeOnError(() => handlers?.onDrain());

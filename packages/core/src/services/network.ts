@@ -1,5 +1,7 @@
 export interface TcpConnection {
   readonly remoteAddress: string;
+  /** Raises the bytes that a WebSocket keeps in flight, where each write costs a slow round trip. */
+  readonly webSocketWindowBytes?: number;
   /** Resolves when the OS has accepted `bytes` or the connection has closed. Never rejects. */
   write(bytes: Uint8Array): Promise<void>;
   /** Writes `finalBytes`, then closes the connection gracefully. */
