@@ -27,7 +27,7 @@ export type ChangeTopic =
 
 /** Records that a command has committed, which a listener can use in place of reading them. */
 export interface WrittenRecords {
-  fight?: { campaignId: string; combat: Combat };
+  fight?: { campaignId: string; revision: number; combat: Combat };
 }
 
 export type ChangeListener = (

@@ -8,6 +8,8 @@ export interface CommandContext {
   random: RandomSource;
   /** What the command sets here is published with its topics. */
   written: WrittenRecords;
+  /** What the command directly before this one has committed, and is therefore still current. */
+  previouslyWritten: WrittenRecords;
 }
 
 /** A write to the user's database. It runs in one transaction. */

@@ -2,7 +2,7 @@ import { addTestCharacter, createActiveCampaign, openTestCore } from '@tableside
 import { expect, test } from 'vitest';
 import { deleteCampaign, listCampaigns } from '../campaign/index.ts';
 import { DAY_MS } from '../entitlement/index.ts';
-import { TrialLockedError } from './index.ts';
+import { defineCommand, TrialLockedError } from './index.ts';
 
 async function openExpiredCore() {
   const core = await openTestCore();
@@ -40,4 +40,28 @@ test('a change listener that rejects does not fail the command', async () => {
   core.changeBus.subscribe(() => Promise.reject(new Error('listener failed')));
 
   expect(await createActiveCampaign(core)).toMatchObject({ name: 'Test Campaign' });
+});
+
+const writeFight = defineCommand({
+  topics: [],
+  async execute({ written, previouslyWritten }, fight) {
+    written.fight = fight;
+    return previouslyWritten.fight;
+  },
+});
+
+test('a command receives what the previous command committed', async () => {
+  const { runCommand } = await openTestCore();
+  await runCommand(writeFight, { revision: 1 });
+
+  expect(await runCommand(writeFight, { revision: 2 })).toEqual({ revision: 1 });
+});
+
+test('a command receives nothing from one that was rolled back', async () => {
+  const { runCommand, services } = await openTestCore();
+  services.sqlite.isDiskFull = true;
+  await Promise.allSettled([runCommand(writeFight, { revision: 1 })]);
+  services.sqlite.isDiskFull = false;
+
+  expect(await runCommand(writeFight, { revision: 1 })).toBeUndefined();
 });

@@ -24,16 +24,27 @@ interface CommandRunnerOptions {
   isLocked: () => boolean;
 }
 
+interface CommandRun {
+  written: WrittenRecords;
+  isCommitted: boolean;
+}
+
 export function createCommandRunner(options: CommandRunnerOptions): RunCommand {
   const { database, changeBus, clock, random, isLocked } = options;
+  let lastRun: CommandRun = { written: {}, isCommitted: false };
 
   return async (command, input) => {
     if (!command.isAllowedWhenLocked && isLocked()) throw new TrialLockedError();
 
     const written: WrittenRecords = {};
-    const result = await database.runTransaction((transaction) =>
-      command.execute({ transaction, now: clock.now(), random, written }, input),
-    );
+    const run: CommandRun = { written, isCommitted: false };
+    const result = await database.runTransaction((transaction) => {
+      const previouslyWritten = lastRun.isCommitted ? lastRun.written : {};
+      lastRun = run;
+      const context = { transaction, now: clock.now(), random, written, previouslyWritten };
+      return command.execute(context, input);
+    });
+    run.isCommitted = true;
     await changeBus.publish(command.topics, written);
     return result;
   };

@@ -27,9 +27,13 @@ export function defineCombatCommand<Input = object>(
     topics: ['combat'],
     isAllowedWhenLocked: true,
     ...options,
-    async execute({ transaction, random, written }, input): Promise<void> {
+    async execute({ transaction, random, written, previouslyWritten }, input): Promise<void> {
       const { campaignId } = input;
-      const current = await getCombatRevision(transaction, campaignId);
+      const fight = written.fight ?? previouslyWritten.fight;
+      const current =
+        fight?.campaignId === campaignId
+          ? { ...fight, canRedo: false }
+          : await getCombatRevision(transaction, campaignId);
       const previousCombat = { ...current.combat, rolls: [] };
       const combat = updatePlayerTurn(applyRule(previousCombat, input, random));
       if (dequal(combat, previousCombat)) return;
@@ -37,15 +41,16 @@ export function defineCombatCommand<Input = object>(
       const partyChanges = await listPartyChanges(transaction, campaignId, previousCombat, combat);
       await writePartyChanges(transaction, campaignId, partyChanges, 'after');
       if (current.canRedo) await deleteUndoneRevisions(transaction, campaignId);
+      const revision = current.revision + 1;
       await insertCombatRevision(transaction, {
         campaignId,
-        revision: current.revision + 1,
+        revision,
         isUndone: false,
         log: describeAction(previousCombat, combat),
         partyChanges,
         combat,
       });
-      written.fight = { campaignId, combat };
+      written.fight = { campaignId, revision, combat };
     },
   });
 }
