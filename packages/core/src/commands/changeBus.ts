@@ -54,7 +54,11 @@ export function createChangeBus(errorReporter: ErrorReporter): ChangeBus {
     async publish(topics, written = {}) {
       // The change is already committed, so a failing listener must not fail the command.
       for (const listener of listeners) {
-        await listener(topics, written).catch(errorReporter.report);
+        try {
+          await listener(topics, written);
+        } catch (error) {
+          errorReporter.report(error);
+        }
       }
     },
   };

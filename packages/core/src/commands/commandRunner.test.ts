@@ -1,6 +1,7 @@
 import { addTestCharacter, createActiveCampaign, openTestCore } from '@tableside/test';
 import { expect, test } from 'vitest';
 import { deleteCampaign, listCampaigns } from '../campaign/index.ts';
+import { EMPTY_COMBAT } from '../combat/index.ts';
 import { DAY_MS } from '../entitlement/index.ts';
 import { defineCommand, TrialLockedError } from './index.ts';
 
@@ -44,24 +45,24 @@ test('a change listener that rejects does not fail the command', async () => {
 
 const writeFight = defineCommand({
   topics: [],
-  async execute({ written, previouslyWritten }, fight) {
-    written.fight = fight;
-    return previouslyWritten.fight;
+  async execute({ written, previouslyWritten }, revision) {
+    written.fight = { campaignId: 'campaign', revision, combat: EMPTY_COMBAT };
+    return previouslyWritten.fight?.revision;
   },
 });
 
 test('a command receives what the previous command committed', async () => {
   const { runCommand } = await openTestCore();
-  await runCommand(writeFight, { revision: 1 });
+  await runCommand(writeFight, 1);
 
-  expect(await runCommand(writeFight, { revision: 2 })).toEqual({ revision: 1 });
+  expect(await runCommand(writeFight, 2)).toEqual(1);
 });
 
 test('a command receives nothing from one that was rolled back', async () => {
   const { runCommand, services } = await openTestCore();
   services.sqlite.isDiskFull = true;
-  await Promise.allSettled([runCommand(writeFight, { revision: 1 })]);
+  await Promise.allSettled([runCommand(writeFight, 1)]);
   services.sqlite.isDiskFull = false;
 
-  expect(await runCommand(writeFight, { revision: 1 })).toBeUndefined();
+  expect(await runCommand(writeFight, 1)).toBeUndefined();
 });
