@@ -15,19 +15,20 @@ import { StatblockActionBar } from './StatblockActionBar.tsx';
 const useStyles = createStyleHook(({ borderRadius }) => ({ statblock: { borderRadius } }));
 
 interface StatblockSheetProps {
-  combatant: Combatant;
-  monster: BestiaryMonster;
+  /** Supplies the name and the art that players see. */
+  combatant?: Combatant;
+  monster: Pick<BestiaryMonster, 'name' | 'statblock' | 'art'>;
   onClose: () => void;
 }
 
 export function StatblockSheet({ combatant, monster, onClose }: StatblockSheetProps): ReactNode {
   const showHandout = useShowHandout();
-  const { name, art } = combatant.alias ?? combatant;
+  const { name, art } = combatant?.alias ?? combatant ?? monster;
 
   return (
     <Sheet
       title="Statblock"
-      subtitle={combatant.alias ? `The handout would unmask “${name}”` : undefined}
+      subtitle={combatant?.alias ? `The handout would unmask “${name}”` : undefined}
       actions={
         <ShareHandoutButton size={44} createHandout={() => createStatblockHandout(monster)} />
       }
