@@ -167,3 +167,19 @@ test('the revealed and covered areas add up to the view', () => {
     }),
   );
 });
+
+test('a mask does not depend on the masks that were created before it', () => {
+  const edit = fc.record({ mode: fc.constantFrom('reveal', 'cover'), region: regions });
+  const histories = fc
+    .array(edit, { maxLength: 4 })
+    .chain((edits) => fc.tuple(fc.shuffledSubarray(edits), fc.shuffledSubarray(edits)));
+  fc.assert(
+    fc.property(histories, ([previousFog, fog]) => {
+      createFogMask(previousFog, DEFAULT_VIEWPORT);
+      expect(createFogMask(fog, DEFAULT_VIEWPORT)).toEqual(
+        createFogMask(fog, { ...DEFAULT_VIEWPORT }),
+      );
+    }),
+    { numRuns: 30 },
+  );
+});

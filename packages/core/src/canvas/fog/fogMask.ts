@@ -8,16 +8,9 @@ import {
   type Rectangle,
 } from '../../drawing/index.ts';
 import { hasSameItems, memoizeByReference } from '../../memoize/index.ts';
-import { rasterizeFogElement, type FogStrip, type Lattice } from './rasterizeRegion.ts';
-import {
-  intersectSpans,
-  listRanges,
-  roundSpansInward,
-  shrinkSpans,
-  subtractSpans,
-  uniteSpans,
-  type Spans,
-} from './spans.ts';
+import { createClearRowCache, type ClearRowCache } from './clearRows.ts';
+import type { Lattice } from './rasterizeRegion.ts';
+import { intersectSpans, listRanges, shrinkSpans, subtractSpans, type Spans } from './spans.ts';
 
 const MAX_CELLS_PER_EDGE = 512;
 
@@ -46,28 +39,14 @@ function createLattice({ x, y, width, height }: Rectangle, minCellSize: number):
   };
 }
 
-/** Caches each element's raster for as long as `bounds` is in use. */
-const getRasterizer = memoizeByReference((bounds: Rectangle) => {
-  const lattice = createLattice(bounds, 0);
-  return memoizeByReference((element: FogElement) => rasterizeFogElement(element, lattice));
-});
+/** The caches of each cell size, kept for as long as the bounds are in use. */
+const getRowCaches = memoizeByReference<Rectangle, Map<number, ClearRowCache>>(() => new Map());
 
-/** Returns the cells of `fullRow` in which no fog remains after `strips` are applied in order. */
-function listClearCells(strips: readonly FogStrip[], row: number, fullRow: Spans): Spans {
-  const boundaryHeights = new Set<number>();
-  for (const { top, bottom } of strips) boundaryHeights.add(top).add(bottom);
-  boundaryHeights.delete(row + 1);
-
-  let clearSpans = fullRow;
-  for (const y of boundaryHeights) {
-    let spans = fullRow;
-    for (const strip of strips) {
-      const applySpans = strip.mode === 'reveal' ? uniteSpans : subtractSpans;
-      if (strip.top <= y && y < strip.bottom) spans = applySpans(spans, strip.spans);
-    }
-    clearSpans = intersectSpans(clearSpans, spans);
-  }
-  return roundSpansInward(clearSpans);
+function getRowCache(bounds: Rectangle, lattice: Lattice): ClearRowCache {
+  const caches = getRowCaches(bounds);
+  const cache = caches.get(lattice.cellSize) ?? createClearRowCache(lattice);
+  caches.set(lattice.cellSize, cache);
+  return cache;
 }
 
 /** Keeps a cell only if its eight neighbours are present too. */
@@ -107,22 +86,12 @@ export function createFogMask(
   minCellSize = 0,
 ): FogMask {
   const lattice = createLattice(bounds, minCellSize);
-  const { cellSize, startRow, endRow } = lattice;
+  const { cellSize } = lattice;
   if (fog.length === 0) return { bounds, cellSize, revealedAreas: [bounds], coveredAreas: [] };
 
-  const fullRow = [lattice.startColumn, lattice.endColumn];
-  const stripsByRow = Array.from({ length: endRow - startRow }, (): FogStrip[] => []);
-  for (const element of fog) {
-    const strips =
-      minCellSize === 0 ? getRasterizer(bounds)(element) : rasterizeFogElement(element, lattice);
-    for (const strip of strips) stripsByRow[Math.floor(strip.top) - startRow]?.push(strip);
-  }
-  const rows = stripsByRow.map((strips, index) =>
-    listClearCells(strips, startRow + index, fullRow),
-  );
-
+  const rows = getRowCache(bounds, lattice).listRows(fog);
   // Columns outside the view are dropped first, so that they cannot split a rectangle inside it.
-  const innerRow = shrinkSpans(fullRow);
+  const innerRow = shrinkSpans([lattice.startColumn, lattice.endColumn]);
   const revealedRows = erodeRows(rows).map((spans) => intersectSpans(spans, innerRow));
   const coveredRows = revealedRows.map((spans) => subtractSpans(innerRow, spans));
   return {
