@@ -1,8 +1,9 @@
+import { SubmitOnEnterContext } from '@tableside/ui/forms';
 import { Confirmation, Sheet, type SheetProps } from '@tableside/ui/layout';
 import { Button, commonStyles } from '@tableside/ui/primitives';
 import { useState, type ReactNode } from 'react';
 import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form';
-import { useErrorHandler } from '../hooks/index.ts';
+import { useErrorHandler, useServices } from '../hooks/index.ts';
 
 interface FormSheetProps<Fields extends FieldValues, Values> extends Pick<
   SheetProps,
@@ -32,6 +33,8 @@ export function FormSheet<Fields extends FieldValues, Values>({
   const handleError = useErrorHandler();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const { isDirty, isSubmitting } = form.formState;
+  // A phone's return key only hides the keyboard, which may be covering further fields.
+  const submitsOnEnter = useServices().desktopInput !== undefined && !isSubmitting;
 
   function submitForm(): void {
     form
@@ -57,7 +60,9 @@ export function FormSheet<Fields extends FieldValues, Values>({
           </>
         }
       >
-        <FormProvider {...form}>{children}</FormProvider>
+        <SubmitOnEnterContext value={submitsOnEnter ? submitForm : undefined}>
+          <FormProvider {...form}>{children}</FormProvider>
+        </SubmitOnEnterContext>
       </Sheet>
       {isConfirmingDiscard && (
         <Confirmation

@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { TextField, type TextFieldProps } from '../primitives/index.ts';
+import { SubmitOnEnterContext } from './submitOnEnter.ts';
 
 /** A `TextField` for the value at `name` in the enclosing `FormProvider`. */
 export function FormTextField({ name, ...props }: TextFieldProps & { name: string }): ReactNode {
@@ -12,6 +13,7 @@ export function FormTextField({ name, ...props }: TextFieldProps & { name: strin
       error={fieldState.error?.message}
       onChangeText={field.onChange}
       onBlur={field.onBlur}
+      onSubmitEditing={use(SubmitOnEnterContext)}
       {...props}
     />
   );

@@ -1,7 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { Platform } from 'react-native';
 import { TextField, type TextFieldProps } from '../primitives/index.ts';
+import { SubmitOnEnterContext } from './submitOnEnter.ts';
 
 // The iOS number pads have no minus key.
 const SIGNED_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
@@ -56,6 +57,7 @@ export function FormNumberField({ name, ...props }: FormNumberFieldProps): React
       error={fieldState.error?.message}
       onChange={field.onChange}
       onBlur={field.onBlur}
+      onSubmitEditing={use(SubmitOnEnterContext)}
       {...props}
     />
   );

@@ -10,6 +10,11 @@ const PortalContext = createContext<UpdateLayers | null>(null);
 /** False in a layer that another one covers. */
 export const IsFrontLayerContext = createContext(true);
 
+/** `inert` applies only on a desktop, where it keeps the keyboard focus out of a covered layer. */
+function getLayerProps(isCovered: boolean): { 'aria-hidden': boolean; inert: boolean } {
+  return { 'aria-hidden': isCovered, inert: isCovered };
+}
+
 /**
  * Renders each `Portal` above `children`. Unlike a native modal, this lets toasts and banners stay
  * on top, and lets sheets stack on iOS. Screen readers reach only the top layer.
@@ -19,13 +24,13 @@ export function PortalHost({ children }: { children: ReactNode }): ReactNode {
 
   return (
     <PortalContext value={updateLayers}>
-      <View aria-hidden={layers.size > 0} collapsable={false} style={commonStyles.fill}>
+      <View {...getLayerProps(layers.size > 0)} collapsable={false} style={commonStyles.fill}>
         {children}
       </View>
       {[...layers].map(([layerId, content], index) => (
         <View
           key={layerId}
-          aria-hidden={index < layers.size - 1}
+          {...getLayerProps(index < layers.size - 1)}
           collapsable={false}
           style={StyleSheet.absoluteFill}
         >
