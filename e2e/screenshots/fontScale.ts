@@ -24,7 +24,7 @@ export function scaleFonts(fontScale: number): Animation[] {
     return { fontSize: scaleLength(fontSize), lineHeight: scaleLength(lineHeight) };
   }
 
-  const elements = [...document.querySelectorAll('[dir], span, input, textarea')];
+  const elements = [...document.querySelectorAll('[dir], [dir] > button, span, input, textarea')];
   // Nested text inherits its size, so every size is read before any is changed.
   const styles = elements.map(getScaledStyle);
   return elements.map((element, index) =>
