@@ -1,4 +1,4 @@
-import { createRandomArt } from '@tableside/core/art';
+import { createRandomArt, type Art } from '@tableside/core/art';
 import {
   addCharacter,
   completeSheet,
@@ -14,6 +14,8 @@ interface AddCharacterSheetProps {
   source?: CharacterDraft['source'];
   /** What a scan or an import read. It makes the form a review step, with the rest marked. */
   partialSheet?: PartialCharacterSheet;
+  /** By default, the art is random. */
+  art?: Art;
   /** Called before `onClose` once the character is stored. */
   onAdded?: (character: PlayerCharacter) => void;
   onClose: () => void;
@@ -22,6 +24,7 @@ interface AddCharacterSheetProps {
 export function AddCharacterSheet({
   source = 'manual',
   partialSheet,
+  art,
   onAdded,
   onClose,
 }: AddCharacterSheetProps): ReactNode {
@@ -29,7 +32,7 @@ export function AddCharacterSheet({
   const { runCommand } = useAppCore();
   const campaignId = useActiveCampaign().id;
   const { emptyCharacter, characterArtOptions } = useGameSystem();
-  const [art] = useState(() => createRandomArt(random, characterArtOptions));
+  const [initialArt] = useState(() => art ?? createRandomArt(random, characterArtOptions));
   const { sheet, unreadPaths } = completeSheet(emptyCharacter, partialSheet ?? emptyCharacter);
 
   async function saveCharacter(draft: CharacterDraft): Promise<void> {
@@ -41,7 +44,7 @@ export function AddCharacterSheet({
   return (
     <CharacterFormSheet
       title={partialSheet ? 'Review character' : 'New character'}
-      initialDraft={{ sheet, art, source }}
+      initialDraft={{ sheet, art: initialArt, source }}
       unreadPaths={unreadPaths}
       submitLabel="Add to party"
       onSubmit={saveCharacter}
