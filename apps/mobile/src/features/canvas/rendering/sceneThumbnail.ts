@@ -13,7 +13,7 @@ import { withMapBitmaps } from './mapBitmaps.ts';
 import { createDrawingCommands, createViewFogCommands, GM_FOG_OPACITY } from './sceneCommands.ts';
 import { applyView, drawFramedImage, executeCommands, renderImage } from './skiaDrawing.ts';
 
-const THUMBNAIL_SIZE = { width: 288, height: 162 };
+const THUMBNAIL_SIZE = { width: 512, height: 288 };
 const JPEG_QUALITY = 85;
 
 async function renderThumbnail(fileStore: FileStore, elements: Elements): Promise<string> {
