@@ -1,7 +1,8 @@
 import { LegendList } from '@legendapp/list/react-native';
+import { useIsFocused } from '@react-navigation/native';
 import { commonStyles } from '@tableside/ui/primitives';
 import { SCREEN_PADDING } from '@tableside/ui/theme';
-import type { ReactElement, ReactNode } from 'react';
+import { Activity, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 const ITEM_GAP = 6;
@@ -39,23 +40,29 @@ export function ItemList<Item extends { id: string }>({
   onEndReached,
 }: ItemListProps<Item>): ReactNode {
   const { width, height } = useWindowDimensions();
+  // On the web, a covered screen has no layout. Legend List would measure each row as 0 pt high,
+  // and so render all of `items`.
+  const isSuspended = !useIsFocused() && Platform.OS === 'web';
+
   return (
-    <LegendList
-      key={columnCount}
-      data={items}
-      // Rows render again when the values that renderItem captures have changed.
-      extraData={renderItem}
-      keyExtractor={(item) => item.id}
-      numColumns={columnCount}
-      recycleItems={false}
-      estimatedItemSize={estimatedItemHeight}
-      estimatedListSize={{ width, height }}
-      {...KEYBOARD_PROPS}
-      ListHeaderComponent={header && <View style={styles.item}>{header}</View>}
-      renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
-      style={commonStyles.fill}
-      contentContainerStyle={styles.content}
-      onEndReached={onEndReached}
-    />
+    <Activity mode={isSuspended ? 'hidden' : 'visible'}>
+      <LegendList
+        key={columnCount}
+        data={items}
+        // Rows render again when the values that renderItem captures have changed.
+        extraData={renderItem}
+        keyExtractor={(item) => item.id}
+        numColumns={columnCount}
+        recycleItems={false}
+        estimatedItemSize={estimatedItemHeight}
+        estimatedListSize={{ width, height }}
+        {...KEYBOARD_PROPS}
+        ListHeaderComponent={header && <View style={styles.item}>{header}</View>}
+        renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
+        style={commonStyles.fill}
+        contentContainerStyle={styles.content}
+        onEndReached={onEndReached}
+      />
+    </Activity>
   );
 }
