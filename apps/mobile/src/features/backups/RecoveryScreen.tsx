@@ -7,7 +7,7 @@ import {
   Screen,
   ScrollArea,
 } from '@tableside/ui/layout';
-import { Button, commonStyles, Notice, Section, Text } from '@tableside/ui/primitives';
+import { Button, commonStyles, EmptyState, Notice, Section } from '@tableside/ui/primitives';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useServices } from '../../hooks/index.ts';
@@ -56,15 +56,15 @@ export function RecoveryScreen({ error }: { error: unknown }): ReactNode {
         <ScrollArea>
           <Notice level="warning" message={`${cause} Nothing has been deleted or replaced.`} />
           {outcome?.isError && <Notice level="danger" message={outcome.message} />}
-          <Section title="Restore a backup">
-            {backups && <BackupList backups={backups} />}
-            {backups?.length === 0 && (
-              <Text color="textMuted">
-                This device has no backups yet. You can start over and import a campaign that you
-                exported.
-              </Text>
-            )}
-          </Section>
+          {backups?.length === 0 ? (
+            <EmptyState
+              figure="locked-chest"
+              title="No backups on this device"
+              message="You can start over and import a campaign that you exported."
+            />
+          ) : (
+            <Section title="Restore a backup">{backups && <BackupList backups={backups} />}</Section>
+          )}
         </ScrollArea>
         {isStartingOver && (
           <Confirmation

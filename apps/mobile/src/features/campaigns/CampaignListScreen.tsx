@@ -15,13 +15,15 @@ import Settings from 'lucide-react-native/icons/settings';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSlots } from '../../app/slots.ts';
-import { useCommand, useUnlockGuard, useWorkspace } from '../../hooks/index.ts';
+import { useCommand, useWorkspace } from '../../hooks/index.ts';
 import type { RootScreenProps } from '../../navigation/routes.ts';
 import { formatAccessStatus, useAccessStatus } from '../unlock/accessStatus.ts';
 import { useCampaignImport } from './archive/useCampaignImport.tsx';
 import { CampaignCard } from './CampaignCard.tsx';
 import { CampaignMenuSheet } from './CampaignMenuSheet.tsx';
 import { CreateCampaignSheet } from './CreateCampaignSheet.tsx';
+import { ButtonRow } from './records/ButtonRow.tsx';
+import { GuardedButton } from './records/GuardedButton.tsx';
 import { useCampaigns } from './useCampaigns.ts';
 
 const MAX_GRID_WIDTH = 1040;
@@ -38,7 +40,6 @@ export function CampaignListScreen({ navigation }: RootScreenProps<'Campaigns'>)
   const { hasRail } = useWindowLayout();
   const { campaignListFooter } = useSlots();
   const saveSettings = useCommand(updateSettings);
-  const guardEditor = useUnlockGuard();
   const { pickArchive, importSheet } = useCampaignImport();
   const [isCreating, setIsCreating] = useState(false);
   const [menuCampaign, setMenuCampaign] = useState<Campaign | null>(null);
@@ -48,23 +49,31 @@ export function CampaignListScreen({ navigation }: RootScreenProps<'Campaigns'>)
     else saveSettings({ activeCampaignId: id });
   }
 
+  const hasCampaigns = campaigns !== undefined && campaigns.length > 0;
   const createButton = (
-    <Button
+    <GuardedButton
+      isCompact={hasRail && hasCampaigns}
       label="New campaign"
       variant="primary"
       icon={Plus}
-      onPress={() => guardEditor(() => setIsCreating(true))}
+      onPress={() => setIsCreating(true)}
     />
   );
   const settingsButton = (
     <IconButton
       label="Settings"
       icon={Settings}
-      size={48}
+      size={hasRail ? undefined : 48}
       onPress={() => navigation.navigate('Settings')}
     />
   );
-  const hasCampaigns = campaigns !== undefined && campaigns.length > 0;
+  const listButtons = hasCampaigns && (
+    <>
+      {settingsButton}
+      <Button isCompact={hasRail} label="Import" aria-label="Import campaign" onPress={pickArchive} />
+      {createButton}
+    </>
+  );
 
   return (
     <Screen
@@ -72,16 +81,10 @@ export function CampaignListScreen({ navigation }: RootScreenProps<'Campaigns'>)
       subtitle={formatAccessStatus(accessStatus)}
       maxWidth={MAX_GRID_WIDTH}
       onBack={activeCampaign ? navigation.goBack : undefined}
-      actions={campaigns?.length === 0 && settingsButton}
-      footer={
-        hasCampaigns && (
-          <>
-            {settingsButton}
-            <Button label="Import" aria-label="Import campaign" onPress={pickArchive} />
-            <View style={!hasRail && commonStyles.fill}>{createButton}</View>
-          </>
-        )
+      actions={
+        campaigns?.length === 0 ? settingsButton : hasRail && <ButtonRow>{listButtons}</ButtonRow>
       }
+      footer={!hasRail && listButtons}
     >
       {campaigns === undefined && <LoadingState />}
       {campaigns?.length === 0 && (

@@ -45,7 +45,7 @@ export function CampaignMenuSheet({ campaign, onClose }: CampaignMenuSheetProps)
         />
         <ListRow
           title="Export campaign"
-          subtitle="One file for another device, or for safekeeping"
+          subtitle="One file to keep, move or share"
           leading={<IconBadge icon={Share} />}
           onPress={() => setStep('export')}
         />

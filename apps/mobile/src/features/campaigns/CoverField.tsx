@@ -32,7 +32,7 @@ export function CoverField({ systemId }: { systemId: GameSystemId }): ReactNode 
   }
 
   return (
-    <FormField label="Cover" hint="The display shows the cover and the name between scenes.">
+    <FormField label="Cover" hint="The display shows it between scenes.">
       <View style={styles.preview}>
         <Illustration art={field.value} style={StyleSheet.absoluteFill} />
         <IconButton label="Shuffle cover" icon={Shuffle} onPress={shuffleCover} />

@@ -86,7 +86,7 @@ export function FirstRunScreen(): ReactNode {
             />
           </View>
           <Text variant="caption" color="textMuted" isCentered>
-            Everything is unlocked for {TRIAL_DAY_COUNT} days. No account needed.
+            Fully unlocked for {TRIAL_DAY_COUNT} days. No account needed.
           </Text>
         </Column>
       </Column>

@@ -6,9 +6,10 @@ import {
 import { getGameSystem } from '@tableside/core/gameSystems';
 import { formatDateTime } from '@tableside/core/text';
 import { Portrait } from '@tableside/ui/art';
-import { Sheet } from '@tableside/ui/layout';
+import { Sheet, useWindowLayout } from '@tableside/ui/layout';
 import { Button, commonStyles, ListRow, Notice, Row, Tag } from '@tableside/ui/primitives';
 import type { ReactNode } from 'react';
+import { CampaignCover } from '../CampaignCover.tsx';
 import { useCampaigns } from '../useCampaigns.ts';
 
 interface ArchiveReviewSheetProps {
@@ -23,7 +24,11 @@ export function ArchiveReviewSheet({
   onClose,
 }: ArchiveReviewSheetProps): ReactNode {
   const campaigns = useCampaigns();
-  const { id, name, system, cover } = archive.campaign;
+  const { isShort } = useWindowLayout();
+  const { id, name, system } = archive.campaign;
+  // The archive's pictures are not stored yet.
+  const cover = { ...archive.campaign.cover, imagePath: null };
+  const details = `${getGameSystem(system).name} · exported ${formatDateTime(archive.file.manifest.exportedAt)}`;
   const existingCampaign = campaigns?.find((campaign) => campaign.id === id);
 
   return (
@@ -50,23 +55,22 @@ export function ArchiveReviewSheet({
       }
       onClose={onClose}
     >
-      <ListRow
-        title={name}
-        subtitle={`${getGameSystem(system).name} · exported ${formatDateTime(archive.file.manifest.exportedAt)}`}
-        // The archive's pictures are not stored yet.
-        leading={<Portrait art={{ ...cover, imagePath: null }} size={44} />}
-      />
-      <Row wraps gap={6}>
-        {listArchiveContents(archive).map((label) => (
-          <Tag key={label} label={label} color="text" />
-        ))}
-      </Row>
+      {isShort ? (
+        <ListRow title={name} subtitle={details} leading={<Portrait art={cover} size={44} />} />
+      ) : (
+        <CampaignCover campaign={{ name, system, cover }} details={details} />
+      )}
       {existingCampaign && (
         <Notice
           level="warning"
           message={`“${existingCampaign.name}” is already on this device. Keep both adds a copy. Replace makes a backup, then overwrites the campaign and the custom monsters in this file.`}
         />
       )}
+      <Row wraps gap={6}>
+        {listArchiveContents(archive).map((label) => (
+          <Tag key={label} label={label} color="text" />
+        ))}
+      </Row>
     </Sheet>
   );
 }
