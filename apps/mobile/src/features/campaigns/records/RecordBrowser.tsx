@@ -61,7 +61,8 @@ function MatchList<Item extends { id: string }>(props: RecordBrowserProps<Item>)
     );
   }
 
-  return <ItemList {...props} items={matches} />;
+  // A new key resets the scroll offset.
+  return <ItemList key={search.query} {...props} items={matches} />;
 }
 
 /** A searchable list of campaign records, with its empty and no-match states and its detail. */

@@ -1,5 +1,5 @@
 import { createSearchIndex } from '@tableside/core/search';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 
 export interface SearchFields<Item> {
   /** A match in the name ranks first, and may have a typo. */
@@ -13,11 +13,10 @@ export function useRecordSearch<Item>(
   query: string,
   { getName, getDetails }: SearchFields<Item>,
 ): readonly Item[] | undefined {
-  const deferredQuery = useDeferredValue(query);
-  const isSearching = deferredQuery !== '';
+  const isSearching = query !== '';
   const searchItems = useMemo(
     () => (isSearching && items ? createSearchIndex(items, getName, getDetails) : null),
     [isSearching, items, getName, getDetails],
   );
-  return useMemo(() => searchItems?.(deferredQuery) ?? items, [searchItems, deferredQuery, items]);
+  return useMemo(() => searchItems?.(query) ?? items, [searchItems, query, items]);
 }
