@@ -69,6 +69,18 @@ test('a night’s rest keeps a Luck pool that is not empty', () => {
   expect(proposeRest('pirateborg', 'long', { sheet: { luck: 1, luckDie: 4 } }).sheet.luck).toBe(1);
 });
 
+test('a rest describes a character at full HP as unhurt', () => {
+  const character = { hp: 8, sheet: { maxHp: 8, luck: 1 } };
+
+  expect(proposeRest('pirateborg', 'long', character).explanation).toBe('Unhurt');
+});
+
+test('a night’s rest rolls the empty Luck pool of a pirate at full HP', () => {
+  const character = { hp: 8, sheet: { maxHp: 8, luck: 0, luckDie: 4 } };
+
+  expect(proposeRest('pirateborg', 'long', character).sheet.luck).toBe(4);
+});
+
 test('applyRest stops at maxHp', async () => {
   const { runRest, readCharacter } = await createCharacter({ hp: 8 });
 

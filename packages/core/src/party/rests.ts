@@ -17,10 +17,13 @@ export function proposeRecovery(
   character: PlayerCharacter,
   rollDie: RollDie,
 ): CharacterRecovery & RestResult<CharacterSheet> {
-  const result = isCharacterDead(character)
-    ? { healingAmount: 0, sheet: character.sheet, explanation: 'Dead' }
-    : rest.getResult(character, rollDie);
-  return { characterId: character.id, ...result };
+  const { id: characterId, sheet, hp } = character;
+  const emptyRecovery = { characterId, healingAmount: 0, sheet };
+  if (isCharacterDead(character)) return { ...emptyRecovery, explanation: 'Dead' };
+
+  const result = rest.getResult(character, rollDie);
+  const hasEffect = hp < sheet.maxHp || result.sheet !== sheet;
+  return hasEffect ? { characterId, ...result } : { ...emptyRecovery, explanation: 'Unhurt' };
 }
 
 export function getHealedHp({ hp, sheet }: PlayerCharacter, healingAmount: number): number {

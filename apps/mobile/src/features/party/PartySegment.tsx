@@ -1,9 +1,9 @@
-import { ScrollArea, useWindowLayout } from '@tableside/ui/layout';
+import { MAX_COLUMN_WIDTH, ScrollArea, useWindowLayout } from '@tableside/ui/layout';
 import { EmptyState, IconButton, LoadingState, Row } from '@tableside/ui/primitives';
 import { createStyleHook, SCREEN_PADDING } from '@tableside/ui/theme';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type DimensionValue } from 'react-native';
 import { useUnlockGuard } from '../../hooks/index.ts';
 import { ButtonRow } from '../campaigns/records/ButtonRow.tsx';
 import { GuardedButton } from '../campaigns/records/GuardedButton.tsx';
@@ -15,9 +15,12 @@ import { EditCharacterSheet } from './EditCharacterSheet.tsx';
 import { RestButtons } from './RestButtons.tsx';
 import { useParty } from './useParty.ts';
 
+const THREE_COLUMN_MIN_WIDTH = 1150;
+
 const useStyles = createStyleHook(({ colors }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -3 },
   cell: { paddingHorizontal: 3, paddingBottom: 6 },
+  buttons: { width: '100%', maxWidth: MAX_COLUMN_WIDTH, alignSelf: 'center' },
   footer: {
     paddingHorizontal: SCREEN_PADDING,
     paddingTop: 8,
@@ -27,10 +30,18 @@ const useStyles = createStyleHook(({ colors }) => ({
   },
 }));
 
+function useCellWidth(): DimensionValue {
+  const { width } = useWindowDimensions();
+  const { hasRail } = useWindowLayout();
+  if (!hasRail) return '100%';
+  return width >= THREE_COLUMN_MIN_WIDTH ? '33.3%' : '50%';
+}
+
 export function PartySegment({ selectedId, onSelect }: SegmentProps): ReactNode {
   const styles = useStyles();
   const party = useParty();
-  const { hasRail } = useWindowLayout();
+  const { isWide } = useWindowLayout();
+  const cellWidth = useCellWidth();
   const guardEditor = useUnlockGuard();
   const [isAdding, setIsAdding] = useState(false);
   if (party === undefined) return <LoadingState />;
@@ -55,24 +66,26 @@ export function PartySegment({ selectedId, onSelect }: SegmentProps): ReactNode 
           <ScrollArea gap={2}>
             <View style={styles.grid}>
               {party.map((character) => (
-                <View key={character.id} style={[styles.cell, { width: hasRail ? '50%' : '100%' }]}>
+                <View key={character.id} style={[styles.cell, { width: cellWidth }]}>
                   <CharacterCard character={character} onPress={() => onSelect(character.id)} />
                 </View>
               ))}
             </View>
-            <Row wraps>
+            <Row wraps style={isWide && styles.buttons}>
               <CharacterSourceButtons />
             </Row>
           </ScrollArea>
-          <ButtonRow style={styles.footer}>
-            <RestButtons />
-            <IconButton
-              label="Add character"
-              variant="primary"
-              icon={Plus}
-              onPress={() => guardEditor(openAddSheet)}
-            />
-          </ButtonRow>
+          <View style={styles.footer}>
+            <ButtonRow style={isWide && styles.buttons}>
+              <RestButtons />
+              <IconButton
+                label="Add character"
+                variant="primary"
+                icon={Plus}
+                onPress={() => guardEditor(openAddSheet)}
+              />
+            </ButtonRow>
+          </View>
         </>
       )}
       {isAdding && <AddCharacterSheet onClose={() => setIsAdding(false)} />}

@@ -13,10 +13,11 @@ import { createDieRoller } from '@tableside/core/random';
 import { Portrait } from '@tableside/ui/art';
 import { FormNumberField } from '@tableside/ui/forms';
 import { useToast } from '@tableside/ui/layout';
-import { commonStyles, Row, Text } from '@tableside/ui/primitives';
+import { Column, commonStyles, ItemColorContext, Row, Text } from '@tableside/ui/primitives';
+import { createStyleHook } from '@tableside/ui/theme';
 import { useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { z } from 'zod';
 import { FormSheet } from '../../components/FormSheet.tsx';
 import { useAppCore, useCommand, useServices } from '../../hooks/index.ts';
@@ -33,7 +34,15 @@ const restFormSchema = z.object({
 });
 type RestForm = z.infer<typeof restFormSchema>;
 
-const styles = StyleSheet.create({ amount: { width: 92 } });
+const useStyles = createStyleHook(({ colors, borderRadius }) => ({
+  row: {
+    paddingHorizontal: 12,
+    paddingVertical: 10,
+    borderRadius,
+    backgroundColor: colors.surfaceRaised,
+  },
+  amount: { width: 80 },
+}));
 
 function RecoveryRow({
   character,
@@ -42,6 +51,7 @@ function RecoveryRow({
   character: PlayerCharacter;
   index: number;
 }): ReactNode {
+  const styles = useStyles();
   const { name, maxHp } = character.sheet;
   const recovery = useWatch<RestForm, `recoveries.${number}`>({ name: `recoveries.${index}` });
   // The field holds null or NaN while its text is not a number.
@@ -49,7 +59,7 @@ function RecoveryRow({
   const canHeal = character.hp < maxHp && !isCharacterDead(character);
 
   return (
-    <Row gap={10}>
+    <Row gap={10} style={styles.row}>
       <Portrait art={character.art} size={44} />
       <View style={commonStyles.fill}>
         <Text variant="label">{name}</Text>
@@ -63,11 +73,13 @@ function RecoveryRow({
       </View>
       {canHeal && (
         <View style={styles.amount}>
-          <FormNumberField
-            name={`recoveries.${index}.healingAmount`}
-            label="Heals"
-            aria-label={`${name} heals`}
-          />
+          <ItemColorContext value="surface">
+            <FormNumberField
+              name={`recoveries.${index}.healingAmount`}
+              label="Heals"
+              aria-label={`${name} heals`}
+            />
+          </ItemColorContext>
         </View>
       )}
     </Row>
@@ -109,9 +121,11 @@ export function RestSheet({ rest, party, onClose }: RestSheetProps): ReactNode {
       onSubmit={finishRest}
       onClose={onClose}
     >
-      {party.map((character, index) => (
-        <RecoveryRow key={character.id} character={character} index={index} />
-      ))}
+      <Column gap={6}>
+        {party.map((character, index) => (
+          <RecoveryRow key={character.id} character={character} index={index} />
+        ))}
+      </Column>
     </FormSheet>
   );
 }
