@@ -63,7 +63,9 @@ export function RecoveryScreen({ error }: { error: unknown }): ReactNode {
               message="You can start over and import a campaign that you exported."
             />
           ) : (
-            <Section title="Restore a backup">{backups && <BackupList backups={backups} />}</Section>
+            <Section title="Restore a backup">
+              {backups && <BackupList backups={backups} />}
+            </Section>
           )}
         </ScrollArea>
         {isStartingOver && (

@@ -63,7 +63,7 @@ test('Try again shares the archive after a dismissal', async () => {
   expect(await screen.findByText('Last exported today')).toBeOnTheScreen();
 });
 
-test('Keep both opens a copy of a campaign that is already there', async () => {
+test('Keep both opens a copy of an existing campaign', async () => {
   await exportFromSettings('shared');
   await screen.findByText('Last exported today');
   await pressControl(/^Import campaign/);

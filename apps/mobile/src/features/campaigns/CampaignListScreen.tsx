@@ -70,7 +70,12 @@ export function CampaignListScreen({ navigation }: RootScreenProps<'Campaigns'>)
   const listButtons = hasCampaigns && (
     <>
       {settingsButton}
-      <Button isCompact={hasRail} label="Import" aria-label="Import campaign" onPress={pickArchive} />
+      <Button
+        isCompact={hasRail}
+        label="Import"
+        aria-label="Import campaign"
+        onPress={pickArchive}
+      />
       {createButton}
     </>
   );

@@ -18,6 +18,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 import { useAppCore } from '../../hooks/index.ts';
+import { ButtonRow } from '../campaigns/records/ButtonRow.tsx';
 import { GuardedButton } from '../campaigns/records/GuardedButton.tsx';
 import { useAccessStatus } from '../unlock/accessStatus.ts';
 import { EntryActions } from './EntryActions.tsx';
@@ -114,7 +115,9 @@ export function JournalEditor({ initialDraft, onDeleted }: JournalEditorProps): 
           {isEditable ? (
             <FormatToolbar formatState={formatState} onToggle={toggleFormat} />
           ) : (
-            <GuardedButton label="Unlock to edit" onPress={focusBody} />
+            <ButtonRow style={commonStyles.grow}>
+              <GuardedButton label="Unlock to edit" onPress={focusBody} />
+            </ButtonRow>
           )}
           {isKeyboardVisible ? (
             <IconButton

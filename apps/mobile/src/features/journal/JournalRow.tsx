@@ -40,7 +40,7 @@ export function JournalRow({ entry, query, now, isSelected, onPress }: JournalRo
         </Text>
       </Row>
       <Text variant="document" color="textMuted" numberOfLines={2}>
-        {excerpt || 'No text yet'}
+        {excerpt.replaceAll('\n', ' ') || 'No text yet'}
       </Text>
     </Touchable>
   );

@@ -1,6 +1,13 @@
 import { TrialLockedError } from '@tableside/core/commands';
 import { UserFacingError } from '@tableside/core/errors';
-import { Button, commonStyles, Notice, Row } from '@tableside/ui/primitives';
+import {
+  Button,
+  commonStyles,
+  MAX_HEADER_FONT_SCALE,
+  MaxFontScaleContext,
+  Notice,
+  Row,
+} from '@tableside/ui/primitives';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -18,11 +25,13 @@ interface SaveFailureNoticeProps {
 
 export function SaveFailureNotice(props: SaveFailureNoticeProps): ReactNode {
   return (
-    <Row>
-      <View style={commonStyles.fill}>
-        <Notice level="danger" message={describeFailure(props.error)} />
-      </View>
-      <Button isCompact label={props.actionLabel} onPress={props.onPress} />
-    </Row>
+    <MaxFontScaleContext value={MAX_HEADER_FONT_SCALE}>
+      <Row>
+        <View style={commonStyles.fill}>
+          <Notice level="danger" message={describeFailure(props.error)} />
+        </View>
+        <Button isCompact label={props.actionLabel} onPress={props.onPress} />
+      </Row>
+    </MaxFontScaleContext>
   );
 }

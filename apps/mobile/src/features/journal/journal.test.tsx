@@ -64,7 +64,7 @@ function createPausableServices() {
 
 const findStoredExcerpt = (text) => screen.findByText(text, { includeHiddenElements: true });
 
-test('a search without a match says so', async () => {
+test('a search without a match shows the empty state', async () => {
   await renderJournal();
 
   await fillField('Search the journal', 'zeppelin');
@@ -143,7 +143,7 @@ test('the empty document that the editor reports while it loads is not saved', a
   expect(await findStoredExcerpt('Leave the crown.')).toBeOnTheScreen();
 });
 
-test('text that failed to save is still there after leaving the editor', async () => {
+test('text that failed to save persists after leaving the editor', async () => {
   const { services } = await renderJournal();
   await pressControl('New entry');
   services.sqlite.isDiskFull = true;

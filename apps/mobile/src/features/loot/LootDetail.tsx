@@ -51,6 +51,7 @@ export function LootDetail({ item, party, onEdit, onClose }: LootDetailProps): R
   const { currency } = useGameSystem().party;
   const runUpdate = useCommand(updateLootItem);
   const amount = getLootAmount(currency, item);
+  const hasDistinctValue = item.value !== '' && (item.qty > 1 || amount === null);
 
   return (
     <RecordDetail
@@ -73,7 +74,7 @@ export function LootDetail({ item, party, onEdit, onClose }: LootDetailProps): R
     >
       <Row wraps gap={6}>
         <LootStat label="Quantity" value={item.qty.toLocaleString('en-US')} />
-        {item.value !== '' && <LootStat label="Value each" value={item.value} />}
+        {hasDistinctValue && <LootStat label="Value each" value={item.value} />}
         {amount !== null && <LootStat label="Total" value={formatMoney(currency, amount)} />}
       </Row>
       <ChoiceField

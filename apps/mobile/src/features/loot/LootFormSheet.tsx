@@ -42,7 +42,7 @@ export function LootFormSheet({ item, party, onClose }: LootFormSheetProps): Rea
         name="name"
         label="Name"
         autoFocus={item.name === ''}
-        placeholder={`An item, or coins such as 120 ${currency.defaultUnit}`}
+        placeholder={`An item, or 120 ${currency.defaultUnit}`}
       />
       <AmountFields />
       <FormChoiceField name="claimedBy" label="Claimed by" options={listClaimOptions(party)} />

@@ -57,7 +57,7 @@ export function LootReviewSheet({
     <FormSheet
       form={form}
       title="Review loot"
-      subtitle={`${LOOT_SOURCE_LABELS[roll.source]}. Change anything before you add it.`}
+      subtitle={`${LOOT_SOURCE_LABELS[roll.source]}. Tap an item to change it.`}
       submitLabel={`Add ${formatCount(fields.length, 'item')}`}
       secondaryAction={
         <>

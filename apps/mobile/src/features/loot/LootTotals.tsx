@@ -5,7 +5,15 @@ import {
   type LootItem,
 } from '@tableside/core/loot';
 import type { PlayerCharacter } from '@tableside/core/party';
-import { Card, Chip, commonStyles, Row, Text } from '@tableside/ui/primitives';
+import {
+  Card,
+  Chip,
+  commonStyles,
+  MAX_HEADER_FONT_SCALE,
+  MaxFontScaleContext,
+  Row,
+  Text,
+} from '@tableside/ui/primitives';
 import Split from 'lucide-react-native/icons/split';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -48,43 +56,45 @@ export function LootTotals(props: LootTotalsProps): ReactNode {
   }
 
   return (
-    <Card style={styles.card}>
-      <Row wraps>
-        <View accessible style={[commonStyles.grow, commonStyles.shrink]}>
-          <Text variant="overline" color="textMuted">
-            Party total
-          </Text>
-          <Text variant="numeral" color="accent">
-            {formatTotal(items)}
-          </Text>
-        </View>
-        {canSplit && (
-          <GuardedButton
-            isCompact
-            label="Split coins"
-            icon={Split}
-            style={styles.splitButton}
-            onPress={onSplitCoins}
-          />
-        )}
-      </Row>
-      <ChipGroup>
-        {listClaimOptions(party).map(({ value: claimedBy, label }) => {
-          const isSelected = filter?.claimedBy === claimedBy;
-          return (
-            <Chip
-              key={claimedBy}
-              label={label}
-              detail={formatTotal(items.filter((item) => item.claimedBy === claimedBy))}
-              isSelected={isSelected}
-              onPress={() => onChangeFilter(isSelected ? null : { claimedBy })}
+    <MaxFontScaleContext value={MAX_HEADER_FONT_SCALE}>
+      <Card style={styles.card}>
+        <Row wraps>
+          <View accessible style={[commonStyles.grow, commonStyles.shrink]}>
+            <Text variant="overline" color="textMuted">
+              Party total
+            </Text>
+            <Text variant="numeral" color="accent">
+              {formatTotal(items)}
+            </Text>
+          </View>
+          {canSplit && (
+            <GuardedButton
+              isCompact
+              label="Split coins"
+              icon={Split}
+              style={styles.splitButton}
+              onPress={onSplitCoins}
             />
-          );
-        })}
-      </ChipGroup>
-      {filter && items.every(({ claimedBy }) => claimedBy !== filter.claimedBy) && (
-        <Text color="textMuted">{describeEmptyFilter(filter, party)}</Text>
-      )}
-    </Card>
+          )}
+        </Row>
+        <ChipGroup>
+          {listClaimOptions(party).map(({ value: claimedBy, label }) => {
+            const isSelected = filter?.claimedBy === claimedBy;
+            return (
+              <Chip
+                key={claimedBy}
+                label={label}
+                detail={formatTotal(items.filter((item) => item.claimedBy === claimedBy))}
+                isSelected={isSelected}
+                onPress={() => onChangeFilter(isSelected ? null : { claimedBy })}
+              />
+            );
+          })}
+        </ChipGroup>
+        {filter && items.every(({ claimedBy }) => claimedBy !== filter.claimedBy) && (
+          <Text color="textMuted">{describeEmptyFilter(filter, party)}</Text>
+        )}
+      </Card>
+    </MaxFontScaleContext>
   );
 }

@@ -27,7 +27,7 @@ async function openLootReview() {
   await pressControl(/0–4/);
 }
 
-test('a search without a match says so', async () => {
+test('a search without a match shows the empty state', async () => {
   await renderLoot();
 
   await fillField('Search loot', 'zeppelin');
@@ -74,7 +74,16 @@ test('a claim moves the value to the character’s total', async () => {
   expect(await screen.findByRole('button', { name: 'Borin 100 gp' })).toBeOnTheScreen();
 });
 
-test('the filter of a character without loot says so', async () => {
+test('the detail of a single priced item omits Value each', async () => {
+  await renderLoot({ seedData: (core, campaign) => addTestLoot(core, campaign, { value: '50' }) });
+
+  await pressControl(/^Ruby/);
+  await screen.findByText('Total');
+
+  expect(screen.queryByText('Value each')).toBeNull();
+});
+
+test('the filter of a character without loot shows the empty message', async () => {
   await renderLoot();
 
   await pressControl('Borin 0 gp');
@@ -128,7 +137,7 @@ test('an item that is removed in the review is not added', async () => {
   expect(screen.queryByText(/ pieces/)).toBeNull();
 });
 
-test('adding rolled loot says where it went', async () => {
+test('adding rolled loot shows a toast with the item count', async () => {
   await openLootReview();
 
   await pressControl('Add 4 items');

@@ -28,7 +28,7 @@ async function openPortraitWithoutPermission() {
   await pressControl('Change portrait');
 }
 
-test('a search without a match says so', async () => {
+test('a search without a match shows the empty state', async () => {
   await renderNpcs();
 
   await fillField('Search NPCs', 'zeppelin');
