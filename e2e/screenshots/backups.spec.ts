@@ -27,6 +27,7 @@ defineScenario('backups', async ({ system, startTable, capturePage }) => {
     mimeType: 'application/zip',
     buffer: Buffer.from('PK'),
   });
+  await gm.getByRole('button', { name: 'OK', exact: true }).waitFor();
   await capturePage(gm, 'damagedArchive');
   await pressControl(gm, 'OK');
   await chooseArchive(gm, archivePath);
@@ -36,9 +37,11 @@ defineScenario('backups', async ({ system, startTable, capturePage }) => {
   await gm.getByText('was imported').waitFor();
   await capturePage(gm, 'imported');
 
+  await pressControl(gm, 'Campaign', 'tab');
   await pressControl(gm, 'Settings');
   await pressControl(gm, /^Backups/);
   await pressControl(gm, 'Back up now');
+  await gm.getByText('Made by you').waitFor();
   await gm.getByText('was imported').waitFor({ state: 'hidden' });
   await capturePage(gm, 'list');
   await pressControl(gm, /Daily/);
@@ -74,13 +77,23 @@ defineScenario('backupsEmpty', async ({ system, startTable, capturePage }) => {
   await capturePage(gm, 'list');
 });
 
+async function damageDatabase(core) {
+  await core.close();
+  await core.services.fileStore.writeFile(USER_DATABASE_PATH, new Uint8Array(4096).fill(7));
+}
+
+defineScenario('recoveryEmpty', async ({ startTable, capturePage }) => {
+  const { gm } = await startTable({ seedData: damageDatabase });
+  await gm.getByText('No backups on this device').waitFor();
+  await capturePage(gm, 'damagedDatabase');
+});
+
 defineScenario('recovery', async ({ system, startTable, capturePage }) => {
   const { gm } = await startTable({
     async seedData(core) {
       await createSampleCampaign(core, system);
       await core.backupScheduler.backUpNow('manual');
-      await core.close();
-      await core.services.fileStore.writeFile(USER_DATABASE_PATH, new Uint8Array(4096).fill(7));
+      await damageDatabase(core);
     },
   });
   await gm.getByText('Made by you').waitFor();

@@ -13,6 +13,9 @@ defineScenario('firstRun', async ({ system, startTable, capturePage }) => {
   await pressControl(gm, 'Create campaign');
   await capturePage(gm, 'campaignFormError');
   await fillField(gm, 'Name', 'The Extraordinarily Long Voyage of the Unsinkable Second Sun');
+  await pressControl(gm, 'Close');
+  await capturePage(gm, 'discardConfirmation');
+  await pressControl(gm, 'Keep editing');
   await pressControl(gm, 'Create campaign');
   for (const tabName of ['Canvas', 'Combat', 'Toolkit', 'Session', 'Campaign']) {
     await pressControl(gm, tabName, 'tab');

@@ -1,5 +1,5 @@
 import { createSampleCampaign } from '@tableside/dev/sampleCampaign';
-import { addTestLoot, addTestNpc, createActiveCampaign } from '@tableside/test';
+import { addTestCharacter, addTestLoot, addTestNpc, createActiveCampaign } from '@tableside/test';
 import { fillField, pressControl } from '../support/index.ts';
 import { defineScenario } from './capture.ts';
 
@@ -10,6 +10,7 @@ const LONG_NAME = 'Archchancellor Maximiliana Featherstonehaugh of the Low Fens'
 defineScenario('journal', async ({ system, startTable, capturePage }) => {
   const { gm } = await startTable({ seedData: (core) => createSampleCampaign(core, system) });
   await fillField(gm, 'Search the journal', 'zeppelin');
+  await gm.getByText('No matches').waitFor();
   await capturePage(gm, 'noMatch');
   await pressControl(gm, 'Show all');
   await capturePage(gm, 'list');
@@ -37,6 +38,7 @@ defineScenario('npcs', async ({ system, startTable, capturePage }) => {
   await pressControl(gm, 'NPCs', 'tab');
   await capturePage(gm, 'list');
   await fillField(gm, 'Search NPCs', 'zeppelin');
+  await gm.getByText('No matches').waitFor();
   await capturePage(gm, 'noMatch');
   await pressControl(gm, 'Show all');
   await pressControl(gm, 'Generate');
@@ -47,19 +49,17 @@ defineScenario('npcs', async ({ system, startTable, capturePage }) => {
 });
 
 defineScenario('loot', async ({ system, startTable, capturePage }) => {
-  const { gm } = await startTable({
-    async seedData(core) {
-      const item = { name: `Bond signed by ${LONG_NAME}`, qty: 9_999_999, value: '125' };
-      await addTestLoot(core, await createSampleCampaign(core, system), item);
-    },
-  });
+  const { gm } = await startTable({ seedData: (core) => createSampleCampaign(core, system) });
   await pressControl(gm, 'Loot', 'tab');
   await capturePage(gm, 'list');
   await fillField(gm, 'Search loot', 'zeppelin');
+  await gm.getByText('No matches').waitFor();
   await capturePage(gm, 'noMatch');
   await pressControl(gm, 'Show all');
   await pressControl(gm, 'Add loot');
   await capturePage(gm, 'form');
+  await pressControl(gm, 'Save');
+  await capturePage(gm, 'formError');
   await pressControl(gm, 'Close');
   await pressControl(gm, 'Split coins');
   await capturePage(gm, 'split');
@@ -74,12 +74,34 @@ defineScenario('loot', async ({ system, startTable, capturePage }) => {
   await capturePage(gm, 'detail');
 });
 
+defineScenario('lootExtreme', async ({ system, startTable, capturePage }) => {
+  const { gm } = await startTable({
+    async seedData(core) {
+      const campaign = await createActiveCampaign(core, system);
+      const { id: claimedBy } = await addTestCharacter(core, campaign, LONG_NAME);
+      const item = { name: `Bond signed by ${LONG_NAME}`, qty: 9_999_999, value: '125', claimedBy };
+      await addTestLoot(core, campaign, item);
+    },
+  });
+  await pressControl(gm, 'Loot', 'tab');
+  await pressControl(gm, /^Unclaimed/);
+  await capturePage(gm, 'emptyFilter');
+  await pressControl(gm, /^Unclaimed/);
+  await capturePage(gm, 'list');
+  await pressControl(gm, /^Bond/);
+  await capturePage(gm, 'detail');
+});
+
 defineScenario('recordsEmpty', async ({ system, startTable, capturePage }) => {
   const { gm } = await startTable({ seedData: (core) => createActiveCampaign(core, system) });
   for (const segmentName of SEGMENT_NAMES) {
     await pressControl(gm, segmentName, 'tab');
     await capturePage(gm, segmentName);
   }
+  await pressControl(gm, 'Journal', 'tab');
+  await pressControl(gm, 'New entry');
+  await gm.locator('[contenteditable]').waitFor();
+  await capturePage(gm, 'editor');
 });
 
 defineScenario('recordsLocked', async ({ system, startTable, capturePage }) => {
