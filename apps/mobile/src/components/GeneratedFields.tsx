@@ -2,12 +2,11 @@ import type { FormField, FormSection } from '@tableside/core/gameSystems';
 import { FormChoiceField, FormNumberField, FormTextField } from '@tableside/ui/forms';
 import { Text } from '@tableside/ui/primitives';
 import { Fragment, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
   fullCell: { width: '100%' },
-  numberCell: { flexBasis: '30%', flexGrow: 1 },
 });
 
 function GeneratedField({ field, name }: { field: FormField; name: string }): ReactNode {
@@ -33,6 +32,15 @@ interface GeneratedFieldsProps {
 
 /** Renders the form that a game system declares. */
 export function GeneratedFields({ sections, basePath }: GeneratedFieldsProps): ReactNode {
+  // Three number fields share a row. Fewer do with larger text, so that their labels do not wrap.
+  const { fontScale } = useWindowDimensions();
+  const numberCellStyle: ViewStyle = {
+    flexBasis: `${30 * fontScale}%`,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '30%',
+  };
+
   return sections.map(({ title, fields }) => (
     <Fragment key={title}>
       {title !== null && (
@@ -44,7 +52,7 @@ export function GeneratedFields({ sections, basePath }: GeneratedFieldsProps): R
         {fields.map((field) => {
           const isNumber = field.kind === 'integer' || field.kind === 'modifier';
           return (
-            <View key={field.path} style={isNumber ? styles.numberCell : styles.fullCell}>
+            <View key={field.path} style={isNumber ? numberCellStyle : styles.fullCell}>
               <GeneratedField field={field} name={`${basePath}.${field.path}`} />
             </View>
           );

@@ -1,10 +1,21 @@
 import { listGameSystems, type GameSystem, type GameSystemId } from '@tableside/core/gameSystems';
 import { Illustration } from '@tableside/ui/art';
-import { commonStyles, FormField, Icon, Row, Text, Touchable } from '@tableside/ui/primitives';
+import {
+  commonStyles,
+  FormField,
+  Icon,
+  MaxFontScaleContext,
+  Row,
+  Text,
+  Touchable,
+} from '@tableside/ui/primitives';
 import { createStyleHook, ThemeProvider } from '@tableside/ui/theme';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+
+/** Larger text would leave a card of half a phone's width one word a line. */
+const MAX_CARD_FONT_SCALE = 1.3;
 
 const useStyles = createStyleHook(({ colors, borderRadius }) => ({
   card: {
@@ -47,10 +58,12 @@ function SystemCard({ gameSystem, isSelected, onPress }: SystemCardProps): React
         )}
       </View>
       <View style={styles.caption}>
-        <Text variant="heading">{gameSystem.name}</Text>
-        <Text variant="caption" color="textMuted">
-          {gameSystem.tagline}
-        </Text>
+        <MaxFontScaleContext value={MAX_CARD_FONT_SCALE}>
+          <Text variant="heading">{gameSystem.name}</Text>
+          <Text variant="caption" color="textMuted">
+            {gameSystem.tagline}
+          </Text>
+        </MaxFontScaleContext>
       </View>
     </Touchable>
   );

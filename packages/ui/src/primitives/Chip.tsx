@@ -18,6 +18,7 @@ const useStyles = createStyleHook(({ colors, chipRadius }) => ({
     borderRadius: chipRadius,
     backgroundColor: colors.surfaceRaised,
   },
+  detail: { flexShrink: 0 },
   selected: { backgroundColor: colors.accent },
   // The touch target is taller than the visible chip.
   target: { minHeight: MIN_TOUCH_SIZE, maxWidth: '100%', paddingVertical: 4 },
@@ -50,7 +51,11 @@ export function Chip({ label, detail, icon, isSelected, style, ...props }: ChipP
           {label}
         </Text>
         {detail !== undefined && (
-          <Text variant="controlSmall" color={isSelected ? 'onAccent' : 'accent'}>
+          <Text
+            variant="controlSmall"
+            color={isSelected ? 'onAccent' : 'accent'}
+            style={styles.detail}
+          >
             {detail}
           </Text>
         )}
