@@ -177,7 +177,7 @@ test('loot that is rolled from the summary is added to the campaign', async () =
 test('a combatant can be added by name', async () => {
   await renderFight([]);
 
-  await pressControls('Add combatants', ['By name', 'tab']);
+  await pressControls('Add combatants', 'By name');
   await fillField('Name', 'Cart horse');
   await fillField('HP', '19');
   await pressControl('Add to combat');
@@ -276,7 +276,7 @@ test('Redo repeats damage that was undone', async () => {
   expect(await screen.findByLabelText(/3 of 7 HP/)).toBeOnTheScreen();
 });
 
-test('a fight survives a restart', async () => {
+test('a fight persists across a restart', async () => {
   const { services } = await renderFight([GOBLIN]);
   await pressControls(/^Damage or heal/, '4', 'Damage');
   await screen.findByLabelText(/3 of 7 HP/);

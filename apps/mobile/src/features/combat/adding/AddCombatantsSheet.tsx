@@ -1,6 +1,11 @@
 import type { Combat } from '@tableside/core/combat';
 import { Sheet } from '@tableside/ui/layout';
-import { SegmentBar } from '@tableside/ui/primitives';
+import {
+  Button,
+  MAX_HEADER_FONT_SCALE,
+  MaxFontScaleContext,
+  SegmentBar,
+} from '@tableside/ui/primitives';
 import { useState, type ReactNode } from 'react';
 import { useGameSystem } from '../../../hooks/index.ts';
 import { MonsterBrowser } from '../../bestiary/MonsterBrowser.tsx';
@@ -15,7 +20,6 @@ const SOURCES = [
   { value: 'party', label: 'Party' },
   { value: 'encounters', label: 'Encounter' },
   { value: 'npcs', label: 'NPC' },
-  { value: 'name', label: 'By name' },
 ] as const;
 type Source = (typeof SOURCES)[number]['value'];
 
@@ -35,12 +39,17 @@ export function AddCombatantsSheet({
   );
 
   return (
-    <Sheet isFullHeight title="Add combatants" onClose={onClose}>
-      <SegmentBar<Source>
-        segments={segments}
-        value={source}
-        onChange={(value) => (value === 'name' ? setIsNaming(true) : setSource(value))}
-      />
+    <Sheet
+      isFullHeight
+      title="Add combatants"
+      actions={
+        <MaxFontScaleContext value={MAX_HEADER_FONT_SCALE}>
+          <Button isCompact label="By name" onPress={() => setIsNaming(true)} />
+        </MaxFontScaleContext>
+      }
+      onClose={onClose}
+    >
+      <SegmentBar<Source> segments={segments} value={source} onChange={setSource} />
       {source === 'bestiary' && <MonsterBrowser onSelect={({ id }) => setMonsterId(id)} />}
       {source === 'party' && <PartyPicker combat={combat} onAddAll={onClose} />}
       {source === 'encounters' && <EncounterList onLeave={onClose} />}

@@ -14,22 +14,21 @@ import { Sheet, useWindowLayout } from '@tableside/ui/layout';
 import {
   Button,
   Chip,
-  Column,
   commonStyles,
   IconButton,
   MaxFontScaleContext,
 } from '@tableside/ui/primitives';
+import { createStyleHook } from '@tableside/ui/theme';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Heart from 'lucide-react-native/icons/heart';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Sword from 'lucide-react-native/icons/sword';
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCombatCommand } from '../useCombatCommand.ts';
-import { AmountRow } from './AmountRow.tsx';
+import { AmountEntry } from './AmountEntry.tsx';
 import { formatTargets } from './formatTargets.ts';
-import { Keypad } from './Keypad.tsx';
 import { TargetActionsSheet } from './TargetActionsSheet.tsx';
 import { TargetRow, type TargetDetails } from './TargetRow.tsx';
 import type { DamageDraft } from './useDamageDraft.ts';
@@ -40,16 +39,14 @@ const MIN_LIST_HEIGHT = 108;
 // The list's height is limited, so that the keypad stays in view.
 const MAX_LIST_FONT_SCALE = 1.3;
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(({ colors }) => ({
   // The bar scrolls to the sheet's edges.
   optionBar: { flexGrow: 0, marginHorizontal: -16 },
   landscapeOptionBar: { marginRight: 0 },
   options: { gap: 6, paddingHorizontal: 16 },
-  rows: { gap: 4 },
-  columns: { flexDirection: 'row', gap: 16 },
-  landscapeKeypad: { flex: 0.75 },
+  targets: { borderBottomWidth: 1, borderColor: colors.border },
   damageButton: { flex: 2 },
-});
+}));
 
 export interface DamageSheetProps {
   combat: Combat;
@@ -83,10 +80,11 @@ export function DamageForm({
   onClose,
   children,
 }: DamageFormProps): ReactNode {
+  const styles = useStyles();
   const runDamage = useCombatCommand(applyDamage);
   const runHealing = useCombatCommand(applyHealing);
   const saveTempHp = useCombatCommand(setTempHp);
-  const isLandscape = useWindowLayout().isShort;
+  const { isShort, isWide } = useWindowLayout();
   const insets = useSafeAreaInsets();
   const freeHeight = useWindowDimensions().height - insets.top - insets.bottom - RESERVED_HEIGHT;
   const [isSelecting, setIsSelecting] = useState(targets.length === 0);
@@ -106,8 +104,13 @@ export function DamageForm({
   }
 
   function dealDamage(): void {
+    if (isIncomplete) return;
     const hits = Object.fromEntries(targets.map((target) => [target.id, getHit(target)]));
     runDamage({ ...change, hits }, onClose);
+  }
+
+  function healTargets(): void {
+    if (!isIncomplete) runHealing(change, onClose);
   }
 
   function enterRoll(rolledDamage: RolledDamage): void {
@@ -144,7 +147,7 @@ export function DamageForm({
             icon={Heart}
             disabled={isIncomplete}
             style={commonStyles.fill}
-            onPress={() => runHealing(change, onClose)}
+            onPress={healTargets}
           />
           <Button
             label="Damage"
@@ -158,12 +161,21 @@ export function DamageForm({
       }
       onClose={onClose}
     >
-      <View style={isLandscape ? styles.columns : styles.rows}>
-        <Column gap={4} style={isLandscape && commonStyles.fill}>
+      <AmountEntry
+        damage={damage}
+        action={amountAction}
+        isCompact={freeHeight < MIN_LIST_HEIGHT}
+        hasTargets={targets.length > 0}
+        onChange={setDamage}
+        onDamage={dealDamage}
+        onHeal={healTargets}
+        onSetTempHp={() => saveTempHp(change, onClose)}
+      >
+        <MaxFontScaleContext value={MAX_LIST_FONT_SCALE}>
           <ScrollView
             horizontal
-            showsHorizontalScrollIndicator={false}
-            style={[styles.optionBar, isLandscape && styles.landscapeOptionBar]}
+            showsHorizontalScrollIndicator={isWide}
+            style={[styles.optionBar, isShort && styles.landscapeOptionBar]}
             contentContainerStyle={styles.options}
           >
             {combat.rolls.map(
@@ -181,32 +193,20 @@ export function DamageForm({
           </ScrollView>
           <ScrollView
             nestedScrollEnabled
-            style={{ maxHeight: Math.max(MIN_LIST_HEIGHT, freeHeight) }}
+            style={[styles.targets, { maxHeight: Math.max(MIN_LIST_HEIGHT, freeHeight) }]}
           >
-            <MaxFontScaleContext value={MAX_LIST_FONT_SCALE}>
-              {(isSelecting ? candidates : targets).map((row) => (
-                <TargetRow
-                  key={row.id}
-                  combatant={row}
-                  hpRange={isTarget(row) ? predictHp(row, amount, getHit(row)) : null}
-                  onToggle={isSelecting ? () => toggleRow(row) : undefined}
-                  {...(isTarget(row) && getTargetDetails(row))}
-                />
-              ))}
-            </MaxFontScaleContext>
+            {(isSelecting ? candidates : targets).map((row) => (
+              <TargetRow
+                key={row.id}
+                combatant={row}
+                hpRange={isTarget(row) ? predictHp(row, amount, getHit(row)) : null}
+                onToggle={isSelecting ? () => toggleRow(row) : undefined}
+                {...(isTarget(row) && getTargetDetails(row))}
+              />
+            ))}
           </ScrollView>
-          <AmountRow damage={damage} action={amountAction} />
-        </Column>
-        <View style={isLandscape && styles.landscapeKeypad}>
-          <Keypad
-            isCompact={freeHeight < MIN_LIST_HEIGHT}
-            damage={damage}
-            hasTargets={targets.length > 0}
-            onChange={setDamage}
-            onSetTempHp={() => saveTempHp(change, onClose)}
-          />
-        </View>
-      </View>
+        </MaxFontScaleContext>
+      </AmountEntry>
       {isMenuOpen && (
         <TargetActionsSheet
           combat={combat}

@@ -1,11 +1,9 @@
-import { MAX_AMOUNT } from '@tableside/core/combat';
 import type { TypedDamage } from '@tableside/core/gameSystems';
 import { Column, commonStyles, Icon, Row, Text, Touchable } from '@tableside/ui/primitives';
 import { createStyleHook, MIN_TOUCH_SIZE } from '@tableside/ui/theme';
 import Delete from 'lucide-react-native/icons/delete';
 import type { ReactNode } from 'react';
 import { appendDigit, deleteDigit, multiplyDamage } from './keypadInput.ts';
-import { useHardwareKeyboard } from './useHardwareKeyboard.ts';
 
 const DIGIT_ROWS = [[7, 8, 9], [4, 5, 6], [1, 2, 3], [0]];
 
@@ -32,7 +30,7 @@ function Key({ label, children, ...props }: KeyProps): ReactNode {
   );
 }
 
-interface KeypadProps {
+export interface KeypadProps {
   damage: TypedDamage;
   isCompact: boolean;
   hasTargets: boolean;
@@ -48,11 +46,6 @@ export function Keypad({
   onSetTempHp,
 }: KeypadProps): ReactNode {
   const styles = useStyles();
-  const viewId = useHardwareKeyboard(damage, changeDamage);
-
-  function changeDamage(nextDamage: TypedDamage): void {
-    if (nextDamage.amount <= MAX_AMOUNT) onChange(nextDamage);
-  }
 
   return (
     <Row gap={6} style={[styles.keypad, !isCompact && styles.fullHeight]}>
@@ -63,20 +56,20 @@ export function Keypad({
               <Key
                 key={digit}
                 label={String(digit)}
-                onPress={() => changeDamage(appendDigit(damage, digit))}
+                onPress={() => onChange(appendDigit(damage, digit))}
               />
             ))}
           </Row>
         ))}
       </Column>
-      <Column id={viewId} gap={6} style={commonStyles.fill}>
-        <Key label="Delete digit" onPress={() => changeDamage(deleteDigit(damage))}>
+      <Column gap={6} style={commonStyles.fill}>
+        <Key label="Delete digit" onPress={() => onChange(deleteDigit(damage))}>
           <Icon icon={Delete} />
         </Key>
-        <Key label="Double" onPress={() => changeDamage(multiplyDamage(damage, 2))}>
+        <Key label="Double" onPress={() => onChange(multiplyDamage(damage, 2))}>
           <Text variant="numeral">×2</Text>
         </Key>
-        <Key label="Half" onPress={() => changeDamage(multiplyDamage(damage, 0.5))}>
+        <Key label="Half" onPress={() => onChange(multiplyDamage(damage, 0.5))}>
           <Text variant="numeral">½</Text>
         </Key>
         <Key label="Temporary HP" disabled={!hasTargets} onPress={onSetTempHp}>

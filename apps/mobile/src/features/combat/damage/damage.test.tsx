@@ -60,21 +60,49 @@ test('the dice history lists the area save of each target', async () => {
   expect(rows.map(({ props }) => props.children.split(' · ')[0])).toEqual(['Goblin 3', 'Goblin 1']);
 });
 
-test('a computer’s keyboard enters the amount', async () => {
-  let shortcutHandlers;
-  const desktopInput = {
-    subscribeToEscape: () => () => {},
-    subscribe(_viewId, handlers) {
-      shortcutHandlers = handlers;
-      return () => {};
-    },
-  };
-  await renderFight(['dnd5e:ogre'], { services: { ...createTestServices(), desktopInput } });
-  await pressControls(/^Damage or heal/, '1');
+describe('a computer’s keyboard', () => {
+  /** Opens the damage sheet of Borin, who has 4 HP, then presses each of `shortcuts`. */
+  async function pressKeys(...shortcuts) {
+    let shortcutHandlers;
+    const desktopInput = {
+      subscribeToEscape: () => () => {},
+      subscribe(_viewId, handlers) {
+        shortcutHandlers = handlers;
+        return () => {};
+      },
+    };
+    await renderFight([], { characterHp: 4, services: { ...createTestServices(), desktopInput } });
+    await pressControls(/^Damage or heal/, '0');
+    for (const shortcut of shortcuts) await act(() => shortcutHandlers.onShortcut(shortcut));
+  }
 
-  for (const key of ['9', 'backspace', '2']) await act(() => shortcutHandlers.onShortcut(key));
+  test('the keys edit the amount', async () => {
+    await pressKeys('9', 'backspace', '3');
 
-  expect(await screen.findByText('59 → 47')).toBeOnTheScreen();
+    expect(await screen.findByText('4 → 1')).toBeOnTheScreen();
+  });
+
+  test('Shift+Enter heals', async () => {
+    await pressKeys('3', 'shift+enter');
+
+    expect(await screen.findByLabelText(/Borin, 7 of/)).toBeOnTheScreen();
+  });
+
+  test('Enter is ignored until there is an amount', async () => {
+    await pressKeys('enter');
+
+    await pressControls('3', 'Damage');
+
+    expect(await screen.findByLabelText(/Borin, 1 of/)).toBeOnTheScreen();
+  });
+});
+
+test('the label of a row includes its temporary HP', async () => {
+  await renderFight(['dnd5e:ogre']);
+
+  await pressControls(/^Damage or heal/, '5', 'Temporary HP');
+
+  expect(await screen.findByLabelText(/^Ogre, .*5 temp HP/)).toBeOnTheScreen();
 });
 
 test('a slow press that starts no drag opens the keypad', async () => {

@@ -1,20 +1,31 @@
-import type { TypedDamage } from '@tableside/core/gameSystems';
-import { useEffect, useEffectEvent, useId } from 'react';
+import { useEffect, useEffectEvent, useId, useRef, type ComponentRef, type RefObject } from 'react';
+import type { View } from 'react-native';
 import { useServices } from '../../../hooks/index.ts';
-import { appendDigit, deleteDigit } from './keypadInput.ts';
 
-/** Applies a computer's digit and Backspace keys while the view with the returned id is in front. */
+interface HardwareKeyboard {
+  viewId: string;
+  viewRef: RefObject<ComponentRef<typeof View> | null>;
+  /** Takes the focus from a button, which would otherwise consume Enter. */
+  focusView: () => void;
+}
+
+/** Runs the action of a computer's key while the view with `viewId` and `viewRef` is in front. */
 export function useHardwareKeyboard(
-  damage: TypedDamage,
-  onChange: (damage: TypedDamage) => void,
-): string {
+  findAction: (shortcut: string) => (() => void) | undefined,
+): HardwareKeyboard {
   const { desktopInput } = useServices();
   const viewId = useId();
+  const viewRef: HardwareKeyboard['viewRef'] = useRef(null);
+
+  function focusView(): void {
+    if (desktopInput) viewRef.current?.focus();
+  }
 
   const handleShortcut = useEffectEvent((shortcut: string): boolean => {
-    const isDigit = /^\d$/.test(shortcut);
-    if (!isDigit && shortcut !== 'backspace') return false;
-    onChange(isDigit ? appendDigit(damage, Number(shortcut)) : deleteDigit(damage));
+    const runAction = findAction(shortcut);
+    if (!runAction) return false;
+    focusView();
+    runAction();
     return true;
   });
 
@@ -26,5 +37,5 @@ export function useHardwareKeyboard(
       }),
     [desktopInput, viewId],
   );
-  return viewId;
+  return { viewId, viewRef, focusView };
 }

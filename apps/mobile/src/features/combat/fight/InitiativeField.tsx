@@ -10,7 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../../hooks/index.ts';
 
 const styles = StyleSheet.create({
-  field: { flexBasis: '45%', flexGrow: 1, flexShrink: 1 },
+  field: { width: '48.5%' },
   rollButton: { backgroundColor: 'transparent' },
 });
 
@@ -32,6 +32,11 @@ export function InitiativeField({
   const rollDie = createDieRoller(useServices().random);
   const name = `initiatives.${index}` as const;
   const { art, initiative } = combatant;
+  const nextFieldProps = {
+    returnKeyType: 'next',
+    submitBehavior: 'submit',
+    onSubmitEditing: (): void => setFocus(`initiatives.${index + 1}`),
+  } as const;
 
   // A player's phone can set the initiative while the sheet is open.
   useEffect(() => setValue(name, initiative), [setValue, name, initiative]);
@@ -55,9 +60,8 @@ export function InitiativeField({
             onPress={enterRoll}
           />
         }
-        returnKeyType={isLast ? 'done' : 'next'}
-        submitBehavior={isLast ? 'blurAndSubmit' : 'submit'}
-        onSubmitEditing={() => setFocus(`initiatives.${index + 1}`)}
+        returnKeyType="done"
+        {...(!isLast && nextFieldProps)}
       />
     </View>
   );

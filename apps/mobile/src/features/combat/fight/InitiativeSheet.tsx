@@ -23,7 +23,9 @@ const formSchema = z.object({
   initiatives: z.array(initiativeSchema),
 });
 
-const styles = StyleSheet.create({ fields: { alignItems: 'flex-start' } });
+const styles = StyleSheet.create({
+  fields: { alignItems: 'flex-end', justifyContent: 'space-between', columnGap: 0 },
+});
 
 interface InitiativeSheetProps {
   combat: Combat;

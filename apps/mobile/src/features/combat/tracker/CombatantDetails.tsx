@@ -4,18 +4,34 @@ import {
   listStatusTags,
   type Combatant,
 } from '@tableside/core/combat';
-import { getGameSystem, type CombatantTag, type StatSummary } from '@tableside/core/gameSystems';
+import {
+  getGameSystem,
+  sumValues,
+  type CombatantTag,
+  type StatSummary,
+} from '@tableside/core/gameSystems';
 import { Icon, Row, Tag, Text } from '@tableside/ui/primitives';
 import Shield from 'lucide-react-native/icons/shield';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+/** Tags with more characters in total would stack in the narrow column under the name. */
+const MAX_INLINE_TAG_LENGTH = 20;
+
 const styles = StyleSheet.create({
   details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 5, rowGap: 2 },
+  tagLine: { rowGap: 4, marginTop: -2, paddingHorizontal: 12, paddingBottom: 10 },
 });
 
-function listDetails(combatant: Combatant): { summaries: StatSummary[]; tags: CombatantTag[] } {
-  const { stats, revealed, isRevealedOnTurn, alias, conditions } = combatant;
+interface RowDetails {
+  summaries: StatSummary[];
+  tags: CombatantTag[];
+  /** The tags get a line of their own, across the row. */
+  hasTagLine: boolean;
+}
+
+export function getRowDetails(combatant: Combatant): RowDetails {
+  const { stats, revealed, isRevealedOnTurn, alias, conditions, tempHp } = combatant;
   const allSummaries = getGameSystem(stats.system).summarizeStats(stats);
   const summaries = allSummaries.filter(({ isPool }) => !isPool);
   if (!revealed) {
@@ -32,21 +48,34 @@ function listDetails(combatant: Combatant): { summaries: StatSummary[]; tags: Co
     ...listStatusTags(combatant),
     ...labels.map((label): CombatantTag => ({ label, color: 'condition' })),
   ];
+  if (tempHp > 0) tags.unshift({ label: `${tempHp} temp HP`, color: 'info' });
   if (alias) tags.unshift({ label: `As “${alias.name}”`, color: 'info' });
-  return { summaries, tags };
+  const hasTagLine = sumValues(tags.map(({ label }) => label.length)) > MAX_INLINE_TAG_LENGTH;
+  return { summaries, tags, hasTagLine };
 }
 
-export function listDetailLabels(combatant: Combatant): string[] {
-  const { summaries, tags } = listDetails(combatant);
+export function listDetailLabels({ summaries, tags }: RowDetails): string[] {
   return [
     ...summaries.map((summary) => summary.accessibilityLabel),
     ...tags.map((tag) => tag.label),
   ];
 }
 
+function renderTags(tags: readonly CombatantTag[]): ReactNode {
+  return tags.map((tag, index) => <Tag key={index} {...tag} />);
+}
+
+/** It is hidden from screen readers, because the row's label includes `tags`. */
+export function TagLine({ tags }: { tags: readonly CombatantTag[] }): ReactNode {
+  return (
+    <View aria-hidden style={[styles.details, styles.tagLine]}>
+      {renderTags(tags)}
+    </View>
+  );
+}
+
 /** The statistics, status and conditions under a combatant's name. */
-export function CombatantDetails({ combatant }: { combatant: Combatant }): ReactNode {
-  const { summaries, tags } = listDetails(combatant);
+export function CombatantDetails({ summaries, tags, hasTagLine }: RowDetails): ReactNode {
   return (
     <View style={styles.details}>
       {summaries.map(({ icon, text }, index) => (
@@ -57,9 +86,7 @@ export function CombatantDetails({ combatant }: { combatant: Combatant }): React
           </Text>
         </Row>
       ))}
-      {tags.map((tag, index) => (
-        <Tag key={index} {...tag} />
-      ))}
+      {!hasTagLine && renderTags(tags)}
     </View>
   );
 }

@@ -13,23 +13,28 @@ import {
   Text,
   Touchable,
 } from '@tableside/ui/primitives';
-import { createStyleHook } from '@tableside/ui/theme';
+import { createStyleHook, MIN_TOUCH_SIZE } from '@tableside/ui/theme';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { HitPointMeter } from '../../../components/HitPointMeter.tsx';
-import { CombatantDetails, listDetailLabels } from './CombatantDetails.tsx';
+import { CombatantDetails, getRowDetails, listDetailLabels, TagLine } from './CombatantDetails.tsx';
 import { RowChips } from './RowChips.tsx';
 import { TurnGlow } from './TurnGlow.tsx';
 
 // Larger numerals would leave no width for the name, and larger tags would be cut off.
 const MAX_DETAIL_FONT_SCALE = 1.3;
+// A larger name would break inside a word.
+const MAX_NAME_FONT_SCALE = 1.5;
 
 const useStyles = createStyleHook(({ colors, borderRadius }) => ({
   row: { borderRadius, backgroundColor: colors.surface },
-  summary: { flexDirection: 'row' },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
+  // The HP move to a second line before this gets less than flexBasis.
   identity: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 226,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
@@ -39,7 +44,12 @@ const useStyles = createStyleHook(({ colors, borderRadius }) => ({
   initiative: { minWidth: 26, fontVariant: ['tabular-nums'] },
   name: { flexShrink: 1, minWidth: 0 },
   defeatedName: { textDecorationLine: 'line-through' },
-  hitPoints: { justifyContent: 'center', paddingLeft: 8, paddingRight: 12 },
+  hitPoints: {
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingLeft: 8,
+    paddingRight: 12,
+  },
 }));
 
 export interface CombatantRowHandlers {
@@ -61,15 +71,16 @@ export const CombatantRow = memo(function CombatantRow({
   onOpenDamage,
 }: CombatantRowProps): ReactNode {
   const styles = useStyles();
-  const { id, refType, art, number, initiative, revealed, hp, maxHp, tempHp } = combatant;
+  const { id, refType, art, number, initiative, revealed, hp, maxHp } = combatant;
   const name = formatCombatantName(combatant);
   const isRowDefeated = isDefeated(combatant);
+  const details = getRowDetails(combatant);
   const labels = [
     name,
     showsInitiative && `initiative ${initiative}`,
     isActive && 'its turn',
     isRowDefeated && 'defeated',
-    ...listDetailLabels(combatant),
+    ...listDetailLabels(details),
   ];
 
   return (
@@ -99,6 +110,7 @@ export const CombatantRow = memo(function CombatantRow({
               <Text
                 variant="label"
                 color={isRowDefeated ? 'textMuted' : 'text'}
+                maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
                 style={[styles.name, isRowDefeated && styles.defeatedName]}
               >
                 {name}
@@ -106,7 +118,7 @@ export const CombatantRow = memo(function CombatantRow({
               {!revealed && <Icon icon={EyeOff} size={15} color="textMuted" />}
             </Row>
             <MaxFontScaleContext value={MAX_DETAIL_FONT_SCALE}>
-              <CombatantDetails combatant={combatant} />
+              <CombatantDetails {...details} />
             </MaxFontScaleContext>
           </View>
         </Touchable>
@@ -117,13 +129,20 @@ export const CombatantRow = memo(function CombatantRow({
             onPress={() => onOpenDamage([id])}
           >
             <MaxFontScaleContext value={MAX_DETAIL_FONT_SCALE}>
-              <HitPointMeter hp={hp} maxHp={maxHp} tempHp={tempHp} />
+              <HitPointMeter hp={hp} maxHp={maxHp} />
             </MaxFontScaleContext>
           </Touchable>
         )}
       </View>
+      {details.hasTagLine && (
+        <MaxFontScaleContext value={MAX_DETAIL_FONT_SCALE}>
+          <TagLine tags={details.tags} />
+        </MaxFontScaleContext>
+      )}
       {refType === 'monster' && !isRowDefeated && (
-        <RowChips combatant={combatant} isActive={isActive} />
+        <MaxFontScaleContext value={MAX_NAME_FONT_SCALE}>
+          <RowChips combatant={combatant} isActive={isActive} />
+        </MaxFontScaleContext>
       )}
     </View>
   );
