@@ -20,6 +20,7 @@ import { createStyleHook, MIN_TOUCH_SIZE } from '@tableside/ui/theme';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 const SIDE_COUNTS = [2, 4, 6, 8, 10, 12, 20, 100];
 const MAX_POOL_VALUE = 99;
@@ -34,6 +35,8 @@ const MODE_OPTIONS: readonly ChipOption<PoolMode>[] = [
 const useStyles = createStyleHook(({ colors, borderRadius }) => ({
   counter: { flexGrow: 1, flexBasis: 150, borderRadius, backgroundColor: colors.surfaceRaised },
   modes: { rowGap: 0 },
+  // Two fit in a line on a phone, and all four in a wider sheet.
+  mode: { flexGrow: 1, flexBasis: 126 },
   die: {
     flexGrow: 1,
     flexBasis: '22%',
@@ -123,14 +126,15 @@ export function DicePad({ isSingleRow, onRoll }: DicePadProps): ReactNode {
       </Row>
       <Row wraps gap={6} style={styles.modes}>
         {MODE_OPTIONS.map(({ value, label }) => (
-          <Chip
-            key={value}
-            role="switch"
-            label={label}
-            aria-checked={pool.mode === value}
-            isSelected={pool.mode === value}
-            onPress={() => setPool({ ...pool, mode: pool.mode === value ? 'sum' : value })}
-          />
+          <View key={value} style={styles.mode}>
+            <Chip
+              role="switch"
+              label={label}
+              aria-checked={pool.mode === value}
+              isSelected={pool.mode === value}
+              onPress={() => setPool({ ...pool, mode: pool.mode === value ? 'sum' : value })}
+            />
+          </View>
         ))}
       </Row>
       <Row wraps gap={6}>

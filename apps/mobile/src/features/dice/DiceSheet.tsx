@@ -1,7 +1,13 @@
 import { formatRollDetail, type LoggedRoll } from '@tableside/core/dice';
 import { DieShape } from '@tableside/ui/dice';
 import { Sheet } from '@tableside/ui/layout';
-import { Button, Column, ListRow, MaxFontScaleContext } from '@tableside/ui/primitives';
+import {
+  Button,
+  Column,
+  ListRow,
+  MaxFontScaleContext,
+  type ListRowProps,
+} from '@tableside/ui/primitives';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
@@ -14,22 +20,27 @@ import { ExpressionField } from './ExpressionField.tsx';
 import { ShowPlayersButton } from './ShowPlayersButton.tsx';
 import { formatRollTotals, useRollDice } from './useRollDice.ts';
 
-/** In a lower window the tray follows the dice, and the header repeats the total. */
-const TRAY_FIRST_MIN_HEIGHT = 600;
+/** In a lower window, the header shows the result in place of the tray. */
+const TRAY_MIN_WINDOW_HEIGHT = 600;
 // Larger labels would push the dice out of view.
 const MAX_FONT_SCALE = 1.3;
 
-function HistoryRow({ result }: { result: LoggedRoll }): ReactNode {
-  const title = `${result.label}: ${formatRollTotals(result)}`;
+function summarizeRoll(result: LoggedRoll): Pick<ListRowProps, 'title' | 'subtitle' | 'leading'> {
   const details = result.parts.map(({ roll }) => formatRollDetail(roll));
+  const sideCount = result.parts[0]?.roll.dice[0]?.sideCount ?? 0;
+  return {
+    title: `${result.label}: ${formatRollTotals(result)}`,
+    subtitle: [result.combatantName, ...details].filter(Boolean).join(' · '),
+    leading: <DieShape sideCount={sideCount} label="" size={32} />,
+  };
+}
+
+function HistoryRow({ result }: { result: LoggedRoll }): ReactNode {
+  const summary = summarizeRoll(result);
   return (
     <ListRow
-      title={title}
-      subtitle={[result.combatantName, ...details].filter(Boolean).join(' · ')}
-      leading={
-        <DieShape sideCount={result.parts[0]?.roll.dice[0]?.sideCount ?? 0} label="" size={32} />
-      }
-      actions={<ShowPlayersButton label={`Show players ${title}`} result={result} />}
+      {...summary}
+      actions={<ShowPlayersButton label={`Show players ${summary.title}`} result={result} />}
     />
   );
 }
@@ -39,32 +50,35 @@ function DiceSheet({ onClose }: { onClose: () => void }): ReactNode {
   const rollDice = useRollDice();
   const [isHistoryOpen, setIsHistoryOpen] = useState(false);
   const { width, height } = useWindowDimensions();
-  const isTrayFirst = height >= TRAY_FIRST_MIN_HEIGHT;
+  const hasTray = height >= TRAY_MIN_WINDOW_HEIGHT;
   const [latestRoll] = rolls;
+  const headerProps = latestRoll && !hasTray ? summarizeRoll(latestRoll) : { title: 'Dice' };
   const rollExpression = (expression: string): void => rollDice({ label: 'Roll', expression });
 
   return (
     <>
       <Sheet
-        title={latestRoll && !isTrayFirst ? `Dice: ${formatRollTotals(latestRoll)}` : 'Dice'}
+        {...headerProps}
         actions={
-          rolls.length > 0 && (
-            <Button
-              isCompact
-              label="History"
-              icon={Clock}
-              variant="quiet"
-              onPress={() => setIsHistoryOpen(true)}
-            />
+          latestRoll && (
+            <MaxFontScaleContext value={MAX_FONT_SCALE}>
+              {!hasTray && <ShowPlayersButton result={latestRoll} />}
+              <Button
+                isCompact
+                label="History"
+                icon={Clock}
+                variant="quiet"
+                onPress={() => setIsHistoryOpen(true)}
+              />
+            </MaxFontScaleContext>
           )
         }
         footer={<ExpressionField onRoll={rollExpression} />}
         onClose={onClose}
       >
         <MaxFontScaleContext value={MAX_FONT_SCALE}>
-          {isTrayFirst && <DiceTray result={latestRoll} />}
-          <DicePad isSingleRow={!isTrayFirst && width > height} onRoll={rollExpression} />
-          {!isTrayFirst && <DiceTray result={latestRoll} />}
+          {hasTray && <DiceTray result={latestRoll} />}
+          <DicePad isSingleRow={!hasTray && width > height} onRoll={rollExpression} />
         </MaxFontScaleContext>
       </Sheet>
       {isHistoryOpen && (

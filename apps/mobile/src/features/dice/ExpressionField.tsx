@@ -3,10 +3,13 @@ import { UserFacingError } from '@tableside/core/errors';
 import { Button, Column, commonStyles, Row, Text, TextBox } from '@tableside/ui/primitives';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { useDiceOverlayStore } from './diceContext.tsx';
 
 /** Calls `onRoll` with a valid expression, and explains an invalid one beside the input. */
 export function ExpressionField({ onRoll }: { onRoll: (expression: string) => void }): ReactNode {
-  const [expression, setExpression] = useState('');
+  const store = useDiceOverlayStore();
+  const expression = useStore(store, (state) => state.expression);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
   function submitExpression(): void {
@@ -30,15 +33,17 @@ export function ExpressionField({ onRoll }: { onRoll: (expression: string) => vo
         <View style={commonStyles.fill}>
           <TextBox
             aria-label="Dice expression"
-            placeholder="2d6 + 3, 4d6kh3, d20 adv"
+            placeholder="2d6 + 3, 4d6kh3"
             autoCapitalize="none"
             autoCorrect={false}
             enterKeyHint="go"
-            submitBehavior="submit"
+            selectTextOnFocus
+            // react-native-web ignores submitBehavior.
+            blurOnSubmit={false}
             isInvalid={errorMessage !== null}
             value={expression}
             onChangeText={(text) => {
-              setExpression(text);
+              store.setState({ expression: text });
               setErrorMessage(null);
             }}
             onSubmitEditing={submitExpression}

@@ -22,6 +22,8 @@ const MAX_FONT_SCALE = 1.4;
 const useStyles = createStyleHook(({ colors, borderRadius }) => ({
   layer: { position: 'absolute', alignItems: 'flex-end', pointerEvents: 'box-none' },
   frame: { width: '100%', maxWidth: 400, justifyContent: 'center', pointerEvents: 'box-none' },
+  // It fits inside the statblock column of the Combat tab.
+  wideFrame: { maxWidth: 336 },
   // Taps and scrolling pass through the card to the screen below.
   passThrough: { pointerEvents: 'none' },
   card: {
@@ -98,7 +100,7 @@ export function RollBanner(): ReactNode {
   };
   return (
     <View style={[styles.layer, position]}>
-      <View style={styles.frame}>
+      <View style={[styles.frame, isWide && styles.wideFrame]}>
         <View style={styles.passThrough}>
           <MaxFontScaleContext value={MAX_FONT_SCALE}>
             <RollCard key={roll.id} result={roll} />

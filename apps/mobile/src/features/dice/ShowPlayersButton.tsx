@@ -3,19 +3,24 @@ import { Button, IconButton } from '@tableside/ui/primitives';
 import Cast from 'lucide-react-native/icons/cast';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useAppCore, useErrorHandler } from '../../hooks/index.ts';
 import { useTableState } from '../displayBar/tableHooks.ts';
+
+const styles = StyleSheet.create({ transparent: { backgroundColor: 'transparent' } });
 
 interface ShowPlayersButtonProps {
   result: RollResult;
   label?: string;
   hasLabel?: boolean;
+  isTransparent?: boolean;
 }
 
 export function ShowPlayersButton({
   result,
   label = 'Show players',
   hasLabel,
+  isTransparent,
 }: ShowPlayersButtonProps): ReactNode {
   const { rollLog } = useAppCore();
   const handleError = useErrorHandler();
@@ -32,7 +37,8 @@ export function ShowPlayersButton({
   const props = {
     label,
     icon: isShared ? Check : Cast,
-    variant: isShared ? 'success' : 'secondary',
+    variant: isShared ? 'secondarySuccess' : 'secondary',
+    style: isTransparent && styles.transparent,
     onPress: shareRoll,
   } as const;
   return hasLabel ? <Button isCompact {...props} /> : <IconButton {...props} />;

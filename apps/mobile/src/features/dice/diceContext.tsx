@@ -5,6 +5,8 @@ import { createRequiredContext } from '../../hooks/index.ts';
 
 interface DiceOverlayState {
   isSheetOpen: boolean;
+  /** The typed text, which is kept while the sheet is closed. */
+  expression: string;
   /** The roll that the banner shows. */
   announcedRoll: LoggedRoll | null;
 }
@@ -16,7 +18,11 @@ export { useDiceOverlayStore };
 
 export function DiceOverlayProvider({ children }: { children: ReactNode }): ReactNode {
   const [store] = useState(() =>
-    createStore<DiceOverlayState>(() => ({ isSheetOpen: false, announcedRoll: null })),
+    createStore<DiceOverlayState>(() => ({
+      isSheetOpen: false,
+      expression: '',
+      announcedRoll: null,
+    })),
   );
   return <DiceOverlayContext value={store}>{children}</DiceOverlayContext>;
 }
