@@ -48,9 +48,9 @@ export function listRosterTemplates({ groups, characters }: Roster): CombatantTe
   return [...characters.map(createCharacterTemplate), ...monsterTemplates];
 }
 
-/** Returns "6 × Goblin, 1 × Ogre". */
+/** Returns "6 × Goblin, 1 × Ogre", with no-break spaces around each "×". */
 export function formatGroups({ groups }: Roster): string {
-  return groups.map(({ statblock, count }) => `${count} × ${statblock.name}`).join(', ');
+  return groups.map(({ statblock, count }) => `${count}\u00a0×\u00a0${statblock.name}`).join(', ');
 }
 
 /** Returns the group of the monster with the most HP. */

@@ -1,3 +1,4 @@
+import { capitalizeText } from '../text/index.ts';
 import type { LabelledValue } from './combatRules.ts';
 
 export const DIFFICULTIES = ['trivial', 'easy', 'medium', 'hard', 'deadly'] as const;
@@ -13,6 +14,10 @@ export interface DifficultyReading {
   title: string;
   result: string;
   steps: LabelledValue[];
+  /** What `steps` add up to. */
+  total: LabelledValue;
+  /** The limit on `total` of each possible `result`. */
+  limits?: LabelledValue[];
   note?: string;
 }
 
@@ -26,6 +31,14 @@ export interface EncounterRating {
   thresholds: readonly number[];
   /** The first one gives `difficulty`. */
   readings: DifficultyReading[];
+}
+
+/** Labels each of `thresholds` with the difficulty that starts there: "Easy", "300+". */
+export function formatThresholds(thresholds: readonly number[]): LabelledValue[] {
+  return thresholds.map((threshold) => ({
+    label: capitalizeText(getDifficulty(threshold, thresholds)),
+    value: `${threshold.toLocaleString('en-US')}+`,
+  }));
 }
 
 /** Thresholds are inclusive. */

@@ -6,6 +6,7 @@ import {
   type Encounter,
 } from '@tableside/core/encounters';
 import { Illustration } from '@tableside/ui/art';
+import { useWindowLayout } from '@tableside/ui/layout';
 import {
   commonStyles,
   IconButton,
@@ -23,13 +24,27 @@ import { DifficultyBadge } from './difficulty/DifficultyBadge.tsx';
 import { RunEncounterButton } from './RunEncounterButton.tsx';
 import { useRoster } from './useRoster.ts';
 
+/** The height below the cover, with one line of monsters. */
+const DETAILS_HEIGHT = 88;
+
 const useStyles = createStyleHook(({ borderRadius }) => ({
-  card: { minHeight: 190, overflow: 'hidden', borderRadius },
-  cover: { minHeight: 112, justifyContent: 'flex-end', paddingHorizontal: 14, paddingBottom: 8 },
+  card: { overflow: 'hidden', borderRadius },
+  cover: { justifyContent: 'flex-end', paddingHorizontal: 14, paddingBottom: 8 },
+  // Keeps the title off the bright disc behind the figure.
+  title: { maxWidth: '64%' },
   monsters: { paddingHorizontal: 14, paddingTop: 10 },
+  // Cards side by side have the same height.
+  twoLines: { minHeight: 46 },
   actions: { paddingLeft: 14, paddingRight: 10, paddingTop: 6, paddingBottom: 10 },
   menuButton: { backgroundColor: 'transparent' },
 }));
+
+/** Returns the least height of a card. In landscape, a whole card has to fit in a sheet. */
+export function useEncounterCardHeight(): number {
+  const { isWide, isShort } = useWindowLayout();
+  if (isWide) return 280;
+  return isShort ? 164 : 200;
+}
 
 interface EncounterCardProps {
   encounter: Encounter;
@@ -45,7 +60,9 @@ export function EncounterCard({
   onRun,
 }: EncounterCardProps): ReactNode {
   const styles = useStyles();
-  const cardStyle = [styles.card, { backgroundColor: useItemColor() }];
+  const { isWide, isShort } = useWindowLayout();
+  const minHeight = useEncounterCardHeight();
+  const cardStyle = [styles.card, { minHeight, backgroundColor: useItemColor() }];
   const { cover } = useActiveCampaign();
   const roster = useRoster(encounter);
   if (!roster) return <View style={cardStyle} />;
@@ -55,18 +72,28 @@ export function EncounterCard({
   return (
     <View style={cardStyle}>
       <Touchable onPress={onOpen}>
-        <View style={styles.cover}>
+        <View style={[styles.cover, { minHeight: minHeight - DETAILS_HEIGHT }]}>
           <Illustration
             art={findStrongestGroup(roster)?.art ?? cover}
             figurePosition="right"
             hasScrim
             style={StyleSheet.absoluteFill}
           />
-          <Text variant="heading" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+          <Text
+            variant="heading"
+            numberOfLines={3}
+            maxFontSizeMultiplier={1.3}
+            style={styles.title}
+          >
             {name}
           </Text>
         </View>
-        <Text variant="caption" color="textMuted" numberOfLines={2} style={styles.monsters}>
+        <Text
+          variant="caption"
+          color="textMuted"
+          numberOfLines={isShort ? 1 : 2}
+          style={[styles.monsters, isWide && styles.twoLines]}
+        >
           {formatGroups(roster) || 'No monsters yet'}
         </Text>
       </Touchable>

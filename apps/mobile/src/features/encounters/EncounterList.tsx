@@ -1,5 +1,11 @@
 import type { Encounter } from '@tableside/core/encounters';
-import { Button, EmptyState, LoadingState } from '@tableside/ui/primitives';
+import {
+  Button,
+  EmptyState,
+  LoadingState,
+  MAX_HEADER_FONT_SCALE,
+  MaxFontScaleContext,
+} from '@tableside/ui/primitives';
 import { SCREEN_PADDING } from '@tableside/ui/theme';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
@@ -7,7 +13,7 @@ import { StyleSheet, View } from 'react-native';
 import { ItemList } from '../../components/ItemList.tsx';
 import { useUnlockGuard } from '../../hooks/index.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
-import { EncounterCard } from './EncounterCard.tsx';
+import { EncounterCard, useEncounterCardHeight } from './EncounterCard.tsx';
 import { EncounterMenuSheet } from './EncounterMenuSheet.tsx';
 import { useEncounters } from './useEncounters.ts';
 
@@ -25,6 +31,7 @@ export function EncounterList({ columnCount, onLeave }: EncounterListProps): Rea
   const encounters = useEncounters();
   const navigation = useAppNavigation();
   const guardEditor = useUnlockGuard();
+  const cardHeight = useEncounterCardHeight();
   const [menu, setMenu] = useState<{ encounter: Encounter; name: string } | null>(null);
   if (encounters === undefined) return <LoadingState />;
 
@@ -59,6 +66,7 @@ export function EncounterList({ columnCount, onLeave }: EncounterListProps): Rea
       <ItemList
         items={encounters}
         columnCount={columnCount}
+        estimatedItemHeight={cardHeight}
         renderItem={(encounter) => (
           <EncounterCard
             encounter={encounter}
@@ -68,7 +76,9 @@ export function EncounterList({ columnCount, onLeave }: EncounterListProps): Rea
           />
         )}
       />
-      <View style={styles.footer}>{createButton}</View>
+      <View style={styles.footer}>
+        <MaxFontScaleContext value={MAX_HEADER_FONT_SCALE}>{createButton}</MaxFontScaleContext>
+      </View>
       {menu && <EncounterMenuSheet {...menu} onClose={() => setMenu(null)} />}
     </>
   );

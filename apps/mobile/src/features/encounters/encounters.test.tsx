@@ -80,7 +80,7 @@ test('a new name is kept without Save', async () => {
   expect(await screen.findByRole('button', { name: 'Run Toll bridge' })).toBeOnTheScreen();
 });
 
-test('an encounter without a name is called after its monster', async () => {
+test('an encounter without a name is named after its monster', async () => {
   await renderEncounters();
   await pressControl(/^Ambush/);
 
@@ -118,7 +118,7 @@ test('Duplicate adds a copy to the list', async () => {
   expect(await screen.findByText('Ambush (copy)')).toBeOnTheScreen();
 });
 
-test('Undo brings back a fight that Run has replaced', async () => {
+test('Undo restores a fight that Run has replaced', async () => {
   await renderEncounters({ partySize: 0, fightMonsterIds: ['dnd5e:ogre'] });
   await pressControls('Run Ambush', /^Replace the fight/);
   await screen.findByLabelText(/^Goblin 6, initiative/);

@@ -1,6 +1,6 @@
 import { capitalizeText, formatCount } from '../../text/index.ts';
 import {
-  DIFFICULTIES,
+  formatThresholds,
   getDifficulty,
   type DifficultyReading,
   type EncounterRating,
@@ -37,13 +37,12 @@ function createBudgetReading(xp: number, party: readonly Dnd5eCharacter[]): Diff
   return {
     title: '2024 budget',
     result: BUDGET_LABELS[budgets.findIndex((budget) => xp <= budget)] ?? 'Above High',
-    steps: [
-      { label: 'Monsters, with no multiplier', value: formatXp(xp) },
-      ...budgets.map((budget, index) => ({
-        label: `${BUDGET_LABELS[index]} up to`,
-        value: formatXp(budget),
-      })),
-    ],
+    steps: [],
+    total: { label: 'Total, with no multiplier', value: formatXp(xp) },
+    limits: budgets.map((budget, index) => ({
+      label: BUDGET_LABELS[index] ?? '',
+      value: `up to ${budget.toLocaleString('en-US')}`,
+    })),
   };
 }
 
@@ -61,10 +60,8 @@ function listPartySizeReadings(
     {
       title: `Adjusted for a party of ${partySize}`,
       result: capitalizeText(getDifficulty(adjustedXp, thresholds)),
-      steps: [
-        { label: 'Multiplier', value: `× ${multiplier}` },
-        { label: 'Adjusted total', value: formatXp(adjustedXp) },
-      ],
+      steps: [{ label: 'Multiplier', value: `× ${multiplier}` }],
+      total: { label: 'Adjusted total', value: formatXp(adjustedXp) },
     },
   ];
 }
@@ -86,14 +83,15 @@ export function rateEncounter(
       value: formatXp(statblock.xp * count),
     })),
     { label: `Multiplier for ${formatCount(monsterCount, 'monster')}`, value: `× ${multiplier}` },
-    { label: 'Adjusted total', value: formatXp(score) },
-    ...thresholds.map((threshold, index) => ({
-      label: capitalizeText(`${DIFFICULTIES[index + 1]} from`),
-      value: formatXp(threshold),
-    })),
   ];
   const readings = [
-    { title: 'Adjusted XP', result: capitalizeText(difficulty), steps },
+    {
+      title: 'Adjusted XP',
+      result: capitalizeText(difficulty),
+      steps,
+      total: { label: 'Adjusted total', value: formatXp(score) },
+      limits: formatThresholds(thresholds),
+    },
     ...listPartySizeReadings(xp, monsterCount, party.length, thresholds),
     createBudgetReading(xp, party),
   ];

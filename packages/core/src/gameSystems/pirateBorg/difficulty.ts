@@ -1,6 +1,6 @@
 import { capitalizeText, formatCount } from '../../text/index.ts';
 import {
-  DIFFICULTIES,
+  formatThresholds,
   getDifficulty,
   type EncounterRating,
   type MonsterGroup,
@@ -27,18 +27,20 @@ export function rateEncounter(
       value: `${statblock.hp * count} HP`,
     })),
     { label: `Crew of ${formatCount(party.length, 'pirate')}`, value: `${partyHp} HP` },
-    { label: `Ratio, ${monsterHp} ÷ ${partyHp}`, value: String(score) },
-    ...HP_RATIO_THRESHOLDS.map((threshold, index) => ({
-      label: capitalizeText(`${DIFFICULTIES[index + 1]} from`),
-      value: String(threshold),
-    })),
   ];
-  const note = 'This is an estimate. It ignores armor, damage and special rules.';
+  const reading = {
+    title: 'HP ratio',
+    result: capitalizeText(difficulty),
+    steps,
+    total: { label: `Ratio, ${monsterHp} ÷ ${partyHp}`, value: String(score) },
+    limits: formatThresholds(HP_RATIO_THRESHOLDS),
+    note: 'This is an estimate. It ignores armor, damage and special rules.',
+  };
   return {
     difficulty,
     score,
     scoreLabel: `Enemy HP: ${score} × the crew’s`,
     thresholds: HP_RATIO_THRESHOLDS,
-    readings: [{ title: 'HP ratio', result: capitalizeText(difficulty), steps, note }],
+    readings: [reading],
   };
 }

@@ -1,9 +1,9 @@
 import { changeMonsterCount, formatGroups, type Encounter } from '@tableside/core/encounters';
 import { Pane, SafeArea, ScrollArea, Sheet, useWindowLayout } from '@tableside/ui/layout';
-import { Button, commonStyles, LoadingState, Notice } from '@tableside/ui/primitives';
+import { Button, commonStyles, EmptyState, LoadingState } from '@tableside/ui/primitives';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useUnlockGuard } from '../../../hooks/index.ts';
 import { useAppNavigation, type RootScreenProps } from '../../../navigation/routes.ts';
 import { MonsterBrowser } from '../../bestiary/MonsterBrowser.tsx';
@@ -14,15 +14,19 @@ import { useRoster } from '../useRoster.ts';
 import { EncounterFields } from './EncounterFields.tsx';
 import { applyDefaultName, useEncounterDraft } from './useEncounterDraft.ts';
 
+const TWO_COLUMN_BESTIARY_MIN_WIDTH = 1150;
+
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
-  builder: { width: 480 },
+  builder: { flex: 1, maxWidth: 480 },
 });
 
 function EncounterBuilder({ encounter }: { encounter: Encounter | undefined }): ReactNode {
   const navigation = useAppNavigation();
   const guardEditor = useUnlockGuard();
-  const { isWide } = useWindowLayout();
+  const { isWide, isShort } = useWindowLayout();
+  const { width, fontScale } = useWindowDimensions();
+  const hasTwoPanes = isWide || isShort;
   const [draft, changeDraft] = useEncounterDraft(encounter);
   const [isBrowsing, setIsBrowsing] = useState(false);
   const roster = useRoster(draft);
@@ -31,24 +35,32 @@ function EncounterBuilder({ encounter }: { encounter: Encounter | undefined }): 
   const closeBrowser = (): void => setIsBrowsing(false);
   const browser = (
     <MonsterBrowser
+      columnCount={width >= TWO_COLUMN_BESTIARY_MIN_WIDTH * fontScale ? 2 : 1}
       onSelect={({ id }) => changeDraft({ entries: changeMonsterCount(draft.entries, id, 1) })}
     />
   );
-  const addControl = isWide ? (
-    roster.groups.length === 0 && (
-      <Notice icon={Plus} message="Tap a monster in the Bestiary to add it." />
-    )
-  ) : (
+  const isEmpty = roster.groups.length === 0;
+  const addButton = !hasTwoPanes && (
     <Button
       label="Add monsters"
+      variant={isEmpty ? 'primary' : 'secondary'}
       icon={Plus}
       onPress={() => guardEditor(() => setIsBrowsing(true))}
     />
   );
+  const emptyState = (
+    <EmptyState
+      figure="crossed-swords"
+      title="No monsters yet"
+      message={hasTwoPanes ? 'Tap one in the Bestiary to add it.' : undefined}
+    >
+      {addButton}
+    </EmptyState>
+  );
 
   return (
     <View style={styles.panes}>
-      <View style={isWide ? styles.builder : commonStyles.fill}>
+      <View style={hasTwoPanes ? styles.builder : commonStyles.fill}>
         <Pane
           title="Encounter"
           footer={
@@ -68,13 +80,13 @@ function EncounterBuilder({ encounter }: { encounter: Encounter | undefined }): 
             <EncounterFields
               draft={draft}
               roster={roster}
-              addControl={addControl}
+              addControl={isEmpty ? emptyState : addButton}
               onChange={changeDraft}
             />
           </ScrollArea>
         </Pane>
       </View>
-      {isWide && (
+      {hasTwoPanes && (
         <View style={commonStyles.fill}>
           <Pane title="Bestiary" subtitle="Each tap adds one">
             {browser}

@@ -10,7 +10,7 @@ import { formatCount } from '@tableside/core/text';
 import { MAX_NAME_LENGTH } from '@tableside/core/validation';
 import { Portrait } from '@tableside/ui/art';
 import { SwitchRow } from '@tableside/ui/forms';
-import { ListRow, Notice, Section, TextField } from '@tableside/ui/primitives';
+import { ListRow, MaxFontScaleContext, Notice, Section, TextField } from '@tableside/ui/primitives';
 import type { ReactNode } from 'react';
 import { CountStepper } from '../../../components/CountStepper.tsx';
 import { useGameSystem } from '../../../hooks/index.ts';
@@ -18,6 +18,9 @@ import { RollOptionFields } from '../../combat/adding/RollOptionFields.tsx';
 import { useParty } from '../../party/useParty.ts';
 import type { LoadedRoster } from '../useRoster.ts';
 import type { ChangeDraft } from './useEncounterDraft.ts';
+
+// Beside the stepper, a larger name would break inside a word.
+const MAX_MONSTER_FONT_SCALE = 1.4;
 
 interface EncounterFieldsProps {
   draft: EncounterDraft;
@@ -43,32 +46,27 @@ export function EncounterFields({
 
   return (
     <>
-      <TextField
-        label="Name"
-        placeholder={formatEncounterName(DEFAULT_ENCOUNTER_NAME, roster)}
-        maxLength={MAX_NAME_LENGTH}
-        value={draft.name}
-        onChangeText={(name) => onChange({ name })}
-      />
       <Section title="Monsters">
-        {roster.groups.map(({ id, statblock, art, count }) => (
-          <ListRow
-            key={id}
-            title={statblock.name}
-            subtitle={`${gameSystem.formatChallenge(statblock.challenge)} · ${statblock.hp} HP`}
-            leading={<Portrait art={art} size={44} />}
-            actions={
-              <CountStepper
-                label={statblock.name}
-                count={count}
-                max={MAX_ENTRY_MONSTER_COUNT}
-                onChange={(nextCount) =>
-                  onChange({ entries: changeMonsterCount(draft.entries, id, nextCount - count) })
-                }
-              />
-            }
-          />
-        ))}
+        <MaxFontScaleContext value={MAX_MONSTER_FONT_SCALE}>
+          {roster.groups.map(({ id, statblock, art, count }) => (
+            <ListRow
+              key={id}
+              title={statblock.name}
+              subtitle={`${gameSystem.formatChallenge(statblock.challenge)} · ${statblock.hp} HP`}
+              leading={<Portrait art={art} size={44} />}
+              actions={
+                <CountStepper
+                  label={statblock.name}
+                  count={count}
+                  max={MAX_ENTRY_MONSTER_COUNT}
+                  onChange={(nextCount) =>
+                    onChange({ entries: changeMonsterCount(draft.entries, id, nextCount - count) })
+                  }
+                />
+              }
+            />
+          ))}
+        </MaxFontScaleContext>
         {roster.deletedMonsterCount > 0 && (
           <Notice
             level="warning"
@@ -77,6 +75,13 @@ export function EncounterFields({
         )}
         {addControl}
       </Section>
+      <TextField
+        label="Name"
+        placeholder={formatEncounterName(DEFAULT_ENCOUNTER_NAME, roster)}
+        maxLength={MAX_NAME_LENGTH}
+        value={draft.name}
+        onChangeText={(name) => onChange({ name })}
+      />
       {party.length > 0 && (
         <Section title="Who is at the table">
           {party.map(({ id, sheet, art }) => {
