@@ -8,8 +8,8 @@ import { createDisplayStyleHook, DISPLAY_MARGIN, useDisplayScale } from './displ
 import { HealthBandLabel } from './HealthBandLabel.tsx';
 
 const MAX_ROW_COUNT = 6;
-/** A longer name is set smaller, on two lines. */
-const SHORT_NAME_LENGTH = 12;
+/** A longer name is set smaller. Only the active row is tall enough for two large lines. */
+const MAX_LARGE_NAME_LENGTH = { active: 20, inactive: 12 };
 
 const useStyles = createDisplayStyleHook((theme, scale) => ({
   column: {
@@ -46,7 +46,8 @@ const InitiativeRow = memo(function InitiativeRow({
 }: InitiativeRowProps): ReactNode {
   const styles = useStyles();
   const scale = useDisplayScale();
-  const nameStyle = row.name.length <= SHORT_NAME_LENGTH ? styles.name : styles.smallText;
+  const maxLength = MAX_LARGE_NAME_LENGTH[isActive ? 'active' : 'inactive'];
+  const nameStyle = row.name.length <= maxLength ? styles.name : styles.smallText;
 
   return (
     <View

@@ -74,7 +74,7 @@ export function NamedCombatantSheet({ npc, onAdd, onClose }: NamedCombatantSheet
       onSubmit={addCombatant}
       onClose={onClose}
     >
-      <FormTextField autoFocus={!npc} name="name" label="Name" />
+      <FormTextField autoFocus={!npc} name="name" label="Name" placeholder="Town guard" />
       <FormNumberField name="hp" label="HP" />
       <ListRow
         title={monster ? `Fights as ${monster.name}` : 'Borrow a statblock'}

@@ -53,6 +53,14 @@ export function PartyPicker({
         </EmptyState>
       ) : (
         <ScrollArea gap={6}>
+          {livingCharacters.length > 0 && (
+            <Button
+              label={`Add whole ${partyName}`}
+              variant="primary"
+              icon={Users}
+              onPress={() => addCharacters(livingCharacters, onAddAll)}
+            />
+          )}
           {party.map((character) => {
             const isAvailable = availableCharacters.includes(character);
             return (
@@ -76,14 +84,6 @@ export function PartyPicker({
               />
             );
           })}
-          {livingCharacters.length > 0 && (
-            <Button
-              label={`Add whole ${partyName}`}
-              variant="primary"
-              icon={Users}
-              onPress={() => addCharacters(livingCharacters, onAddAll)}
-            />
-          )}
           <Button label="New character" icon={Plus} onPress={() => setIsCreating(true)} />
         </ScrollArea>
       )}

@@ -46,7 +46,7 @@ export function FightMenuSheet({
         <InitiativeRequestRow />
         <ListRow
           title="Log"
-          subtitle="Every turn, roll and hit so far"
+          subtitle="Every roll, hit and condition so far"
           leading={<IconBadge icon={ScrollText} />}
           onPress={() => onOpenSheet('log')}
         />

@@ -4,44 +4,38 @@ import {
   Button,
   commonStyles,
   EmptyState,
-  Icon,
+  IconBadge,
   LoadingState,
   Row,
   Text,
 } from '@tableside/ui/primitives';
+import { createStyleHook } from '@tableside/ui/theme';
 import Dices from 'lucide-react-native/icons/dices';
-import Dot from 'lucide-react-native/icons/dot';
 import Heart from 'lucide-react-native/icons/heart';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import Sword from 'lucide-react-native/icons/sword';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { ItemList } from '../../../components/ItemList.tsx';
 import { useActiveCampaign, useTopicQuery } from '../../../hooks/index.ts';
+import { listLogItems } from './logItems.ts';
 
-const ENTRY_ICONS = {
+const ESTIMATED_ROW_HEIGHT = 50;
+
+const EVENT_ICONS = {
   roll: { icon: Dices, color: 'accent' },
   damage: { icon: Sword, color: 'danger' },
   healing: { icon: Heart, color: 'success' },
-  change: { icon: Dot, color: 'textMuted' },
+  change: { icon: Sparkles, color: 'condition' },
 } as const;
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(({ colors, borderRadius }) => ({
   round: { paddingHorizontal: 4, paddingTop: 12 },
   turn: { paddingHorizontal: 4, paddingTop: 4 },
-  entry: { paddingHorizontal: 4 },
-});
+  event: { padding: 8, borderRadius, backgroundColor: colors.surfaceRaised },
+}));
 
-/** Puts the latest round first. Each round still reads from top to bottom. */
-function sortLatestRoundFirst(entries: readonly LogEntry[]): (LogEntry & { id: string })[] {
-  const rounds: (LogEntry & { id: string })[][] = [[]];
-  for (const [index, entry] of entries.entries()) {
-    if (entry.kind === 'round') rounds.unshift([]);
-    rounds[0]?.push({ ...entry, id: String(index) });
-  }
-  return rounds.flat();
-}
-
-function renderEntry({ kind, text }: LogEntry): ReactNode {
+function LogRow({ entry: { kind, text } }: { entry: LogEntry }): ReactNode {
+  const styles = useStyles();
   if (kind === 'start' || kind === 'round') {
     return (
       <Text role="heading" variant="heading" color="accent" style={styles.round}>
@@ -57,8 +51,8 @@ function renderEntry({ kind, text }: LogEntry): ReactNode {
     );
   }
   return (
-    <Row gap={10} style={styles.entry}>
-      <Icon size={16} {...ENTRY_ICONS[kind]} />
+    <Row gap={10} style={styles.event}>
+      <IconBadge size={28} {...EVENT_ICONS[kind]} />
       <Text style={commonStyles.fill}>{text}</Text>
     </Row>
   );
@@ -66,8 +60,8 @@ function renderEntry({ kind, text }: LogEntry): ReactNode {
 
 export function LogSheet({ onClose }: { onClose: () => void }): ReactNode {
   const campaignId = useActiveCampaign().id;
-  const entries = useTopicQuery(['combat', campaignId, 'log'], async ({ reader }) =>
-    sortLatestRoundFirst(await listLogEntries(reader, campaignId)),
+  const items = useTopicQuery(['combat', campaignId, 'log'], async ({ reader }) =>
+    listLogItems(await listLogEntries(reader, campaignId)),
   );
 
   return (
@@ -77,13 +71,19 @@ export function LogSheet({ onClose }: { onClose: () => void }): ReactNode {
       subtitle="Latest round first. Only you see it."
       onClose={onClose}
     >
-      {entries === undefined && <LoadingState />}
-      {entries?.length === 0 && (
+      {items === undefined && <LoadingState />}
+      {items?.length === 0 && (
         <EmptyState figure="scroll-unfurled" title="Nothing has happened yet">
           <Button label="Back to the tracker" onPress={onClose} />
         </EmptyState>
       )}
-      {entries?.[0] && <ItemList items={entries} renderItem={renderEntry} />}
+      {items?.[0] && (
+        <ItemList
+          items={items}
+          estimatedItemHeight={ESTIMATED_ROW_HEIGHT}
+          renderItem={(item) => <LogRow entry={item} />}
+        />
+      )}
     </Sheet>
   );
 }

@@ -37,13 +37,13 @@ const useStyles = createStyleHook(({ colors, borderRadius }) => ({
     borderColor: colors.border,
     backgroundColor: colors.background,
   },
-  rolls: { gap: 8, paddingHorizontal: 14, paddingVertical: 10 },
-  title: { paddingRight: MIN_TOUCH_SIZE - 14 },
-  // Below the dismiss button.
-  shareButton: { alignSelf: 'flex-start', marginTop: MIN_TOUCH_SIZE - 10, marginRight: -6 },
-  parts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 22 },
+  roll: { paddingHorizontal: 12, paddingBottom: 8 },
+  // The buttons' touch targets reach the card's edge and overlap the line below.
+  header: { zIndex: 1, minHeight: MIN_TOUCH_SIZE, marginRight: -12, marginBottom: -12 },
+  parts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 16 },
   total: { fontSize: 30, lineHeight: 36 },
-  dismissButton: { position: 'absolute', top: 0, right: 0, backgroundColor: 'transparent' },
+  dismissButton: { backgroundColor: 'transparent' },
+  rerollChip: { paddingHorizontal: 9 },
 }));
 
 function RollPartView({
@@ -64,7 +64,14 @@ function RollPartView({
   );
 }
 
-function RollView({ roll, combat }: { roll: CombatRoll; combat: Combat }): ReactNode {
+interface RollViewProps {
+  roll: CombatRoll;
+  combat: Combat;
+  /** Adds the dismiss button. */
+  onDismiss?: () => void;
+}
+
+function RollView({ roll, combat, onDismiss }: RollViewProps): ReactNode {
   const styles = useStyles();
   const { combatantId, title, parts, outcome, rerolls = [] } = roll;
   const combatant = findCombatant(combat, combatantId);
@@ -72,37 +79,35 @@ function RollView({ roll, combat }: { roll: CombatRoll; combat: Combat }): React
   const result = useMemo(() => createRollResult(roll), [roll]);
 
   return (
-    <Column gap={2}>
-      <Row gap={4}>
-        <Column
-          accessible
-          role="alert"
-          aria-label={`${name}, ${describeRoll(roll)}`}
-          gap={2}
-          style={commonStyles.fill}
-        >
-          <Text variant="controlSmall" style={styles.title}>
-            {title}
-            <Text variant="caption" color="textMuted">{` · ${name}`}</Text>
-          </Text>
-          <View style={styles.parts}>
-            {parts.map((part, index) => (
-              <RollPartView key={index} part={part} />
-            ))}
-          </View>
-          {outcome ? (
-            <Text variant="caption" color="accent">
-              {outcome}
-            </Text>
-          ) : null}
-        </Column>
-        {result && (
-          <View style={styles.shareButton}>
-            <ShowPlayersButton result={result} />
-          </View>
+    <Column gap={2} style={styles.roll}>
+      <Row gap={0} style={styles.header}>
+        <Text aria-hidden variant="controlSmall" numberOfLines={1} style={commonStyles.fill}>
+          {title}
+          <Text variant="caption" color="textMuted">{` · ${name}`}</Text>
+        </Text>
+        {result && <ShowPlayersButton isTransparent result={result} />}
+        {onDismiss && (
+          <IconButton
+            label="Dismiss result"
+            icon={X}
+            style={styles.dismissButton}
+            onPress={onDismiss}
+          />
         )}
       </Row>
-      <ActionChips combatantIds={[combatantId]} chips={rerolls} />
+      <Column accessible role="alert" aria-label={`${name}, ${describeRoll(roll)}`} gap={2}>
+        <View style={styles.parts}>
+          {parts.map((part, index) => (
+            <RollPartView key={index} part={part} />
+          ))}
+        </View>
+        {outcome ? (
+          <Text variant="caption" color="accent">
+            {outcome}
+          </Text>
+        ) : null}
+      </Column>
+      <ActionChips combatantIds={[combatantId]} chips={rerolls} chipStyle={styles.rerollChip} />
     </Column>
   );
 }
@@ -118,19 +123,18 @@ export function RollResults({
 
   return (
     <Entrance key={revision} effect="fade" style={styles.card}>
-      <ScrollView nestedScrollEnabled style={{ maxHeight }} contentContainerStyle={styles.rolls}>
+      <ScrollView nestedScrollEnabled style={{ maxHeight }}>
         <MaxFontScaleContext value={MAX_FONT_SCALE}>
           {rolls.map((roll, index) => (
-            <RollView key={index} roll={roll} combat={combat} />
+            <RollView
+              key={index}
+              roll={roll}
+              combat={combat}
+              onDismiss={index === 0 ? onDismiss : undefined}
+            />
           ))}
         </MaxFontScaleContext>
       </ScrollView>
-      <IconButton
-        label="Dismiss result"
-        icon={X}
-        style={styles.dismissButton}
-        onPress={onDismiss}
-      />
     </Entrance>
   );
 }

@@ -8,6 +8,7 @@ import { useCombatantMonster } from '../statblock/useCombatantMonster.ts';
 
 const useStyles = createStyleHook(({ colors }) => ({
   chips: { marginTop: -4, paddingHorizontal: 12, paddingBottom: 8 },
+  title: { paddingTop: 4 },
   activeChip: { backgroundColor: applyOpacity(colors.scrim, 0.36) },
 }));
 
@@ -30,7 +31,7 @@ export function RowChips({
   return (
     <View style={styles.chips}>
       {!isActive && (
-        <Text variant="overline" color="textMuted">
+        <Text variant="overline" color="textMuted" style={styles.title}>
           {offTurnTitle}
         </Text>
       )}

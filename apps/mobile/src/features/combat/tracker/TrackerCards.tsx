@@ -1,6 +1,6 @@
 import { isFightWon, listPrompts } from '@tableside/core/combat';
 import { useWindowLayout } from '@tableside/ui/layout';
-import { Button } from '@tableside/ui/primitives';
+import { Button, MaxFontScaleContext } from '@tableside/ui/primitives';
 import { SCREEN_PADDING } from '@tableside/ui/theme';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
@@ -10,9 +10,12 @@ import { useShownRolls } from '../rolls/useShownRolls.ts';
 import type { CombatState } from '../useCombat.ts';
 import { PromptCard } from './PromptCard.tsx';
 
+// The cards have to leave room for the rows.
+const MAX_FONT_SCALE = 1.3;
+
 const styles = StyleSheet.create({
   belowRows: { flexGrow: 0, flexShrink: 0, maxHeight: '60%' },
-  besideRows: { flexGrow: 0, flexShrink: 0, width: '46%' },
+  besideRows: { flexGrow: 0, flexShrink: 0, width: '49%' },
   cards: { gap: 6, paddingHorizontal: SCREEN_PADDING, paddingTop: 4 },
   cardsBesideRows: { paddingLeft: 0 },
 });
@@ -38,16 +41,18 @@ export function TrackerCards({ state, showsRolls, onEndFight }: TrackerCardsProp
       style={isLandscape ? styles.besideRows : styles.belowRows}
       contentContainerStyle={[styles.cards, isLandscape && styles.cardsBesideRows]}
     >
-      {isWon && (
-        <Button
-          label="No enemies left: end fight"
-          variant="secondarySuccess"
-          icon={Flag}
-          onPress={onEndFight}
-        />
-      )}
-      {hasRolls && <RollResults state={state} {...shownRolls} />}
-      <PromptCard prompts={prompts} />
+      <MaxFontScaleContext value={MAX_FONT_SCALE}>
+        {isWon && (
+          <Button
+            label="No enemies left: end fight"
+            variant="secondarySuccess"
+            icon={Flag}
+            onPress={onEndFight}
+          />
+        )}
+        {hasRolls && <RollResults state={state} {...shownRolls} />}
+        <PromptCard prompts={prompts} />
+      </MaxFontScaleContext>
     </ScrollView>
   );
 }

@@ -2,7 +2,14 @@ import { endCombat, findCombatant, isCreature, type Combat } from '@tableside/co
 import type { GameSystem } from '@tableside/core/gameSystems';
 import { formatCount } from '@tableside/core/text';
 import { Pane, useWindowLayout } from '@tableside/ui/layout';
-import { Button, commonStyles, EmptyState, IconButton } from '@tableside/ui/primitives';
+import {
+  Button,
+  commonStyles,
+  EmptyState,
+  IconButton,
+  MAX_HEADER_FONT_SCALE,
+  MaxFontScaleContext,
+} from '@tableside/ui/primitives';
 import { SCREEN_PADDING } from '@tableside/ui/theme';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
@@ -76,6 +83,14 @@ export function TrackerPane({
   );
   // Before the first round, the chips stay in view however many rows there are.
   const isSetupPinned = combat.round === 0 && !isLandscape;
+  // In landscape they join the header, because a footer would take a quarter of the rows' height.
+  const turnControls = (hasCombatants || canUndo || canRedo) && (
+    <TurnControls
+      state={state}
+      onOpenMenu={() => setSheetName('menu')}
+      onOpenLog={() => setSheetName('log')}
+    />
+  );
 
   function endFight(): void {
     closeSheet();
@@ -87,22 +102,21 @@ export function TrackerPane({
       title={combat.round === 0 ? 'Combat' : `Round ${combat.round}`}
       subtitle={formatSubtitle(combat, gameSystem)}
       actions={
-        hasCombatants && (
-          <>
-            <IconButton label="Select targets" icon={ListChecks} onPress={() => setTargetIds([])} />
-            <IconButton label="Add combatants" icon={Plus} onPress={openAddSheet} />
-          </>
-        )
+        <>
+          {hasCombatants && (
+            <>
+              <IconButton
+                label="Select targets"
+                icon={ListChecks}
+                onPress={() => setTargetIds([])}
+              />
+              <IconButton label="Add combatants" icon={Plus} onPress={openAddSheet} />
+            </>
+          )}
+          {isLandscape && turnControls}
+        </>
       }
-      footer={
-        (hasCombatants || canUndo || canRedo) && (
-          <TurnControls
-            state={state}
-            onOpenMenu={() => setSheetName('menu')}
-            onOpenLog={() => setSheetName('log')}
-          />
-        )
-      }
+      footer={!isLandscape && turnControls}
     >
       {hasCombatants ? (
         <View style={[commonStyles.fill, isLandscape && styles.columns]}>
@@ -117,7 +131,7 @@ export function TrackerPane({
               style={styles.setupBar}
               contentContainerStyle={styles.setupChips}
             >
-              {setupChips}
+              <MaxFontScaleContext value={MAX_HEADER_FONT_SCALE}>{setupChips}</MaxFontScaleContext>
             </ScrollView>
           )}
         </View>

@@ -7,24 +7,29 @@ import {
   undoCombatAction,
   type Combat,
 } from '@tableside/core/combat';
+import { useWindowLayout } from '@tableside/ui/layout';
 import {
   Button,
-  commonStyles,
   IconButton,
   MaxFontScaleContext,
   type IconButtonProps,
 } from '@tableside/ui/primitives';
+import { MIN_TOUCH_SIZE } from '@tableside/ui/theme';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { CombatState } from '../useCombat.ts';
 import { useCombatCommand } from '../useCombatCommand.ts';
 
 // A larger label would cut off the next combatant's name.
 const MAX_FONT_SCALE = 1.2;
+
+// A label of two lines fits the button's usual height, so the rows do not move between turns.
+const styles = StyleSheet.create({ mainButton: { flex: 1, paddingVertical: 2 } });
 
 function formatNextTurnLabel(combat: Combat): string {
   if (combat.round === 0) return 'Start fight';
@@ -32,8 +37,9 @@ function formatNextTurnLabel(combat: Combat): string {
   return `Next: ${nextCombatant ? formatCombatantName(nextCombatant) : `Round ${combat.round + 1}`}`;
 }
 
-function FooterButton(props: IconButtonProps): ReactNode {
-  return <IconButton variant="secondary" size={48} {...props} />;
+function ControlButton(props: IconButtonProps): ReactNode {
+  const size = useWindowLayout().isShort ? MIN_TOUCH_SIZE : 48;
+  return <IconButton variant="secondary" size={size} {...props} />;
 }
 
 interface TurnControlsProps {
@@ -47,6 +53,7 @@ export function TurnControls({
   onOpenMenu,
   onOpenLog,
 }: TurnControlsProps): ReactNode {
+  const { isShort } = useWindowLayout();
   const runAdvanceTurn = useCombatCommand(advanceTurn);
   const runUndo = useCombatCommand<object>(undoCombatAction);
   const runRedo = useCombatCommand<object>(redoCombatAction);
@@ -54,23 +61,27 @@ export function TurnControls({
 
   return (
     <MaxFontScaleContext value={MAX_FONT_SCALE}>
-      {hasCombatants && <FooterButton label="Fight options" icon={Ellipsis} onPress={onOpenMenu} />}
-      <FooterButton label="Undo" icon={Undo2} disabled={!canUndo} onPress={() => runUndo({})} />
-      {canRedo && <FooterButton label="Redo" icon={Redo2} onPress={() => runRedo({})} />}
+      {hasCombatants && (
+        <ControlButton label="Fight options" icon={Ellipsis} onPress={onOpenMenu} />
+      )}
+      <ControlButton label="Undo" icon={Undo2} disabled={!canUndo} onPress={() => runUndo({})} />
+      {canRedo && <ControlButton label="Redo" icon={Redo2} onPress={() => runRedo({})} />}
       {hasCombatants ? (
         <Button
           label={formatNextTurnLabel(combat)}
           variant="primary"
           trailingIcon={ChevronRight}
           disabled={combat.combatants.every(isDefeated)}
-          style={commonStyles.fill}
+          isCompact={isShort}
+          style={styles.mainButton}
           onPress={() => runAdvanceTurn({})}
         />
       ) : (
         <Button
           label="Last fight’s log"
           icon={ScrollText}
-          style={commonStyles.fill}
+          isCompact={isShort}
+          style={styles.mainButton}
           onPress={onOpenLog}
         />
       )}

@@ -1,5 +1,6 @@
 import { rollDice } from '../../../dice/index.ts';
 import type { RollDie } from '../../../random/index.ts';
+import { formatCount } from '../../../text/index.ts';
 import type { RollPart, ZeroHpCondition } from '../../combatRules.ts';
 import { createRollPart, type DieResult } from '../../rollParts.ts';
 import type {
@@ -77,7 +78,8 @@ export function isBrokenRollDue({ refType, hp, status, stats }: PirateBorgCombat
 export function describeBrokenState({ face, roundCount }: BrokenState): string {
   const { label } = getBrokenResult(face);
   if (roundCount === null) return label;
-  return `${label} · ${roundCount === 0 ? 'up next turn' : `out for ${roundCount}`}`;
+  if (roundCount === 0) return `${label} · up next turn`;
+  return `${label} · out for ${formatCount(roundCount, 'round')}`;
 }
 
 export function applyBrokenRoll(

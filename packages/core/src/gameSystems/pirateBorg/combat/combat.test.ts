@@ -52,19 +52,20 @@ test('a moved row stays within its side', () => {
   ]);
 });
 
-test('a hull die reduces damage, with both rolls shown', () => {
-  expect(damageFirst([SLOOP], 6, {}, 3)).toMatchObject({
-    combatants: [{ hp: 27 }],
-    rolls: [
-      {
-        parts: [
-          { total: 6, label: 'damage' },
-          { formula: '1d4 (3)', label: 'hull' },
-          { total: 3, label: 'taken' },
-        ],
-      },
-    ],
-  });
+test('a hull die reduces the damage', () => {
+  expect(damageFirst([SLOOP], 6, {}, 3).combatants[0].hp).toBe(27);
+});
+
+test('the result of a hit lists the hull roll', () => {
+  expect(damageFirst([SLOOP], 6, {}, 3).rolls).toMatchObject([
+    {
+      parts: [
+        { total: 6, label: 'damage' },
+        { formula: '1d4 (3)', label: 'hull' },
+        { total: 3, label: 'taken' },
+      ],
+    },
+  ]);
 });
 
 test('armor that exceeds the damage does not heal', () => {

@@ -44,7 +44,7 @@ export const PIRATE_BORG_COMBAT_RULES: CombatRules<
   sideInitiative: {
     dieSideCount: 6,
     getFirstSide,
-    describeRoll: (roll) => `Rolled ${roll} on the d6: ${FIRST_SIDE_TEXTS[getFirstSide(roll)]}`,
+    describeRoll: (roll) => `Rolled ${roll}: ${FIRST_SIDE_TEXTS[getFirstSide(roll)]}`,
   },
   hasLairActions: false,
   extraConditions: [],

@@ -1,11 +1,9 @@
+import { sumValues } from '@tableside/core/gameSystems';
+
 export interface DragLayout {
   toIndex: number;
   /** Each row's displacement from its position in the normal flow. */
   offsets: number[];
-}
-
-function sumHeights(heights: readonly number[]): number {
-  return heights.reduce((sum, height) => sum + height, 0);
 }
 
 /** Returns the index of the row that contains `y`, or -1 if `y` is below the last row. */
@@ -27,8 +25,8 @@ export function computeDragLayout(
   distance: number,
 ): DragLayout {
   const draggedHeight = heights[fromIndex] ?? 0;
-  const startTop = sumHeights(heights.slice(0, fromIndex));
-  const maxTop = sumHeights(heights) - draggedHeight;
+  const startTop = sumValues(heights.slice(0, fromIndex));
+  const maxTop = sumValues(heights) - draggedHeight;
   const draggedTop = Math.max(0, Math.min(maxTop, startTop + distance));
 
   const layout: DragLayout = { toIndex: fromIndex, offsets: [] };
