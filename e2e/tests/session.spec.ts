@@ -172,6 +172,17 @@ test('a browser with a revoked token joins by scanning the new code', async ({ p
   await expect(page.getByText('Joined as Player two')).toBeVisible();
 });
 
+test('the back action of a browser closes the display menu', async ({ page }) => {
+  await joinAsDisplay(page, (await hostTable('dnd5e')).invitationUrl);
+  await pressControl(page, 'Display menu');
+  await page.getByRole('dialog').waitFor();
+
+  await page.goBack();
+
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await expect(page.getByRole('heading', { name: 'Test Campaign' })).toBeVisible();
+});
+
 test('markup in a name, message, alert or handout title shows as text', async ({ startTable }) => {
   const { gm, joinPlayer } = await openSessionTab(startTable, async (core) => {
     const campaignId = (await createActiveCampaign(core)).id;

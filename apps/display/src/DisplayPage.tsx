@@ -10,6 +10,7 @@ import { useStore } from 'zustand';
 import { BrowserJoin } from './BrowserJoin.tsx';
 import { CssEntrance } from './CssEntrance.tsx';
 import { FullScreenButton } from './FullScreenButton.tsx';
+import { HistoryBackHandler } from './HistoryBackHandler.tsx';
 import { KeepAwakePrompt } from './KeepAwakePrompt.tsx';
 import { LazyPersonalDevice } from './personalDevice/LazyPersonalDevice.tsx';
 import { Canvas2dRenderer } from './scene/Canvas2dRenderer.tsx';
@@ -36,6 +37,7 @@ export function DisplayPage({ client, invitation }: DisplayPageProps): ReactNode
               state={state}
               SafeArea={Fragment}
               PersonalDevice={LazyPersonalDevice}
+              BackHandler={HistoryBackHandler}
               menuItems={<FullScreenButton />}
             />
           ) : (

@@ -2,10 +2,8 @@ import type { HapticPattern, Haptics } from '@tableside/core/services';
 import { PersonalDevice } from '@tableside/ui/personalDevice';
 import type { PersonalDeviceProps } from '@tableside/ui/playerView';
 import { HapticsContext } from '@tableside/ui/primitives';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { pickImage } from './pickImage.ts';
-
-const OPEN_PAGE_STATE = 'openPage';
 
 /** Alternating durations of vibration and pause. A browser has no effect subtle enough for a tap. */
 const VIBRATION_PATTERNS_MS: Partial<Record<HapticPattern, number[]>> = {
@@ -22,22 +20,10 @@ const vibration: Haptics = {
   },
 };
 
-/** Adds a history entry, so that the browser's back action closes a page and stays at the table. */
-function HistoryBackHandler({ onBack }: { onBack: () => void }): null {
-  const handleBack = useEffectEvent(onBack);
-  useEffect(() => {
-    const handlePopState = (): void => handleBack();
-    if (history.state !== OPEN_PAGE_STATE) history.pushState(OPEN_PAGE_STATE, '');
-    window.addEventListener('popstate', handlePopState);
-    return () => window.removeEventListener('popstate', handlePopState);
-  }, []);
-  return null;
-}
-
 export default function BrowserPersonalDevice(props: PersonalDeviceProps): ReactNode {
   return (
     <HapticsContext value={vibration}>
-      <PersonalDevice {...props} pickImage={pickImage} BackHandler={HistoryBackHandler} />
+      <PersonalDevice {...props} pickImage={pickImage} />
     </HapticsContext>
   );
 }

@@ -4,7 +4,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ComponentType, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { createDraftStore, ImageViewer } from '../chat/index.ts';
 import type { PersonalDeviceProps } from '../playerView/index.ts';
@@ -23,8 +23,6 @@ import { useXCard } from './useXCard.ts';
 /** What differs between Player Mode and a browser. */
 interface PlatformProps {
   pickImage: () => Promise<UploadImage | null>;
-  /** Handles the system's back action for as long as it is mounted. */
-  BackHandler: ComponentType<{ onBack: () => void }>;
 }
 
 type Page =

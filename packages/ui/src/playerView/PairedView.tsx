@@ -17,11 +17,15 @@ export interface PersonalDeviceProps {
   isConnected: boolean;
   /** The platform's buttons for the device's menu. */
   menuItems: ReactNode;
+  /** Handles the system's back action for as long as it is mounted. */
+  BackHandler: ComponentType<{ onBack: () => void }>;
 }
 
-function TableDisplay({ client, view, isConnected, menuItems }: PersonalDeviceProps): ReactNode {
+function TableDisplay(props: PersonalDeviceProps): ReactNode {
+  const { client, view, isConnected, menuItems, BackHandler } = props;
   const windowSize = useWindowDimensions();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const closeMenu = (): void => setIsMenuOpen(false);
 
   return (
     <View style={commonStyles.fill}>
@@ -33,11 +37,12 @@ function TableDisplay({ client, view, isConnected, menuItems }: PersonalDevicePr
         onPress={() => setIsMenuOpen(true)}
       />
       {!isConnected && <DisplayMark icon={WifiOff} label="Reconnecting" />}
+      {isMenuOpen && <BackHandler onBack={closeMenu} />}
       {isMenuOpen && (
         <DisplayMenu
           deviceName={view.device.displayName}
           onLeave={client.leave}
-          onClose={() => setIsMenuOpen(false)}
+          onClose={closeMenu}
         >
           {menuItems}
         </DisplayMenu>
@@ -46,12 +51,12 @@ function TableDisplay({ client, view, isConnected, menuItems }: PersonalDevicePr
   );
 }
 
-interface PairedViewProps {
+interface PairedViewProps extends Pick<PersonalDeviceProps, 'BackHandler'> {
   client: SessionClient;
   state: PairedState;
   /** Keeps a personal device's view clear of system bars. A display uses the whole screen. */
   SafeArea: ComponentType<{ children: ReactNode }>;
-  /** Renders a player's own device with the platform's image picker and back action. */
+  /** Renders a player's own device with the platform's image picker. */
   PersonalDevice: ComponentType<PersonalDeviceProps>;
   menuItems?: ReactNode;
 }
@@ -62,6 +67,7 @@ export function PairedView({
   state,
   SafeArea,
   PersonalDevice,
+  BackHandler,
   menuItems,
 }: PairedViewProps): ReactNode {
   const { pairing, replica, isConnected } = state;
@@ -79,7 +85,7 @@ export function PairedView({
   }
 
   const { view, figurePaths } = replica;
-  const deviceProps = { client, view, isConnected, menuItems };
+  const deviceProps = { client, view, isConnected, menuItems, BackHandler };
   return (
     <ThemeProvider systemId={view.system}>
       <ArtProvider figurePaths={figurePaths} getImageUri={getImageUri}>

@@ -1,5 +1,4 @@
 import { encodeUpload, type UploadImage } from '@tableside/core/chat';
-import { useBackHandler } from '@tableside/ui/layout';
 import { PersonalDevice } from '@tableside/ui/personalDevice';
 import type { PersonalDeviceProps } from '@tableside/ui/playerView';
 import { commonStyles } from '@tableside/ui/primitives';
@@ -7,11 +6,6 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useServices } from '../../hooks/index.ts';
 import { usePhotoPicker } from '../session/messages/usePhotoPicker.ts';
-
-function HardwareBackHandler({ onBack }: { onBack: () => void }): null {
-  useBackHandler(onBack);
-  return null;
-}
 
 export function AppPersonalDevice(props: PersonalDeviceProps): ReactNode {
   const { imageCodec } = useServices();
@@ -30,7 +24,7 @@ export function AppPersonalDevice(props: PersonalDeviceProps): ReactNode {
 
   return (
     <KeyboardAvoidingView automaticOffset behavior="padding" style={commonStyles.fill}>
-      <PersonalDevice {...props} pickImage={pickImage} BackHandler={HardwareBackHandler} />
+      <PersonalDevice {...props} pickImage={pickImage} />
     </KeyboardAvoidingView>
   );
 }

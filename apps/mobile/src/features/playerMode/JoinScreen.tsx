@@ -9,6 +9,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import { useState, type ReactNode } from 'react';
 import { QrScannerPanel } from '../../components/QrScannerPanel.tsx';
 import { useAppNavigation } from '../../navigation/routes.ts';
+import { HardwareBackHandler } from './HardwareBackHandler.tsx';
 import { LocalNetworkNotice } from './LocalNetworkNotice.tsx';
 import { TypedAddressSheet, type TableAddress } from './TypedAddressSheet.tsx';
 
@@ -50,6 +51,7 @@ export function JoinScreen({ client, state }: JoinScreenProps): ReactNode {
   if (state.status === 'joining') {
     return (
       <Screen title="Join a table" maxWidth={MAX_COLUMN_WIDTH}>
+        <HardwareBackHandler onBack={client.leave} />
         <ScrollArea>
           <LoadingState message="Joining the table…" />
           <Button label="Cancel" onPress={client.leave} />

@@ -7,6 +7,7 @@ import { StatusBar } from 'react-native';
 import { useStore } from 'zustand';
 import { useKeepAwake } from '../../hooks/index.ts';
 import { AppPersonalDevice } from './AppPersonalDevice.tsx';
+import { HardwareBackHandler } from './HardwareBackHandler.tsx';
 import { JoinScreen } from './JoinScreen.tsx';
 import { RescanButton } from './RescanButton.tsx';
 import { useSessionClient } from './useSessionClient.ts';
@@ -25,6 +26,7 @@ function ClientScreen({ client }: { client: SessionClient }): ReactNode {
         state={state}
         SafeArea={SafeArea}
         PersonalDevice={AppPersonalDevice}
+        BackHandler={HardwareBackHandler}
         menuItems={!state.isConnected && <RescanButton client={client} />}
       />
     </>

@@ -118,6 +118,8 @@ test('an edited preset is pushed with its new speaker', async () => {
   await pressControl('Edit: The roof falls!');
   await fillField('Speaker', 'The miner');
   await pressControl('Save');
+  await waitFor(() => expect(screen.queryByText('Edit preset')).toBeNull());
+  await screen.findByText('The miner');
 
   await pressControl('Push: The roof falls!');
 
