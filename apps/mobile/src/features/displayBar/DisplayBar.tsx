@@ -6,13 +6,16 @@ import { SceneView } from '@tableside/ui/scene';
 import { createStyleHook, MIN_TOUCH_SIZE, SCREEN_PADDING } from '@tableside/ui/theme';
 import { useState, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { DiceButton } from '../dice/DiceButton.tsx';
 import { OverlayThumbnail } from '../session/OverlayThumbnail.tsx';
 import { BlankButton } from './BlankButton.tsx';
 import { DisplayPreviewSheet } from './DisplayPreviewSheet.tsx';
 import { formatAudience, formatDisplayTitle } from './displayStatus.ts';
 import { useConnectedDevices, usePreviewView, useTableState } from './tableHooks.ts';
+
+/** In a narrower window, the word "Live" would push the device count out of the bar. */
+const MIN_LIVE_LABEL_WINDOW_WIDTH = 380;
 
 const useStyles = createStyleHook(({ colors, borderRadius }) => ({
   bar: { paddingHorizontal: SCREEN_PADDING, paddingVertical: 6 },
@@ -33,6 +36,7 @@ const useStyles = createStyleHook(({ colors, borderRadius }) => ({
     borderColor: colors.border,
     backgroundColor: colors.scrim,
   },
+  status: { flex: 1, fontSize: 12 },
   indicator: { width: 8, height: 8, borderRadius: 4, backgroundColor: colors.textMuted },
   connectedIndicator: { backgroundColor: colors.success },
 }));
@@ -56,7 +60,10 @@ export function DisplayBar(): ReactNode {
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
   const title = formatDisplayTitle(view, liveSceneName);
   const isLive = view.scene !== null && devices.length > 0;
-  const status = isLive ? `Live · ${formatAudience(devices)}` : formatAudience(devices);
+  const audience = formatAudience(devices);
+  const status = isLive ? `Live · ${audience}` : audience;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_LIVE_LABEL_WINDOW_WIDTH;
 
   return (
     <Row style={styles.bar}>
@@ -78,8 +85,8 @@ export function DisplayBar(): ReactNode {
           </Text>
           <Row gap={5}>
             <View style={[styles.indicator, devices.length > 0 && styles.connectedIndicator]} />
-            <Text variant="caption" color="textMuted" numberOfLines={1} style={commonStyles.fill}>
-              {status}
+            <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.status}>
+              {isNarrow ? audience : status}
             </Text>
           </Row>
         </View>

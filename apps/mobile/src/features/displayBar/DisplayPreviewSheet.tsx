@@ -1,27 +1,15 @@
 import type { PlayerView } from '@tableside/core/playerView';
 import { Sheet } from '@tableside/ui/layout';
-import { DisplayView } from '@tableside/ui/playerView';
-import { Button, Notice, useMeasuredSize } from '@tableside/ui/primitives';
-import { createStyleHook } from '@tableside/ui/theme';
+import { Button, Notice } from '@tableside/ui/primitives';
 import MonitorOff from 'lucide-react-native/icons/monitor-off';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { HandoutControls } from '../handouts/HandoutControls.tsx';
 import { DismissAlertButton } from '../session/alerts/DismissAlertButton.tsx';
 import { useOpenPairing } from '../session/sessionHooks.ts';
+import { DisplayPreview } from './DisplayPreview.tsx';
 import { formatAudience } from './displayStatus.ts';
 import { useConnectedDevices } from './tableHooks.ts';
-
-const useStyles = createStyleHook(({ colors, borderRadius }) => ({
-  frame: {
-    aspectRatio: 16 / 9,
-    overflow: 'hidden',
-    borderRadius: borderRadius / 2,
-    borderWidth: 1,
-    borderColor: colors.border,
-  },
-}));
 
 export function DisplayPreviewSheet({
   view,
@@ -30,9 +18,7 @@ export function DisplayPreviewSheet({
   view: PlayerView;
   onClose: () => void;
 }): ReactNode {
-  const styles = useStyles();
   const devices = useConnectedDevices();
-  const [size, handleLayout] = useMeasuredSize();
   const openPairingSegment = useOpenPairing();
 
   function openPairing(): void {
@@ -42,9 +28,7 @@ export function DisplayPreviewSheet({
 
   return (
     <Sheet title="What players see" subtitle={formatAudience(devices)} onClose={onClose}>
-      <View style={styles.frame} onLayout={handleLayout}>
-        {size && <DisplayView view={view} size={size} />}
-      </View>
+      <DisplayPreview view={view} />
       <DismissAlertButton />
       <HandoutControls />
       {view.isBlanked && (

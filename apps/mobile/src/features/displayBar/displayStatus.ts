@@ -20,5 +20,5 @@ export function formatDisplayTitle(view: PlayerView, liveSceneName: string | und
   if (view.tableBreak) return 'Break';
   if (view.handout) return formatHandoutTitle(view.handout);
   if (liveSceneName !== undefined) return liveSceneName;
-  return view.combat.rows.length > 0 ? 'Turn order' : 'Campaign cover';
+  return view.combat.rows.length > 0 ? 'Turn order' : 'Cover art';
 }

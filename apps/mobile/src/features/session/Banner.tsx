@@ -6,7 +6,7 @@ import {
   Text,
   type IconComponent,
 } from '@tableside/ui/primitives';
-import { applyOpacity, createStyleHook, type ThemeColor } from '@tableside/ui/theme';
+import { applyOpacity, createStyleHook, useTheme, type ThemeColor } from '@tableside/ui/theme';
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, ScrollView, View } from 'react-native';
 
@@ -18,7 +18,6 @@ const useStyles = createStyleHook(({ colors, borderRadius }) => ({
     padding: 12,
     borderRadius,
     borderWidth: 1,
-    borderColor: colors.border,
     backgroundColor: colors.surface,
     boxShadow: `0 8px 28px ${applyOpacity(colors.scrim, 0.7)}`,
   },
@@ -37,12 +36,13 @@ interface BannerProps {
 
 export function Banner({ icon, color, title, lines, children }: BannerProps): ReactNode {
   const styles = useStyles();
+  const borderColor = applyOpacity(useTheme().colors[color], 0.55);
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title);
   }, [title]);
 
   return (
-    <Entrance effect="fade" style={styles.banner}>
+    <Entrance effect="fade" style={[styles.banner, { borderColor }]}>
       <ScrollView alwaysBounceVertical={false} style={styles.message}>
         <Row accessible role="status" gap={10}>
           <IconBadge icon={icon} size={40} color={color} />

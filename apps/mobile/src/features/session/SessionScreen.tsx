@@ -1,7 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { formatElapsedTime } from '@tableside/core/text';
 import { Screen, useWindowLayout } from '@tableside/ui/layout';
-import { SegmentBar } from '@tableside/ui/primitives';
+import { MAX_HEADER_FONT_SCALE, MaxFontScaleContext, SegmentBar } from '@tableside/ui/primitives';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCurrentTime } from '../../hooks/index.ts';
@@ -31,20 +31,22 @@ export function SessionScreen({
   const { isShort } = useWindowLayout();
 
   const segmentBar = (
-    <SegmentBar
-      segments={[
-        { value: 'pairing', label: 'Pairing' },
-        {
-          value: 'messages',
-          label: 'Messages',
-          detail: unreadCount > 0 ? String(unreadCount) : undefined,
-        },
-        { value: 'alerts', label: 'Alerts' },
-        { value: 'xCard', label: 'X-card' },
-      ]}
-      value={segment}
-      onChange={(nextSegment) => navigation.setParams({ segment: nextSegment })}
-    />
+    <MaxFontScaleContext value={MAX_HEADER_FONT_SCALE}>
+      <SegmentBar
+        segments={[
+          { value: 'pairing', label: 'Pairing' },
+          {
+            value: 'messages',
+            label: 'Messages',
+            detail: unreadCount > 0 ? String(unreadCount) : undefined,
+          },
+          { value: 'alerts', label: 'Alerts' },
+          { value: 'xCard', label: 'X-card' },
+        ]}
+        value={segment}
+        onChange={(nextSegment) => navigation.setParams({ segment: nextSegment })}
+      />
+    </MaxFontScaleContext>
   );
 
   return (

@@ -1,6 +1,15 @@
 import type { AlertPreset } from '@tableside/core/alerts';
 import { capitalizeText } from '@tableside/core/text';
-import { Button, Card, commonStyles, IconButton, Row, Text } from '@tableside/ui/primitives';
+import { MAX_ALERT_FONT_SCALE } from '@tableside/ui/playerView';
+import {
+  Button,
+  Card,
+  commonStyles,
+  IconButton,
+  MaxFontScaleContext,
+  Row,
+  Text,
+} from '@tableside/ui/primitives';
 import Cast from 'lucide-react-native/icons/cast';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
@@ -27,27 +36,29 @@ export function PresetCard({
   return (
     <Card style={styles.card}>
       <AlertPreview alert={preset} />
-      <Row wraps style={styles.controls}>
-        <Text variant="caption" color="textMuted" style={styles.details}>
-          {capitalizeText(preset.level)} · {formatAlertTimer(preset.dismissSeconds)}
-        </Text>
-        <Row style={commonStyles.shrink}>
-          <IconButton
-            label={`Edit: ${preset.text}`}
-            icon={Pencil}
-            variant="secondary"
-            onPress={onEdit}
-          />
-          <Button
-            isCompact
-            label={pushLabel}
-            aria-label={`${pushLabel}: ${preset.text}`}
-            icon={Cast}
-            style={commonStyles.shrink}
-            onPress={() => void pushContent(preset).catch(handleError)}
-          />
+      <MaxFontScaleContext value={MAX_ALERT_FONT_SCALE}>
+        <Row wraps style={styles.controls}>
+          <Text variant="caption" color="textMuted" style={styles.details}>
+            {capitalizeText(preset.level)} · {formatAlertTimer(preset.dismissSeconds)}
+          </Text>
+          <Row style={commonStyles.shrink}>
+            <IconButton
+              label={`Edit: ${preset.text}`}
+              icon={Pencil}
+              variant="secondary"
+              onPress={onEdit}
+            />
+            <Button
+              isCompact
+              label={pushLabel}
+              aria-label={`${pushLabel}: ${preset.text}`}
+              icon={Cast}
+              style={commonStyles.shrink}
+              onPress={() => void pushContent(preset).catch(handleError)}
+            />
+          </Row>
         </Row>
-      </Row>
+      </MaxFontScaleContext>
     </Card>
   );
 }

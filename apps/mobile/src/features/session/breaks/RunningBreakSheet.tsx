@@ -6,7 +6,7 @@ import {
   type TableBreak,
 } from '@tableside/core/breaks';
 import { CountdownText } from '@tableside/ui/countdown';
-import { Sheet } from '@tableside/ui/layout';
+import { Sheet, useWindowLayout } from '@tableside/ui/layout';
 import { formatReadyTally } from '@tableside/ui/playerView';
 import { Button, Column, commonStyles, ListRow, Notice, Text } from '@tableside/ui/primitives';
 import type { ThemeColor } from '@tableside/ui/theme';
@@ -32,6 +32,7 @@ interface RunningBreakSheetProps {
 export function RunningBreakSheet({ tableBreak, onClose }: RunningBreakSheetProps): ReactNode {
   const { participants } = tableBreak;
   const isBlanked = useTableState((state) => state.isBlanked);
+  const { isShort } = useWindowLayout();
   const runExtend = useCommand(extendBreak);
   const runFinish = useCommand(finishBreak);
   const readyCount = selectParticipants(tableBreak, 'ready').length;
@@ -62,7 +63,7 @@ export function RunningBreakSheet({ tableBreak, onClose }: RunningBreakSheetProp
       }
     >
       <Column gap={0} style={commonStyles.center}>
-        <CountdownText endsAt={tableBreak.endsAt} fontSize={64} />
+        <CountdownText endsAt={tableBreak.endsAt} fontSize={isShort ? 36 : 64} />
         <Text variant="label" color="textMuted">
           {participantCount > 0
             ? formatReadyTally(readyCount, participantCount)

@@ -80,7 +80,7 @@ export function DeviceList(): ReactNode {
       {devices.length === 0 && (
         <ListRow
           title="Nobody has joined yet"
-          subtitle="Scan the code with a phone, or open the address in the TV’s browser."
+          subtitle="The TV and your players’ phones will appear here."
           leading={<IconBadge icon={Tv} color="textMuted" />}
         />
       )}
