@@ -1,7 +1,17 @@
 import { parseSessionCode } from '@tableside/core/pairing';
 import { INVALID_CODE_MESSAGE } from '@tableside/ui/playerView';
 import { Button, TextField } from '@tableside/ui/primitives';
+import { FONT_FAMILIES } from '@tableside/ui/theme';
 import { useState, type ReactNode } from 'react';
+
+// Matches the code on the GM's screen.
+const CODE_STYLE = {
+  fontFamily: FONT_FAMILIES.bold,
+  fontSize: 24,
+  letterSpacing: 4,
+  textAlign: 'center',
+  textTransform: 'uppercase',
+} as const;
 
 interface SessionCodeFormProps {
   initialCode: string;
@@ -29,6 +39,7 @@ export function SessionCodeForm({ initialCode, onSubmit }: SessionCodeFormProps)
         enterKeyHint="go"
         value={text}
         error={error}
+        style={CODE_STYLE}
         onChangeText={setText}
         onSubmitEditing={submitCode}
       />

@@ -2,11 +2,12 @@ import type { PlayerView } from '@tableside/core/playerView';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { Button, IconBadge, ListRow, Text } from '../primitives/index.ts';
-import { SCREEN_PADDING } from '../theme/index.ts';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Illustration } from '../art/index.ts';
+import { Button, IconBadge, ListRow, MAX_HEADER_FONT_SCALE, Text } from '../primitives/index.ts';
+import { createStyleHook, SCREEN_PADDING } from '../theme/index.ts';
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(({ borderRadius }) => ({
   content: {
     width: '100%',
     maxWidth: 480,
@@ -15,7 +16,8 @@ const styles = StyleSheet.create({
     padding: SCREEN_PADDING,
     paddingTop: 8,
   },
-});
+  cover: { justifyContent: 'flex-end', padding: 14, overflow: 'hidden', borderRadius },
+}));
 
 interface PlayerMenuProps {
   view: PlayerView;
@@ -25,12 +27,27 @@ interface PlayerMenuProps {
 }
 
 export function PlayerMenu({
-  view: { device, character },
+  view: { device, character, campaign },
   children,
   onLeave,
 }: PlayerMenuProps): ReactNode {
+  const styles = useStyles();
+  const coverHeight = useWindowDimensions().height / 4;
   return (
     <ScrollView contentContainerStyle={styles.content}>
+      {campaign && (
+        <View style={[styles.cover, { minHeight: coverHeight }]}>
+          <Illustration art={campaign.cover} hasScrim style={StyleSheet.absoluteFill} />
+          <Text
+            variant="heading"
+            isCentered
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
+            {campaign.name}
+          </Text>
+        </View>
+      )}
       <ListRow
         title={device.displayName}
         subtitle={character ? `Playing ${character.name}` : 'The GM can link you to a character'}

@@ -42,25 +42,31 @@ export function PlayerNotices({ client, view, isConnected }: PlayerNoticesProps)
       style={[styles.notices, isLandscape && styles.sideColumn]}
       contentContainerStyle={styles.content}
     >
-      {!isConnected && (
-        <Notice
-          level="warning"
-          icon={WifiOff}
-          message="Reconnecting. What you send will wait here. If the GM has a new address, scan the code again."
-        />
-      )}
-      {tableBreak && <ReadyCheck client={client} tableBreak={tableBreak} />}
-      {requestId !== null && (
-        <InitiativePrompt key={requestId} client={client} requestId={requestId} />
-      )}
-      {turnTitle !== null && <TurnBanner key={turnTitle} title={turnTitle} />}
-      {alert && (
-        <DisplayScaleContext value={PHONE_ALERT_SCALE}>
-          <MaxFontScaleContext value={MAX_ALERT_FONT_SCALE}>
+      <MaxFontScaleContext value={MAX_ALERT_FONT_SCALE}>
+        {!isConnected && (
+          <Notice
+            level="warning"
+            icon={WifiOff}
+            message="Reconnecting. What you send will wait here. If the GM has a new address, scan the code again."
+          />
+        )}
+        {tableBreak && <ReadyCheck client={client} tableBreak={tableBreak} />}
+        {requestId !== null && (
+          <InitiativePrompt key={requestId} client={client} requestId={requestId} />
+        )}
+        {turnTitle !== null && (
+          <TurnBanner
+            key={turnTitle}
+            title={turnTitle}
+            isOwnTurn={character?.turnsUntilActive === 0}
+          />
+        )}
+        {alert && (
+          <DisplayScaleContext value={PHONE_ALERT_SCALE}>
             <LiveAlert alert={alert} system={view.system} />
-          </MaxFontScaleContext>
-        </DisplayScaleContext>
-      )}
+          </DisplayScaleContext>
+        )}
+      </MaxFontScaleContext>
     </ScrollView>
   );
 }

@@ -28,7 +28,8 @@ const useStyles = createStyleHook(({ colors }) => ({
   footer: { paddingHorizontal: SCREEN_PADDING, paddingTop: 4, paddingBottom: 10 },
 }));
 
-function getTitle({ combat, campaign }: PlayerView): string {
+function getTitle({ isBlanked, combat, campaign }: PlayerView): string {
+  if (isBlanked) return 'Hidden for now';
   return combat.rows.length > 0 ? formatRoundTitle(combat.round) : (campaign?.name ?? 'Tableside');
 }
 

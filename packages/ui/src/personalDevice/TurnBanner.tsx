@@ -10,8 +10,9 @@ const useStyles = createStyleHook(({ colors, borderRadius }) => ({
     gap: 10,
     padding: 12,
     borderRadius,
-    backgroundColor: colors.accent,
+    backgroundColor: colors.activeSurface,
   },
+  ownTurn: { paddingVertical: 16, backgroundColor: colors.accent },
 }));
 
 /** Returns null during a break, and while a requested initiative can still change the order. */
@@ -21,16 +22,18 @@ export function getTurnTitle({ character, tableBreak }: PlayerView): string | nu
   return character.turnsUntilActive === 1 ? 'You’re next' : null;
 }
 
-export function TurnBanner({ title }: { title: string }): ReactNode {
+export function TurnBanner({ title, isOwnTurn }: { title: string; isOwnTurn: boolean }): ReactNode {
+  const styles = useStyles();
+  const color = isOwnTurn ? 'onAccent' : 'accent';
   return (
     <Entrance
       accessible
       role="alert"
       effect="slideUp"
-      style={[commonStyles.center, useStyles().banner]}
+      style={[commonStyles.center, styles.banner, isOwnTurn && styles.ownTurn]}
     >
-      <Icon icon={Swords} color="onAccent" />
-      <Text variant="heading" color="onAccent">
+      <Icon icon={Swords} color={color} />
+      <Text variant={isOwnTurn ? 'title' : 'heading'} color={color}>
         {title}
       </Text>
     </Entrance>

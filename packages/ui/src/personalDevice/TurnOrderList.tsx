@@ -16,7 +16,7 @@ interface TurnOrderListProps extends Pick<ViewProps, 'style'> {
   view: PlayerView;
 }
 
-/** The revealed combatants. It scrolls as far as is needed to show the active row. */
+/** The revealed combatants. It scrolls to show the active row and, if it fits, the next one. */
 export function TurnOrderList({
   view: { combat, character },
   style,
@@ -26,8 +26,10 @@ export function TurnOrderList({
   const [contentHeight, setContentHeight] = useState(0);
   const activeIndex = combat.rows.findIndex(({ id }) => id === combat.activeRowId);
   const meanRowHeight = (contentHeight - HEADING_HEIGHT) / combat.rows.length;
-  const activeRowBottom = HEADING_HEIGHT + meanRowHeight * (activeIndex + 1);
-  const scrollOffset = size ? Math.max(0, activeRowBottom - size.height) : 0;
+  const activeRowTop = HEADING_HEIGHT + meanRowHeight * activeIndex - SCREEN_PADDING;
+  const nextRowBottom =
+    HEADING_HEIGHT + meanRowHeight * Math.min(activeIndex + 2, combat.rows.length);
+  const scrollOffset = size ? Math.max(0, Math.min(activeRowTop, nextRowBottom - size.height)) : 0;
 
   useEffect(() => {
     scrollViewRef.current?.scrollTo({ y: scrollOffset, animated: false });

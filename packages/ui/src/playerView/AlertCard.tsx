@@ -35,6 +35,10 @@ export const ALERT_APPEARANCES: Record<GameSystemId, AlertAppearance> = {
   pirateborg: { icons: { info: Compass, warning: BellRing, danger: Skull }, hasFlag: true },
 };
 
+/** A longer text is set smaller, so that it covers less of the picture. */
+const SHORT_TEXT_LENGTH = 90;
+const MIN_SPEAKER_FONT_SIZE = 13;
+
 const TINT_OPACITIES: Record<AlertLevel, number> = { info: 0.14, warning: 0.2, danger: 0.26 };
 
 const useStyles = createDisplayStyleHook((theme, scale) => ({
@@ -54,8 +58,9 @@ const useStyles = createDisplayStyleHook((theme, scale) => ({
     paddingRight: 36 * scale,
   },
   contentBesideFlag: { paddingLeft: 32 * scale },
-  speaker: createTitleStyle(theme, 32 * scale),
+  speaker: createTitleStyle(theme, Math.max(MIN_SPEAKER_FONT_SIZE, 32 * scale)),
   text: { fontSize: 52 * scale, lineHeight: 60 * scale },
+  longText: { fontSize: 44 * scale, lineHeight: 51 * scale },
 }));
 
 function Tint({ color, opacity }: { color: string; opacity: number }): ReactNode {
@@ -107,7 +112,10 @@ export function AlertCard({ alert, system, children }: AlertCardProps): ReactNod
             {speaker}
           </Text>
         )}
-        <Text variant="document" style={styles.text}>
+        <Text
+          variant="document"
+          style={text.length > SHORT_TEXT_LENGTH ? styles.longText : styles.text}
+        >
           {text}
         </Text>
       </View>

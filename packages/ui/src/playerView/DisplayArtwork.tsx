@@ -16,7 +16,7 @@ const useStyles = createDisplayStyleHook((theme, scale) => ({
 }));
 
 /** An illustration that fills its part of the display, with a caption over its lower edge. */
-export function DisplayArtwork({ art, caption }: { art: Art; caption: string }): ReactNode {
+export function DisplayArtwork({ art, caption }: { art: Art; caption: string | null }): ReactNode {
   const styles = useStyles();
   const [deferredArt, setDeferredArt] = useState<Art | null>(null);
 
@@ -29,9 +29,11 @@ export function DisplayArtwork({ art, caption }: { art: Art; caption: string }):
   return (
     <View style={styles.container}>
       {deferredArt && <Illustration art={deferredArt} hasScrim style={StyleSheet.absoluteFill} />}
-      <Text role="heading" isCentered numberOfLines={3} style={styles.caption}>
-        {caption}
-      </Text>
+      {caption !== null && (
+        <Text role="heading" isCentered numberOfLines={3} style={styles.caption}>
+          {caption}
+        </Text>
+      )}
     </View>
   );
 }

@@ -10,26 +10,36 @@ import { useTheme } from '../theme/index.ts';
 import { DisplayArtwork } from './DisplayArtwork.tsx';
 import { DisplayInitiative } from './DisplayInitiative.tsx';
 import { DisplayOverlays } from './DisplayOverlays.tsx';
-import { createDisplayStyleHook, DisplayScaleContext, getDisplayScale } from './displayScale.ts';
+import {
+  createDisplayStyleHook,
+  DisplayScaleContext,
+  getDisplayScale,
+  useDisplayScale,
+} from './displayScale.ts';
+import { Emblem } from './Emblem.tsx';
 
 const useStyles = createDisplayStyleHook((theme, scale) => ({
   layers: { flex: 1, flexDirection: 'row', backgroundColor: theme.colors.displayBackground },
-  waitingText: createTitleStyle(theme, 56 * scale),
+  waitingPage: { flex: 1, gap: 24 * scale, backgroundColor: theme.colors.background },
+  waitingText: createTitleStyle(theme, 72 * scale),
 }));
 
-function MainLayer({ view: { scene, combat, campaign } }: { view: PlayerView }): ReactNode {
+function MainLayer({ view }: { view: PlayerView }): ReactNode {
+  const { scene, combat, campaign } = view;
   const styles = useStyles();
+  const scale = useDisplayScale();
   if (scene) return <SceneView scene={scene} style={commonStyles.fill} />;
 
   const activeRow = combat.rows.find(({ id }) => id === combat.activeRowId);
-  if (activeRow) return <DisplayArtwork art={activeRow.art} caption={activeRow.name} />;
-  if (campaign) return <DisplayArtwork art={campaign.cover} caption={campaign.name} />;
+  const subject = activeRow ?? (campaign && { art: campaign.cover, name: campaign.name });
+  // An alert is drawn where the caption is, and would cover only part of a long one.
+  if (subject)
+    return <DisplayArtwork art={subject.art} caption={view.alert ? null : subject.name} />;
 
   return (
-    <View style={[commonStyles.fill, commonStyles.center]}>
-      <Text color="textMuted" style={styles.waitingText}>
-        Waiting for the GM
-      </Text>
+    <View style={[commonStyles.center, styles.waitingPage]}>
+      <Emblem size={400 * scale} />
+      <Text style={styles.waitingText}>Waiting for the GM</Text>
     </View>
   );
 }

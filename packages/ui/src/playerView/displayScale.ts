@@ -9,8 +9,8 @@ export const REFERENCE_SIZE = { width: 1920, height: 1080 };
 /** 5% of `REFERENCE_SIZE`, which TVs with overscan may crop. */
 export const DISPLAY_MARGIN = { horizontal: 96, vertical: 54 };
 
-/** At `REFERENCE_SIZE`, this makes a phone's text readable from three metres. */
-const CONTROL_SCALE = 2;
+/** At `REFERENCE_SIZE`, this enlarges a phone's 13 px captions to more than 28 px. */
+const CONTROL_SCALE = 2.2;
 
 export function getDisplayScale({ width, height }: Size): number {
   return Math.min(width / REFERENCE_SIZE.width, height / REFERENCE_SIZE.height);
