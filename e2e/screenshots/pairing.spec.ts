@@ -1,12 +1,12 @@
 import { pushAlert } from '@tableside/core/alerts';
 import { startBreak } from '@tableside/core/breaks';
-import { setLiveScene } from '@tableside/core/canvas';
+import { systemClock } from '@tableside/core/services';
 import { updateSettings } from '@tableside/core/settings';
 import { createSampleCampaign } from '@tableside/dev/sampleCampaign';
-import { openTestCore, startTestHost } from '@tableside/test';
+import { joinTestClient, openTestCore, startFaultProxy, startTestHost } from '@tableside/test';
 import { fillField, pressControl, VIEWPORTS } from '../support/index.ts';
 import { LONGEST_ALERT, LONGEST_NAME, submitTypedAddress } from '../support/session.ts';
-import { defineScenario, TV_VIEWPORT_NAMES } from './capture.ts';
+import { defineScenario } from './capture.ts';
 
 defineScenario('pairing', async ({ system, viewport, startTable, capturePage }) => {
   const table = await startTable({ seedData: (core) => createSampleCampaign(core, system) });
@@ -17,7 +17,19 @@ defineScenario('pairing', async ({ system, viewport, startTable, capturePage }) 
   await capturePage(table.gm, 'devices');
   await pressControl(table.gm, 'Change address');
   await capturePage(table.gm, 'address');
+  await pressControl(table.gm, 'Type an address');
+  await pressControl(table.gm, 'Save');
+  await capturePage(table.gm, 'addressTyped');
+  await pressControl(table.gm, 'Close');
+  await pressControl(table.gm, /^Player two/);
+  await pressControl(table.gm, 'Remove');
+  await capturePage(table.gm, 'remove');
+  await pressControl(table.gm, 'Remove device');
+
   await capturePage(player, 'playerView');
+  await pressControl(player, 'Handouts');
+  await capturePage(player, 'playerNoHandouts');
+  await pressControl(player, 'Back');
   await pressControl(player, 'Menu');
   await capturePage(player, 'playerMenu');
   await pressControl(player, 'Leave table');
@@ -25,6 +37,26 @@ defineScenario('pairing', async ({ system, viewport, startTable, capturePage }) 
   await player.goto(new URL(player.url()).origin);
   await pressControl(player, 'Continue');
   await capturePage(player, 'browserCode');
+  await fillField(player, 'Code', '000000');
+  await pressControl(player, 'Continue');
+  await capturePage(player, 'browserProfile');
+  await pressControl(player, /^I’m a player/);
+  await fillField(player, 'Your name', 'Player one');
+  await pressControl(player, 'Join table');
+  await player.getByRole('alert').waitFor();
+  await capturePage(player, 'browserWrongCode');
+
+  const tableAddress = await table.getAddress();
+  for (const displayName of [LONGEST_NAME, ...Array(9).fill('Guest')]) {
+    await joinTestClient(tableAddress, { kind: 'player', displayName }, systemClock);
+  }
+  await pressControl(table.gm, 'Blank', 'switch');
+  await capturePage(table.gm, 'manyDevices');
+  for (const name of ['Take a break', 'Start break']) await pressControl(table.gm, name);
+  await table.gm.getByText('No answer').first().waitFor();
+  await capturePage(table.gm, 'manyOnBreak');
+  await pressControl(table.gm, 'End break');
+  await capturePage(table.gm, 'manyUnanswered');
 });
 
 defineScenario('playerMode', async ({ system, startTable, capturePage }) => {
@@ -40,8 +72,25 @@ defineScenario('playerMode', async ({ system, startTable, capturePage }) => {
   await pressControl(player, 'Continue');
   await capturePage(player, 'typedAddress');
   await pressControl(player, 'Close');
-  await submitTypedAddress(player, address, sessionCode);
+  const stalledProxy = await startFaultProxy(address.port);
+  stalledProxy.setStalled(true);
+  await submitTypedAddress(player, { ...address, port: stalledProxy.port }, sessionCode);
   await capturePage(player, 'profile');
+  await pressControl(player, /^This is the table display/);
+  await capturePage(player, 'joining');
+  stalledProxy.setOnline(false);
+  await player.getByText('Can’t reach the GM’s device').waitFor();
+  await capturePage(player, 'unreachable');
+
+  await submitTypedAddress(player, address, sessionCode);
+  await pressControl(player, /^This is the table display/);
+  await player.getByLabel('Scene').waitFor();
+  await capturePage(player, 'display');
+  await pressControl(player, 'Display menu');
+  await capturePage(player, 'displayMenu');
+  await pressControl(player, 'Leave table');
+
+  await submitTypedAddress(player, address, sessionCode);
   await pressControl(player, /^I’m a player/);
   await fillField(player, 'Your name', LONGEST_NAME);
   await capturePage(player, 'name');
@@ -68,38 +117,3 @@ defineScenario('playerMode', async ({ system, startTable, capturePage }) => {
   await player.getByText('Finding the table').waitFor();
   await capturePage(player, 'connecting');
 });
-
-defineScenario(
-  'display',
-  async ({ system, viewport, startTable, capturePage }) => {
-    const table = await startTable({
-      viewport: VIEWPORTS.phone,
-      async seedData(core) {
-        const campaign = await createSampleCampaign(core, system);
-        await core.runCommand(setLiveScene, { campaignId: campaign.id, sceneId: null });
-      },
-    });
-    const { gm } = table;
-    const display = await table.openDevice(viewport);
-    await display.goto(await table.getInvitationUrl());
-    await display.getByText('Join the table').waitFor();
-    await capturePage(display, 'join');
-    await pressControl(display, /^This is the table display/);
-    await display.getByLabel('Display menu').waitFor();
-    await capturePage(display, 'combat');
-    await pressControl(gm, 'Canvas', 'tab');
-    await pressControl(gm, 'Live', 'switch');
-    await capturePage(display, 'scene');
-    await pressControl(gm, 'Live', 'switch');
-    await pressControl(gm, 'Combat', 'tab');
-    await pressControl(gm, 'Fight options');
-    await pressControl(gm, 'Hide');
-    await capturePage(display, 'idle');
-    await display.reload();
-    await display.getByText('Press any key').waitFor();
-    await capturePage(display, 'keepAwake');
-    await gm.close();
-    await capturePage(display, 'reconnecting');
-  },
-  TV_VIEWPORT_NAMES,
-);

@@ -1,8 +1,11 @@
 import type { Page } from '@playwright/test';
 import type { AlertContent } from '@tableside/core/alerts';
+import type { GameSystemId } from '@tableside/core/gameSystems';
 import { formatHostAddress, type HostAddress } from '@tableside/core/pairing';
+import { createSampleCampaign } from '@tableside/dev/sampleCampaign';
 import sharp from 'sharp';
 import { fillField, pressControl } from './actions.ts';
+import type { Table, TableOptions } from './table.ts';
 
 export const LONGEST_NAME = 'The player in the armchair by the window, beside the teapots';
 
@@ -19,6 +22,33 @@ const MAP_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="2400" height="16
   <path d="M32 52Q44 26 58 44T82 34" fill="none" stroke="#5a4630" stroke-dasharray="2 2"/>
   <path d="M81 27l8 8m0-8l-8 8" stroke="#a3201a" stroke-width="2"/>
 </svg>`;
+
+interface SampleSessionContext {
+  system: GameSystemId;
+  startTable: (options: TableOptions) => Promise<Table>;
+}
+
+/** Starts the sample campaign, and opens the Session tab. */
+export async function openSampleSession(
+  { system, startTable }: SampleSessionContext,
+  options: TableOptions = {},
+): Promise<Table> {
+  const table = await startTable({
+    seedData: (core) => createSampleCampaign(core, system),
+    ...options,
+  });
+  await pressControl(table.gm, 'Session', 'tab');
+  return table;
+}
+
+export async function selectCharacter(
+  gm: Page,
+  playerName: string,
+  optionIndex: number,
+): Promise<void> {
+  await pressControl(gm, new RegExp(`^${playerName}`));
+  await gm.getByRole('radio').nth(optionIndex).click();
+}
 
 /** Presses the button named `buttonName`, and gives its file chooser a drawn map. */
 export async function choosePicture(page: Page, buttonName: string): Promise<void> {
