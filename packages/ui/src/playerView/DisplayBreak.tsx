@@ -21,6 +21,7 @@ const useStyles = createDisplayStyleHook((theme, scale) => ({
     backgroundColor: theme.colors.background,
     boxShadow: `0 0 ${140 * scale}px ${applyOpacity(theme.colors.accent, 0.16)}`,
   },
+  dialAboveAlert: { transform: [{ translateY: -166 * scale }, { scale: 0.78 }] },
   title: createTitleStyle(theme, 64 * scale),
   tally: { fontSize: 44 * scale, lineHeight: 56 * scale, marginBottom: 70 * scale },
 }));
@@ -29,7 +30,12 @@ export function formatReadyTally(readyCount: number, participantCount: number): 
   return `${readyCount} of ${participantCount} ready`;
 }
 
-export function DisplayBreak({ tableBreak }: { tableBreak: PlayerBreak }): ReactNode {
+interface DisplayBreakProps {
+  tableBreak: PlayerBreak;
+  isAboveAlert: boolean;
+}
+
+export function DisplayBreak({ tableBreak, isAboveAlert }: DisplayBreakProps): ReactNode {
   const { endsAt, durationMs, readyCount, participantCount } = tableBreak;
   const styles = useStyles();
   const scale = useDisplayScale();
@@ -38,7 +44,7 @@ export function DisplayBreak({ tableBreak }: { tableBreak: PlayerBreak }): React
 
   return (
     <Entrance effect="fade" style={[StyleSheet.absoluteFill, commonStyles.center, styles.backdrop]}>
-      <View style={[commonStyles.center, styles.dial]}>
+      <View style={[commonStyles.center, styles.dial, isAboveAlert && styles.dialAboveAlert]}>
         <Svg width="100%" height="100%" viewBox="0 0 100 100" style={StyleSheet.absoluteFill}>
           <Circle {...RING} stroke={colors.border} />
           <Circle

@@ -25,7 +25,7 @@ export function DisplayOverlays({ view }: { view: PlayerView }): ReactNode {
 
   return (
     <>
-      {tableBreak && <DisplayBreak tableBreak={tableBreak} />}
+      {tableBreak && <DisplayBreak tableBreak={tableBreak} isAboveAlert={alert !== null} />}
       {alert && (
         <View style={[styles.alertArea, isInitiativeVisible && styles.besideInitiative]}>
           <View style={styles.alert}>
