@@ -1,4 +1,5 @@
 import { beforeAll, expect, test } from 'vitest';
+import { DAY_MS } from '../durations.ts';
 import { createAppleSigner } from '../testing/appleSigner.ts';
 import { getErrorCode, signIn, startSignedIn } from '../testing/index.ts';
 import { createAppleStore } from './stores/appleStore.ts';
@@ -6,6 +7,7 @@ import { createAppleStore } from './stores/appleStore.ts';
 const APP = { bundleId: 'app.tableside', appAppleId: 1, environment: 'Production' };
 const TRANSACTION = { ...APP, transactionId: '1001', productId: 'tokens_50' };
 const SANDBOX_1000_TOKENS = { environment: 'Sandbox', productId: 'tokens_200', quantity: 5 };
+const SANDBOX_UNLOCK = { environment: 'Sandbox', productId: 'unlock' };
 
 let signer;
 beforeAll(() => {
@@ -90,6 +92,52 @@ test('all accounts share 3,000 Sandbox tokens a day', async () => {
 
   expect(balances).toEqual([1025, 1025, 1025, 25]);
 });
+
+test.each([
+  ['Production', 7, false],
+  ['Sandbox', 6, false],
+  ['Sandbox', 7, true],
+])(
+  'a %s unlock that is checked after %i days has isRevoked %s',
+  async (environment, dayCount, expectedIsRevoked) => {
+    const { redeemTransaction, clock, callApi } = await startWithApple();
+    const { signedUnlock } = await redeemTransaction({ environment, productId: 'unlock' });
+    clock.setTime(clock.now() + dayCount * DAY_MS);
+
+    const { isRevoked } = await callApi('checkUnlock', { signedUnlock });
+
+    expect(isRevoked).toBe(expectedIsRevoked);
+  },
+);
+
+test('restoring an expired Sandbox unlock renews it', async () => {
+  const { redeemTransaction, clock, callApi } = await startWithApple();
+  await redeemTransaction(SANDBOX_UNLOCK);
+  clock.setTime(clock.now() + 7 * DAY_MS);
+
+  const { signedUnlock } = await redeemTransaction(SANDBOX_UNLOCK);
+
+  expect(await callApi('checkUnlock', { signedUnlock })).toEqual({
+    signedUnlock: expect.any(String),
+    isRevoked: false,
+  });
+});
+
+test.each([
+  ['Production', true],
+  ['Sandbox', false],
+])(
+  'the account that presents a %s unlock has unlocked %s',
+  async (environment, expectedUnlocked) => {
+    const { redeemTransaction, callApi, sessionToken } = await startWithApple();
+    const { signedUnlock } = await redeemTransaction({ environment, productId: 'unlock' });
+    await callApi('checkUnlock', { signedUnlock }, sessionToken);
+
+    const { unlocked } = await callApi('getAccount', undefined, sessionToken);
+
+    expect(unlocked).toBe(expectedUnlocked);
+  },
+);
 
 test('concurrent redemptions of one transaction grant it once', async () => {
   const { redeemTransaction, getBalance } = await startWithApple();

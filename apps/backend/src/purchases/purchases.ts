@@ -113,7 +113,10 @@ async function applyPayment(
   const isGranted = purchase.productId !== null;
   if (isGranted) return purchase;
 
-  const profileId = (await findBuyerId(transaction, payment)) ?? callerProfileId;
+  // A test unlock costs nothing, so no account carries it to other devices.
+  const isTestUnlock = payment.isTest && payment.productId === UNLOCK_PRODUCT_ID;
+  const buyerId = (await findBuyerId(transaction, payment)) ?? callerProfileId;
+  const profileId = isTestUnlock ? null : buyerId;
   return updatePurchase(transaction, purchase.id, {
     productId: payment.productId,
     profileId,

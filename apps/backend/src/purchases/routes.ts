@@ -6,9 +6,8 @@ import type { BackendContext } from '../context.ts';
 import { registerEndpoint } from '../http/registerEndpoint.ts';
 import { acknowledgePurchase } from './googleJobs.ts';
 import { applyStoreEvent } from './purchases.ts';
-import { signUnlock } from './signedUnlock.ts';
 import type { Stores } from './stores/stores.ts';
-import { checkUnlock } from './unlocks.ts';
+import { checkUnlock, issueUnlock } from './unlocks.ts';
 
 const CHECKOUT_DONE_PAGE = `<!doctype html>
 <html lang="en">
@@ -42,9 +41,10 @@ export function registerPurchaseRoutes(server: FastifyInstance, context: Backend
     }
 
     await acknowledgePurchase(context, purchase);
+    const isTest = event.kind === 'payment' && event.isTest;
     const signedUnlock =
       purchase.productId === UNLOCK_PRODUCT_ID
-        ? await signUnlock(purchase.id, context.config.ENTITLEMENT_PRIVATE_KEY)
+        ? await issueUnlock(context, purchase.id, { isTest })
         : null;
     return { status: 'granted', signedUnlock };
   });

@@ -32,20 +32,34 @@ export function parsePrivateKey(base64: string): KeyObject {
   return key;
 }
 
-/** The token has no expiry, because an unlock must keep working offline. */
-export function signUnlock(purchaseId: string, privateKey: KeyObject): Promise<string> {
-  return new SignJWT().setProtectedHeader({ alg: 'EdDSA' }).setSubject(purchaseId).sign(privateKey);
+interface UnlockClaims {
+  purchaseId: string;
+  /** Set for a test purchase: the time, in milliseconds, from which `checkUnlock` revokes it. */
+  testExpiresAt?: number;
 }
 
-/** Returns the purchase id in `signedUnlock`, or null if `privateKey` did not sign it. */
+/** The token has no `exp` claim, because an unlock must keep working offline. */
+export function signUnlock(
+  { purchaseId, testExpiresAt }: UnlockClaims,
+  privateKey: KeyObject,
+): Promise<string> {
+  return new SignJWT({ sub: purchaseId, testExpiresAt })
+    .setProtectedHeader({ alg: 'EdDSA' })
+    .sign(privateKey);
+}
+
+/** Returns the claims of `signedUnlock`, or null if `privateKey` did not sign it. */
 export async function verifyUnlock(
   signedUnlock: string,
   privateKey: KeyObject,
-): Promise<string | null> {
+): Promise<UnlockClaims | null> {
   try {
-    const publicKey = createPublicKey(privateKey);
-    const { payload } = await jwtVerify(signedUnlock, publicKey, { algorithms: ['EdDSA'] });
-    return payload.sub ?? null;
+    const { payload } = await jwtVerify<{ sub: string; testExpiresAt?: number }>(
+      signedUnlock,
+      createPublicKey(privateKey),
+      { algorithms: ['EdDSA'] },
+    );
+    return { purchaseId: payload.sub, testExpiresAt: payload.testExpiresAt };
   } catch (error) {
     if (error instanceof errors.JOSEError) return null;
     throw error;

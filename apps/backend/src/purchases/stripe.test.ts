@@ -32,14 +32,16 @@ test('redeeming a checkout after its webhook grants nothing more', async () => {
 });
 
 test.each([
-  [true, 1225],
-  [false, 1025],
+  [true, 1275],
+  [false, 1075],
 ])(
-  'a second pack of 600 with livemode %s raises the balance to %i',
+  'two packs of 600 with livemode %s raise the balance from 75 to %i',
   async (livemode, expectedBalance) => {
-    const { session, sendEvent, getBalance } = await startWithPaidCheckout('tokens_600');
+    const { session, sendEvent, getBalance } = await startWithPaidCheckout();
+    const packSession = { ...session, livemode, metadata: { productId: 'tokens_600' } };
 
-    await sendEvent('checkout.session.completed', { ...session, payment_intent: 'pi_2', livemode });
+    await sendEvent('checkout.session.completed', { ...packSession, payment_intent: 'pi_2' });
+    await sendEvent('checkout.session.completed', { ...packSession, payment_intent: 'pi_3' });
 
     expect(await getBalance()).toBe(expectedBalance);
   },

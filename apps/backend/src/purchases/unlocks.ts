@@ -3,8 +3,11 @@ import { and, eq, exists, isNull, type SQL } from 'drizzle-orm';
 import type { BackendContext } from '../context.ts';
 import type { Database, Transaction } from '../database/database.ts';
 import { profileTable, purchaseTable } from '../database/tables.ts';
+import { DAY_MS } from '../durations.ts';
 import type { Purchase } from './purchases.ts';
 import { signUnlock, verifyUnlock } from './signedUnlock.ts';
+
+const TEST_UNLOCK_LIFETIME_MS = 7 * DAY_MS;
 
 function matchActiveUnlock(profileId: string): SQL | undefined {
   return and(
@@ -47,26 +50,41 @@ function attachUnlock(database: Database, purchaseId: string, profileId: string)
   });
 }
 
+/** A test unlock expires unless the device's store presents its purchase again. */
+export function issueUnlock(
+  { config, clock }: BackendContext,
+  purchaseId: string,
+  { isTest }: { isTest: boolean },
+): Promise<string> {
+  const testExpiresAt = isTest ? clock.now() + TEST_UNLOCK_LIFETIME_MS : undefined;
+  return signUnlock({ purchaseId, testExpiresAt }, config.ENTITLEMENT_PRIVATE_KEY);
+}
+
 /** Reconciles a device's `cachedUnlock` with the purchases on record, and with the caller's profile. */
 export async function checkUnlock(
-  { config, database }: BackendContext,
+  context: BackendContext,
   cachedUnlock: string | null,
   profileId: string | null,
 ): Promise<ApiResponse<'checkUnlock'>> {
-  const privateKey = config.ENTITLEMENT_PRIVATE_KEY;
-  const purchaseId = cachedUnlock === null ? null : await verifyUnlock(cachedUnlock, privateKey);
+  const { config, database, clock } = context;
+  const claims =
+    cachedUnlock === null ? null : await verifyUnlock(cachedUnlock, config.ENTITLEMENT_PRIVATE_KEY);
   const devicePurchase =
-    purchaseId === null ? null : await findPurchase(database, eq(purchaseTable.id, purchaseId));
+    claims && (await findPurchase(database, eq(purchaseTable.id, claims.purchaseId)));
+  const testExpiresAt = claims?.testExpiresAt;
+  const isTest = testExpiresAt !== undefined;
+  const isExpired = isTest && testExpiresAt <= clock.now();
 
-  if (devicePurchase !== null && devicePurchase.revokedAt === null) {
-    if (profileId !== null) await attachUnlock(database, devicePurchase.id, profileId);
+  if (devicePurchase !== null && devicePurchase.revokedAt === null && !isExpired) {
+    if (profileId !== null && !isTest) await attachUnlock(database, devicePurchase.id, profileId);
     return { signedUnlock: cachedUnlock, isRevoked: false };
   }
 
   const profilePurchase =
     profileId === null ? null : await findPurchase(database, matchActiveUnlock(profileId));
   return {
-    signedUnlock: profilePurchase && (await signUnlock(profilePurchase.id, privateKey)),
-    isRevoked: devicePurchase !== null,
+    signedUnlock:
+      profilePurchase && (await issueUnlock(context, profilePurchase.id, { isTest: false })),
+    isRevoked: isExpired || devicePurchase !== null,
   };
 }

@@ -50,7 +50,7 @@ export async function startStripeServer(): Promise<StripeServer> {
       const parameters = new URLSearchParams(bodyText);
       sessions.push({
         id: `cs_test_${sessions.length}`,
-        livemode: false,
+        livemode: true,
         url: `${url.href}pay`,
         status: 'open',
         payment_status: 'unpaid',

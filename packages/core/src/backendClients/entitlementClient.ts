@@ -78,7 +78,7 @@ export function createEntitlementClient(options: EntitlementClientOptions): Enti
     if (sessionToken === undefined && signedUnlock === null) return;
 
     const response = await callApi('checkUnlock', { signedUnlock }, sessionToken);
-    // Only a refund removes the cached unlock. A backend without a record of it does not.
+    // Only a revocation removes the cached unlock. A backend without a record of it does not.
     if (response.signedUnlock !== null || response.isRevoked) {
       await unlockCache.setSignedUnlock(response.signedUnlock);
     }
