@@ -5,7 +5,7 @@ const BACKEND_ERRORS = {
   invalidRequest: { statusCode: 400, message: 'The server couldn’t understand that request.' },
   wrongCode: { statusCode: 400, message: 'That code is wrong or has expired.' },
   signedOut: { statusCode: 401, message: 'Sign in to use the assistant.' },
-  outOfTokens: { statusCode: 402, message: 'You don’t have enough tokens.' },
+  outOfTokens: { statusCode: 402, message: 'There weren’t enough tokens for that.' },
   invalidPurchase: { statusCode: 422, message: 'The store couldn’t confirm that purchase.' },
   unreadableImage: {
     statusCode: 422,

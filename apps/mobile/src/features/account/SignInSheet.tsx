@@ -62,7 +62,7 @@ function EmailStep({ initialEmail, onCodeSent, onClose }: EmailStepProps): React
         {...fieldProps}
       />
       <Text color="textMuted">
-        {`The assistant needs an account, and a new one comes with ${STARTER_TOKEN_COUNT} tokens. Your campaigns stay on this device.`}
+        {`A new account has ${STARTER_TOKEN_COUNT} assistant tokens, and carries your unlock to other platforms. Your campaigns stay on this device.`}
       </Text>
       {backendNotice}
     </Sheet>
@@ -108,6 +108,7 @@ function CodeStep({ email, onChangeEmail, onSignedIn, onClose }: CodeStepProps):
         autoFocus
         label="Six-digit code"
         hint={`It works once, for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes.`}
+        placeholder="••••••"
         keyboardType="number-pad"
         autoComplete="one-time-code"
         style={styles.code}

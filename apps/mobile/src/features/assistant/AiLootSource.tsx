@@ -59,7 +59,7 @@ function AiLootSheet({
           />
         }
       >
-        {failure ? <FailureNotice failure={failure} /> : access.notice}
+        {access.notice || (failure && <FailureNotice failure={failure} />)}
         <ChoiceField
           label="Tier"
           options={tierNames.map((label, value) => ({ label, value }))}
@@ -69,7 +69,7 @@ function AiLootSheet({
         <TextField
           label="Whose treasure is it?"
           hint="Optional"
-          placeholder="A smuggler who feared the sea"
+          placeholder="A nervous smuggler"
           maxLength={MAX_PROMPT_LENGTH}
           value={text}
           onChangeText={setText}

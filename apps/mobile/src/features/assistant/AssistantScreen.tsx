@@ -2,7 +2,6 @@ import { Pane, SafeArea, Screen, ScrollArea, useWindowLayout } from '@tableside/
 import {
   Button,
   commonStyles,
-  EmptyState,
   Header,
   IconBadge,
   IconButton,
@@ -21,13 +20,16 @@ import { QuickActions } from '../displayBar/QuickActions.tsx';
 import { BalanceRow } from './BalanceRow.tsx';
 import { Chat } from './Chat.tsx';
 import { CHAT_MODE_DETAILS, CHAT_MODES, type ChatMode } from './chatModes.ts';
+import { DifficultyField, type RequestedDifficulty } from './DifficultyField.tsx';
+import { NoBackendState } from './NoBackendState.tsx';
 
 const MODE_SEGMENTS = CHAT_MODES.map((value) => ({ value, label: CHAT_MODE_DETAILS[value].label }));
 
 const useStyles = createStyleHook(({ colors }) => ({
   panes: { flex: 1, flexDirection: 'row' },
   sidePane: { width: '46%', maxWidth: 410, borderRightWidth: 1, borderColor: colors.border },
-  chatPane: { flex: 1, width: '100%', maxWidth: 760, alignSelf: 'center', paddingTop: 12 },
+  chatPane: { flex: 1, width: '100%', maxWidth: 760, alignSelf: 'center' },
+  header: { borderBottomWidth: 1, borderColor: colors.border },
   balance: { paddingHorizontal: SCREEN_PADDING, paddingBottom: 8 },
   // The row stays mounted, because its sign-in sheet also opens the keyboard.
   hiddenBalance: { display: 'none' },
@@ -39,6 +41,7 @@ export function AssistantScreen({ navigation }: RootScreenProps<'Assistant'>): R
   const { hasRail, isShort } = useWindowLayout();
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const [mode, setMode] = useState<ChatMode>('rules');
+  const [difficulty, setDifficulty] = useState<RequestedDifficulty>('medium');
   const paneProps = {
     title: 'Assistant',
     subtitle: useActiveCampaign().name,
@@ -48,18 +51,17 @@ export function AssistantScreen({ navigation }: RootScreenProps<'Assistant'>): R
   if (!hasBackend) {
     return (
       <Screen {...paneProps}>
-        <EmptyState
-          figure="unplugged"
-          title="The assistant is unavailable"
-          message="This copy of Tableside has no server. Everything else works without it."
-        >
+        <NoBackendState>
           <Button label="Back to the Toolkit" variant="primary" onPress={navigation.goBack} />
-        </EmptyState>
+        </NoBackendState>
       </Screen>
     );
   }
 
   const modeBar = <SegmentBar segments={MODE_SEGMENTS} value={mode} onChange={setMode} />;
+  const difficultyField = mode === 'encounter' && (
+    <DifficultyField value={difficulty} onChange={setDifficulty} />
+  );
   const modeRows = CHAT_MODES.map((rowMode) => {
     const { label, description, icon } = CHAT_MODE_DETAILS[rowMode];
     return (
@@ -85,12 +87,12 @@ export function AssistantScreen({ navigation }: RootScreenProps<'Assistant'>): R
               <ScrollArea gap={isShort ? 12 : 6}>
                 {isShort && <Text color="textMuted">{CHAT_MODE_DETAILS[mode].description}</Text>}
                 <BalanceRow />
-                {!isShort && modeRows}
+                {isShort ? difficultyField : modeRows}
               </ScrollArea>
             </Pane>
           </View>
         ) : (
-          <View>
+          <View style={styles.header}>
             <Header
               title={paneProps.title}
               subtitle={paneProps.subtitle}
@@ -105,7 +107,12 @@ export function AssistantScreen({ navigation }: RootScreenProps<'Assistant'>): R
         )}
         <View style={commonStyles.fill}>
           <View style={hasRail ? styles.chatPane : commonStyles.fill}>
-            <Chat mode={mode} modeBar={!isShort && !isKeyboardVisible && modeBar} />
+            <Chat
+              mode={mode}
+              difficulty={difficulty}
+              modeBar={!hasRail && !isKeyboardVisible && modeBar}
+              difficultyField={!isShort && difficultyField}
+            />
           </View>
         </View>
       </KeyboardAvoidingView>

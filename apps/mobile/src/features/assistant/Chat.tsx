@@ -1,12 +1,20 @@
 import { describeRequest, listExchanges } from '@tableside/core/assistant';
 import type { AiRequest } from '@tableside/core/backendApi';
-import { Card, Chip, Column, EmptyState, LoadingState, Row, Text } from '@tableside/ui/primitives';
+import {
+  Button,
+  Card,
+  Column,
+  EmptyState,
+  LoadingState,
+  Row,
+  Text,
+} from '@tableside/ui/primitives';
 import { createStyleHook, SCREEN_PADDING, useTheme } from '@tableside/ui/theme';
 import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { AccessibilityInfo, ActivityIndicator, ScrollView, View } from 'react-native';
 import { useActiveCampaign, useTopicQuery } from '../../hooks/index.ts';
 import { CHAT_MODE_DETAILS, type ChatMode } from './chatModes.ts';
-import { Composer } from './Composer.tsx';
+import { Composer, type ComposerProps } from './Composer.tsx';
 import { FailureNotice } from './FailureNotice.tsx';
 import { ResultCard } from './results/ResultCard.tsx';
 import { useAiRequest } from './useAiRequest.ts';
@@ -22,7 +30,7 @@ const useStyles = createStyleHook(({ colors, borderRadius }) => ({
     borderBottomRightRadius: 4,
     backgroundColor: colors.activeSurface,
   },
-  examples: { alignItems: 'center' },
+  examples: { flexShrink: 1 },
 }));
 
 function Exchange({
@@ -55,21 +63,19 @@ function ProgressCard(): ReactNode {
   );
 }
 
-interface ChatProps {
-  mode: ChatMode;
-  /** Shown above the message field. */
-  modeBar: ReactNode;
-}
+type ChatProps = Pick<ComposerProps, 'mode' | 'difficulty' | 'modeBar' | 'difficultyField'>;
 
-export function Chat({ mode, modeBar }: ChatProps): ReactNode {
+export function Chat({ mode, ...composerProps }: ChatProps): ReactNode {
   const styles = useStyles();
   const campaign = useActiveCampaign();
   const exchanges = useTopicQuery(['assistant', campaign.id], ({ reader }) =>
     listExchanges(reader, campaign.id),
   );
-  const { pendingRequest, failure, sendRequest } = useAiRequest(() =>
-    AccessibilityInfo.announceForAccessibility('The assistant has answered'),
-  );
+  const {
+    pendingRequest,
+    campaignFailure: failure,
+    sendRequest,
+  } = useAiRequest(() => AccessibilityInfo.announceForAccessibility('The assistant has answered'));
   const [text, setText] = useState('');
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   if (exchanges === undefined) return <LoadingState />;
@@ -86,9 +92,15 @@ export function Chat({ mode, modeBar }: ChatProps): ReactNode {
     <>
       {isEmpty ? (
         <EmptyState figure={figure} title={title} message={description}>
-          <Column gap={0} style={styles.examples}>
+          <Column gap={6} style={styles.examples}>
             {examples[campaign.system].map((example) => (
-              <Chip key={example} label={example} onPress={() => setText(example)} />
+              <Button
+                key={example}
+                isCompact
+                variant="quiet"
+                label={example}
+                onPress={() => setText(example)}
+              />
             ))}
           </Column>
         </EmptyState>
@@ -122,9 +134,9 @@ export function Chat({ mode, modeBar }: ChatProps): ReactNode {
         text={text}
         isBusy={pendingRequest !== undefined}
         previousExchange={exchanges.at(-1)}
-        modeBar={modeBar}
         onChangeText={setText}
         onSend={sendRequest}
+        {...composerProps}
       />
     </>
   );

@@ -1,35 +1,41 @@
 import { anonymizeParty, type AssistantExchange } from '@tableside/core/assistant';
+import { MAX_PROMPT_LENGTH, type AiRequest } from '@tableside/core/backendApi';
+import { useWindowLayout } from '@tableside/ui/layout';
 import {
-  MAX_PROMPT_LENGTH,
-  requestedDifficultySchema,
-  type AiRequest,
-  type ModeRequest,
-} from '@tableside/core/backendApi';
-import { capitalizeText } from '@tableside/core/text';
-import { ChoiceField } from '@tableside/ui/forms';
-import { Button, Column, commonStyles, Notice, Row, TextBox } from '@tableside/ui/primitives';
+  Button,
+  Column,
+  commonStyles,
+  MAX_HEADER_FONT_SCALE,
+  MaxFontScaleContext,
+  Notice,
+  Row,
+  TextBox,
+} from '@tableside/ui/primitives';
 import { createStyleHook, SCREEN_PADDING } from '@tableside/ui/theme';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
-import { useState, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { Keyboard, Platform, View } from 'react-native';
 import { useActiveCampaign } from '../../hooks/index.ts';
 import { useParty } from '../party/useParty.ts';
 import { CHAT_MODE_DETAILS, type ChatMode } from './chatModes.ts';
+import type { RequestedDifficulty } from './DifficultyField.tsx';
 import { ScanButtons } from './scan/ScanButtons.tsx';
 import { useAiAccess } from './useAiAccess.tsx';
 
-const DIFFICULTY_OPTIONS = requestedDifficultySchema.options.map((value) => ({
-  value,
-  label: capitalizeText(value),
-}));
+// A native input grows with its text, and a browser's text area does not.
+const IS_MULTILINE = Platform.OS !== 'web';
 
 const useStyles = createStyleHook(({ colors }) => ({
-  composer: { paddingTop: 6, paddingBottom: 10, borderTopWidth: 1, borderColor: colors.border },
+  composer: { paddingTop: 8, paddingBottom: 10 },
+  divider: { borderTopWidth: 1, borderColor: colors.border },
   controls: { paddingHorizontal: SCREEN_PADDING },
+  inputRow: { alignItems: 'flex-end' },
+  input: { minHeight: 46, maxHeight: 96 },
 }));
 
 interface PromptFormProps {
   mode: Exclude<ChatMode, 'scan'>;
+  difficulty: RequestedDifficulty;
   text: string;
   isBusy: boolean;
   previousExchange: AssistantExchange | undefined;
@@ -39,16 +45,17 @@ interface PromptFormProps {
 
 function PromptForm({
   mode,
+  difficulty,
   text,
   isBusy,
   previousExchange,
   onChangeText,
   onSend,
 }: PromptFormProps): ReactNode {
+  const styles = useStyles();
   const { system } = useActiveCampaign();
   const party = useParty();
   const access = useAiAccess(mode);
-  const [difficulty, setDifficulty] = useState<ModeRequest<'encounter'>['difficulty']>('medium');
   const prompt = text.trim();
   const isTooLong = prompt.length > MAX_PROMPT_LENGTH;
   const isComplete = mode === 'encounter' ? Boolean(party?.length) : prompt !== '';
@@ -75,28 +82,21 @@ function PromptForm({
   return (
     <>
       {access.notice}
-      {mode === 'encounter' && party?.length === 0 && (
-        <Notice message="Add your party on the Campaign tab first, so the fight can be balanced." />
-      )}
-      {mode === 'encounter' && isComplete && (
-        <ChoiceField
-          label="Difficulty"
-          options={DIFFICULTY_OPTIONS}
-          value={difficulty}
-          onChange={setDifficulty}
-        />
-      )}
       {isTooLong && (
         <Notice level="danger" message={`Use ${MAX_PROMPT_LENGTH} characters or fewer.`} />
       )}
-      <Row>
+      <Row style={styles.inputRow}>
         <View style={commonStyles.fill}>
           <TextBox
             aria-label="Message"
             placeholder={CHAT_MODE_DETAILS[mode].title}
             value={text}
             isInvalid={isTooLong}
+            multiline={IS_MULTILINE}
             returnKeyType="send"
+            submitBehavior="blurAndSubmit"
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            style={styles.input}
             onChangeText={onChangeText}
             onSubmitEditing={sendPrompt}
           />
@@ -115,25 +115,37 @@ function PromptForm({
   );
 }
 
-interface ComposerProps extends Omit<PromptFormProps, 'mode'> {
+export interface ComposerProps extends Omit<PromptFormProps, 'mode'> {
   mode: ChatMode;
+  /** Both are shown above the message field, unless the screen has a side pane for them. */
   modeBar: ReactNode;
+  difficultyField: ReactNode;
 }
 
-export function Composer({ mode, modeBar, ...formProps }: ComposerProps): ReactNode {
+/** It does not scroll with the chat, so its font scale is limited. */
+export function Composer({
+  mode,
+  modeBar,
+  difficultyField,
+  ...formProps
+}: ComposerProps): ReactNode {
   const styles = useStyles();
+  const { isWide } = useWindowLayout();
   return (
-    <View style={styles.composer}>
-      {modeBar}
-      <Column style={styles.controls}>
-        {mode === 'scan' ? (
-          <Row wraps>
-            <ScanButtons subjects={['statblock', 'character']} />
-          </Row>
-        ) : (
-          <PromptForm mode={mode} {...formProps} />
-        )}
-      </Column>
-    </View>
+    <MaxFontScaleContext value={MAX_HEADER_FONT_SCALE}>
+      <View style={[styles.composer, !isWide && styles.divider]}>
+        {modeBar}
+        <Column style={styles.controls}>
+          {difficultyField}
+          {mode === 'scan' ? (
+            <Row wraps>
+              <ScanButtons subjects={['statblock', 'character']} />
+            </Row>
+          ) : (
+            <PromptForm mode={mode} {...formProps} />
+          )}
+        </Column>
+      </View>
+    </MaxFontScaleContext>
   );
 }

@@ -4,6 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { getFailureMessage } from '../account/backendQueries.ts';
+import { useAiAccess } from './useAiAccess.tsx';
 import type { AiFailure } from './useAiRequest.ts';
 
 interface FailureNoticeProps {
@@ -13,9 +14,10 @@ interface FailureNoticeProps {
 }
 
 export function FailureNotice({
-  failure: { error, retryRequest },
+  failure: { request, error, retryRequest },
   onEdit,
 }: FailureNoticeProps): ReactNode {
+  const access = useAiAccess(request.mode);
   // After a lost response or a database failure, the request may have been answered and charged.
   const isRefunded =
     error instanceof BackendError && !hasErrorCode(error, 'unreachable', 'serverError');
@@ -27,6 +29,9 @@ export function FailureNotice({
     'noFittingEncounter',
   );
 
+  // The retry of a charged request is free, so it needs no balance.
+  const handleRetry = isRefunded ? (): void => access.guardAction(retryRequest) : retryRequest;
+
   return (
     <Column>
       <Notice level="danger" message={getFailureMessage(error)} />
@@ -35,12 +40,19 @@ export function FailureNotice({
           {isRefunded ? 'No tokens were spent.' : 'Trying again never charges twice.'}
         </Text>
         {!needsOtherInput && (
-          <Button isCompact label="Try again" icon={RotateCw} onPress={retryRequest} />
+          <Button
+            isCompact
+            label="Try again"
+            icon={RotateCw}
+            disabled={access.isDisabled}
+            onPress={handleRetry}
+          />
         )}
         {needsOtherInput && onEdit && (
           <Button isCompact label="Edit message" icon={Pencil} onPress={onEdit} />
         )}
       </Row>
+      {access.prompt}
     </Column>
   );
 }

@@ -1,37 +1,15 @@
 import { createHttpBackendClients } from '@tableside/core/backendClients';
-import { FAKE_SIGN_IN_CODE } from '@tableside/dev/fakes';
 import { addTestCharacter } from '@tableside/test';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   createTestServices,
+  emitAppState,
   fillField,
   pressControl,
   renderApp,
   restartApp,
 } from '../../testing/index.ts';
-
-const EMAIL = 'gm@example.test';
-
-async function createSignedInServices(behavior = {}) {
-  const services = createTestServices();
-  await services.authClient.requestCode(EMAIL);
-  await services.authClient.verifyCode(EMAIL, FAKE_SIGN_IN_CODE);
-  Object.assign(services.fakeBackend.behavior, behavior);
-  return services;
-}
-
-async function openAssistant(services, options = {}) {
-  await renderApp({ initialTab: 'Toolkit', services, ...options });
-  await pressControl('AI assistant');
-  return services;
-}
-
-async function sendMessage(modeLabel, text) {
-  await pressControl(modeLabel, 'tab');
-  await fillField('Message', text);
-  await screen.findByRole('button', { name: 'Send for 1 token', disabled: false });
-  await pressControl('Send for 1 token');
-}
+import { createSignedInServices, openAssistant, sendMessage } from './testing/assistantActions.ts';
 
 async function scanSheet(services, options = {}) {
   await renderApp({ services, ...options });
@@ -39,51 +17,6 @@ async function scanSheet(services, options = {}) {
   await pressControl('Scan sheet');
   await pressControl('Take photo');
 }
-
-test('acceptance 10: an AI action while signed out prompts for sign-in at no cost', async () => {
-  const { fakeBackend } = await openAssistant(createTestServices());
-
-  await sendMessage('Rules', 'How does grappling work?');
-
-  expect(await screen.findByRole('heading', { name: 'Sign in' })).toBeOnTheScreen();
-  expect(fakeBackend.aiRequests).toEqual([]);
-});
-
-test('signing in with the emailed code shows the starter tokens', async () => {
-  await openAssistant(createTestServices());
-  await pressControl('Sign in');
-
-  await fillField('Email', ' GM@example.test ');
-  await pressControl('Email me a code');
-  await fillField('Six-digit code', '123 456');
-  await pressControl('Confirm code');
-
-  expect(await screen.findByText('25 tokens')).toBeOnTheScreen();
-});
-
-test('the message that prompted a sign-in is sent after it', async () => {
-  await openAssistant(createTestServices());
-  await sendMessage('Rules', 'How does grappling work?');
-
-  await fillField('Email', EMAIL);
-  await pressControl('Email me a code');
-  await fillField('Six-digit code', FAKE_SIGN_IN_CODE);
-  await pressControl('Confirm code');
-
-  expect(await screen.findByText(/has a speed of 0/)).toBeOnTheScreen();
-});
-
-test('a wrong code is explained beside its field', async () => {
-  await openAssistant(createTestServices());
-  await pressControl('Sign in');
-  await fillField('Email', EMAIL);
-  await pressControl('Email me a code');
-
-  await fillField('Six-digit code', '000000');
-  await pressControl('Confirm code');
-
-  expect(await screen.findByText('That code is wrong or has expired.')).toBeOnTheScreen();
-});
 
 test('a citation opens its panel', async () => {
   await openAssistant(await createSignedInServices());
@@ -120,6 +53,33 @@ test('Try again after "AI busy" repeats the same requestId', async () => {
   expect(new Set(fakeBackend.aiRequests.map(({ requestId }) => requestId)).size).toBe(1);
 });
 
+test('a failed request is still in the chat after the screen is reopened', async () => {
+  await openAssistant(await createSignedInServices({ aiErrorCode: 'busy' }));
+  await sendMessage('Rules', 'Can a horse climb?');
+  await screen.findByText('AI busy, try again');
+
+  await pressControl('Back');
+  await pressControl('AI assistant');
+
+  expect(await screen.findByText('Can a horse climb?')).toBeOnTheScreen();
+});
+
+test('Try again is disabled while offline', async () => {
+  const { fakeBackend } = await openAssistant(
+    await createSignedInServices({ aiErrorCode: 'busy' }),
+  );
+  await sendMessage('Rules', 'How does grappling work?');
+  await screen.findByText('AI busy, try again');
+  fakeBackend.behavior.isOnline = false;
+
+  await emitAppState('background');
+  await emitAppState('active');
+
+  expect(
+    await screen.findByRole('button', { name: 'Try again', disabled: true }),
+  ).toBeOnTheScreen();
+});
+
 test('Edit message restores a question that matched no rule', async () => {
   await openAssistant(await createSignedInServices({ aiErrorCode: 'noMatchingRules' }));
   await sendMessage('Rules', 'How does grapling work?');
@@ -137,28 +97,6 @@ test('a server error does not claim that no tokens were spent', async () => {
   expect(await screen.findByText('Trying again never charges twice.')).toBeOnTheScreen();
 });
 
-test('an action without enough tokens opens the store', async () => {
-  const services = await createSignedInServices();
-  for (let count = 0; count < 24; count++) {
-    await services.aiClient.sendRequest({ mode: 'rules', system: 'dnd5e', prompt: 'Prone' });
-  }
-  await openAssistant(services);
-
-  await pressControl('Scan', 'tab');
-  await pressControl('Scan statblock');
-
-  expect(await screen.findByText('Not enough tokens. That costs 2 tokens.')).toBeOnTheScreen();
-});
-
-test('a token pack raises the balance', async () => {
-  await openAssistant(await createSignedInServices());
-
-  await pressControl('Buy tokens');
-  await pressControl('Buy 50 tokens for $1.99');
-
-  expect(await screen.findByText('You have 75 tokens')).toBeOnTheScreen();
-});
-
 describe('an encounter', () => {
   async function generateEncounter() {
     const seedData = (core, campaign) => addTestCharacter(core, campaign, 'Mara Vell');
@@ -172,6 +110,15 @@ describe('an encounter', () => {
     const { fakeBackend } = await generateEncounter();
 
     expect(fakeBackend.aiRequests).toMatchObject([{ party: [{ name: 'Character' }] }]);
+  });
+
+  test('is requested at the selected difficulty', async () => {
+    const { fakeBackend } = await generateEncounter();
+
+    await pressControl('Deadly', 'radio');
+    await sendMessage('Encounter', 'Ogres');
+
+    await waitFor(() => expect(fakeBackend.aiRequests[1]).toMatchObject({ difficulty: 'deadly' }));
   });
 
   test('is saved from its card', async () => {
@@ -199,6 +146,18 @@ test('a generated monster is saved through the review form', async () => {
   await pressControl('Save monster');
 
   expect(await screen.findByText('In your Bestiary')).toBeOnTheScreen();
+});
+
+test('a generated statblock can be sent as a handout before it is saved', async () => {
+  const app = await renderApp({ initialTab: 'Toolkit', services: await createSignedInServices() });
+  const display = await app.joinTable();
+  await pressControl('AI assistant');
+  await sendMessage('Monster', 'A swamp spirit');
+  await pressControl('View Bog Lantern');
+
+  await pressControl('Send as handout');
+
+  await waitFor(() => expect(display.getView().handout).toMatchObject({ title: 'Bog Lantern' }));
 });
 
 test('a field that a sheet scan did not read is empty in the review form', async () => {
@@ -277,14 +236,4 @@ test('a build without a backend says that the assistant is unavailable', async (
   await openAssistant({ ...services, ...createHttpBackendClients(services, { backend: null }) });
 
   expect(await screen.findByText('The assistant is unavailable')).toBeOnTheScreen();
-});
-
-test('deleting the account in Settings signs out', async () => {
-  await renderApp({ services: await createSignedInServices() });
-  await pressControl('Settings');
-
-  await pressControl('Delete account');
-  await pressControl('Delete');
-
-  expect(await screen.findByRole('button', { name: /^Sign in/ })).toBeOnTheScreen();
 });

@@ -1,7 +1,12 @@
 import { addExchange, describeRequest, type AssistantExchange } from '@tableside/core/assistant';
 import type { AiRequest } from '@tableside/core/backendApi';
 import { createId } from '@tableside/core/random';
-import { useMutation, useMutationState, useQueryClient } from '@tanstack/react-query';
+import {
+  useMutation,
+  useMutationState,
+  useQueryClient,
+  type MutationState,
+} from '@tanstack/react-query';
 import { useActiveCampaign, useAppCore, useServices } from '../../hooks/index.ts';
 import { BACKEND_QUERY_KEY, useUnexpectedErrorReporter } from '../account/backendQueries.ts';
 
@@ -15,7 +20,10 @@ export interface AiFailure {
 interface AiRequestState {
   /** The campaign's running request, even if another screen sent it. */
   pendingRequest: AiRequest | undefined;
+  /** The failure of the last request that this hook sent. */
   failure: AiFailure | null;
+  /** The failure of the campaign's last request, even if the screen that sent it has closed. */
+  campaignFailure: AiFailure | null;
   sendRequest(request: AiRequest): void;
 }
 
@@ -28,8 +36,10 @@ export function useAiRequest(onAnswer?: (exchange: AssistantExchange) => void): 
   const reportUnexpectedError = useUnexpectedErrorReporter();
   const mutationKey = ['aiRequest', campaignId];
 
-  const { mutate, isError, error, variables } = useMutation({
+  const mutation = useMutation({
     mutationKey,
+    // A settled request stays in the cache until submitRequest removes it.
+    gcTime: Infinity,
     async mutationFn(request: AiRequest) {
       const result = await aiClient.sendRequest(request);
       return runCommand(addExchange, { campaignId, requestText: describeRequest(request), result });
@@ -39,19 +49,29 @@ export function useAiRequest(onAnswer?: (exchange: AssistantExchange) => void): 
       void queryClient.invalidateQueries({ queryKey: BACKEND_QUERY_KEY });
     },
   });
-  const [pendingRequest] = useMutationState({
-    filters: { mutationKey, status: 'pending' },
-    select: ({ state }) => state.variables as AiRequest,
+  const requestStates = useMutationState({
+    filters: { mutationKey },
+    select: ({ state }) => state as MutationState<AssistantExchange, Error, AiRequest>,
   });
 
-  const submitRequest = (request: AiRequest): void =>
-    mutate(request, { onSuccess: (exchange) => onAnswer?.(exchange) });
+  function submitRequest(request: AiRequest): void {
+    const mutationCache = queryClient.getMutationCache();
+    for (const previousMutation of mutationCache.findAll({ mutationKey })) {
+      if (previousMutation.state.status !== 'pending') mutationCache.remove(previousMutation);
+    }
+    mutation.mutate(request, { onSuccess: (exchange) => onAnswer?.(exchange) });
+  }
+
+  function getFailure(state?: { variables?: AiRequest; error: Error | null }): AiFailure | null {
+    if (!state?.error || !state.variables) return null;
+    const { variables: request, error } = state;
+    return { request, error, retryRequest: () => submitRequest(request) };
+  }
 
   return {
-    pendingRequest,
-    failure: isError
-      ? { request: variables, error, retryRequest: () => submitRequest(variables) }
-      : null,
+    pendingRequest: requestStates.find(({ status }) => status === 'pending')?.variables,
+    failure: getFailure(mutation),
+    campaignFailure: getFailure(requestStates.at(-1)),
     sendRequest: (request) => submitRequest({ ...request, requestId: createId(random) }),
   };
 }

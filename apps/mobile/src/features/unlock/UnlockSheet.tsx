@@ -26,7 +26,7 @@ const UNLOCK_ART: Art = {
 
 const BENEFITS = [
   'Keep creating and editing, in both games',
-  'Pay once, with no subscription or account',
+  'Pay once. No subscription or account',
   'Covers your phone, tablet and computer',
 ];
 
@@ -97,8 +97,8 @@ export function UnlockSheet({ onClose }: { onClose: () => void }): ReactNode {
           ))}
         </Column>
         <Text variant="caption" color="textMuted">
-          Without it, everything you made stays readable, and you can still pair a display and
-          finish a fight. To share it between platforms, sign in on both.
+          Sign in on each platform to share the unlock. Without it, everything you made stays
+          readable, and you can still pair a display and finish a fight.
         </Text>
         {hasBackend && authSession === null && (
           <Button

@@ -23,14 +23,17 @@ function splitWords(text = ''): string[] {
 }
 
 /** Gives `defaultArt` the figure of the character's first class, if that class has one. */
-export function suggestCharacterArt(draft: CharacterSheetDraft, defaultArt: Art): Art {
+export function suggestCharacterArt(
+  draft: Pick<CharacterSheetDraft, 'class'>,
+  defaultArt: Art,
+): Art {
   const [className = ''] = splitWords(draft.class);
   return { ...defaultArt, figure: FIGURES_BY_CLASS.get(className) ?? defaultArt.figure };
 }
 
 /** Returns the art of the monster whose name ends in the same word, or else has the same type. */
 export function suggestMonsterArt(
-  draft: MonsterDraft,
+  draft: Pick<MonsterDraft, 'name' | 'type'>,
   monsters: readonly BestiaryEntry[],
   defaultArt: Art,
 ): Art {

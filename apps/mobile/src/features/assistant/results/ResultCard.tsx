@@ -1,36 +1,17 @@
 import type { AssistantExchange } from '@tableside/core/assistant';
 import type { ResultOfKind } from '@tableside/core/backendApi';
-import { Sheet } from '@tableside/ui/layout';
-import {
-  Button,
-  Card,
-  Chip,
-  commonStyles,
-  IconBadge,
-  Row,
-  Tag,
-  Text,
-  type IconComponent,
-} from '@tableside/ui/primitives';
-import { createStyleHook } from '@tableside/ui/theme';
+import { Card, Chip, commonStyles, Row, Text } from '@tableside/ui/primitives';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import ScanText from 'lucide-react-native/icons/scan-text';
-import Skull from 'lucide-react-native/icons/skull';
-import { memo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { useGameSystem } from '../../../hooks/index.ts';
-import { MonsterStatblock } from '../../bestiary/MonsterStatblock.tsx';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useOpenReference } from '../../toolkit/referenceSheet.tsx';
 import { EncounterCard } from './EncounterCard.tsx';
-import { CharacterActions, LootActions, MonsterActions } from './ResultActions.tsx';
+import { CharacterCard, MonsterCard } from './RecordCards.tsx';
+import { LootActions } from './ResultActions.tsx';
 
-const useStyles = createStyleHook(({ borderRadius }) => ({
-  statblock: { flexGrow: 0, borderRadius: borderRadius / 2, overflow: 'hidden' },
-  citations: { rowGap: 0 },
-}));
+const styles = StyleSheet.create({ citations: { rowGap: 0 } });
 
 function RulesCard({ answer, citations }: ResultOfKind<'rules'>): ReactNode {
-  const styles = useStyles();
   const openReference = useOpenReference();
   return (
     <Card>
@@ -52,62 +33,6 @@ function RulesCard({ answer, citations }: ResultOfKind<'rules'>): ReactNode {
         </Row>
       </View>
     </Card>
-  );
-}
-
-interface SummaryProps {
-  icon: IconComponent;
-  name: string | undefined;
-  caption: string;
-  children?: ReactNode;
-}
-
-function Summary({ icon, name, caption, children }: SummaryProps): ReactNode {
-  return (
-    <Row gap={10}>
-      <IconBadge icon={icon} color="accent" />
-      <View style={commonStyles.fill}>
-        <Text variant="heading">{name ?? 'Name not read'}</Text>
-        <Text variant="caption" color="textMuted">
-          {caption}
-        </Text>
-      </View>
-      {children}
-    </Row>
-  );
-}
-
-function MonsterSummary({ statblock }: ResultOfKind<'monster'>): ReactNode {
-  const styles = useStyles();
-  const { formatChallenge } = useGameSystem();
-  const [isStatblockOpen, setIsStatblockOpen] = useState(false);
-  const { name, type, challenge, hp, actions } = statblock;
-
-  return (
-    <>
-      <Summary
-        icon={Skull}
-        name={name}
-        caption={`${type} · ${formatChallenge(challenge)} · ${hp} HP`}
-      >
-        <Button
-          isCompact
-          label="View"
-          aria-label={`View ${name}`}
-          onPress={() => setIsStatblockOpen(true)}
-        />
-      </Summary>
-      <Row wraps gap={6}>
-        {actions.map((action, index) => (
-          <Tag key={index} label={action.name} color="accent" />
-        ))}
-      </Row>
-      {isStatblockOpen && (
-        <Sheet title="Statblock" onClose={() => setIsStatblockOpen(false)}>
-          <MonsterStatblock statblock={statblock} style={styles.statblock} />
-        </Sheet>
-      )}
-    </>
   );
 }
 
@@ -137,26 +62,10 @@ export const ResultCard = memo(function ResultCard({
     case 'encounter':
       return <EncounterCard encounterId={exchange.id} result={result} />;
     case 'monster':
-      return (
-        <Card>
-          <MonsterSummary {...result} />
-          <MonsterActions exchange={exchange} />
-        </Card>
-      );
     case 'monsterDraft':
-      return (
-        <Card>
-          <Summary icon={ScanText} name={result.draft.name} caption="Scanned statblock" />
-          <MonsterActions exchange={exchange} />
-        </Card>
-      );
+      return <MonsterCard exchange={exchange} result={result} />;
     case 'character':
-      return (
-        <Card>
-          <Summary icon={ScanText} name={result.name} caption="Scanned character sheet" />
-          <CharacterActions exchange={exchange} />
-        </Card>
-      );
+      return <CharacterCard exchange={exchange} result={result} />;
     case 'loot':
       return (
         <Card>
