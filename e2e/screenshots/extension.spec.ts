@@ -28,6 +28,10 @@ test('extension', async () => {
     await capturePopup(popup, name, expectedText);
   }
 
+  await openPopup(SERVICE_URLS.character);
+  await pressControl(popup, 'Save import file');
+  await capturePopup(popup, 'characterSaved', 'Saved');
+
   await openPopup(SERVICE_URLS.roll20Game);
   await capturePopup(popup, 'game', 'Rogue 2');
   await pressControl(popup, 'Select all');

@@ -47,27 +47,36 @@ defineScenario('imports', async ({ system, startTable, capturePage }) => {
   const { gm } = await startTable({ seedData: (core) => createSampleCampaign(core, system) });
   await pressControl(gm, 'Party', 'tab');
 
+  /** Waits for the sheet, which opens only after its files or records are read. */
+  async function captureSheet(title, name) {
+    await gm.getByRole('dialog', { name: title }).waitFor();
+    await capturePage(gm, name);
+  }
+
   await importFiles(gm, [damagedFile]);
-  await capturePage(gm, 'malformed');
+  await captureSheet('Nothing imported', 'malformed');
   await pressControl(gm, 'Close');
   await importFiles(gm, [writeSampleFile(otherSystem, 'monster')]);
-  await capturePage(gm, 'otherSystem');
+  await captureSheet('This is a', 'otherSystem');
   await pressControl(gm, 'Cancel');
 
   await importFiles(gm, [
     writeSampleFile(system, 'character'),
     writeSampleFile(system, 'monster'),
+    writeSampleFile(system, 'monster'),
     writeSampleFile(otherSystem, 'character'),
     damagedFile,
   ]);
-  await capturePage(gm, 'list');
-  await pressControl(gm, 'Review 2 files');
-  await capturePage(gm, 'duplicate');
+  await captureSheet('Import files', 'list');
+  await pressControl(gm, 'Review 3 files');
+  await captureSheet(/Mara Vell|Salt Annie/, 'duplicate');
   await pressControl(gm, /^Update/);
-  await capturePage(gm, 'characterReview');
+  await captureSheet('Review character', 'characterReview');
   await pressControl(gm, 'Update character');
   await saveMonster(gm, system);
-  await capturePage(gm, 'listDone');
+  await captureSheet(/Lantern Widow|Tide Warden/, 'duplicateMonster');
+  await pressControl(gm, /^Skip/);
+  await captureSheet('Import files', 'listDone');
   await pressControl(gm, 'Done');
 
   await pressControl(gm, 'Toolkit', 'tab');
@@ -79,7 +88,7 @@ defineScenario('imports', async ({ system, startTable, capturePage }) => {
   await fillField(gm, 'Statblock text', text);
   await capturePage(gm, 'pasteFound');
   await pressControl(gm, 'Review');
-  await capturePage(gm, 'pasteReview');
+  await captureSheet('Review monster', 'pasteReview');
   await saveMonster(gm, system);
   await gm.getByRole('button', { name: 'Add to combat' }).waitFor();
   await capturePage(gm, 'pasteSaved');

@@ -13,7 +13,7 @@ export function createSavedNotice(subject: string): HTMLElement {
     'p',
     { className: 'notice success' },
     createIcon(CircleCheck),
-    `Saved ${subject}. In Tableside, choose Import file.`,
+    `Saved ${subject}. In Tableside, choose Import\u00a0file.`,
   );
 }
 

@@ -47,7 +47,8 @@ export function RecordRow({ record, outcome, onReview }: RecordRowProps): ReactN
   return (
     <ListRow
       title={getRecordName(record)}
-      subtitle={describeRecord(record)}
+      // The review may have changed the file's statistics.
+      subtitle={outcome ? undefined : describeRecord(record)}
       leading={
         isSaved ? (
           <IconBadge icon={Check} color="success" />
