@@ -119,7 +119,12 @@ export function Chat({ mode, ...composerProps }: ChatProps): ReactNode {
           ))}
           {failure && (
             <Exchange requestText={describeRequest(failure.request)}>
-              <FailureNotice failure={failure} onEdit={() => restorePrompt(failure.request)} />
+              <FailureNotice
+                failure={failure}
+                onEdit={
+                  failure.request.mode === 'scan' ? undefined : () => restorePrompt(failure.request)
+                }
+              />
             </Exchange>
           )}
           {pendingRequest && (
