@@ -3,7 +3,7 @@
 import { hash } from 'node:crypto';
 import { createRequire } from 'node:module';
 import path from 'node:path';
-import { transformSync, version as esbuildVersion } from 'esbuild';
+import { stop as stopEsbuild, transformSync, version as esbuildVersion } from 'esbuild';
 
 /** React Native is written in Flow, and the other two packages depend on the worklets plugin. */
 const BABEL_PATH_PATTERN = /\/node_modules\/@?react-native(-reanimated|-worklets)?\//;
@@ -11,6 +11,7 @@ const BABEL_PATH_PATTERN = /\/node_modules\/@?react-native(-reanimated|-worklets
 const BABEL_SOURCE_PATTERN =
   /jest\.mock\(|process\.env\.EXPO_|codegenNative|['"](worklet|react-native-reanimated)['"]/;
 
+const ESBUILD_EXIT_PATTERN = /The service (was stopped|is no longer running)/;
 const ESBUILD_LOADERS = { '.js': 'jsx', '.jsx': 'jsx', '.mjs': 'js', '.ts': 'ts', '.tsx': 'tsx' };
 
 function getEsbuildOptions(sourcePath) {
@@ -26,10 +27,25 @@ function getEsbuildOptions(sourcePath) {
   };
 }
 
+/**
+ * esbuild compiles in one child process per worker, and never replaces a process that has exited.
+ * stop() discards it, so that the next call starts another.
+ */
+function transformWithEsbuild(sourceText, sourcePath) {
+  const options = getEsbuildOptions(sourcePath);
+  try {
+    return transformSync(sourceText, options);
+  } catch (error) {
+    if (!ESBUILD_EXIT_PATTERN.test(error.message)) throw error;
+    stopEsbuild();
+    return transformSync(sourceText, options);
+  }
+}
+
 const esbuildTransformer = {
   getCacheKey: (sourceText, sourcePath) =>
     hash('sha1', JSON.stringify([esbuildVersion, getEsbuildOptions(sourcePath)]) + sourceText),
-  process: (sourceText, sourcePath) => transformSync(sourceText, getEsbuildOptions(sourcePath)),
+  process: transformWithEsbuild,
 };
 
 export default {
