@@ -1,15 +1,25 @@
-import { impactAsync, notificationAsync, selectionAsync } from 'expo-haptics';
+import {
+  impactAsync,
+  notificationAsync,
+  performAndroidHapticsAsync,
+  selectionAsync,
+} from 'expo-haptics';
+import { Platform } from 'react-native';
 import { createHaptics } from './haptics.ts';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   impactAsync: jest.fn(async () => {}),
   notificationAsync: jest.fn(async () => {}),
+  performAndroidHapticsAsync: jest.fn(async () => {}),
   selectionAsync: jest.fn(async () => {}),
 }));
 
 test.each([
-  ['selection', selectionAsync, []],
+  Platform.select({
+    ios: ['selection', selectionAsync, []],
+    android: ['selection', performAndroidHapticsAsync, ['virtual-key']],
+  }),
   ['impact', impactAsync, ['medium']],
   ['success', notificationAsync, ['success']],
   ['warning', notificationAsync, ['warning']],
@@ -20,9 +30,9 @@ test.each([
 });
 
 test('a failed feedback is reported', async () => {
-  selectionAsync.mockRejectedValueOnce(new Error('no vibrator'));
+  impactAsync.mockRejectedValueOnce(new Error('no vibrator'));
 
-  const error = await new Promise((report) => createHaptics({ report }).play('selection'));
+  const error = await new Promise((report) => createHaptics({ report }).play('impact'));
 
   expect(error).toEqual(new Error('no vibrator'));
 });
