@@ -1,11 +1,15 @@
+import { saveJournalEntry } from '@tableside/core/journal';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import {
   createTestServices,
   fillField,
+  LANDSCAPE_PHONE_WINDOW,
+  PHONE_WINDOW,
   pressControl,
   pressHardwareBack,
   renderApp,
+  setKeyboardVisible,
   TABLET_WINDOW,
 } from './testing/index.ts';
 
@@ -13,6 +17,19 @@ async function openCampaignForm() {
   await pressControl('All campaigns');
   await pressControl('New campaign');
   await screen.findByLabelText('Name');
+}
+
+/** Returns the entry's text input. */
+async function openJournalEntry(window) {
+  const entry = { id: 'entry', title: 'The letter', body: '<p>Leave the crown.</p>' };
+  await renderApp({
+    window,
+    seedData: (core, campaign) =>
+      core.runCommand(saveJournalEntry, { ...entry, campaignId: campaign.id }),
+  });
+  await pressControl(/^The letter/);
+  await screen.findByRole('heading', { name: 'Journal' });
+  return screen.findByLabelText('Entry text');
 }
 
 async function renderFailingScreen() {
@@ -85,4 +102,48 @@ test('Try again renders a failed screen again', async () => {
   await pressControl('Try again');
 
   expect(await screen.findByRole('button', { name: /^Bestiary/ })).toBeOnTheScreen();
+});
+
+test('in phone landscape, the keyboard hides the journal’s header', async () => {
+  await openJournalEntry(LANDSCAPE_PHONE_WINDOW);
+
+  await setKeyboardVisible(true);
+
+  expect(screen.queryByRole('heading', { name: 'Journal' })).toBeNull();
+});
+
+test('the header returns when the keyboard closes', async () => {
+  await openJournalEntry(LANDSCAPE_PHONE_WINDOW);
+  await setKeyboardVisible(true);
+
+  await setKeyboardVisible(false);
+
+  expect(screen.getByRole('heading', { name: 'Journal' })).toBeOnTheScreen();
+});
+
+test('hiding the header does not remount the focused input', async () => {
+  const input = await openJournalEntry(LANDSCAPE_PHONE_WINDOW);
+
+  await setKeyboardVisible(true);
+
+  expect(input).toBeOnTheScreen();
+});
+
+test('in portrait, the header stays above the keyboard', async () => {
+  await openJournalEntry(PHONE_WINDOW);
+
+  await setKeyboardVisible(true);
+
+  expect(screen.getByRole('heading', { name: 'Journal' })).toBeOnTheScreen();
+});
+
+test('in phone landscape, the keyboard hides a sheet’s header', async () => {
+  await renderApp({ window: LANDSCAPE_PHONE_WINDOW });
+  await pressControl('All campaigns');
+  await pressControl('New campaign');
+  const heading = await screen.findByRole('heading', { name: 'New campaign' });
+
+  await setKeyboardVisible(true);
+
+  expect(heading).not.toBeOnTheScreen();
 });

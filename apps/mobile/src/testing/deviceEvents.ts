@@ -2,10 +2,13 @@ import { jest } from '@jest/globals';
 import { addCleanup } from '@tableside/test';
 import { act, screen } from '@testing-library/react-native';
 import { AppState, DeviceEventEmitter, Dimensions } from 'react-native';
+import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
+import { create } from 'zustand';
 
 const LAYOUT_INTERVAL_MS = 15;
 
 export const PHONE_WINDOW = { width: 390, height: 844, scale: 1, fontScale: 1 };
+export const LANDSCAPE_PHONE_WINDOW = { ...PHONE_WINDOW, width: 844, height: 390 };
 export const TABLET_WINDOW = { ...PHONE_WINDOW, width: 1366, height: 900 };
 /** Has two panes in landscape and one in portrait. */
 export const SMALL_TABLET_WINDOW = { ...PHONE_WINDOW, width: 1180, height: 820 };
@@ -45,6 +48,18 @@ export function mockAppState(): void {
 
 export async function emitAppState(appState: 'active' | 'inactive' | 'background'): Promise<void> {
   await act(() => appStateListeners.forEach((listener) => listener(appState)));
+}
+
+const useKeyboardStore = create(() => ({ ...KeyboardController.state(), isVisible: false }));
+
+/** Replaces the library's mock, whose keyboard is always hidden. */
+export function mockKeyboardState(): void {
+  useKeyboardStore.setState({ isVisible: false });
+  jest.mocked(useKeyboardState).mockImplementation(useKeyboardStore as typeof useKeyboardState);
+}
+
+export async function setKeyboardVisible(isVisible: boolean): Promise<void> {
+  await act(() => useKeyboardStore.setState({ isVisible }));
 }
 
 /** Swaps the window's width and height. */

@@ -27,7 +27,12 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { TestInstance } from 'test-renderer';
 import { App } from '../App.tsx';
 import type { TabRoutes } from '../navigation/routes.ts';
-import { mockAppState, PHONE_WINDOW, startLayoutEvents } from './deviceEvents.ts';
+import {
+  mockAppState,
+  mockKeyboardState,
+  PHONE_WINDOW,
+  startLayoutEvents,
+} from './deviceEvents.ts';
 import { createTestServices, type TestServices } from './testServices.tsx';
 
 const PHONE_INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
@@ -77,6 +82,7 @@ export async function renderOnDevice(element: ReactElement, window = PHONE_WINDO
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   Dimensions.set({ window, screen: window });
   mockAppState();
+  mockKeyboardState();
 
   const initialMetrics = { insets: PHONE_INSETS, frame: { x: 0, y: 0, ...window } };
   await render(<SafeAreaProvider initialMetrics={initialMetrics}>{element}</SafeAreaProvider>);
