@@ -11,7 +11,7 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
   'expo(-[^/]+)?',
   '@expo(-google-fonts)?',
-  '@sentry/react-native',
+  '@sentry',
   '@shopify/react-native-skia',
   '@noble',
   'fast-check',

@@ -1,4 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
+import packageJson from './package.json' with { type: 'json' };
+
+declare const process: { env: Record<string, string | undefined> };
 
 const APPLICATION_ID = 'app.tableside';
 const BACKGROUND_COLOR = '#131116';
@@ -16,7 +19,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
     name: 'Tableside',
     slug: 'tableside',
     scheme: 'tableside',
-    version: '1.0.0',
+    version: packageJson.version,
     platforms: ['ios', 'android'],
     orientation: 'default',
     userInterfaceStyle: 'dark',
@@ -101,4 +104,8 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
   };
 }
 
-export default createAppConfig('./assets');
+const config = createAppConfig('./assets');
+// This plugin uploads source maps, and would fail a release build that has no Sentry project.
+if (process.env.EXPO_PUBLIC_SENTRY_DSN) config.plugins?.push('@sentry/react-native/expo');
+
+export default config;

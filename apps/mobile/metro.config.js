@@ -1,3 +1,4 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const { getSentryExpoConfig } = require('@sentry/react-native/metro');
 
-module.exports = getDefaultConfig(__dirname);
+// This is Expo's default config, plus the debug id that links an error report to its source map.
+module.exports = getSentryExpoConfig(__dirname);

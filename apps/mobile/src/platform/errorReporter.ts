@@ -1,6 +1,7 @@
 import * as sentry from '@sentry/react-native';
 import { SENTRY_PRIVACY_OPTIONS } from '@tableside/core/monitoring';
 import type { ErrorReporter } from '@tableside/core/services';
+import packageJson from '../../package.json';
 
 /** Starts Sentry if `dsn` is set. Otherwise errors go to the console and nowhere else. */
 export function startErrorReporter(dsn: string | null): ErrorReporter {
@@ -9,20 +10,16 @@ export function startErrorReporter(dsn: string | null): ErrorReporter {
   sentry.init({
     ...SENTRY_PRIVACY_OPTIONS,
     dsn,
+    release: `tableside@${packageJson.version}`,
+    // The native SDKs bypass beforeSend, and a native exception's message can quote user content.
+    enableNative: false,
     defaultIntegrations: [
       sentry.reactNativeErrorHandlersIntegration(),
-      sentry.nativeLinkedErrorsIntegration(),
-      sentry.nativeReleaseIntegration(),
+      // nativeLinkedErrorsIntegration() would send the `name` of a cause that is a plain object.
+      sentry.browserLinkedErrorsIntegration(),
       sentry.createReactNativeRewriteFrames(),
       sentry.debugMetaIntegration(),
     ],
-    // The native SDKs do not call beforeSend, so everything but their crash handler is off.
-    enableAutoSessionTracking: false,
-    enableAutoBreadcrumbTracking: false,
-    enableAutoPerformanceTracing: false,
-    enableAppHangTracking: false,
-    enableCaptureFailedRequests: false,
-    enableMemoryIntrospection: false,
   });
   return { report: (error) => sentry.captureException(error) };
 }
