@@ -1,5 +1,14 @@
 import { expect, test } from 'vitest';
-import { findDevelopmentSources } from './bundleSources.ts';
+import { findDevelopmentSources, listSources } from './bundleSources.ts';
+
+const FLAT_MAP = { sources: ['/index.ts'], sourcesContent: ['start();'] };
+
+test.each([
+  ['flat', FLAT_MAP],
+  ['sectioned', { sections: [{ map: FLAT_MAP }] }],
+])('listSources reads a %s source map', (_format, sourceMap) => {
+  expect(listSources(sourceMap)).toEqual([{ path: '/index.ts', text: 'start();' }]);
+});
 
 test.each([
   '/dev/fakes/aiClient.ts',

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { globSync, mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { findDevelopmentSources } from './bundleSources.ts';
+import { findDevelopmentSources, listSources, type SourceMap } from './bundleSources.ts';
+import { findMissingApiUses } from './missingApis.ts';
 import { runInMobileProject } from './mobileProject.ts';
 
 const PLATFORMS = ['ios', 'android'];
@@ -14,12 +15,17 @@ function checkBundle(outputDirectory: string, platform: string): void {
   const [bundlePath] = globSync(`${outputDirectory}/_expo/static/js/${platform}/*.${extension}`);
   assert.ok(bundlePath, `the export has no .${extension} bundle for platform ${platform}`);
 
-  const sourceMapText = readFileSync(`${bundlePath}.map`, 'utf8');
-  const { sources } = JSON.parse(sourceMapText) as { sources: string[] };
-  const developmentSources = findDevelopmentSources(sources);
+  const sourceMap = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')) as SourceMap;
+  const sources = listSources(sourceMap);
+  const developmentSources = findDevelopmentSources(sources.map((source) => source.path));
   assert.ok(
     developmentSources.length === 0,
     `the ${platform} bundle contains development code: ${developmentSources.join(', ')}`,
+  );
+  const missingApiUses = sources.flatMap(findMissingApiUses);
+  assert.ok(
+    missingApiUses.length === 0,
+    `the ${platform} bundle uses APIs that Hermes lacks: ${missingApiUses.join(', ')}`,
   );
 
   const sizeMegabytes = (statSync(bundlePath).size / 1e6).toFixed(1);
