@@ -6,6 +6,8 @@ import type { Npc } from '../npcs/index.ts';
 import { ENTRY_CATEGORIES, type EntrySummary } from '../toolkit/index.ts';
 import { createSearchIndex } from './searchIndex.ts';
 
+const HITS_PER_PAGE = 50;
+
 // prettier-ignore
 export const SEARCH_CATEGORIES = [
   'Rules', 'Monsters', 'Spells', 'Items', 'Tables', 'Generators', 'Journal', 'NPCs', 'Loot',
@@ -27,9 +29,10 @@ export type SearchHit = { id: string; category: SearchCategory; name: string; de
 );
 
 export interface SearchResults {
-  /** Best first. */
-  hits: readonly SearchHit[];
+  totalHitCount: number;
   hitCounts: Partial<Record<SearchCategory, number>>;
+  /** Returns the first `pageCount` pages of the hits in `category`, best first. */
+  listHits(category: SearchCategory | 'All', pageCount: number): SearchHit[];
 }
 
 function listCandidates({ entries, monsters, journal, npcs, loot }: SearchSources): SearchHit[] {
@@ -63,9 +66,23 @@ export function createGlobalSearch(sources: SearchSources): (query: string) => S
   );
 
   return (query) => {
-    const hits = searchHits(query);
+    const matches = searchHits(query);
     const hitCounts: SearchResults['hitCounts'] = {};
-    for (const { category } of hits) hitCounts[category] = (hitCounts[category] ?? 0) + 1;
-    return { hits, hitCounts };
+    matches.unrankedItems.forEach(({ category }) => {
+      hitCounts[category] = (hitCounts[category] ?? 0) + 1;
+    });
+
+    return {
+      totalHitCount: matches.unrankedItems.length,
+      hitCounts,
+      listHits(category, pageCount) {
+        const hits: SearchHit[] = [];
+        for (const hit of matches.iterateRankedItems()) {
+          if (category === 'All' || hit.category === category) hits.push(hit);
+          if (hits.length === pageCount * HITS_PER_PAGE) break;
+        }
+        return hits;
+      },
+    };
   };
 }

@@ -1,13 +1,11 @@
 import uFuzzy from '@leeoniya/ufuzzy';
 import { foldText } from './foldText.ts';
+import { createWordIndex, mergeIndexLists } from './wordIndex.ts';
 
 const MAX_QUERY_LENGTH = 80;
 /** One or two letters match only at the start of a word. */
 const SHORT_QUERY_PATTERN = /^\w{1,2}$/;
 const WORD_SEPARATOR_PATTERN = /[\s.,;:!?()[\]“”/·–—]+/g;
-
-/** Exceeds any item count or text length, so that two such numbers fit in one sort key. */
-const KEY_BASE = 2 ** 24;
 
 const MIN_MISTYPED_TERM_LENGTH = 3;
 
@@ -37,81 +35,93 @@ function normalizeText(text: string): string {
   return foldText(text).replace(/['’"]/g, '').replaceAll('-', ' ').trim();
 }
 
-/** Sorts numeric keys natively, because a comparator is too slow without a JIT compiler. */
-function sortByRank(indexes: readonly number[], getRank: (index: number) => number): number[] {
-  const keys = new Float64Array(indexes.map((index) => getRank(index) * KEY_BASE + index));
-  return Array.from(keys.sort()).map((key) => key % KEY_BASE);
+function filterBySubstring(texts: string[], substring: string, indexes: number[]): number[] {
+  return indexes.filter((index) => texts[index]?.includes(substring));
 }
 
-/** A match at the start of `text` ranks first, then one at the start of a later word. */
-function rankMatchPosition(text: string, query: string): number {
-  if (text.startsWith(query)) return 0;
-  return text.includes(` ${query}`) ? 1 : 2;
+interface Matches<Item> {
+  unrankedItems: readonly Item[];
+  /** Yields the items best first. A caller that stops early saves most of the sorting. */
+  iterateRankedItems(): Iterable<Item>;
 }
-
-/** Returns the matching items, best first. An empty query matches every item. */
-export type SearchItems<Item> = (query: string) => readonly Item[];
 
 /**
  * Indexes `items` for a search that ignores case and accents, and allows one typo in each word of
- * `getText`. The words of `getDetails` match by their start, without typos.
+ * `getName`. The words of `getDetails` match by their start, without typos. An empty query matches
+ * every item.
  */
 export function createSearchIndex<Item>(
   items: readonly Item[],
-  getText: (item: Item) => string,
+  getName: (item: Item) => string,
   getDetails: (item: Item) => string = () => '',
-): SearchItems<Item> {
-  const allIndexes = [...items.keys()];
-  const texts = items.map((item) => normalizeText(getText(item)));
+): (query: string) => Matches<Item> {
+  const names = items.map((item) => normalizeText(getName(item)));
   const fullTexts = items.map((item, index) =>
-    ` ${texts[index]} ${normalizeText(getDetails(item))}`.replace(WORD_SEPARATOR_PATTERN, ' '),
+    ` ${names[index]} ${normalizeText(getDetails(item))}`.replace(WORD_SEPARATOR_PATTERN, ' '),
   );
+  const nameIndex = createWordIndex(names);
+  const fullTextIndex = createWordIndex(fullTexts);
 
-  function findExactIndexes(query: string, candidates: readonly number[]): number[] {
-    const indexes = candidates.filter((index) => texts[index]?.includes(query));
-    return sortByRank(indexes, (index) => {
-      const text = texts[index] ?? '';
-      return rankMatchPosition(text, query) * KEY_BASE + text.length;
-    });
+  function findExactMatches(query: string): number[] {
+    const candidates = nameIndex.findTexts(query.split(/ +/), filterBySubstring);
+    return filterBySubstring(names, query, candidates);
   }
 
-  function findWordIndexes(query: string): number[] {
+  function findWordMatches(query: string): number[] {
     // Scripts that are written without spaces have no word starts.
     const terms = query
       .split(WORD_SEPARATOR_PATTERN)
       .filter((term) => term !== '')
       .map((term) => (/^\w/.test(term) ? ` ${term}` : term));
-    const indexes = terms.reduce(
-      (candidates, term) => candidates.filter((index) => fullTexts[index]?.includes(term)),
-      terms.length === 0 ? [] : allIndexes,
-    );
-    return sortByRank(indexes, (index) => fullTexts[index]?.length ?? 0);
+    return fullTextIndex.findTexts(terms, filterBySubstring);
   }
 
-  function findFuzzyIndexes(query: string, matcher: uFuzzy): number[] {
-    const terms = matcher.split(query);
-    if (terms.length === 0) return [];
-    const indexes = terms.reduce(
-      (candidates, term) => matcher.filter(texts, term, candidates) ?? [],
-      allIndexes,
+  function findFuzzyMatches(query: string, matcher: uFuzzy): number[] {
+    return nameIndex.findTexts(
+      matcher.split(query),
+      (texts, term, indexes) => matcher.filter(texts, term, indexes) ?? [],
     );
-    return sortByRank(indexes, (index) => texts[index]?.length ?? 0);
   }
 
-  function findIndexes(query: string): number[] {
-    const wordIndexes = findWordIndexes(query);
-    if (SHORT_QUERY_PATTERN.test(query)) {
-      return findExactIndexes(query, wordIndexes).concat(wordIndexes);
-    }
-    const fuzzyIndexes = findFuzzyIndexes(query, strictMatcher);
-    const indexes = findExactIndexes(query, allIndexes).concat(wordIndexes, fuzzyIndexes);
-    // lenientMatcher is slower, and would add unrelated names to a query that has no typo.
-    return indexes.length > 0 ? indexes : findFuzzyIndexes(query, lenientMatcher);
+  function addNameMatches(query: string, wordMatches: number[]): number[] {
+    const lists = [wordMatches, findExactMatches(query), findFuzzyMatches(query, strictMatcher)];
+    const matches = mergeIndexLists(lists, items.length);
+    // lenientMatcher would add unrelated names to a query that has no typo.
+    return matches.length > 0 ? matches : findFuzzyMatches(query, lenientMatcher);
+  }
+
+  /** Yields sorted subsets of `matches` in descending rank. The subsets overlap. */
+  function* iterateTiers(
+    query: string,
+    matches: number[],
+    wordMatches: number[],
+  ): Generator<Uint32Array> {
+    yield nameIndex.sortByLength(matches.filter((index) => names[index]?.startsWith(query)));
+    yield nameIndex.sortByLength(filterBySubstring(names, ` ${query}`, matches));
+    yield nameIndex.sortByLength(filterBySubstring(names, query, matches));
+    yield fullTextIndex.sortByLength(wordMatches);
+    yield nameIndex.sortByLength(matches);
   }
 
   return (rawQuery) => {
     const query = normalizeText(rawQuery.slice(0, MAX_QUERY_LENGTH));
-    if (query === '') return items;
-    return [...new Set(findIndexes(query))].map((index) => items[index] as Item);
+    if (query === '') return { unrankedItems: items, iterateRankedItems: () => items };
+
+    const wordMatches = findWordMatches(query);
+    const matches = SHORT_QUERY_PATTERN.test(query)
+      ? wordMatches
+      : addNameMatches(query, wordMatches);
+    return {
+      unrankedItems: matches.map((index) => items[index] as Item),
+      *iterateRankedItems() {
+        const visitedIndexes = new Set<number>();
+        for (const tier of iterateTiers(query, matches, wordMatches)) {
+          for (const index of tier) {
+            if (!visitedIndexes.has(index)) yield items[index] as Item;
+            visitedIndexes.add(index);
+          }
+        }
+      },
+    };
   };
 }

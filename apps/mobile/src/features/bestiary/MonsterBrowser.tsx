@@ -55,7 +55,7 @@ export function MonsterBrowser({
     [monsters],
   );
   const matches = useMemo(
-    () => filterMonsters(searchMonsters(query), filter),
+    () => filterMonsters([...searchMonsters(query).iterateRankedItems()], filter),
     [searchMonsters, query, filter],
   );
   if (monsters === undefined) return <LoadingState />;

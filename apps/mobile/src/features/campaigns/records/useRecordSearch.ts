@@ -18,5 +18,8 @@ export function useRecordSearch<Item>(
     () => (isSearching && items ? createSearchIndex(items, getName, getDetails) : null),
     [isSearching, items, getName, getDetails],
   );
-  return useMemo(() => searchItems?.(query) ?? items, [searchItems, query, items]);
+  return useMemo(
+    () => (searchItems ? [...searchItems(query).iterateRankedItems()] : items),
+    [searchItems, query, items],
+  );
 }

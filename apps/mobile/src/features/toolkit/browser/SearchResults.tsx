@@ -78,6 +78,26 @@ function HitRow({
   );
 }
 
+interface HitListProps extends EntryListProps {
+  results: Results;
+  category: SearchCategory | 'All';
+  query: string;
+}
+
+function HitList({ results, category, ...rowProps }: HitListProps): ReactNode {
+  const [pageCount, setPageCount] = useState(1);
+  const hits = useMemo(() => results.listHits(category, pageCount), [results, category, pageCount]);
+  const hitCount = category === 'All' ? results.totalHitCount : results.hitCounts[category];
+
+  return (
+    <ItemList
+      items={hits}
+      renderItem={(hit) => <HitRow hit={hit} {...rowProps} />}
+      onEndReached={hits.length === hitCount ? undefined : () => setPageCount(pageCount + 1)}
+    />
+  );
+}
+
 interface SearchResultsProps extends EntryListProps {
   entries: readonly EntrySummary[];
   query: string;
@@ -95,8 +115,8 @@ export function SearchResults({
   const [chosenCategory, setChosenCategory] = useState<SearchCategory | 'All'>('All');
   if (results === undefined) return <LoadingState />;
 
-  const { hits, hitCounts } = results;
-  if (hits.length === 0) {
+  const { totalHitCount, hitCounts } = results;
+  if (totalHitCount === 0) {
     return (
       <EmptyState
         figure="spyglass"
@@ -114,7 +134,7 @@ export function SearchResults({
     <>
       <SegmentBar
         segments={[
-          { value: 'All', label: 'All', detail: String(hits.length) },
+          { value: 'All', label: 'All', detail: String(totalHitCount) },
           ...categories.map((name) => ({
             value: name,
             label: name,
@@ -124,10 +144,12 @@ export function SearchResults({
         value={category}
         onChange={setChosenCategory}
       />
-      <ItemList
+      <HitList
         key={`${category} ${query}`}
-        items={category === 'All' ? hits : hits.filter((hit) => hit.category === category)}
-        renderItem={(hit) => <HitRow hit={hit} query={query} {...listProps} />}
+        results={results}
+        category={category}
+        query={query}
+        {...listProps}
       />
     </>
   );
