@@ -30,7 +30,7 @@ function getIndentLevel(block: TextBlock): number {
   return block.kind === 'quote' ? 1 : 0;
 }
 
-function placeText(block: TextBlock, space: FreeSpace): Placement<TextBlock> | null {
+function layOutText(block: TextBlock, space: FreeSpace): Placement<TextBlock> | null {
   const { typography } = space;
   const isHeading = block.kind === 'heading';
   const fontSize = isHeading ? typography.headingFontSizes[block.level] : typography.fontSize;
@@ -52,7 +52,7 @@ function placeText(block: TextBlock, space: FreeSpace): Placement<TextBlock> | n
   return { head: { ...block, runs: head }, tail: { ...continuation, runs: tail }, height };
 }
 
-function placeRow(
+function layOutRow(
   { isHeader, cells }: TableRow,
   columnWidths: readonly number[],
   maxLineCount: number,
@@ -71,19 +71,21 @@ function placeRow(
 }
 
 /** Splits between rows and repeats the header. It splits a row only if no column can hold it. */
-function placeTable(table: TableBlock, space: FreeSpace): Placement<TableBlock> | null {
+function layOutTable(table: TableBlock, space: FreeSpace): Placement<TableBlock> | null {
   const { typography } = space;
   const columnWidths = getColumnWidths(table.columns, space.width / typography.fontSize);
   const repeatedRows = table.rows
     .slice(0, 1)
     .filter((row) => row.isHeader)
-    .filter((row) => !placeRow(row, columnWidths, MAX_REPEATED_HEADER_LINE_COUNT, typography).tail);
+    .filter(
+      (row) => !layOutRow(row, columnWidths, MAX_REPEATED_HEADER_LINE_COUNT, typography).tail,
+    );
 
   let height = 0;
   for (const [index, row] of table.rows.entries()) {
     const textHeight = space.height - height - 2 * typography.rowPadding;
     const maxLineCount = Math.floor(textHeight / typography.lineHeight);
-    const placement = placeRow(row, columnWidths, maxLineCount, typography);
+    const placement = layOutRow(row, columnWidths, maxLineCount, typography);
     if (placement.tail === null && maxLineCount > 0) {
       height += placement.height;
       continue;
@@ -103,9 +105,9 @@ function placeTable(table: TableBlock, space: FreeSpace): Placement<TableBlock> 
   return { head: table, tail: null, height };
 }
 
-function placeBlock(block: RichTextBlock, space: FreeSpace): Placement<RichTextBlock> | null {
-  if (block.kind === 'table') return placeTable(block, space);
-  if (block.kind !== 'stats') return placeText(block, space);
+function layOutBlock(block: RichTextBlock, space: FreeSpace): Placement<RichTextBlock> | null {
+  if (block.kind === 'table') return layOutTable(block, space);
+  if (block.kind !== 'stats') return layOutText(block, space);
 
   const { statRowHeight, ruleHeight, blockGap } = space.typography;
   const height = statRowHeight + 2 * (ruleHeight + blockGap);
@@ -124,7 +126,7 @@ function fillColumn(pendingBlocks: RichTextBlock[], box: ColumnBox): TextColumn 
   for (let block = pendingBlocks.at(-1); block; block = pendingBlocks.at(-1)) {
     const isWholeColumn = column.blocks.length === 0;
     const top = isWholeColumn ? 0 : column.height + box.typography.blockGap;
-    const placement = placeBlock(block, { ...box, height: box.height - top, isWholeColumn });
+    const placement = layOutBlock(block, { ...box, height: box.height - top, isWholeColumn });
     if (placement === null) break;
 
     pendingBlocks.pop();

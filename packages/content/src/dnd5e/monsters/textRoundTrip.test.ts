@@ -10,17 +10,17 @@ import { parseStatblockText } from '@tableside/core/imports';
 import { expect, test } from 'vitest';
 import { DND5E_STATBLOCKS } from './index.ts';
 
-function printEntry(label: string, value: string) {
+function formatEntry(label: string, value: string) {
   return value && `${label} ${value}`;
 }
 
-function printFeatures(heading: string, features: Dnd5eFeature[]) {
+function formatFeatures(heading: string, features: Dnd5eFeature[]) {
   return features.length === 0
     ? []
     : [heading, ...features.map(({ name, text }) => `${name}. ${text}`)];
 }
 
-function printStatblock(statblock: Dnd5eStatblock) {
+function formatStatblock(statblock: Dnd5eStatblock) {
   const { subtype, acNote } = statblock;
   const scores = DND5E_ABILITIES.map((ability) => statblock.abilities[ability]);
   const saves = Object.entries(statblock.saves).map(
@@ -34,19 +34,19 @@ function printStatblock(statblock: Dnd5eStatblock) {
     `Speed ${statblock.speed}`,
     'STR DEX CON INT WIS CHA',
     scores.map((score) => `${score} (${formatModifier(getAbilityModifier(score))})`).join(' '),
-    printEntry('Saving Throws', saves.join(', ')),
-    printEntry('Skills', statblock.skills),
-    printEntry('Damage Vulnerabilities', statblock.vulnerabilities),
-    printEntry('Damage Resistances', statblock.resistances),
-    printEntry('Damage Immunities', statblock.immunities),
-    printEntry('Condition Immunities', statblock.conditionImmunities),
+    formatEntry('Saving Throws', saves.join(', ')),
+    formatEntry('Skills', statblock.skills),
+    formatEntry('Damage Vulnerabilities', statblock.vulnerabilities),
+    formatEntry('Damage Resistances', statblock.resistances),
+    formatEntry('Damage Immunities', statblock.immunities),
+    formatEntry('Condition Immunities', statblock.conditionImmunities),
     `Senses ${statblock.senses}`,
     `Languages ${statblock.languages || '—'}`,
     `Challenge ${statblock.challenge} (${statblock.xp.toLocaleString('en-US')} XP)`,
-    ...printFeatures('', [...statblock.spellcasting, ...statblock.traits]),
-    ...printFeatures('Actions', statblock.actions),
-    ...printFeatures('Reactions', statblock.reactions),
-    ...printFeatures(
+    ...formatFeatures('', [...statblock.spellcasting, ...statblock.traits]),
+    ...formatFeatures('Actions', statblock.actions),
+    ...formatFeatures('Reactions', statblock.reactions),
+    ...formatFeatures(
       `Legendary Actions\nIt can take ${statblock.legendaryActionCount} legendary actions.`,
       statblock.legendaryActions,
     ),
@@ -63,10 +63,10 @@ function flattenParagraphs(value: object) {
 }
 
 test.each([5000, 72, 55, 40])(
-  'every monster printed in %i columns parses back to its statblock',
+  'every monster formatted in %i columns parses back to its statblock',
   (columnCount) => {
     for (const statblock of DND5E_STATBLOCKS) {
-      const draft = parseStatblockText(wrapLines(printStatblock(statblock), columnCount));
+      const draft = parseStatblockText(wrapLines(formatStatblock(statblock), columnCount));
 
       expect
         .soft(flattenParagraphs({ ...EMPTY_DND5E_STATBLOCK, ...draft }), statblock.name)
