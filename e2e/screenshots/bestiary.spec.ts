@@ -23,7 +23,7 @@ defineScenario('bestiary', async ({ system, viewport, startTable, capturePage })
   await pressControl(gm, 'Toolkit', 'tab');
   await pressControl(gm, /^Bestiary/);
   await capturePage(gm, 'list');
-  await pressControl(gm, 'Challenge');
+  await pressControl(gm, /^(Challenge|Threat)$/);
   await capturePage(gm, 'filter');
   await pressControl(gm, 'Close');
   await fillField(gm, 'Search monsters', 'zzzz');
@@ -50,6 +50,8 @@ defineScenario('bestiary', async ({ system, viewport, startTable, capturePage })
   await capturePage(gm, 'form');
   await gm.getByLabel(/^(Action|Attack|Special rule) 1 name/).scrollIntoViewIfNeeded();
   await capturePage(gm, 'formEntries');
+  await gm.getByRole('textbox').last().scrollIntoViewIfNeeded();
+  await capturePage(gm, 'formEnd');
 });
 
 defineScenario('bestiaryEmpty', async ({ system, startTable, capturePage }) => {
@@ -73,6 +75,24 @@ defineScenario('bestiaryEmpty', async ({ system, startTable, capturePage }) => {
   await capturePage(gm, 'longName');
   await pressControl(gm, 'Monster options');
   await capturePage(gm, 'customMenu');
+  await pressControl(gm, /^Delete monster/);
+  await gm.getByRole('button', { name: 'Undo' }).waitFor();
+  await capturePage(gm, 'deleted');
+});
+
+defineScenario('bestiaryLocked', async ({ system, startTable, capturePage }) => {
+  const { gm } = await startTable({
+    trialDay: 8,
+    seedData: (core) => createActiveCampaign(core, system),
+  });
+  await pressControl(gm, 'Toolkit', 'tab');
+  await pressControl(gm, /^Bestiary/);
+  await capturePage(gm, 'list');
+
+  await pressControl(gm, /^System:/);
+  await gm.getByRole('radio', { checked: false }).click();
+  await openMonster(gm, system === 'dnd5e' ? 'The Infernal Kettle' : 'Tarrasque');
+  await capturePage(gm, 'otherSystem');
 });
 
 defineScenario('licences', async ({ system, startTable, capturePage }) => {

@@ -11,6 +11,8 @@ const MONSTER_IDS = {
   pirateborg: ['pirateborg:bridal-jelly', 'pirateborg:the-infernal-kettle'],
 };
 
+const LONG_TITLE = 'Her Unspeakable Magnificence, the Dowager of Drowned Spires';
+
 const LETTER = {
   kind: 'document',
   title: 'A water-stained letter',
@@ -45,10 +47,12 @@ defineScenario(
     }
 
     await captureHandout('letter', LETTER);
-    await captureHandout('statblock', createStatblockHandout(shortMonster));
     await captureHandout('statblockLong', createStatblockHandout(longMonster));
     await core.runCommand(turnHandoutPage, { campaignId: campaign.id, step: 1 });
     await capturePage(page, 'statblockLongTurned');
+    await captureHandout('longTitle', { ...LETTER, title: LONG_TITLE });
+    await captureHandout('statblock', createStatblockHandout(shortMonster));
+    await captureHandout('artLongName', { kind: 'art', name: LONG_TITLE, art: shortMonster.art });
     await captureHandout('art', { kind: 'art', name: longMonster.name, art: longMonster.art });
     core.rollLog.shareRoll(resolveRollRequest(ATTACK, (sideCount) => sideCount - 3));
     await capturePage(page, 'roll');
@@ -67,4 +71,10 @@ defineScenario('handoutControls', async ({ system, startTable, capturePage }) =>
   await capturePage(gm, 'banner');
   await pressControl(gm, /^What players see/);
   await capturePage(gm, 'preview');
+  await pressControl(gm, 'Close');
+
+  const longPanelName = system === 'dnd5e' ? 'Poisons' : 'Conditions';
+  await gm.getByRole('searchbox', { name: /^Search rules/ }).fill(longPanelName);
+  await pressControl(gm, `Send ${longPanelName} to display`);
+  await capturePage(gm, 'bannerLongPanel');
 });

@@ -1,4 +1,9 @@
-import { listDefaultPinIds, setPin } from '@tableside/core/toolkit';
+import {
+  listDefaultPinIds,
+  parseTableText,
+  saveCustomTable,
+  setPin,
+} from '@tableside/core/toolkit';
 import { createSampleCampaign } from '@tableside/dev/sampleCampaign';
 import { createActiveCampaign } from '@tableside/test';
 import { fillField, joinAsDisplay, pressControl, VIEWPORTS } from '../support/index.ts';
@@ -21,26 +26,41 @@ const ENTRY_NAMES = {
   },
 };
 
-defineScenario('toolkit', async ({ system, viewport, startTable, capturePage }) => {
+const LONG_TABLE_NAME = 'Everything that has ever washed ashore below the Widow’s Inn';
+const LONG_TABLE_TEXT = Array.from(
+  { length: 100 },
+  (_, index) =>
+    `${index * 10 + 1}-${index * 10 + 10} ${'A cask that holds 2d6 crabs. '.repeat(index === 0 ? 12 : 1)}`,
+).join('\n');
+
+function searchToolkit(gm, query) {
+  return gm.getByRole('searchbox', { name: /^Search rules/ }).fill(query);
+}
+
+function openEntry(gm, name) {
+  return pressControl(gm, new RegExp(`^${name}`));
+}
+
+async function closeEntry(gm) {
+  if (gm.viewportSize().width < VIEWPORTS.tablet.width) await pressControl(gm, 'Back');
+}
+
+defineScenario('toolkit', async ({ system, startTable, capturePage }) => {
   const { gm } = await startTable({ seedData: (core) => createSampleCampaign(core, system) });
   const names = ENTRY_NAMES[system];
-  const openEntry = (name) => pressControl(gm, new RegExp(`^${name}`));
-  const closeEntry = async () => viewport.width < 900 && (await pressControl(gm, 'Back'));
-  const fillSearchField = (query) =>
-    gm.getByRole('searchbox', { name: /^Search rules/ }).fill(query);
 
   await pressControl(gm, 'Toolkit', 'tab');
   await capturePage(gm, '01pinned');
-  await openEntry(names.panel);
+  await openEntry(gm, names.panel);
   await capturePage(gm, '02panel');
-  await closeEntry();
-  await openEntry(names.generator);
+  await closeEntry(gm);
+  await openEntry(gm, names.generator);
   await capturePage(gm, '03generator');
-  await closeEntry();
-  await openEntry(names.table);
+  await closeEntry(gm);
+  await openEntry(gm, names.table);
   await pressControl(gm, 'Roll d20');
   await capturePage(gm, '04table');
-  await closeEntry();
+  await closeEntry(gm);
 
   await pressControl(gm, 'Rules', 'tab');
   await capturePage(gm, '05rules');
@@ -52,25 +72,25 @@ defineScenario('toolkit', async ({ system, viewport, startTable, capturePage }) 
   await capturePage(gm, '07filter');
   await pressControl(gm, /^Show \d+ items/);
   await pressControl(gm, 'Generators', 'tab');
-  await openEntry('Treasure generator');
+  await openEntry(gm, 'Treasure generator');
   await capturePage(gm, '08treasure');
-  await closeEntry();
+  await closeEntry(gm);
 
-  await fillSearchField('drown');
+  await searchToolkit(gm, 'drown');
   await capturePage(gm, '09search');
-  await fillSearchField('xyzzy');
+  await searchToolkit(gm, 'xyzzy');
   await capturePage(gm, '10noMatch');
-  await fillSearchField(names.document);
-  await openEntry(names.document);
+  await searchToolkit(gm, names.document);
+  await openEntry(gm, names.document);
   await capturePage(gm, '11document');
-  await closeEntry();
-  await fillSearchField('Conditions');
-  await openEntry('Conditions');
+  await closeEntry(gm);
+  await searchToolkit(gm, 'Conditions');
+  await openEntry(gm, 'Conditions');
   await pressControl(gm, 'Blinded', 'link');
   await capturePage(gm, '12reference');
   await pressControl(gm, 'Close');
-  await closeEntry();
-  await fillSearchField('');
+  await closeEntry(gm);
+  await searchToolkit(gm, '');
 
   await pressControl(gm, 'Tables', 'tab');
   await capturePage(gm, '13tables');
@@ -85,8 +105,39 @@ defineScenario('toolkit', async ({ system, viewport, startTable, capturePage }) 
   await capturePage(gm, '16customTable');
 });
 
+defineScenario('toolkitSent', async ({ system, startTable, capturePage }) => {
+  const table = await startTable({
+    async seedData(core) {
+      const { id: campaignId } = await createActiveCampaign(core, system);
+      const content = parseTableText(LONG_TABLE_TEXT).table;
+      await core.runCommand(saveCustomTable, { campaignId, name: LONG_TABLE_NAME, content });
+    },
+  });
+  const { gm } = table;
+  await table.joinPlayer('Player one');
+  await pressControl(gm, 'Toolkit', 'tab');
+  await pressControl(gm, 'Generators', 'tab');
+  await capturePage(gm, 'generators');
+
+  const entryNames = {
+    longPanel: ENTRY_NAMES[system].longPanel,
+    longTable: LONG_TABLE_NAME,
+    encounter: 'Random encounter',
+  };
+  for (const [kind, name] of Object.entries(entryNames)) {
+    await searchToolkit(gm, name);
+    await openEntry(gm, name);
+    if (kind === 'longTable') await pressControl(gm, /^1–10:/);
+    await pressControl(gm, 'Send to display');
+    await gm.getByRole('button', { name: 'Close handout' }).waitFor();
+    await capturePage(gm, kind);
+    await closeEntry(gm);
+  }
+});
+
 defineScenario('toolkitEmpty', async ({ system, startTable, capturePage }) => {
   const { gm } = await startTable({
+    trialDay: 8,
     async seedData(core) {
       await createActiveCampaign(core, system);
       for (const entryId of await listDefaultPinIds(core.contentPacks[system])) {
@@ -96,6 +147,18 @@ defineScenario('toolkitEmpty', async ({ system, startTable, capturePage }) => {
   });
   await pressControl(gm, 'Toolkit', 'tab');
   await capturePage(gm, 'pinned');
+  await pressControl(gm, 'Tables', 'tab');
+  await capturePage(gm, 'locked');
+
+  // Only D&D 5e has a list with two filters, which can exclude each other.
+  if (system !== 'dnd5e') return;
+  await pressControl(gm, 'Spells', 'tab');
+  for (const [filter, option] of Object.entries({ Level: '9th', Class: 'Ranger' })) {
+    await pressControl(gm, filter);
+    await pressControl(gm, option, 'checkbox');
+    await pressControl(gm, /^Show \d+ spells/);
+  }
+  await capturePage(gm, 'noFilterMatch');
 });
 
 defineScenario(
@@ -112,7 +175,7 @@ defineScenario(
     await pressControl(table.gm, 'Toolkit', 'tab');
 
     for (const [kind, name] of Object.entries(ENTRY_NAMES[system])) {
-      await table.gm.getByRole('searchbox', { name: /^Search rules/ }).fill(name);
+      await searchToolkit(table.gm, name);
       await pressControl(table.gm, new RegExp(`^Send (a result of )?${name} to display`));
       const shownText = kind === 'generator' ? /^(Ancestry|Class):$/ : name;
       await display.getByText(shownText, { exact: true }).waitFor();
