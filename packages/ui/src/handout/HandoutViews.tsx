@@ -4,13 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { DisplayArtwork } from '../playerView/DisplayArtwork.tsx';
 import { createDisplayStyleHook, DISPLAY_MARGIN } from '../playerView/displayScale.ts';
 import { commonStyles, createTitleStyle, Entrance, Text } from '../primitives/index.ts';
-import { applyOpacity } from '../theme/index.ts';
 import { DocumentRendererContext } from './documentRendererContext.ts';
 import { HandoutPicture } from './HandoutPicture.tsx';
 
 const useStyles = createDisplayStyleHook((theme, scale) => ({
-  backdrop: { flex: 1, backgroundColor: applyOpacity(theme.colors.displayBackground, 0.97) },
-  picture: { flex: 1, backgroundColor: theme.colors.displayBackground },
+  backdrop: { flex: 1, backgroundColor: theme.colors.displayBackground },
   displayCaption: {
     ...createTitleStyle(theme, 56 * scale),
     paddingTop: 16 * scale,
@@ -30,7 +28,7 @@ function CaptionedPicture({
 }: HandoutProps & { isOnDisplay: boolean }): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.picture}>
+    <View style={styles.backdrop}>
       <HandoutPicture handout={handout} />
       {handout.title !== '' && (
         <Text

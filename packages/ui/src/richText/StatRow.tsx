@@ -12,7 +12,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap' },
   stat: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   label: { fontFamily: FONT_FAMILIES.bold, textTransform: 'uppercase' },
-  values: { flexDirection: 'row', alignItems: 'baseline' },
+  inlineValues: { flexDirection: 'row', alignItems: 'baseline' },
+  stackedValues: { alignItems: 'center' },
   note: { opacity: 0.75 },
 });
 
@@ -21,7 +22,7 @@ function createSizeStyle(fontSize: number): { fontSize: number; lineHeight: numb
 }
 
 function StatCell({ stat, widthPercent }: { stat: Stat; widthPercent: number }): ReactNode {
-  const { typography, onRoll } = use(RichTextContext);
+  const { typography, isPaged, onRoll } = use(RichTextContext);
   const { statLabelFontSize, statValueFontSize, statRowHeight } = typography;
   const { label, value, note, roll } = stat;
   const labelSize = createSizeStyle(statLabelFontSize);
@@ -37,7 +38,12 @@ function StatCell({ stat, widthPercent }: { stat: Stat; widthPercent: number }):
       >
         {label}
       </Text>
-      <View style={[styles.values, { gap: statLabelFontSize * 0.25 }]}>
+      <View
+        style={[
+          isPaged ? styles.inlineValues : styles.stackedValues,
+          { columnGap: statLabelFontSize * 0.25 },
+        ]}
+      >
         <Text
           variant="numeral"
           color="documentText"

@@ -16,6 +16,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { ItemList } from '../../components/ItemList.tsx';
 import { useWorkspace } from '../../hooks/index.ts';
 import { FilterChip } from './FilterChip.tsx';
+import { CHALLENGE_LABELS } from './gameSystems/challengeLabels.ts';
 import { MonsterRow } from './MonsterRow.tsx';
 import { useMonsters } from './useMonster.ts';
 
@@ -89,7 +90,7 @@ export function MonsterBrowser({
             onChange={(types) => setFilter({ ...filter, types })}
           />
           <FilterChip
-            label="Challenge"
+            label={CHALLENGE_LABELS[systemId ?? activeSystemId]}
             options={listMonsterChallenges(monsters)}
             values={filter.challenges}
             matchCount={matches.length}
@@ -110,7 +111,7 @@ export function MonsterBrowser({
           title={hasNoCustomMonsters ? 'No monsters of your own yet' : 'No monster matches'}
           message={
             hasNoCustomMonsters
-              ? 'Make one with New monster in the Bestiary, or copy and edit any other.'
+              ? 'Make one in the Bestiary, or copy and edit any other.'
               : 'Try another spelling or fewer filters.'
           }
         >

@@ -15,7 +15,7 @@ const CLASS_PARAGRAPHS = PIRATE_CLASSES.map(formatClass).join('\n');
 export const CHARACTER_PANELS = definePanels('Characters', [
   {
     name: 'Tests',
-    summary: 'd20 + ability against DR 12',
+    summary: 'd20 + ability vs DR',
     icon: 'target',
     keywords: 'difficulty rating dr check',
     markup: `

@@ -5,7 +5,7 @@ import {
   type CustomMonsterValues,
 } from '@tableside/core/bestiary';
 import { getGameSystem } from '@tableside/core/gameSystems';
-import { useToast } from '@tableside/ui/layout';
+import { useToast, useWindowLayout } from '@tableside/ui/layout';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { FormSheet } from '../../../components/FormSheet.tsx';
@@ -33,6 +33,9 @@ export function MonsterFormSheet({
   });
   const StatblockFields = STATBLOCK_FIELDS[statblock.system];
   const showToast = useToast();
+  // In a short window, leading art would push every input out of view.
+  const { isShort } = useWindowLayout();
+  const artField = <MonsterArtField options={MONSTER_ART_OPTIONS[statblock.system]} />;
 
   /** An unread choice, such as the threat, cannot take focus, so its error can be out of view. */
   function reportUnreadFields(): void {
@@ -48,8 +51,9 @@ export function MonsterFormSheet({
       {...sheetProps}
     >
       <UnreadNotices unreadFields={unreadFields} unreadText={unreadText} />
-      <MonsterArtField options={MONSTER_ART_OPTIONS[statblock.system]} />
+      {!isShort && artField}
       <StatblockFields />
+      {isShort && artField}
     </FormSheet>
   );
 }
