@@ -65,6 +65,11 @@ export function joinRuns(runs: readonly TextRun[]): string {
   return runs.map((run) => run.text).join('');
 }
 
+export function listBlockRuns(block: RichTextBlock): TextRun[] {
+  if (block.kind === 'stats') return [];
+  return block.kind === 'table' ? block.rows.flatMap(({ cells }) => cells.flat()) : block.runs;
+}
+
 /** Replaces each run in `blocks`, except those of headings, with the result of `splitRun`. */
 export function splitBlockRuns(
   blocks: readonly RichTextBlock[],

@@ -1,5 +1,5 @@
 import type { RollRequest } from '../dice/index.ts';
-import { splitBlockRuns, type RichTextBlock, type TextRun } from './blocks.ts';
+import { listBlockRuns, splitBlockRuns, type RichTextBlock } from './blocks.ts';
 import { parseRichText } from './parseRichText.ts';
 import { removeBrackets, splitRollRuns } from './rollRuns.ts';
 
@@ -7,11 +7,6 @@ export interface InlineRoll {
   /** The roll as the document prints it: "+4", "2d6 + 3" or "DR12". */
   text: string;
   roll: RollRequest;
-}
-
-function listBlockRuns(block: RichTextBlock): TextRun[] {
-  if (block.kind === 'stats') return [];
-  return block.kind === 'table' ? block.rows.flatMap(({ cells }) => cells.flat()) : block.runs;
 }
 
 /** Lists the distinct rolls in the text of `blocks`, in reading order. */

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createLinkSplitter } from './index.ts';
+import { createLinkSplitter, listInlineLinks, parseRichText } from './index.ts';
 
 const splitLinkRuns = createLinkSplitter([
   { kind: 'condition', id: 'prone', name: 'Prone' },
@@ -19,4 +19,10 @@ test.each([
   ['no ordinary word', 'While in bright light, it drops its shield.', []],
 ])('splitLinkRuns links %s', (_description, text, expectedIds) => {
   expect(splitLinkRuns({ text }).flatMap((run) => run.link?.id ?? [])).toEqual(expectedIds);
+});
+
+test('listInlineLinks lists a repeated link once', () => {
+  const blocks = parseRichText('<p>It falls prone.</p><ul><li>Prone, it casts light.</li></ul>');
+
+  expect(listInlineLinks(blocks, splitLinkRuns).map(({ id }) => id)).toEqual(['prone', 'light']);
 });

@@ -1,4 +1,10 @@
-import type { TextLink, TextRun } from './blocks.ts';
+import {
+  listBlockRuns,
+  splitBlockRuns,
+  type RichTextBlock,
+  type TextLink,
+  type TextRun,
+} from './blocks.ts';
 
 const WORD_PATTERN = /[a-z]+(?:['’/-][a-z]+)*/gi;
 const MAX_NAME_WORD_COUNT = 5;
@@ -52,4 +58,13 @@ export function createLinkSplitter(links: readonly TextLink[]): SplitLinkRuns {
     runs.push({ ...run, text: text.slice(readLength) });
     return runs.filter((splitRun) => splitRun.text !== '');
   };
+}
+
+/** Lists the distinct links that `splitLinkRuns` finds in `blocks`, in reading order. */
+export function listInlineLinks(
+  blocks: readonly RichTextBlock[],
+  splitLinkRuns: SplitLinkRuns,
+): TextLink[] {
+  const runs = splitBlockRuns(blocks, splitLinkRuns).flatMap(listBlockRuns);
+  return [...new Set(runs.flatMap(({ link }) => link ?? []))];
 }

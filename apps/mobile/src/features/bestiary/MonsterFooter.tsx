@@ -1,9 +1,11 @@
 import {
   createStatblockHandout,
+  describeStatblock,
   listStatblockRolls,
   type BestiaryMonster,
 } from '@tableside/core/bestiary';
 import { getGameSystem } from '@tableside/core/gameSystems';
+import { createLinkSplitter, listInlineLinks, type TextLink } from '@tableside/core/richText';
 import { Button, Column, MaxFontScaleContext, Text } from '@tableside/ui/primitives';
 import { SCREEN_PADDING } from '@tableside/ui/theme';
 import Cast from 'lucide-react-native/icons/cast';
@@ -18,22 +20,33 @@ import { useShowHandout } from '../handouts/useShowHandout.ts';
 import { usePlayerDevices } from '../session/sessionHooks.ts';
 import { ShareHandoutButton } from '../session/sharing/ShareHandoutButton.tsx';
 import { ACTION_BAR_MAX_FONT_SCALE, ActionBar, actionBarStyles } from '../toolkit/ActionBar.tsx';
+import { useTextLinks } from '../toolkit/packHooks.ts';
 
-/** In a narrower window, the buttons omit their icons while the share button is shown. */
-const FULL_FOOTER_MIN_WIDTH = 420;
+/** The window widths, at a font scale of 1, below which the buttons omit their icons. */
+const MIN_ICON_WIDTHS = { withShareButton: 420, withoutShareButton: 360 };
 
 const styles = StyleSheet.create({
   footer: { paddingHorizontal: SCREEN_PADDING, paddingTop: 8, paddingBottom: 10 },
 });
 
-/** The monster's rolls and main actions, and the buttons of its handout while that is shown. */
+function useStatblockLinks({ system, statblock }: BestiaryMonster): TextLink[] {
+  const allLinks = useTextLinks(system);
+  return useMemo(
+    () => listInlineLinks(describeStatblock(statblock), createLinkSplitter(allLinks ?? [])),
+    [statblock, allLinks],
+  );
+}
+
+/** The monster's rolls, links and main actions, and the buttons of its handout while that is shown. */
 export function MonsterFooter({ monster }: { monster: BestiaryMonster }): ReactNode {
   const showHandout = useShowHandout();
   const openTab = useOpenTab();
   const isActiveSystem = useWorkspace().system === monster.system;
-  const { width } = useWindowDimensions();
-  const hasIcons = usePlayerDevices().length === 0 || width >= FULL_FOOTER_MIN_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const footerKind = usePlayerDevices().length > 0 ? 'withShareButton' : 'withoutShareButton';
+  const hasIcons = width >= MIN_ICON_WIDTHS[footerKind] * fontScale;
   const rolls = useMemo(() => listStatblockRolls(monster.statblock), [monster.statblock]);
+  const links = useStatblockLinks(monster);
   const [isAdding, setIsAdding] = useState(false);
 
   return (
@@ -45,7 +58,7 @@ export function MonsterFooter({ monster }: { monster: BestiaryMonster }): ReactN
             {`It can only fight in a ${getGameSystem(monster.system).name} campaign.`}
           </Text>
         )}
-        <ActionBar hasRollLabels rolls={rolls}>
+        <ActionBar hasRollLabels rolls={rolls} links={links}>
           <ShareHandoutButton createHandout={() => createStatblockHandout(monster)} />
           <Button
             label="Send as handout"

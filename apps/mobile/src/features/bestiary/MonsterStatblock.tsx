@@ -3,7 +3,7 @@ import { Statblock, type StatblockProps } from '@tableside/ui/statblock';
 import { memo, useMemo, type ReactNode } from 'react';
 import { useRollDice } from '../dice/useRollDice.ts';
 import { useTextLinks } from '../toolkit/packHooks.ts';
-import { useOpenReference } from '../toolkit/referenceSheet.tsx';
+import { useOpenReference } from '../toolkit/toolkitContext.tsx';
 
 type MonsterStatblockProps = Pick<StatblockProps, 'statblock' | 'art' | 'style'>;
 

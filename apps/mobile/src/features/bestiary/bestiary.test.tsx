@@ -31,12 +31,6 @@ async function seedData(core) {
   await core.runCommand(addCustomMonster, { statblock: { ...statblock, name: 'Snagtooth' }, art });
 }
 
-async function findDisplayHandout(app) {
-  const display = await app.joinTable();
-  await waitFor(() => expect(display.getView().handout).not.toBeNull());
-  return display.getView().handout;
-}
-
 test('acceptance 12: a monster found in airplane mode opens with its statblock and art', async () => {
   const networkInterfaces = { listAddresses: async () => [] };
 
@@ -105,10 +99,13 @@ test.each([
   expect(await screen.findByLabelText('Scimitar: 7 to hit, 5 slashing')).toBeOnTheScreen();
 });
 
-test('a spell name opens its entry', async () => {
+test.each([
+  ['in the text', 'sacred flame', 'link'],
+  ['on its chip', 'Open Sacred Flame', 'button'],
+])('a spell opens on a tap %s', async (_description, controlName, role) => {
   await openMonster('Acolyte');
 
-  await pressControl('sacred flame', 'link');
+  await pressControl(controlName, role);
 
   expect(await screen.findByRole('heading', { name: 'Sacred Flame' })).toBeOnTheScreen();
 });
@@ -119,32 +116,6 @@ test('a condition name opens its entry', async () => {
   await pressControl('prone', 'link');
 
   expect(await screen.findByRole('heading', { name: 'Prone' })).toBeOnTheScreen();
-});
-
-test('one tap sends an open statblock to the display', async () => {
-  const app = await openMonster('Goblin');
-
-  await pressControl('Send as handout');
-
-  expect((await findDisplayHandout(app)).html).toContain('<b>Nimble Escape.</b>');
-});
-
-test('Show art sends no statblock', async () => {
-  const app = await openMonster('Goblin');
-
-  await pressControl('Show art');
-
-  expect(await findDisplayHandout(app)).toMatchObject({ kind: 'art', title: 'Goblin', html: '' });
-});
-
-test('Next page turns the display’s page', async () => {
-  const app = await openMonster('Lich');
-  const display = await app.joinTable();
-  await pressControl('Send as handout');
-
-  await pressControl('Next page');
-
-  await waitFor(() => expect(display.getView().handout.pageIndex).toBe(1));
 });
 
 test('a new monster gets the XP of its challenge', async () => {
@@ -226,18 +197,6 @@ test('a rotation keeps the text of an open monster form', async () => {
   await rotateDevice();
 
   expect(screen.getByDisplayValue('Gaptooth')).toBeOnTheScreen();
-});
-
-test('the GM’s picture is what Show art sends', async () => {
-  const app = await openMonster('Goblin');
-  await pressControl('Monster options');
-  await pressControl('Choose photo');
-  await screen.findByRole('button', { name: 'Use the original art' });
-  await pressControl('Close');
-
-  await pressControl('Show art');
-
-  expect((await findDisplayHandout(app)).art.imagePath).toMatch(/^images\/.*\.jpeg$/);
 });
 
 test('Undo restores a deleted monster', async () => {

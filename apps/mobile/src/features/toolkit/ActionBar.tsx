@@ -1,10 +1,12 @@
-import type { InlineRoll } from '@tableside/core/richText';
+import type { InlineRoll, TextLink } from '@tableside/core/richText';
 import { useWindowLayout } from '@tableside/ui/layout';
 import { Chip, commonStyles, Row } from '@tableside/ui/primitives';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import Dices from 'lucide-react-native/icons/dices';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useRollDice } from '../dice/useRollDice.ts';
+import { useOpenReference } from './toolkitContext.tsx';
 
 export const ACTION_BAR_MAX_FONT_SCALE = 1.3;
 
@@ -22,26 +24,33 @@ interface ActionBarProps {
   rolls: readonly InlineRoll[];
   /** Shows "Scimitar +4" instead of "+4". */
   hasRollLabels?: boolean;
+  links?: readonly TextLink[];
   /** The buttons. */
   children: ReactNode;
 }
 
 /**
- * The buttons under a document, with a chip for each of its rolls. A roll inside the text is
- * smaller than a touch target, and TalkBack cannot focus it.
+ * The buttons under a document, with a chip for each of its rolls and links. Inside the text, those
+ * are one line high, because nested text has no hitSlop, and TalkBack cannot focus a roll.
  */
-export function ActionBar({ rolls, hasRollLabels, children }: ActionBarProps): ReactNode {
+export function ActionBar({
+  rolls,
+  hasRollLabels,
+  links = [],
+  children,
+}: ActionBarProps): ReactNode {
   const rollDice = useRollDice();
+  const openReference = useOpenReference();
   const { isShort, isWide } = useWindowLayout();
-  const hasRolls = rolls.length > 0;
+  const hasChips = rolls.length + links.length > 0;
 
   return (
-    <View style={isShort && hasRolls ? styles.singleRow : styles.stacked}>
-      {hasRolls && (
+    <View style={isShort && hasChips ? styles.singleRow : styles.stacked}>
+      {hasChips && (
         <ScrollView
           horizontal
           role="toolbar"
-          aria-label="Rolls"
+          aria-label={links.length > 0 ? 'Rolls and links' : 'Rolls'}
           // A mouse has no horizontal swipe.
           showsHorizontalScrollIndicator={isWide}
           style={isShort && commonStyles.fill}
@@ -55,6 +64,15 @@ export function ActionBar({ rolls, hasRollLabels, children }: ActionBarProps): R
                 : { label: text, icon: Dices })}
               accessibilityHint="Rolls the dice"
               onPress={() => rollDice(roll)}
+            />
+          ))}
+          {links.map(({ id, name }) => (
+            <Chip
+              key={id}
+              aria-label={`Open ${name}`}
+              label={name}
+              icon={BookOpen}
+              onPress={() => openReference(id)}
             />
           ))}
         </ScrollView>

@@ -1,5 +1,5 @@
 import type { GeneratorResult, TableEntry } from '@tableside/core/toolkit';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 import { createRequiredContext } from '../../hooks/index.ts';
 
@@ -35,6 +35,12 @@ const [ToolkitContext, useToolkitStore] =
   createRequiredContext<StoreApi<ToolkitState>>('ToolkitContext');
 
 export { useToolkitStore };
+
+/** The returned function opens a spell, condition, item or panel above the current screen or sheet. */
+export function useOpenReference(): (entryId: string) => void {
+  const store = useToolkitStore();
+  return useCallback((referenceId) => store.setState({ referenceId }), [store]);
+}
 
 export function ToolkitProvider({ children }: { children: ReactNode }): ReactNode {
   const [store] = useState(createToolkitStore);

@@ -4,7 +4,7 @@ import { Card, Chip, commonStyles, Row, Text } from '@tableside/ui/primitives';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useOpenReference } from '../../toolkit/referenceSheet.tsx';
+import { useOpenReference } from '../../toolkit/toolkitContext.tsx';
 import { EncounterCard } from './EncounterCard.tsx';
 import { CharacterCard, MonsterCard } from './RecordCards.tsx';
 import { LootActions } from './ResultActions.tsx';

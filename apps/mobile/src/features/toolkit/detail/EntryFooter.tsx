@@ -1,6 +1,11 @@
 import type { DocumentHandout } from '@tableside/core/handouts';
-import { listHtmlRolls } from '@tableside/core/richText';
-import { setPin, type EntrySummary } from '@tableside/core/toolkit';
+import {
+  listHtmlRolls,
+  listInlineLinks,
+  parseRichText,
+  type TextLink,
+} from '@tableside/core/richText';
+import { isDocumentEntry, setPin, type Entry } from '@tableside/core/toolkit';
 import {
   Button,
   Column,
@@ -19,6 +24,13 @@ import { useShowHandout } from '../../handouts/useShowHandout.ts';
 import { ShareHandoutButton } from '../../session/sharing/ShareHandoutButton.tsx';
 import { ACTION_BAR_MAX_FONT_SCALE, ActionBar, actionBarStyles } from '../ActionBar.tsx';
 import { usePinnedIds } from '../entryHooks.ts';
+import { useLinkSplitter } from './useLinkSplitter.ts';
+
+function useDocumentLinks(entry: Entry): TextLink[] {
+  const splitLinkRuns = useLinkSplitter(entry.id);
+  const html = isDocumentEntry(entry) ? entry.content : '';
+  return useMemo(() => listInlineLinks(parseRichText(html), splitLinkRuns), [html, splitLinkRuns]);
+}
 
 function PinButton({ entryId }: { entryId: string }): ReactNode {
   const { system } = useWorkspace();
@@ -37,24 +49,25 @@ function PinButton({ entryId }: { entryId: string }): ReactNode {
 }
 
 interface EntryFooterProps {
-  entry: EntrySummary;
+  entry: Entry;
   /** Null disables "Send to display". */
   handout: DocumentHandout | null;
   rollAction?: { label: string; onPress: () => void };
 }
 
-/** An entry's rolls and main actions, and the buttons of `handout` while that is shown. */
+/** An entry's rolls, links and main actions, and the buttons of `handout` while that is shown. */
 export function EntryFooter({ entry, handout, rollAction }: EntryFooterProps): ReactNode {
   const showHandout = useShowHandout();
   // A generator has already rolled its dice.
   const rollableHtml = entry.kind === 'generator' ? '' : (handout?.html ?? '');
   const rolls = useMemo(() => listHtmlRolls(rollableHtml, entry.name), [rollableHtml, entry.name]);
+  const links = useDocumentLinks(entry);
 
   return (
     <MaxFontScaleContext value={ACTION_BAR_MAX_FONT_SCALE}>
       <Column gap={6} style={commonStyles.fill}>
         {handout && <MatchingHandoutControls title={handout.title} html={handout.html} />}
-        <ActionBar rolls={rolls}>
+        <ActionBar rolls={rolls} links={links}>
           <PinButton entryId={entry.id} />
           {handout && <ShareHandoutButton createHandout={() => handout} />}
           <Button

@@ -4,14 +4,12 @@ import { EmptyState, LoadingState } from '@tableside/ui/primitives';
 import type { ReactNode } from 'react';
 import type { RootScreenProps } from '../../../navigation/routes.ts';
 import { useEntry } from '../entryHooks.ts';
-import { useOpenReference } from '../referenceSheet.tsx';
 import { DocumentBody } from './DocumentBody.tsx';
 import { EntryFooter } from './EntryFooter.tsx';
 import { GeneratorPane } from './GeneratorPane.tsx';
 import { TablePane } from './TablePane.tsx';
 
 function DocumentPane({ entry, onBack }: { entry: DocumentEntry; onBack?: () => void }): ReactNode {
-  const openReference = useOpenReference();
   return (
     <Pane
       title={ENTRY_CATEGORIES[entry.kind]}
@@ -20,7 +18,7 @@ function DocumentPane({ entry, onBack }: { entry: DocumentEntry; onBack?: () => 
       onBack={onBack}
     >
       <ScrollArea>
-        <DocumentBody hasTitle entry={entry} onOpenLink={openReference} />
+        <DocumentBody hasTitle entry={entry} />
       </ScrollArea>
     </Pane>
   );

@@ -27,8 +27,7 @@ import {
   useServices,
 } from '../../../hooks/index.ts';
 import { useAppNavigation } from '../../../navigation/routes.ts';
-import { useOpenReference } from '../referenceSheet.tsx';
-import { useToolkitStore } from '../toolkitContext.tsx';
+import { useOpenReference, useToolkitStore } from '../toolkitContext.tsx';
 
 const LIST_NAMES: Record<RecordGeneratorKey, string> = {
   npc: 'NPCs',
