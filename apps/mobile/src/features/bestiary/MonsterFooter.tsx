@@ -11,19 +11,20 @@ import { SCREEN_PADDING } from '@tableside/ui/theme';
 import Cast from 'lucide-react-native/icons/cast';
 import Swords from 'lucide-react-native/icons/swords';
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useWorkspace } from '../../hooks/index.ts';
 import { useOpenTab } from '../../navigation/routes.ts';
 import { AddMonsterSheet } from '../combat/adding/AddMonsterSheet.tsx';
 import { MatchingHandoutControls } from '../handouts/HandoutControls.tsx';
 import { useShowHandout } from '../handouts/useShowHandout.ts';
-import { usePlayerDevices } from '../session/sessionHooks.ts';
 import { ShareHandoutButton } from '../session/sharing/ShareHandoutButton.tsx';
-import { ACTION_BAR_MAX_FONT_SCALE, ActionBar, actionBarStyles } from '../toolkit/ActionBar.tsx';
+import {
+  ACTION_BAR_MAX_FONT_SCALE,
+  ActionBar,
+  actionBarStyles,
+  useIsActionBarNarrow,
+} from '../toolkit/ActionBar.tsx';
 import { useTextLinks } from '../toolkit/packHooks.ts';
-
-/** The window widths, at a font scale of 1, below which the buttons omit their icons. */
-const MIN_ICON_WIDTHS = { withShareButton: 420, withoutShareButton: 360 };
 
 const styles = StyleSheet.create({
   footer: { paddingHorizontal: SCREEN_PADDING, paddingTop: 8, paddingBottom: 10 },
@@ -42,9 +43,7 @@ export function MonsterFooter({ monster }: { monster: BestiaryMonster }): ReactN
   const showHandout = useShowHandout();
   const openTab = useOpenTab();
   const isActiveSystem = useWorkspace().system === monster.system;
-  const { width, fontScale } = useWindowDimensions();
-  const footerKind = usePlayerDevices().length > 0 ? 'withShareButton' : 'withoutShareButton';
-  const hasIcons = width >= MIN_ICON_WIDTHS[footerKind] * fontScale;
+  const hasIcons = !useIsActionBarNarrow();
   const rolls = useMemo(() => listStatblockRolls(monster.statblock), [monster.statblock]);
   const links = useStatblockLinks(monster);
   const [isAdding, setIsAdding] = useState(false);

@@ -4,11 +4,14 @@ import { Chip, commonStyles, Row } from '@tableside/ui/primitives';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Dices from 'lucide-react-native/icons/dices';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useRollDice } from '../dice/useRollDice.ts';
+import { usePlayerDevices } from '../session/sessionHooks.ts';
 import { useOpenReference } from './toolkitContext.tsx';
 
 export const ACTION_BAR_MAX_FONT_SCALE = 1.3;
+/** The window widths that two buttons with icons and labels need at a font scale of 1. */
+const MIN_WIDTHS = { withShareButton: 420, withoutShareButton: 360 };
 
 export const actionBarStyles = StyleSheet.create({
   button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 10 },
@@ -19,6 +22,12 @@ const styles = StyleSheet.create({
   singleRow: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   chips: { gap: 6 },
 });
+
+export function useIsActionBarNarrow(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  const hasShareButton = usePlayerDevices().length > 0;
+  return width < MIN_WIDTHS[hasShareButton ? 'withShareButton' : 'withoutShareButton'] * fontScale;
+}
 
 interface ActionBarProps {
   rolls: readonly InlineRoll[];

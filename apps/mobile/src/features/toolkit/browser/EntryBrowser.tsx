@@ -11,13 +11,12 @@ import {
   Column,
   commonStyles,
   EmptyState,
-  Row,
   Section,
   SegmentBar,
 } from '@tableside/ui/primitives';
 import { SCREEN_PADDING } from '@tableside/ui/theme';
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ItemList } from '../../../components/ItemList.tsx';
 import { FilterChip } from '../../bestiary/FilterChip.tsx';
 import { NewTableChip } from '../customTables/CustomTableButtons.tsx';
@@ -38,7 +37,8 @@ type Segment = (typeof SEGMENTS)[number];
 const styles = StyleSheet.create({
   // The bar scrolls to the edges of the screen and brings its own bottom padding.
   segmentBar: { marginHorizontal: -SCREEN_PADDING, marginBottom: -12 },
-  filters: { rowGap: 0 },
+  filterBar: { flexGrow: 0, marginHorizontal: -SCREEN_PADDING },
+  filters: { gap: 6, paddingHorizontal: SCREEN_PADDING },
   cells: { flexDirection: 'row', gap: 6 },
 });
 
@@ -129,7 +129,13 @@ export function EntryBrowser({
       <View style={styles.segmentBar}>
         <SegmentBar segments={segmentOptions} value={segment.label} onChange={selectSegment} />
       </View>
-      <Row wraps gap={6} style={styles.filters}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.filterBar}
+        contentContainerStyle={styles.filters}
+      >
         {segment.label === 'Tables' && <NewTableChip onSaved={listProps.onOpen} />}
         {Object.entries(facets).map(([name, options]) => (
           <FilterChip
@@ -142,7 +148,7 @@ export function EntryBrowser({
             onChange={(values) => setSelection({ ...selection, [name]: values })}
           />
         ))}
-      </Row>
+      </ScrollView>
       {matchCount === 0 && emptyState}
     </Column>
   );

@@ -22,7 +22,12 @@ import { useCommand, useWorkspace } from '../../../hooks/index.ts';
 import { MatchingHandoutControls } from '../../handouts/HandoutControls.tsx';
 import { useShowHandout } from '../../handouts/useShowHandout.ts';
 import { ShareHandoutButton } from '../../session/sharing/ShareHandoutButton.tsx';
-import { ACTION_BAR_MAX_FONT_SCALE, ActionBar, actionBarStyles } from '../ActionBar.tsx';
+import {
+  ACTION_BAR_MAX_FONT_SCALE,
+  ActionBar,
+  actionBarStyles,
+  useIsActionBarNarrow,
+} from '../ActionBar.tsx';
 import { usePinnedIds } from '../entryHooks.ts';
 import { useLinkSplitter } from './useLinkSplitter.ts';
 
@@ -62,6 +67,7 @@ export function EntryFooter({ entry, handout, rollAction }: EntryFooterProps): R
   const rollableHtml = entry.kind === 'generator' ? '' : (handout?.html ?? '');
   const rolls = useMemo(() => listHtmlRolls(rollableHtml, entry.name), [rollableHtml, entry.name]);
   const links = useDocumentLinks(entry);
+  const isNarrow = useIsActionBarNarrow();
 
   return (
     <MaxFontScaleContext value={ACTION_BAR_MAX_FONT_SCALE}>
@@ -71,7 +77,8 @@ export function EntryFooter({ entry, handout, rollAction }: EntryFooterProps): R
           <PinButton entryId={entry.id} />
           {handout && <ShareHandoutButton createHandout={() => handout} />}
           <Button
-            label="Send to display"
+            aria-label="Send to display"
+            label={rollAction && isNarrow ? 'Send' : 'Send to display'}
             icon={Cast}
             variant={rollAction ? 'secondary' : 'primary'}
             disabled={handout === null}

@@ -10,10 +10,11 @@ import { GeneratorPane } from './GeneratorPane.tsx';
 import { TablePane } from './TablePane.tsx';
 
 function DocumentPane({ entry, onBack }: { entry: DocumentEntry; onBack?: () => void }): ReactNode {
+  const { facets } = entry;
   return (
     <Pane
       title={ENTRY_CATEGORIES[entry.kind]}
-      subtitle={entry.facets.Topic?.join(', ')}
+      subtitle={(facets.Topic ?? facets.School ?? facets.Type)?.join(', ')}
       footer={<EntryFooter entry={entry} handout={createEntryHandout(entry)} />}
       onBack={onBack}
     >
