@@ -17,7 +17,7 @@ import {
   SegmentBar,
   Tag,
 } from '@tableside/ui/primitives';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { ItemList } from '../../../components/ItemList.tsx';
 import { useWorkspace } from '../../../hooks/index.ts';
@@ -106,11 +106,10 @@ interface SearchResultsProps extends EntryListProps {
 
 export function SearchResults({
   entries,
-  query: typedQuery,
+  query,
   onClear,
   ...listProps
 }: SearchResultsProps): ReactNode {
-  const query = useDeferredValue(typedQuery);
   const results = useSearchResults(entries, query);
   const [chosenCategory, setChosenCategory] = useState<SearchCategory | 'All'>('All');
   if (results === undefined) return <LoadingState />;
