@@ -178,7 +178,7 @@ defineScenario(
       await searchToolkit(table.gm, name);
       await pressControl(table.gm, new RegExp(`^Send (a result of )?${name} to display`));
       const shownText = kind === 'generator' ? /^(Ancestry|Class):$/ : name;
-      await display.getByText(shownText, { exact: true }).waitFor();
+      await display.getByText(shownText, { exact: true }).first().waitFor();
       await capturePage(display, kind);
     }
   },
