@@ -71,10 +71,4 @@ defineScenario('handoutControls', async ({ system, startTable, capturePage }) =>
   await capturePage(gm, 'banner');
   await pressControl(gm, /^What players see/);
   await capturePage(gm, 'preview');
-  await pressControl(gm, 'Close');
-
-  const longPanelName = system === 'dnd5e' ? 'Poisons' : 'Conditions';
-  await gm.getByRole('searchbox', { name: /^Search rules/ }).fill(longPanelName);
-  await pressControl(gm, `Send ${longPanelName} to display`);
-  await capturePage(gm, 'bannerLongPanel');
 });
