@@ -21,7 +21,7 @@ export * from './tables.ts';
 export { createDraggedFrame } from './tools/drawingTools.ts';
 export * from './tools/pointerRouter.ts';
 export * from './tools/polygonTool.ts';
-export * from './tools/requestUndo.ts';
+export * from './tools/requestHistoryStep.ts';
 export * from './tools/selection.ts';
 export * from './tools/startToolGesture.ts';
 export * from './tools/toolContext.ts';

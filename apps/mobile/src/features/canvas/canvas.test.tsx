@@ -18,6 +18,13 @@ async function renderCanvasWithStroke() {
   return display;
 }
 
+async function addText(text) {
+  await pressControl('Text');
+  await dragPointer([{ x: 195, y: 422 }]);
+  await fillField('Text on the scene', text);
+  await pressControl('Save');
+}
+
 test('acceptance 2: a stroke appears on the paired display', async () => {
   const display = await renderLiveCanvas();
 
@@ -94,11 +101,8 @@ test('Redo restores an undone stroke', async () => {
 
 test('a text appears on the display', async () => {
   const display = await renderLiveCanvas();
-  await pressControl('Text');
-  await dragPointer([{ x: 195, y: 422 }]);
 
-  await fillField('Text on the scene', 'Guard Hall');
-  await pressControl('Save');
+  await addText('Guard Hall');
 
   await waitFor(() =>
     expect(display.getView().scene.overlay.texts).toMatchObject([{ text: 'Guard Hall' }]),
@@ -138,6 +142,31 @@ test('Undo takes Cover all off a live scene after a confirmation', async () => {
   await pressControl('Undo and show');
 
   await waitFor(() => expect(getElements(display)).toHaveLength(1));
+});
+
+test('Redo clears the fog of a live scene again after a confirmation', async () => {
+  const display = await renderCanvasWithStroke();
+  await pressControl('Fog');
+  await pressControl('Cover all');
+  await pressControl('Clear fog');
+  await pressControl('Clear all fog');
+  await pressControl('Undo drawing');
+  await waitFor(() => expect(getElements(display)).toEqual([]));
+
+  await pressControl('Redo drawing');
+  await pressControl('Redo and show');
+
+  await waitFor(() => expect(getElements(display)).toHaveLength(1));
+});
+
+test('the GM sees a covered text in white', async () => {
+  await renderLiveCanvas();
+  await addText('Trapdoor');
+
+  await pressControl('Fog');
+  await pressControl('Cover all');
+
+  await waitFor(() => expect(screen.getByText('Trapdoor')).toHaveStyle({ color: '#ffffff' }));
 });
 
 test('the grid can be moved on the map although the palette was open', async () => {

@@ -37,6 +37,8 @@ export interface Guide {
   label?: { text: string; position: Point };
 }
 
+export type HistoryStep = 'undo' | 'redo';
+
 /** The state of the tools on one screen. It is neither stored nor transmitted. */
 export interface ToolState {
   selectedIds: readonly string[];
@@ -47,7 +49,8 @@ export interface ToolState {
   polygonVertices: readonly Vertex[];
   /** The text that the GM is typing. It is empty if it is new. */
   editedText: TextElement | null;
-  isConfirmingUndo: boolean;
+  /** The undo or redo that waits for the GM's confirmation. */
+  unconfirmedStep: HistoryStep | null;
 }
 
 export const INITIAL_TOOL_STATE: ToolState = {
@@ -56,7 +59,7 @@ export const INITIAL_TOOL_STATE: ToolState = {
   guide: null,
   polygonVertices: [],
   editedText: null,
-  isConfirmingUndo: false,
+  unconfirmedStep: null,
 };
 
 export type ToolStore = StoreApi<ToolState>;

@@ -1,4 +1,4 @@
-import { requestUndo, type ToolContext } from '@tableside/core/canvas';
+import { requestHistoryStep, type HistoryStep, type ToolContext } from '@tableside/core/canvas';
 import { Confirmation } from '@tableside/ui/layout';
 import { IconButton, Row } from '@tableside/ui/primitives';
 import { createStyleHook } from '@tableside/ui/theme';
@@ -7,6 +7,21 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useErrorHandler } from '../../../hooks/index.ts';
+
+const CONFIRMATION_TEXTS = {
+  undo: {
+    title: 'Undo in front of players?',
+    message:
+      'Your last change hid part of this live scene. If you undo it, players see that part at once.',
+    confirmLabel: 'Undo and show',
+  },
+  redo: {
+    title: 'Redo in front of players?',
+    message:
+      'That change showed a hidden part of this live scene. If you redo it, players see that part at once.',
+    confirmLabel: 'Redo and show',
+  },
+};
 
 const useStyles = createStyleHook(({ colors, borderRadius }) => ({
   // Keeps the scene from showing through a disabled button.
@@ -17,41 +32,39 @@ export function HistoryButtons({ toolContext }: { toolContext: ToolContext }): R
   const { editor, toolStore } = toolContext;
   const styles = useStyles();
   const handleError = useErrorHandler();
-  const isConfirmingUndo = useStore(toolStore, (state) => state.isConfirmingUndo);
+  const unconfirmedStep = useStore(toolStore, (state) => state.unconfirmedStep);
   const canUndo = useStore(editor.store, ({ historyIndex }) => historyIndex > 0);
   const canRedo = useStore(
     editor.store,
     ({ history, historyIndex }) => historyIndex < history.length - 1,
   );
-  const closeConfirmation = (): void => toolStore.setState({ isConfirmingUndo: false });
+  const closeConfirmation = (): void => toolStore.setState({ unconfirmedStep: null });
 
-  function confirmUndo(): void {
+  function requestStep(step: HistoryStep): void {
+    requestHistoryStep(toolContext, step).catch(handleError);
+  }
+
+  function confirmStep(step: HistoryStep): void {
     closeConfirmation();
-    editor.undo().catch(handleError);
+    editor[step]().catch(handleError);
   }
 
   // Redo appears on the left, so that Undo does not move under a repeated tap.
   return (
     <Row gap={0} style={styles.container}>
       {canRedo && (
-        <IconButton
-          label="Redo drawing"
-          icon={Redo2}
-          onPress={() => void editor.redo().catch(handleError)}
-        />
+        <IconButton label="Redo drawing" icon={Redo2} onPress={() => requestStep('redo')} />
       )}
       <IconButton
         label="Undo drawing"
         icon={Undo2}
         disabled={!canUndo}
-        onPress={() => void requestUndo(toolContext).catch(handleError)}
+        onPress={() => requestStep('undo')}
       />
-      {isConfirmingUndo && (
+      {unconfirmedStep && (
         <Confirmation
-          title="Undo in front of players?"
-          message="Your last change hid part of this live scene. If you undo it, players see that part at once."
-          confirmLabel="Undo and show"
-          onConfirm={confirmUndo}
+          {...CONFIRMATION_TEXTS[unconfirmedStep]}
+          onConfirm={() => confirmStep(unconfirmedStep)}
           onCancel={closeConfirmation}
         />
       )}

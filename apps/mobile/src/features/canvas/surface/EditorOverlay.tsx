@@ -2,9 +2,17 @@ import {
   createFogMask,
   createMapTokenViews,
   isPointRevealed,
+  PEN_COLORS,
+  type FogMask,
   type SceneEditor,
 } from '@tableside/core/canvas';
-import { areOverlapping, getFrameBounds, type Rectangle } from '@tableside/core/drawing';
+import {
+  areOverlapping,
+  containsPoint,
+  getFrameBounds,
+  type Rectangle,
+  type TextElement,
+} from '@tableside/core/drawing';
 import { PointerMark, SceneOverlayItems } from '@tableside/ui/scene';
 import { useMemo, type ReactNode } from 'react';
 import { useStore } from 'zustand';
@@ -15,6 +23,12 @@ function EditorPointer({ editor, view }: { editor: SceneEditor; view: Rectangle 
   const pointer = useStore(editor.store, ({ content }) => content.pointer);
   const size = Math.max(view.width, view.height);
   return pointer && <PointerMark key={pointer.id} position={pointer} size={size} />;
+}
+
+/** Dark text cannot be read on the fog, so the GM sees a covered text in white. */
+function lightenCoveredText(text: TextElement, { coveredAreas }: FogMask): TextElement {
+  const isCovered = coveredAreas.some((area) => containsPoint(area, text.frame.center));
+  return isCovered ? { ...text, color: PEN_COLORS.White } : text;
 }
 
 /** The GM's texts, map tokens and pointer. Items that are hidden or covered are translucent. */
@@ -42,7 +56,7 @@ export function EditorOverlay({
   return (
     <>
       <SceneOverlayItems
-        texts={texts}
+        texts={texts.map((text) => lightenCoveredText(text, mask))}
         mapTokens={mapTokens}
         concealedIds={new Set(concealedItems.map(({ id }) => id))}
       />

@@ -3,7 +3,7 @@ import {
   getSceneLayers,
   INITIAL_TOOL_STATE,
   removeUnlockedElements,
-  requestUndo,
+  requestHistoryStep,
   type ToolContext,
 } from '@tableside/core/canvas';
 import { clamp } from '@tableside/core/drawing';
@@ -40,9 +40,9 @@ function createShortcuts(toolContext: ToolContext, camera: Camera): Shortcuts {
     );
 
   return {
-    'mod+z': () => requestUndo(toolContext),
-    'mod+shift+z': editor.redo,
-    'mod+y': editor.redo,
+    'mod+z': () => requestHistoryStep(toolContext, 'undo'),
+    'mod+shift+z': () => requestHistoryStep(toolContext, 'redo'),
+    'mod+y': () => requestHistoryStep(toolContext, 'redo'),
     delete: deleteSelection,
     backspace: deleteSelection,
     escape: () => toolStore.setState(INITIAL_TOOL_STATE),
