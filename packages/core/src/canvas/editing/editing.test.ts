@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
+import { countCellSteps } from '../../drawing/index.ts';
 import {
+  alignGridToArea,
   fitDisplayToRevealed,
   fitDisplayToScene,
   getSceneLayers,
@@ -45,6 +47,22 @@ test('scaleGrid multiplies the cell size', () => {
   const { grid } = getSceneLayers(scaleGrid([], 1.5)).settings;
 
   expect(grid.cellSize).toBe(120);
+});
+
+test.each(['square', 'hexRows', 'hexColumns'])(
+  'alignGridToArea fits 20 columns of a %s grid across the area',
+  (shape) => {
+    const elements = alignGridToArea(updateGrid([], { shape }), createRectangle(0, 0, 1000), 20);
+
+    const { grid } = getSceneLayers(elements).settings;
+    expect(countCellSteps(grid, { x: 25, y: 25 }, { x: 1025, y: 25 })).toBe(20);
+  },
+);
+
+test('alignGridToArea fits 150 columns across an upright map', () => {
+  const elements = alignGridToArea([], createRectangle(0, 0, 750, 1080), 150);
+
+  expect(getSceneLayers(elements).settings.grid.cellSize).toBe(5);
 });
 
 test('a locked element is not deleted', () => {

@@ -1,9 +1,15 @@
-import { clamp, type Grid, type Point, type Rectangle } from '../../drawing/index.ts';
+import {
+  clamp,
+  type Grid,
+  type GridShape,
+  type Point,
+  type Rectangle,
+} from '../../drawing/index.ts';
 import { getSceneLayers, type Elements } from '../sceneLayers.ts';
 import { setTrueScale } from './displayView.ts';
 import { updateSceneSettings } from './elementEdits.ts';
 
-const CELL_SIZE = { min: 8, max: 1000 };
+const CELL_SIZE = { min: 2, max: 1000 };
 const NUDGE_CELL_RATIO = 1 / 16;
 
 /** Map tokens keep their size in cells, and true scale follows the new cell size. */
@@ -20,14 +26,25 @@ export function updateGrid(elements: Elements, changes: Partial<Grid>): Elements
   return setTrueScale(updateSceneSettings(resizedElements, { grid: nextGrid }), displayWidthInches);
 }
 
+/** In cells. Columns of hexagons interlock, so they are less than one cell apart. */
+function getColumnSpacing(shape: GridShape): number {
+  return shape === 'hexColumns' ? Math.sqrt(3) / 2 : 1;
+}
+
+/** Returns the number of the grid's columns that span `area`. */
+export function countGridColumns({ shape, cellSize }: Grid, area: Rectangle): number {
+  return area.width / cellSize / getColumnSpacing(shape);
+}
+
 /** Starts the grid at the top left corner of `area`, with `columnCount` cells across it. */
 export function alignGridToArea(
   elements: Elements,
   area: Rectangle,
   columnCount: number,
 ): Elements {
+  const { shape } = getSceneLayers(elements).settings.grid;
   return updateGrid(elements, {
-    cellSize: area.width / columnCount,
+    cellSize: area.width / columnCount / getColumnSpacing(shape),
     origin: { x: area.x, y: area.y },
   });
 }

@@ -1,8 +1,9 @@
 import { startEraser, startShape, startStroke, startText } from './drawingTools.ts';
 import { startFogBrush, startFogRectangle } from './fogTools.ts';
-import { startGridAlignment, startRuler } from './measuringTools.ts';
+import { startGridAlignment } from './gridAlignmentTool.ts';
 import { startPointer } from './pointerTool.ts';
 import { startPolygon } from './polygonTool.ts';
+import { startRuler } from './rulerTool.ts';
 import { startSelect } from './selectTool.ts';
 import {
   clearDraft,

@@ -133,6 +133,14 @@ test('dragging across three squares aligns the grid', async () => {
   expect(getLayers().settings.grid).toMatchObject({ cellSize: 50, origin: { x: 10, y: 20 } });
 });
 
+test('dragging three steps between hexagon centres aligns the grid', async () => {
+  const { applyTool, getLayers } = await openLiveScene(updateGrid([], { shape: 'hexColumns' }));
+
+  await applyTool({ tool: 'alignGrid' }, [100, 100], [100, 250]);
+
+  expect(getLayers().settings.grid).toMatchObject({ cellSize: 50, origin: { x: 75, y: 75 } });
+});
+
 test('the text tool starts a new text over a locked one', async () => {
   const lockedText = { ...createText('Crypt', createRectangle(100, 100, 200)), isLocked: true };
   const { applyTool, toolStore } = await openLiveScene([lockedText]);

@@ -1,4 +1,9 @@
-import { alignGridToArea, updateGrid, type SceneEditor } from '@tableside/core/canvas';
+import {
+  alignGridToArea,
+  countGridColumns,
+  updateGrid,
+  type SceneEditor,
+} from '@tableside/core/canvas';
 import { getFrameBounds } from '@tableside/core/drawing';
 import { NumberField } from '@tableside/ui/forms';
 import { Button } from '@tableside/ui/primitives';
@@ -29,7 +34,7 @@ export function GridAlignment({
   // With true scale on, the viewport follows the cell size, so the area is fixed when the sheet opens.
   const [area] = useState(map ? getFrameBounds(map.frame) : viewport);
   const [columnCount, setColumnCount] = useState<number | null>(
-    Number((area.width / grid.cellSize).toFixed(1)),
+    Number(countGridColumns(grid, area).toFixed(1)),
   );
 
   function changeColumnCount(count: number | null): void {

@@ -59,7 +59,7 @@ export function GridSheet({
         isOn={grid.isSnapping}
         onChange={(isSnapping) => editScene((elements) => updateGrid(elements, { isSnapping }))}
       />
-      <GridAlignment editor={editor} onClose={onClose} />
+      <GridAlignment key={grid.shape} editor={editor} onClose={onClose} />
     </Sheet>
   );
 }

@@ -8,7 +8,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useToolSettings } from '../canvasStore.ts';
-import { useSceneEdit } from '../sceneHooks.ts';
+import { useSceneEdit, useSceneLayer } from '../sceneHooks.ts';
 import { CanvasBackHandler } from './CanvasBackHandler.tsx';
 import { BarDivider, BarHint, FloatingBar } from './FloatingBar.tsx';
 
@@ -29,6 +29,7 @@ const SCALE_BUTTONS = [
 export function GridAlignmentBar({ editor }: { editor: SceneEditor }): ReactNode {
   const editScene = useSceneEdit(editor);
   const [, updateSettings] = useToolSettings();
+  const isSquare = useSceneLayer(editor, 'settings').grid.shape === 'square';
   const finishAlignment = (): void => updateSettings({ tool: 'select' });
 
   return (
@@ -52,7 +53,9 @@ export function GridAlignmentBar({ editor }: { editor: SceneEditor }): ReactNode
         ))}
       </FloatingBar>
       <FloatingBar>
-        <BarHint>Drag across 3 × 3 map cells.</BarHint>
+        <BarHint>
+          {isSquare ? 'Drag across 3 × 3 map cells.' : 'Drag 3 steps in a line, centre to centre.'}
+        </BarHint>
         <Button isCompact label="Done" variant="primary" onPress={finishAlignment} />
       </FloatingBar>
     </>
