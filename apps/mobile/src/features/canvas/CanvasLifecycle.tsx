@@ -1,15 +1,17 @@
 import { isMapFile, startTileCutting } from '@tableside/core/canvas';
 import { useToast } from '@tableside/ui/layout';
 import { useEffect } from 'react';
-import { useAppCore, useErrorHandler, useServices } from '../../hooks/index.ts';
-import { useCanvasStore } from './canvasStore.ts';
+import { useAppCore, useErrorHandler, useServices, useWorkspace } from '../../hooks/index.ts';
+import { useCanvasState, useCanvasStore } from './canvasStore.ts';
 import { createSkiaTileCutter } from './rendering/skiaTileCutter.ts';
 
 /** Cuts the live scene's map tiles and collects shared images, whichever screen is open. */
 export function CanvasLifecycle(): null {
   const { fileStore, incomingShares } = useServices();
   const { tableStore } = useAppCore().host;
+  const { settings, campaign } = useWorkspace();
   const canvasStore = useCanvasStore();
+  const sharedFileCount = useCanvasState((state) => state.sharedFiles.length);
   const showToast = useToast();
   const handleError = useErrorHandler();
 
@@ -32,6 +34,12 @@ export function CanvasLifecycle(): null {
       }),
     [incomingShares, canvasStore, showToast],
   );
+
+  const hasCanvas = settings.role === 'gm' && campaign !== null;
+  useEffect(() => {
+    if (sharedFileCount === 0 || hasCanvas) return;
+    showToast({ message: 'Open a campaign as the GM to put the picture on its canvas.' });
+  }, [sharedFileCount, hasCanvas, showToast]);
 
   return null;
 }

@@ -76,12 +76,22 @@ test('an image whose share starts the app opens on the Canvas tab', async () => 
   expect(await findSelectedImageControl()).toBeOnTheScreen();
 });
 
-test('a shared image waits until there is a campaign', async () => {
+async function launchWithShareAndNoCampaign() {
   const services = createSharingServices([PHOTO]);
   const core = await openTestCore(services);
   await core.runCommand(updateSettings, { role: 'gm' });
   await core.close();
   await launchApp(services);
+}
+
+test('an image shared without a campaign asks for one', async () => {
+  await launchWithShareAndNoCampaign();
+
+  expect(await screen.findByText(/^Open a campaign as the GM/)).toBeOnTheScreen();
+});
+
+test('a shared image waits until there is a campaign', async () => {
+  await launchWithShareAndNoCampaign();
 
   await pressControl('New campaign');
   await fillField('Name', 'The Sunken Crown');
