@@ -73,7 +73,7 @@ function LoadedWorkspace({
       <TopControls scene={scene} toolContext={toolContext} onOpenScenes={onOpenScenes}>
         {isShortPane && <PlayControls editor={editor} camera={camera} direction="row" />}
       </TopControls>
-      <CanvasToolbar toolContext={toolContext} onAddImage={onAddImage} />
+      <CanvasToolbar toolContext={toolContext} isShortPane={isShortPane} onAddImage={onAddImage} />
       {!isShortPane && <PlayControls editor={editor} camera={camera} direction="column" />}
     </MaxFontScaleContext>
   );

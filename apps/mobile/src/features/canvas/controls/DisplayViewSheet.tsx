@@ -51,57 +51,52 @@ export function DisplayViewSheet({ editor, camera, onClose }: DisplayViewSheetPr
     onClose();
   }
 
+  if (isEnteringWidth) {
+    return <TrueScaleSheet editor={editor} onClose={() => setIsEnteringWidth(false)} />;
+  }
+
   return (
-    <>
-      <Sheet
-        title="Display view"
-        subtitle="Players see what is inside the dashed outline."
-        onClose={onClose}
-      >
-        <Column gap={6}>
+    <Sheet title="Display view" subtitle="Players see inside the dashed outline." onClose={onClose}>
+      <Column gap={6}>
+        <ListRow
+          title="Show this view"
+          subtitle="Move the display to your view"
+          leading={<IconBadge icon={ScreenShare} color="accent" />}
+          onPress={() => moveDisplay((elements) => showViewOnDisplay(elements, camera.view))}
+        />
+        <ListRow
+          title="Fit scene"
+          subtitle="The whole map. Fog stays in place."
+          leading={<IconBadge icon={Maximize} />}
+          onPress={() => moveDisplay(fitDisplayToScene)}
+        />
+        {hasFog && (
           <ListRow
-            title="Show this view"
-            subtitle="Move the display to where you are looking"
-            leading={<IconBadge icon={ScreenShare} color="accent" />}
-            onPress={() => moveDisplay((elements) => showViewOnDisplay(elements, camera.view))}
+            title="Fit what is revealed"
+            subtitle="Everything the party has explored"
+            leading={<IconBadge icon={Eye} />}
+            onPress={() => moveDisplay(fitDisplayToRevealed)}
           />
-          <ListRow
-            title="Fit scene"
-            subtitle="The whole map. Fog stays in place."
-            leading={<IconBadge icon={Maximize} />}
-            onPress={() => moveDisplay(fitDisplayToScene)}
-          />
-          {hasFog && (
-            <ListRow
-              title="Fit what is revealed"
-              subtitle="Everything the party has explored"
-              leading={<IconBadge icon={Eye} />}
-              onPress={() => moveDisplay(fitDisplayToRevealed)}
-            />
-          )}
-          <SwitchRow
-            title="True scale"
-            subtitle={
-              displayWidthInches === null
-                ? 'One-inch squares for miniatures on a TV laid flat'
-                : `One-inch squares on a picture ${displayWidthInches} inches wide`
-            }
-            leading={<IconBadge icon={Ruler} />}
-            isOn={displayWidthInches !== null}
-            onChange={toggleTrueScale}
-          />
-        </Column>
-        <Section title="Only on this device">
-          <ListRow
-            title="Zoom out to everything"
-            leading={<IconBadge icon={ZoomOut} />}
-            onPress={showEverythingToGm}
-          />
-        </Section>
-      </Sheet>
-      {isEnteringWidth && (
-        <TrueScaleSheet editor={editor} onClose={() => setIsEnteringWidth(false)} />
-      )}
-    </>
+        )}
+        <SwitchRow
+          title="True scale"
+          subtitle={
+            displayWidthInches === null
+              ? 'One-inch squares for miniatures on a TV laid flat'
+              : `One-inch squares on a picture ${displayWidthInches} inches wide`
+          }
+          leading={<IconBadge icon={Ruler} />}
+          isOn={displayWidthInches !== null}
+          onChange={toggleTrueScale}
+        />
+      </Column>
+      <Section title="Only on this device">
+        <ListRow
+          title="Zoom out to everything"
+          leading={<IconBadge icon={ZoomOut} />}
+          onPress={showEverythingToGm}
+        />
+      </Section>
+    </Sheet>
   );
 }

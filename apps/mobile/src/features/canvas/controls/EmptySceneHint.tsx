@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { useSceneLayer, type EditingProps } from '../sceneHooks.ts';
 
 const styles = StyleSheet.create({
-  container: { gap: 4, paddingHorizontal: 64, opacity: 0.75, pointerEvents: 'none' },
+  container: { gap: 4, paddingHorizontal: 32, opacity: 0.75, pointerEvents: 'none' },
 });
 
 /** Explains the canvas until the GM starts to draw on it. */
@@ -27,7 +27,7 @@ export function EmptySceneHint({ editor, toolStore }: EditingProps): ReactNode {
         Draw, or add a map
       </Text>
       <Text isCentered variant="caption" style={textStyle}>
-        Two fingers pan and zoom. The dashed outline is what the display shows.
+        {'Two fingers pan and zoom.\nPlayers see inside the dashed outline.'}
       </Text>
     </View>
   );

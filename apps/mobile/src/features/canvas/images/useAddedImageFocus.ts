@@ -1,12 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { REVEAL_TOOL_SETTINGS } from '@tableside/core/canvas';
-import { getFrameBounds, inflateRectangle } from '@tableside/core/drawing';
+import { getFrameBounds } from '@tableside/core/drawing';
 import { useEffect, useEffectEvent } from 'react';
 import { useCanvasState, useCanvasStore, useToolSettings } from '../canvasStore.ts';
 import { useSceneLayer, type EditingProps } from '../sceneHooks.ts';
 import type { Camera } from '../surface/useCamera.ts';
 
-const HANDLE_MARGIN_RATIO = 0.12;
+const HANDLE_MARGIN_POINTS = 44;
 
 /** Brings an image that was just added into the GM's view, with the tool for the next step. */
 export function useAddedImageFocus({ editor, toolStore }: EditingProps, camera: Camera): void {
@@ -28,9 +28,7 @@ export function useAddedImageFocus({ editor, toolStore }: EditingProps, camera: 
       updateSettings({ tool: 'select' });
       toolStore.setState({ selectedIds: [image.id] });
     }
-    const bounds = getFrameBounds(image.frame);
-    const handleMargin = image.isLocked ? 0 : bounds.width * HANDLE_MARGIN_RATIO;
-    camera.fitArea(inflateRectangle(bounds, handleMargin));
+    camera.fitArea(getFrameBounds(image.frame), image.isLocked ? undefined : HANDLE_MARGIN_POINTS);
   });
 
   useEffect(() => focusAddedImage(), [image, isFocused]);

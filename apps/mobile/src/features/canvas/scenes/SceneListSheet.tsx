@@ -1,22 +1,21 @@
 import { createScene, findSelectedScene, selectScene, type Scene } from '@tableside/core/canvas';
-import { Sheet } from '@tableside/ui/layout';
-import {
-  Button,
-  Column,
-  commonStyles,
-  IconButton,
-  ListRow,
-  Row,
-  Tag,
-  Text,
-} from '@tableside/ui/primitives';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { Sheet, useWindowLayout } from '@tableside/ui/layout';
+import { Button, commonStyles, Row, Text } from '@tableside/ui/primitives';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useActiveCampaign, useCommand } from '../../../hooks/index.ts';
+import { SceneCard } from './SceneCard.tsx';
 import { SceneMenuSheet } from './SceneMenuSheet.tsx';
-import { SceneThumbnail } from './SceneThumbnail.tsx';
+
+const CELL_PADDING = 4;
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
+  cell: { width: '50%', padding: CELL_PADDING },
+  wideSheetCell: { width: '33.3%' },
+});
 
 interface SceneListSheetProps {
   scenes: readonly Scene[];
@@ -28,6 +27,7 @@ export function SceneListSheet({ scenes, onAddMap, onClose }: SceneListSheetProp
   const campaignId = useActiveCampaign().id;
   const runCreateScene = useCommand(createScene);
   const runSelectScene = useCommand(selectScene);
+  const { hasRail } = useWindowLayout();
   const [menuScene, setMenuScene] = useState<Scene | null>(null);
   const selectedScene = findSelectedScene(scenes);
 
@@ -35,7 +35,7 @@ export function SceneListSheet({ scenes, onAddMap, onClose }: SceneListSheetProp
     <>
       <Sheet
         title="Scenes"
-        subtitle="Open any scene to prepare it. Players see only the live one."
+        subtitle="Players see only the live one."
         onClose={onClose}
         footer={
           <Row wraps style={commonStyles.fill}>
@@ -55,26 +55,19 @@ export function SceneListSheet({ scenes, onAddMap, onClose }: SceneListSheetProp
           </Row>
         }
       >
-        <Column gap={6}>
-          {scenes.length === 0 && <Text color="textMuted">This campaign has no scenes yet.</Text>}
+        {scenes.length === 0 && <Text color="textMuted">This campaign has no scenes yet.</Text>}
+        <View style={styles.grid}>
           {scenes.map((scene) => (
-            <ListRow
-              key={scene.id}
-              title={scene.name}
-              leading={<SceneThumbnail sceneId={scene.id} />}
-              trailing={scene.live && <Tag label="Live" color="success" />}
-              actions={
-                <IconButton
-                  label={`Options for ${scene.name}`}
-                  icon={Ellipsis}
-                  onPress={() => setMenuScene(scene)}
-                />
-              }
-              isSelected={scene === selectedScene}
-              onPress={() => runSelectScene(scene, onClose)}
-            />
+            <View key={scene.id} style={[styles.cell, hasRail && styles.wideSheetCell]}>
+              <SceneCard
+                scene={scene}
+                isSelected={scene === selectedScene}
+                onPress={() => runSelectScene(scene, onClose)}
+                onOpenMenu={() => setMenuScene(scene)}
+              />
+            </View>
           ))}
-        </Column>
+        </View>
       </Sheet>
       {menuScene && <SceneMenuSheet scene={menuScene} onClose={() => setMenuScene(null)} />}
     </>

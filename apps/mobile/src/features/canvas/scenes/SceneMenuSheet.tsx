@@ -37,8 +37,8 @@ export function SceneMenuSheet({
     return (
       <Confirmation
         isDestructive
-        title={`Delete ${scene.name}?`}
-        message="Its map, drawings and fog are deleted. This cannot be undone."
+        title="Delete this scene?"
+        message={`“${scene.name}” is deleted with its map, drawings and fog. This cannot be undone.`}
         confirmLabel="Delete scene"
         onConfirm={() => runDeleteScene(scene.id, onClose)}
         onCancel={onClose}

@@ -13,6 +13,7 @@ import Animated, {
 import { useErrorHandler, useServices } from '../../../hooks/index.ts';
 import { CommandPicture, getBitmapPixelRatio } from '../rendering/CommandLayers.tsx';
 import { useSceneLayer } from '../sceneHooks.ts';
+import { AlignmentGridLayer } from './AlignmentGridLayer.tsx';
 import { DraftLayer, DrawingLayer, FogLayer, ImageLayer } from './EditorLayers.tsx';
 import { EditorOverlay } from './EditorOverlay.tsx';
 import { GuideLayer } from './GuideLayer.tsx';
@@ -42,7 +43,7 @@ interface DrawingSurfaceProps {
  * thread. Each layer subscribes to its own state, so that a pointer sample renders only that layer.
  */
 export function DrawingSurface({ toolContext, camera }: DrawingSurfaceProps): ReactNode {
-  const { editor, toolStore, scale } = toolContext;
+  const { editor, toolStore, settings, scale } = toolContext;
   const { liveTransform, size, view } = camera;
   const { fileStore } = useServices();
   const { colors } = useTheme();
@@ -52,7 +53,7 @@ export function DrawingSurface({ toolContext, camera }: DrawingSurfaceProps): Re
   useDesktopInput(viewId, toolContext, camera);
 
   const isStylusDown = useSharedValue(false);
-  const isPanToolSelected = toolContext.settings.tool === 'pan';
+  const isPanToolSelected = settings.tool === 'pan';
   const gesture = useSimultaneousGestures(
     useToolGesture(toolContext, camera, isStylusDown),
     ...useCameraGestures(camera, { isStylusDown, isPanToolSelected }),
@@ -86,6 +87,9 @@ export function DrawingSurface({ toolContext, camera }: DrawingSurfaceProps): Re
               <DrawingLayer {...editing} view={view} pixelScale={pixelScale} />
               <DraftLayer {...editing} />
               <FogLayer editor={editor} view={view} />
+              {settings.tool === 'alignGrid' && (
+                <AlignmentGridLayer editor={editor} view={view} scale={scale} />
+              )}
               <Rect
                 rect={viewport}
                 style="stroke"

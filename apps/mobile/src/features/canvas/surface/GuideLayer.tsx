@@ -7,7 +7,7 @@ import { CommandPicture } from '../rendering/CommandLayers.tsx';
 import type { EditingProps } from '../sceneHooks.ts';
 import { useDraftVersions, useSelection } from './draftHooks.ts';
 
-const WIDTH_POINTS = { line: 2, corner: 10, casing: 2 };
+const WIDTH_POINTS = { line: 2, endPoint: 10, casing: 2 };
 const CASING_COLOR = '#000000a0';
 const BRUSH_OPACITY = 0.45;
 
@@ -44,15 +44,16 @@ export function GuideLayer({ scale, color, ...editing }: GuideLayerProps): React
     }
     const frame = getSelectionFrame(selection);
     const selectionOutline = frame ? closeContour(listFrameCorners(frame)) : [];
-    const corners = polygonVertices.slice(0, 1).concat(polygonVertices.slice(-1));
+    const openLine = guide?.label ? guide.contours.flat() : polygonVertices;
+    const endPoints = [...openLine.slice(0, 1), ...openLine.slice(-1)];
     return [
       ...createCasedLines(
         [selectionOutline, polygonVertices, ...(guide?.contours ?? [])],
         WIDTH_POINTS.line,
       ),
       ...createCasedLines(
-        corners.map((corner) => [corner, corner]),
-        WIDTH_POINTS.corner,
+        endPoints.map((point) => [point, point]),
+        WIDTH_POINTS.endPoint,
       ),
     ];
   }, [guide, polygonVertices, selection, scale, color]);

@@ -15,8 +15,11 @@ import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
 const MIN_SCALE = 0.02;
 const MAX_SCALE = 8;
-/** The share of the pane that a fitted rectangle takes, which leaves its outline visible. */
-const FIT_RATIO = 0.94;
+/** The height that floating controls cover at the top of the pane, and again at its bottom. */
+const CONTROLS_HEIGHT_POINTS = 60;
+const FIT_MARGIN_POINTS = 12;
+/** The share of the pane that the display's view takes at first, which leaves its outline visible. */
+const INITIAL_FIT_RATIO = 0.94;
 /** In a tall pane, the display's view starts at this share of the height, with its sides cropped. */
 const INITIAL_HEIGHT_RATIO = 0.7;
 
@@ -34,7 +37,8 @@ export interface Camera {
   /** Ends a movement at `transform`, which `liveTransform` already has. */
   endMovement(transform: ViewTransform): void;
   jumpTo(transform: ViewTransform): void;
-  fitArea(area: Rectangle): void;
+  /** Shows `area` between the floating controls, with `marginPoints` of the screen around it. */
+  fitArea(area: Rectangle, marginPoints?: number): void;
 }
 
 export function panView(transform: ViewTransform, deltaX: number, deltaY: number): ViewTransform {
@@ -61,7 +65,7 @@ export function zoomView(transform: ViewTransform, focus: Point, factor: number)
 function getInitialTransform(editor: SceneEditor, size: Size): ViewTransform {
   const { viewport } = getSceneLayers(editor.getElements()).settings;
   const scale = Math.max(
-    getFitScale(viewport, size) * FIT_RATIO,
+    getFitScale(viewport, size) * INITIAL_FIT_RATIO,
     (size.height * INITIAL_HEIGHT_RATIO) / viewport.height,
   );
 
@@ -70,6 +74,15 @@ function getInitialTransform(editor: SceneEditor, size: Size): ViewTransform {
   const revealedCenter = getCenter(getRevealedBounds(editor.getElements(), viewport) ?? viewport);
   const maxOffset = Math.max(0, viewport.width - size.width / scale) / 2;
   return centerView({ x: clamp(revealedCenter.x, x - maxOffset, x + maxOffset), y }, scale, size);
+}
+
+function getFitTransform(area: Rectangle, size: Size, marginPoints: number): ViewTransform {
+  const freeSize = {
+    width: size.width - 2 * marginPoints,
+    height: size.height - 2 * (CONTROLS_HEIGHT_POINTS + marginPoints),
+  };
+  const scale = clamp(getFitScale(area, freeSize), MIN_SCALE, MAX_SCALE);
+  return centerView(getCenter(area), scale, size);
 }
 
 export function useCamera(editor: SceneEditor, size: Size): Camera {
@@ -114,7 +127,7 @@ export function useCamera(editor: SceneEditor, size: Size): Camera {
     beginMovement,
     endMovement,
     jumpTo,
-    fitArea: (area) =>
-      jumpTo(centerView(getCenter(area), getFitScale(area, size) * FIT_RATIO, size)),
+    fitArea: (area, marginPoints = FIT_MARGIN_POINTS) =>
+      jumpTo(getFitTransform(area, size, marginPoints)),
   };
 }

@@ -40,6 +40,18 @@ export function StyleOptions(): ReactNode {
 
   return (
     <>
+      <FloatingBar role="radiogroup" aria-label="Colours">
+        {Object.entries(PEN_COLORS).map(([name, color]) => (
+          <ColorButton
+            key={name}
+            role="radio"
+            aria-label={name}
+            aria-checked={color === settings.color}
+            color={color}
+            onPress={() => updateSettings({ color })}
+          />
+        ))}
+      </FloatingBar>
       <FloatingBar role="radiogroup" aria-label="Width">
         {Object.entries(TOOL_SIZES).map(([name, size]) => (
           <SampleButton
@@ -51,18 +63,6 @@ export function StyleOptions(): ReactNode {
           >
             <View style={[styles.sampleLine, { height: size * SAMPLE_LINE_WIDTH }]} />
           </SampleButton>
-        ))}
-      </FloatingBar>
-      <FloatingBar role="radiogroup" aria-label="Colours">
-        {Object.entries(PEN_COLORS).map(([name, color]) => (
-          <ColorButton
-            key={name}
-            role="radio"
-            aria-label={name}
-            aria-checked={color === settings.color}
-            color={color}
-            onPress={() => updateSettings({ color })}
-          />
         ))}
       </FloatingBar>
     </>

@@ -122,7 +122,6 @@ export function ToolOptions({
 
   return (
     <>
-      {group === TOOL_GROUPS.fog && <WholeSceneFogBar editor={editor} />}
       <FloatingBar>
         {group.toolIds.map((tool) => (
           <BarOption
@@ -138,6 +137,7 @@ export function ToolOptions({
         {group === TOOL_GROUPS.shapes && <FillOption />}
         {group === TOOL_GROUPS.fog && <FogModeOptions />}
       </FloatingBar>
+      {group === TOOL_GROUPS.fog && <WholeSceneFogBar editor={editor} />}
     </>
   );
 }

@@ -51,21 +51,22 @@ export const TOOLS: Record<ToolId, ToolEntry> = {
 /** The tools behind one toolbar button. */
 export interface ToolGroup {
   label: string;
-  icon: IconComponent;
+  /** Defaults to the icon of the tool that the button selects. */
+  icon?: IconComponent;
   toolIds: readonly [ToolId, ...ToolId[]];
 }
 
 export const TOOL_GROUPS = {
-  select: { label: 'Select', icon: MousePointer2, toolIds: ['select', 'pan', 'ruler'] },
-  pen: { label: 'Pen', icon: PenLine, toolIds: ['pen', 'highlighter'] },
+  select: { label: 'Select', toolIds: ['select', 'pan', 'ruler'] },
+  pen: { label: 'Pen', toolIds: ['pen', 'highlighter'] },
   shapes: {
     label: 'Shapes',
     icon: Shapes,
     toolIds: ['rectangle', 'ellipse', 'polygon', 'line', 'arrow'],
   },
-  text: { label: 'Text', icon: Type, toolIds: ['text'] },
+  text: { label: 'Text', toolIds: ['text'] },
   fog: { label: 'Fog', icon: CloudFog, toolIds: ['fogRectangle', 'fogBrush', 'fogPolygon'] },
-  eraser: { label: 'Eraser', icon: Eraser, toolIds: ['eraser'] },
+  eraser: { label: 'Eraser', toolIds: ['eraser'] },
 } satisfies Record<string, ToolGroup>;
 
 export function findToolGroup(toolId: ToolId): ToolGroup | undefined {
