@@ -1,11 +1,21 @@
 import type { Scene } from '@tableside/core/canvas';
-import { commonStyles, IconButton, Tag, Text, Touchable } from '@tableside/ui/primitives';
+import {
+  commonStyles,
+  IconButton,
+  MaxFontScaleContext,
+  Tag,
+  Text,
+  Touchable,
+} from '@tableside/ui/primitives';
 import { createStyleHook } from '@tableside/ui/theme';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
 import { Image, View } from 'react-native';
 import { useServices, useTopicQuery } from '../../../hooks/index.ts';
 import { getThumbnailUri } from '../rendering/sceneThumbnail.ts';
+
+/** Larger text would leave a name one word a line. */
+const MAX_FONT_SCALE = 1.4;
 
 const useStyles = createStyleHook(({ colors, borderRadius }) => ({
   card: {
@@ -59,14 +69,16 @@ export function SceneCard({ scene, isSelected, onPress, onOpenMenu }: SceneCardP
         <View style={styles.thumbnail}>
           {uri ? <Image aria-hidden source={{ uri }} style={commonStyles.fill} /> : null}
         </View>
-        <Text variant="controlSmall" style={styles.name}>
-          {scene.name}
-        </Text>
-        {scene.live && (
-          <View style={styles.liveTag}>
-            <Tag label="Live" color="success" />
-          </View>
-        )}
+        <MaxFontScaleContext value={MAX_FONT_SCALE}>
+          <Text variant="controlSmall" style={styles.name}>
+            {scene.name}
+          </Text>
+          {scene.live && (
+            <View style={styles.liveTag}>
+              <Tag label="Live" color="success" />
+            </View>
+          )}
+        </MaxFontScaleContext>
       </Touchable>
       <IconButton
         label={`Options for ${scene.name}`}
