@@ -10,8 +10,9 @@ import {
 } from '@tableside/core/drawing';
 import type { SceneRendererProps } from '@tableside/ui/scene';
 import { memo, type ReactNode } from 'react';
+import { createCommandPainter } from './commandPainter.ts';
 import { LayerCanvas } from './LayerCanvas.tsx';
-import { createCommandPainter, createTilePainter } from './painters.ts';
+import { createTilePainter } from './tilePainter.ts';
 
 const STROKE_BOX_STEP_PX = 128;
 

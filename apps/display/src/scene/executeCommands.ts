@@ -4,7 +4,7 @@ import { tracePath, type DrawCommand, type ViewTransform } from '@tableside/core
 const SHADOW_OFFSET_PX = 8192;
 
 export function executeCommands(
-  context: CanvasRenderingContext2D,
+  context: CanvasRenderingContext2D | OffscreenCanvasRenderingContext2D,
   commands: readonly DrawCommand[],
   { scale, offsetX, offsetY }: ViewTransform,
 ): void {

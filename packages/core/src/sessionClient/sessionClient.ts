@@ -25,7 +25,7 @@ import type {
 export const RETRY_DELAY_MS = 500;
 const HIDDEN_RETRY_DELAY_MS = 10_000;
 /** A large scene is drawn in a few batches while the rest of it arrives. */
-const DELTAS_PER_RENDER = 25;
+const DELTAS_PER_RENDER = 20;
 
 export interface SessionClientOptions {
   socketClient: SocketClient;

@@ -1,29 +1,11 @@
 import {
   createTileChangeTracker,
-  getAppendedCommands,
   getTilePixelBounds,
-  type DrawCommand,
   type TileContent,
   type TileLayer,
 } from '@tableside/core/drawing';
 import { memoizeByReference } from '@tableside/core/memoize';
-import { executeCommands } from './executeCommands.ts';
 import type { CreatePainter } from './LayerCanvas.tsx';
-
-export const createCommandPainter: CreatePainter<readonly DrawCommand[]> = (context, transform) => {
-  let drawnCommands: readonly DrawCommand[] = [];
-
-  return (commands) => {
-    if (commands === drawnCommands) return;
-    const appendedCommands = getAppendedCommands(drawnCommands, commands);
-    if (!appendedCommands) {
-      context.resetTransform();
-      context.clearRect(0, 0, context.canvas.width, context.canvas.height);
-    }
-    executeCommands(context, appendedCommands ?? commands, transform);
-    drawnCommands = commands;
-  };
-};
 
 const decodeTile = memoizeByReference((bytes: Uint8Array) =>
   createImageBitmap(new Blob([bytes.slice()])),

@@ -1,0 +1,33 @@
+import { createRedSquare, findRedBounds, seedLiveScene } from '../support/canvasFixtures.ts';
+import { expect, joinAsDisplay, test, VIEWPORTS } from '../support/index.ts';
+
+// Enough shapes for the display's workers. Each is one pixel narrower than the one beneath it, and
+// the last 200 are green, so the red width is right only if the workers' bitmaps keep their order.
+const NESTED_RECTANGLES = Array.from({ length: 1200 }, (_, index) => ({
+  ...createRedSquare({ x: 100 + index, y: 100, width: 1200 - index, height: 10 }),
+  id: `rectangle${index}`,
+  fillColor: index < 1000 ? '#ff0000' : '#00ff00',
+}));
+const EXPECTED_RED_BOUNDS = { x: 100, y: 100, width: 1000, height: 10 };
+
+test('the display draws a large scene in workers, in order', async ({ startTable }) => {
+  const table = await startTable({ seedData: (core) => seedLiveScene(core, NESTED_RECTANGLES) });
+  const display = await table.openDevice(VIEWPORTS.tv1080);
+  await display.addInitScript(() => (CanvasRenderingContext2D.prototype.fill = () => undefined));
+
+  await joinAsDisplay(display, await table.getInvitationUrl());
+
+  await expect.poll(() => findRedBounds(display)).toEqual(EXPECTED_RED_BOUNDS);
+});
+
+test('the display draws a large scene when its workers fail', async ({ startTable }) => {
+  const table = await startTable({ seedData: (core) => seedLiveScene(core, NESTED_RECTANGLES) });
+  const display = await table.openDevice(VIEWPORTS.tv1080);
+  await display.context().route(/rasterWorker/, (route) => route.abort());
+  const workerRequest = display.context().waitForEvent('requestfailed');
+
+  await joinAsDisplay(display, await table.getInvitationUrl());
+
+  await workerRequest;
+  await expect.poll(() => findRedBounds(display)).toEqual(EXPECTED_RED_BOUNDS);
+});
