@@ -13,7 +13,7 @@ import { createStyleHook, SCREEN_PADDING, useTheme } from '@tableside/ui/theme';
 import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { AccessibilityInfo, ActivityIndicator, ScrollView, View } from 'react-native';
 import { useActiveCampaign, useTopicQuery } from '../../hooks/index.ts';
-import { CHAT_MODE_DETAILS, type ChatMode } from './chatModes.ts';
+import { CHAT_MODE_DETAILS } from './chatModes.ts';
 import { Composer, type ComposerProps } from './Composer.tsx';
 import { FailureNotice } from './FailureNotice.tsx';
 import { ResultCard } from './results/ResultCard.tsx';

@@ -1,14 +1,7 @@
 import type { Campaign } from '@tableside/core/campaign';
 import { updateSettings } from '@tableside/core/settings';
 import { Screen, ScrollArea, useWindowLayout } from '@tableside/ui/layout';
-import {
-  Button,
-  Column,
-  commonStyles,
-  EmptyState,
-  IconButton,
-  LoadingState,
-} from '@tableside/ui/primitives';
+import { Button, Column, EmptyState, IconButton, LoadingState } from '@tableside/ui/primitives';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
