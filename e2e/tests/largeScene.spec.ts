@@ -1,5 +1,6 @@
+import { createSolidImage, transferFile } from '../support/canvasActions.ts';
 import { createRedSquare, findRedBounds, seedLiveScene } from '../support/canvasFixtures.ts';
-import { expect, joinAsDisplay, test, VIEWPORTS } from '../support/index.ts';
+import { expect, joinAsDisplay, pressControl, test, VIEWPORTS } from '../support/index.ts';
 
 // Enough shapes for the display's workers. Each is one pixel narrower than the one beneath it, and
 // the last 200 are green, so the red width is right only if the workers' bitmaps keep their order.
@@ -30,4 +31,24 @@ test('the display draws a large scene when its workers fail', async ({ startTabl
 
   await workerRequest;
   await expect.poll(() => findRedBounds(display)).toEqual(EXPECTED_RED_BOUNDS);
+});
+
+test('a map is not visible before the drawings that cover it', async ({ startTable }) => {
+  const table = await startTable({ seedData: (core) => seedLiveScene(core, NESTED_RECTANGLES) });
+  const display = await table.openDevice(VIEWPORTS.tv720);
+  await display.addInitScript(() => (Worker.prototype.postMessage = () => undefined));
+  await joinAsDisplay(display, await table.getInvitationUrl());
+
+  await transferFile(
+    table.gm,
+    'drop',
+    await createSolidImage(480, 270, '#ff0000').png().toBuffer(),
+  );
+  await pressControl(table.gm, 'Show');
+  await display.waitForFunction(() => {
+    const tileContext = document.querySelector('canvas')?.getContext('2d');
+    return tileContext?.getImageData(640, 360, 1, 1).data[0] > 200;
+  });
+
+  expect(await findRedBounds(display)).toBeNull();
 });

@@ -15,7 +15,7 @@ export const createCommandPainter: CreatePainter<readonly DrawCommand[]> = (
   transform,
   signal,
 ) => {
-  const { width, height } = context.canvas;
+  const { width, height, style } = context.canvas;
   let drawnCommands: readonly DrawCommand[] = [];
   let latestCommands = drawnCommands;
   let isPainting = false;
@@ -26,11 +26,13 @@ export const createCommandPainter: CreatePainter<readonly DrawCommand[]> = (
       const targetCommands = latestCommands;
       const appendedCommands = getAppendedCommands(drawnCommands, targetCommands);
       const commands = appendedCommands ?? targetCommands;
-      const bitmaps =
-        commands.length < MIN_WORKER_COMMAND_COUNT
-          ? null
-          : await workerPool.runJob({ commands, transform, width, height }, signal);
-      if (signal.aborted) return;
+      let bitmaps: ImageBitmap[] | null = null;
+      if (commands.length >= MIN_WORKER_COMMAND_COUNT) {
+        // The missing drawings may conceal parts of a map, so the scene's background covers it.
+        if (appendedCommands) style.backgroundColor = 'inherit';
+        bitmaps = await workerPool.runJob({ commands, transform, width, height }, signal);
+      }
+      if (signal.aborted) return bitmaps?.forEach((bitmap) => bitmap.close());
 
       context.resetTransform();
       if (appendedCommands === null) context.clearRect(0, 0, width, height);
@@ -41,6 +43,7 @@ export const createCommandPainter: CreatePainter<readonly DrawCommand[]> = (
       }
       drawnCommands = targetCommands;
     }
+    style.backgroundColor = '';
     isPainting = false;
   }
 

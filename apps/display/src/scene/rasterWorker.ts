@@ -11,3 +11,7 @@ addEventListener('message', ({ data: job }: MessageEvent<RasterJob>) => {
   const bitmap = canvas.transferToImageBitmap();
   postMessage(bitmap, { transfer: [bitmap] });
 });
+
+addEventListener('messageerror', () => {
+  throw new Error('the RasterJob could not be deserialised');
+});

@@ -21,6 +21,7 @@ function requestBitmap(worker: Worker, job: RasterJob): Promise<ImageBitmap> {
   return new Promise((resolve, reject) => {
     worker.onmessage = ({ data }: MessageEvent<ImageBitmap>): void => resolve(data);
     worker.onerror = reject;
+    worker.onmessageerror = reject;
     worker.postMessage(job);
   });
 }
@@ -41,7 +42,10 @@ export function startRasterWorkerPool(): RasterWorkerPool {
       const commands = job.commands.slice(index * partLength, (index + 1) * partLength);
       return requestBitmap(worker, { ...job, commands });
     });
-    return Promise.all(bitmaps).catch(() => null);
+    return Promise.all(bitmaps).catch(() => {
+      hasFailed = true;
+      return null;
+    });
   }
 
   return {
