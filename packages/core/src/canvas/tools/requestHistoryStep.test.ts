@@ -38,6 +38,16 @@ test.each([
   expect(messages.slice(messageCount)).toEqual([]);
 });
 
+test('a request to redo a reveal leaves the area covered', async () => {
+  const { editor, applyTool, createToolContext, getLayers } = await openLiveScene([COVER_ALL]);
+  await applyTool({ tool: 'fogRectangle' }, [0, 0], [500, 500]);
+  await editor.undo();
+
+  await requestHistoryStep(createToolContext(), 'redo');
+
+  expect(getLayers().fog).toEqual([COVER_ALL]);
+});
+
 test('a reveal is undone without confirmation', async () => {
   const { applyTool, createToolContext, getLayers } = await openLiveScene([COVER_ALL]);
   await applyTool({ tool: 'fogRectangle' }, [0, 0], [500, 500]);

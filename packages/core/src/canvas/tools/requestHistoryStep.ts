@@ -1,15 +1,17 @@
 import { getSceneLayers, type Elements } from '../sceneLayers.ts';
 import type { HistoryStep, ToolContext } from './toolContext.ts';
 
-/** Returns whether `next` lacks covering fog that `current` has, or shows an image that it does not. */
+/** Returns whether `next` removes a cover from `current`, adds a reveal or shows another image. */
 function isRevealingChange(current: Elements, next: Elements): boolean {
   const currentLayers = getSceneLayers(current);
   const nextLayers = getSceneLayers(next);
+  const currentFog = new Set(currentLayers.fog);
   const nextFog = new Set(nextLayers.fog);
   const shownIds = currentLayers.images.filter(({ isShown }) => isShown).map(({ id }) => id);
 
   return (
     currentLayers.fog.some((element) => element.mode === 'cover' && !nextFog.has(element)) ||
+    nextLayers.fog.some((element) => element.mode === 'reveal' && !currentFog.has(element)) ||
     nextLayers.images.some(({ id, isShown }) => isShown && !shownIds.includes(id))
   );
 }
