@@ -75,6 +75,10 @@ defineScenario('bestiaryEmpty', async ({ system, startTable, capturePage }) => {
   await capturePage(gm, 'longName');
   await pressControl(gm, 'Monster options');
   await capturePage(gm, 'customMenu');
+  await pressControl(gm, /^Edit monster/);
+  await capturePage(gm, 'edit');
+  await pressControl(gm, 'Close');
+  await pressControl(gm, 'Monster options');
   await pressControl(gm, /^Delete monster/);
   await gm.getByRole('button', { name: 'Undo' }).waitFor();
   await capturePage(gm, 'deleted');

@@ -46,6 +46,8 @@ defineScenario('npcs', async ({ system, startTable, capturePage }) => {
   await pressControl(gm, 'Save');
   await pressControl(gm, /^(Abbess Ysolde|Captain Marrow)/);
   await capturePage(gm, 'detail');
+  await pressControl(gm, 'Edit NPC');
+  await capturePage(gm, 'edit');
 });
 
 defineScenario('loot', async ({ system, startTable, capturePage }) => {
@@ -72,6 +74,8 @@ defineScenario('loot', async ({ system, startTable, capturePage }) => {
   await pressControl(gm, 'Close');
   await pressControl(gm, /^(The king’s signet|Barnacled pistol)/);
   await capturePage(gm, 'detail');
+  await pressControl(gm, 'Edit');
+  await capturePage(gm, 'edit');
 });
 
 defineScenario('lootExtreme', async ({ system, startTable, capturePage }) => {

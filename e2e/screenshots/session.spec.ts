@@ -115,3 +115,19 @@ defineScenario('session', async (context) => {
   await pressControl(gm, 'Clear log');
   await capturePage(gm, 'xCardClear');
 });
+
+defineScenario('sessionLocked', async (context) => {
+  const { capturePage } = context;
+  const { gm, joinPlayer } = await openSampleSession(context, { trialDay: 8 });
+  await joinPlayer('Player one');
+  await capturePage(gm, 'pairing');
+  await pressControl(gm, 'Alerts', 'tab');
+  await capturePage(gm, 'alerts');
+  await pressControl(gm, 'Take a break');
+  await gm.getByRole('dialog', { name: 'Unlock Tableside' }).waitFor();
+  await capturePage(gm, 'unlock');
+  await pressControl(gm, 'Close');
+  await pressControl(gm, /^Messages/, 'tab');
+  await pressControl(gm, /^Player one/);
+  await capturePage(gm, 'thread');
+});
