@@ -1,8 +1,12 @@
+import { getBackupDatabasePath, listBackups } from '@tableside/core/backups';
 import { USER_DATABASE_PATH } from '@tableside/core/database';
 import { updateSettings } from '@tableside/core/settings';
 import { createSampleCampaign } from '@tableside/dev/sampleCampaign';
+import { createActiveCampaign } from '@tableside/test';
 import { pressControl } from '../support/index.ts';
 import { defineScenario } from './capture.ts';
+
+const INVALID_DATABASE_BYTES = new Uint8Array(4096).fill(7);
 
 async function chooseArchive(gm, file) {
   const pendingChooser = gm.waitForEvent('filechooser');
@@ -46,6 +50,16 @@ defineScenario('backups', async ({ system, startTable, capturePage }) => {
   await capturePage(gm, 'list');
   await pressControl(gm, /Daily/);
   await capturePage(gm, 'restore');
+
+  const { gm: otherGm } = await startTable({
+    // With the default seed, both campaigns would have the same id.
+    seed: 7,
+    seedData: (core) => createActiveCampaign(core, system),
+  });
+  await pressControl(otherGm, 'Settings');
+  await chooseArchive(otherGm, archivePath);
+  await otherGm.getByRole('button', { name: 'Import and open' }).waitFor();
+  await capturePage(otherGm, 'importReview');
 });
 
 /** Runs in the page. It drops every file write after the first `writeCount`, so an export stalls. */
@@ -77,9 +91,17 @@ defineScenario('backupsEmpty', async ({ system, startTable, capturePage }) => {
   await capturePage(gm, 'list');
 });
 
+async function createDamagedBackup(core, system) {
+  const { fileStore } = core.services;
+  await createSampleCampaign(core, system);
+  await core.backupScheduler.backUpNow('manual');
+  const [{ id }] = await listBackups(fileStore);
+  await fileStore.writeFile(getBackupDatabasePath(id), INVALID_DATABASE_BYTES);
+}
+
 async function damageDatabase(core) {
   await core.close();
-  await core.services.fileStore.writeFile(USER_DATABASE_PATH, new Uint8Array(4096).fill(7));
+  await core.services.fileStore.writeFile(USER_DATABASE_PATH, INVALID_DATABASE_BYTES);
 }
 
 defineScenario('recoveryEmpty', async ({ startTable, capturePage }) => {
@@ -91,8 +113,7 @@ defineScenario('recoveryEmpty', async ({ startTable, capturePage }) => {
 defineScenario('recovery', async ({ system, startTable, capturePage }) => {
   const { gm } = await startTable({
     async seedData(core) {
-      await createSampleCampaign(core, system);
-      await core.backupScheduler.backUpNow('manual');
+      await createDamagedBackup(core, system);
       await damageDatabase(core);
     },
   });
@@ -100,4 +121,26 @@ defineScenario('recovery', async ({ system, startTable, capturePage }) => {
   await capturePage(gm, 'damagedDatabase');
   await pressControl(gm, 'Start over');
   await capturePage(gm, 'startOver');
+  for (const name of ['Cancel', /Made by you/, 'Restore']) await pressControl(gm, name);
+  await gm.getByText('That backup could not be restored').waitFor();
+  await capturePage(gm, 'failedRestore');
+});
+
+/** Runs in the page. A failed download shows the same sheet as a dismissed share on a phone. */
+function failDownloads() {
+  HTMLAnchorElement.prototype.click = () => {
+    throw new Error('the download failed');
+  };
+}
+
+defineScenario('backupFailures', async ({ system, startTable, capturePage }) => {
+  const { gm } = await startTable({ seedData: (core) => createDamagedBackup(core, system) });
+  await pressControl(gm, 'Settings');
+  await gm.evaluate(failDownloads);
+  await pressControl(gm, /Never exported/);
+  await gm.getByText('The file has not been sent or saved').waitFor();
+  await capturePage(gm, 'share');
+  for (const name of ['Close', /^Backups/, /Made by you/, 'Restore']) await pressControl(gm, name);
+  await gm.getByText('That backup could not be restored').waitFor();
+  await capturePage(gm, 'restore');
 });
