@@ -2,18 +2,12 @@ import { useIsFocused } from '@react-navigation/native';
 import { createPlayerAlert } from '@tableside/core/sessionHost';
 import { useWindowLayout } from '@tableside/ui/layout';
 import { DisplayScaleContext, LiveAlert, PHONE_ALERT_SCALE } from '@tableside/ui/playerView';
-import {
-  Button,
-  Column,
-  commonStyles,
-  MaxFontScaleContext,
-  Row,
-  Section,
-} from '@tableside/ui/primitives';
+import { Column, commonStyles, MaxFontScaleContext, Row, Section } from '@tableside/ui/primitives';
 import { createStyleHook, SCREEN_PADDING } from '@tableside/ui/theme';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useWorkspace } from '../../../hooks/index.ts';
+import { GuardedButton } from '../../campaigns/records/GuardedButton.tsx';
 import { DisplayPreview } from '../../displayBar/DisplayPreview.tsx';
 import { usePreviewView, useTableState } from '../../displayBar/tableHooks.ts';
 import { DismissAlertButton } from './DismissAlertButton.tsx';
@@ -59,7 +53,7 @@ export function AlertControls({ onCompose }: { onCompose: () => void }): ReactNo
         )}
         <Row>
           <DismissAlertButton />
-          <Button
+          <GuardedButton
             label="New alert"
             variant="primary"
             icon={Plus}

@@ -3,7 +3,7 @@ import { ScrollArea, useWindowLayout } from '@tableside/ui/layout';
 import { commonStyles, EmptyState, LoadingState, Section } from '@tableside/ui/primitives';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTopicQuery, useUnlockGuard } from '../../../hooks/index.ts';
+import { useTopicQuery } from '../../../hooks/index.ts';
 import { AlertComposerSheet } from './AlertComposerSheet.tsx';
 import { AlertControls } from './AlertControls.tsx';
 import { EditPresetSheet } from './EditPresetSheet.tsx';
@@ -19,7 +19,6 @@ const styles = StyleSheet.create({
 export function AlertsSegment(): ReactNode {
   const presets = useTopicQuery(['alerts'], ({ reader }) => listAlertPresets(reader));
   const { isWide, isShort } = useWindowLayout();
-  const guardUnlock = useUnlockGuard();
   const [isComposing, setIsComposing] = useState(false);
   const [editedPreset, setEditedPreset] = useState<AlertPreset | null>(null);
   if (!presets) return <LoadingState />;
@@ -47,7 +46,7 @@ export function AlertsSegment(): ReactNode {
           </ScrollArea>
         )}
       </View>
-      <AlertControls onCompose={() => guardUnlock(() => setIsComposing(true))} />
+      <AlertControls onCompose={() => setIsComposing(true)} />
       {isComposing && <AlertComposerSheet onClose={() => setIsComposing(false)} />}
       {editedPreset && (
         <EditPresetSheet preset={editedPreset} onClose={() => setEditedPreset(null)} />

@@ -13,6 +13,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { FormSheet } from '../../../components/FormSheet.tsx';
 import { useAppCore, useCommand } from '../../../hooks/index.ts';
+import { LockedNotice } from '../../campaigns/records/LockedNotice.tsx';
 import { AlertFields } from './AlertFields.tsx';
 
 interface EditPresetSheetProps {
@@ -48,6 +49,7 @@ export function EditPresetSheet({ preset, onClose }: EditPresetSheetProps): Reac
       onSubmit={(content) => runCommand(updateAlertPreset, { ...preset, ...content }).then(onClose)}
       onClose={onClose}
     >
+      <LockedNotice />
       <AlertFields />
     </FormSheet>
   );

@@ -11,10 +11,12 @@ import {
   Text,
 } from '@tableside/ui/primitives';
 import Cast from 'lucide-react-native/icons/cast';
+import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useErrorHandler } from '../../../hooks/index.ts';
+import { useAccessStatus } from '../../unlock/accessStatus.ts';
 import { AlertPreview, formatAlertTimer } from './AlertPreview.tsx';
 import { usePushAlert } from './usePushAlert.ts';
 
@@ -33,6 +35,7 @@ export function PresetCard({
 }): ReactNode {
   const { pushLabel, pushContent } = usePushAlert();
   const handleError = useErrorHandler();
+  const isLocked = useAccessStatus().kind === 'expired';
   return (
     <Card style={styles.card}>
       <AlertPreview alert={preset} />
@@ -52,7 +55,7 @@ export function PresetCard({
               isCompact
               label={pushLabel}
               aria-label={`${pushLabel}: ${preset.text}`}
-              icon={Cast}
+              icon={isLocked ? Lock : Cast}
               style={commonStyles.shrink}
               onPress={() => void pushContent(preset).catch(handleError)}
             />

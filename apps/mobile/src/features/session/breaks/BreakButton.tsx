@@ -1,9 +1,11 @@
 import { formatCountdown, useRemainingMs } from '@tableside/ui/countdown';
 import { Button } from '@tableside/ui/primitives';
 import Coffee from 'lucide-react-native/icons/coffee';
+import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactNode } from 'react';
 import { useUnlockGuard } from '../../../hooks/index.ts';
 import { useTableState } from '../../displayBar/tableHooks.ts';
+import { useAccessStatus } from '../../unlock/accessStatus.ts';
 import { HeaderButton } from '../HeaderButton.tsx';
 import { RunningBreakSheet } from './RunningBreakSheet.tsx';
 import { StartBreakSheet } from './StartBreakSheet.tsx';
@@ -26,6 +28,7 @@ function CountdownButton({ endsAt, onPress }: { endsAt: number; onPress: () => v
 export function BreakButton(): ReactNode {
   const runningBreak = useTableState(({ tableBreak }) => (tableBreak?.isOver ? null : tableBreak));
   const guardUnlock = useUnlockGuard();
+  const isLocked = useAccessStatus().kind === 'expired';
   const [openSheet, setOpenSheet] = useState<'start' | 'running' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const openRunningSheet = (): void => setOpenSheet('running');
@@ -39,7 +42,7 @@ export function BreakButton(): ReactNode {
         <HeaderButton
           label="Take a break"
           caption="Break"
-          icon={Coffee}
+          icon={isLocked ? Lock : Coffee}
           onPress={() => guardUnlock(() => setOpenSheet('start'))}
         />
       )}
