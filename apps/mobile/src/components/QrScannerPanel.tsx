@@ -1,6 +1,7 @@
 import { UserFacingError } from '@tableside/core/errors';
+import { useWindowLayout } from '@tableside/ui/layout';
 import { Button, commonStyles, EmptyState, LoadingState } from '@tableside/ui/primitives';
-import { createStyleHook } from '@tableside/ui/theme';
+import { applyOpacity, createStyleHook } from '@tableside/ui/theme';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import ImageIcon from 'lucide-react-native/icons/image';
 import { useState, type ReactNode } from 'react';
@@ -16,12 +17,23 @@ const useStyles = createStyleHook(({ colors, borderRadius }) => ({
     borderRadius,
     backgroundColor: colors.scrim,
   },
-  target: { width: 220, height: 220, borderRadius, borderWidth: 3, borderColor: colors.accent },
+  target: {
+    width: 220,
+    height: 220,
+    borderRadius,
+    borderWidth: 3,
+    borderColor: colors.accent,
+    // The spread dims the picture outside the target.
+    boxShadow: `0 0 0 600px ${applyOpacity(colors.scrim, 0.4)}`,
+  },
+  shortViewfinder: { minHeight: 150 },
+  shortTarget: { width: 126, height: 126 },
 }));
 
 /** Reads a QR code with the camera or, if the camera is refused, from a photo. */
 export function QrScannerPanel({ onScan }: { onScan: (text: string) => void }): ReactNode {
   const styles = useStyles();
+  const { isShort } = useWindowLayout();
   const { qrScanner, imagePicker } = useServices();
   const hasCameraAccess = useQuery({
     queryKey: ['cameraAccess'],
@@ -52,11 +64,14 @@ export function QrScannerPanel({ onScan }: { onScan: (text: string) => void }): 
         />
       )}
       {hasCameraAccess && (
-        <View aria-label="QR scanner" style={[commonStyles.center, styles.viewfinder]}>
+        <View
+          aria-label="QR scanner"
+          style={[commonStyles.center, styles.viewfinder, isShort && styles.shortViewfinder]}
+        >
           <View style={StyleSheet.absoluteFill}>
             <qrScanner.CameraView onScan={onScan} />
           </View>
-          <View style={styles.target} />
+          <View style={[styles.target, isShort && styles.shortTarget]} />
         </View>
       )}
       <Button

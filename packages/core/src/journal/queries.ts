@@ -3,7 +3,8 @@ import type { Reader } from '../database/index.ts';
 import type { JournalEntry, JournalSummary } from './journalEntry.ts';
 import { journalEntryTable } from './tables.ts';
 
-const JOURNAL_EXCERPT_LENGTH = 160;
+/** Overflows two lines of the widest row, so that a cut excerpt ends in an ellipsis. */
+const JOURNAL_EXCERPT_LENGTH = 300;
 
 const { id, title, plainText, updatedAt } = journalEntryTable;
 

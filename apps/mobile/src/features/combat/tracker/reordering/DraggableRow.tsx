@@ -14,7 +14,10 @@ const DRAGGED_ROW_HANDLERS: CombatantRowHandlers = { onOpenCombatant() {}, onOpe
 
 const useStyles = createStyleHook(({ colors, borderRadius }) => ({
   raised: { zIndex: 1 },
-  shadow: { borderRadius, boxShadow: `0 6px 20px ${applyOpacity(colors.scrim, 0.5)}` },
+  shadow: {
+    borderRadius,
+    boxShadow: `0 0 0 1.5px ${colors.textMuted}, 0 6px 20px ${applyOpacity(colors.scrim, 0.5)}`,
+  },
 }));
 
 interface DraggableRowProps extends CombatantRowProps {
