@@ -25,17 +25,17 @@ test('files that the extension saves from both services import into the app', as
   const { gm } = await startTable({ seedData: createActiveCampaign });
   await pressControl(gm, 'Party', 'tab');
   await importFiles(gm, filePaths);
-  await pressControl(gm, 'Review 4 files');
-  for (const label of ['Save monster', 'Add to party', 'Save monster', 'Add to party'])
-    await pressControl(gm, label);
-
-  await expect(gm.getByText('4 of 4 imported')).toBeVisible();
   await expect(gm.getByText(/ · HP\s/)).toHaveText([
     'Monstrosity · HP 52 · AC 14 · CR 3',
     'Ranger 5 · HP 44 · AC 13 · Initiative +3',
     'Construct · HP 39 · AC 16 · CR 2',
     'Rogue 2 · HP 17 · AC 14 · Initiative +3',
   ]);
+  await pressControl(gm, 'Review 4 files');
+  for (const label of ['Save monster', 'Add to party', 'Save monster', 'Add to party'])
+    await pressControl(gm, label);
+
+  await expect(gm.getByText('4 of 4 imported')).toBeVisible();
 });
 
 test('a saved character holds no account details', async () => {
