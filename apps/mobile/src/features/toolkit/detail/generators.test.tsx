@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { pressControl } from '../../../testing/index.ts';
 import { findButton, renderToolkit } from '../testing/renderToolkit.ts';
 
-test('a generated result is still there when its generator is opened again', async () => {
+test('a generated result persists when its generator is reopened', async () => {
   await renderToolkit();
   await pressControl('NPC generator');
   await pressControl(/^Reroll Name/);
