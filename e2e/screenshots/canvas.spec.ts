@@ -173,6 +173,9 @@ defineScenario('canvasEditing', async ({ system, startTable, capturePage }) => {
   await pressControl(gm, 'Select');
   await tapOnCanvas(gm, [-40, -35]);
   await capturePage(gm, 'selection');
+  await pressControl(gm, 'Edit text');
+  await capturePage(gm, 'editText');
+  await pressControl(gm, 'Close');
 
   await pressControl(gm, 'Image');
   await capturePage(gm, 'addImage');

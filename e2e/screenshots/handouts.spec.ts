@@ -72,3 +72,18 @@ defineScenario('handoutControls', async ({ system, startTable, capturePage }) =>
   await pressControl(gm, /^What players see/);
   await capturePage(gm, 'preview');
 });
+
+defineScenario('handoutPages', async ({ system, startTable, capturePage }) => {
+  const { gm } = await startTable({
+    async seedData(core) {
+      const campaign = await createSampleCampaign(core, system);
+      const handout = { ...LETTER, html: LETTER.html.repeat(8) };
+      await core.runCommand(showHandout, { campaignId: campaign.id, handout });
+    },
+  });
+  await gm.getByRole('button', { name: 'Next page' }).waitFor();
+  await capturePage(gm, 'banner');
+  await pressControl(gm, 'Next page');
+  await pressControl(gm, /^What players see/);
+  await capturePage(gm, 'preview');
+});

@@ -103,6 +103,12 @@ defineScenario('toolkit', async ({ system, startTable, capturePage }) => {
   await capturePage(gm, '15formPreview');
   await pressControl(gm, 'Save table');
   await capturePage(gm, '16customTable');
+  await pressControl(gm, 'Edit table');
+  await capturePage(gm, '17editTable');
+  await pressControl(gm, 'Close');
+  await pressControl(gm, 'Delete table');
+  await gm.getByRole('button', { name: 'Undo' }).waitFor();
+  await capturePage(gm, '18deletedTable');
 });
 
 defineScenario('toolkitSent', async ({ system, startTable, capturePage }) => {

@@ -1,4 +1,6 @@
+import { defineCommand } from '@tableside/core/commands';
 import { saveJournalEntry } from '@tableside/core/journal';
+import { addNpc } from '@tableside/core/npcs';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import {
@@ -93,6 +95,27 @@ test('the display bar remains when a screen fails', async () => {
   await renderFailingScreen();
 
   expect(screen.getByRole('switch', { name: 'Blank' })).toBeOnTheScreen();
+});
+
+test('the other segments open after one has failed', async () => {
+  const corruptNpcArt = defineCommand({
+    topics: ['npcs'],
+    execute: ({ transaction }) => transaction.run(`UPDATE npcs SET art = 'not JSON'`),
+  });
+  await renderApp({
+    async seedData(core, { id, cover }) {
+      const draft = { name: 'Ferryman', role: '', notes: '', art: cover };
+      await core.runCommand(addNpc, { campaignId: id, draft });
+      await core.runCommand(corruptNpcArt, undefined);
+    },
+  });
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  await pressControl('NPCs', 'tab');
+  await screen.findByText('Something went wrong');
+
+  await pressControl('Party', 'tab');
+
+  await waitFor(() => expect(screen.queryByText('Something went wrong')).toBeNull());
 });
 
 test('Try again renders a failed screen again', async () => {

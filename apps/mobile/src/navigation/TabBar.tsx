@@ -1,11 +1,14 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { CountBadge } from '@tableside/ui/chat';
+import { useToastsAbovePanel } from '@tableside/ui/layout';
 import {
   commonStyles,
   Icon,
   MaxFontScaleContext,
   Text,
   Touchable,
+  useMeasuredSize,
   type IconComponent,
 } from '@tableside/ui/primitives';
 import { createStyleHook } from '@tableside/ui/theme';
@@ -97,9 +100,13 @@ export function TabRail(props: BottomTabBarProps): ReactNode {
 /** The surface along the bottom edge of the window. */
 export function BottomPanel({ children }: { children: ReactNode }): ReactNode {
   const { left, right, bottom } = useSafeAreaInsets();
+  const [size, handleLayout] = useMeasuredSize();
+  useToastsAbovePanel(useIsFocused() && size ? size.height : 0);
+
   return (
     <View
       style={[useStyles().panel, { paddingLeft: left, paddingRight: right, paddingBottom: bottom }]}
+      onLayout={handleLayout}
     >
       <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>{children}</MaxFontScaleContext>
     </View>

@@ -1,5 +1,6 @@
 // An export and an import apply the same checks, so that every exported archive can be imported.
 import { UserFacingError } from '../errors/index.ts';
+import { formatNumber } from '../text/index.ts';
 import type { ZipEntry } from './zipRecords.ts';
 
 const MEGABYTE = 1_000_000;
@@ -29,7 +30,7 @@ function checkByteCount(byteCount: number, maxByteCount: number, messagePrefix: 
 export function checkEntryCount(entryCount: number): void {
   if (entryCount <= MAX_ENTRY_COUNT) return;
   throw new UserFacingError(
-    `This campaign is too large: it has over ${MAX_ENTRY_COUNT.toLocaleString('en-US')} files.`,
+    `This campaign is too large: it has over ${formatNumber(MAX_ENTRY_COUNT)} files.`,
   );
 }
 

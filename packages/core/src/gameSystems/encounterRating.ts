@@ -1,4 +1,4 @@
-import { capitalizeText } from '../text/index.ts';
+import { capitalizeText, formatNumber } from '../text/index.ts';
 import type { LabelledValue } from './combatRules.ts';
 
 export const DIFFICULTIES = ['trivial', 'easy', 'medium', 'hard', 'deadly'] as const;
@@ -37,7 +37,7 @@ export interface EncounterRating {
 export function formatThresholds(thresholds: readonly number[]): LabelledValue[] {
   return thresholds.map((threshold) => ({
     label: capitalizeText(getDifficulty(threshold, thresholds)),
-    value: `${threshold.toLocaleString('en-US')}+`,
+    value: `${formatNumber(threshold)}+`,
   }));
 }
 

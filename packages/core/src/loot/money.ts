@@ -1,4 +1,5 @@
 import type { Currency, Denomination } from '../gameSystems/index.ts';
+import { formatNumber } from '../text/index.ts';
 
 // Digits grouped in threes or ungrouped, up to two decimals, then the unit: "1,250 gp", "2,5 gp".
 const TERM_PATTERN = /^([1-9]\d{0,2}(?:[,. ']\d{3})+|\d+)(?:[.,](\d{1,2}))?\s*([a-z ]*)$/;
@@ -45,7 +46,7 @@ export function formatMoney(currency: Currency, amount: number): string {
   for (const denomination of currency.denominations.filter(({ isCommon }) => isCommon)) {
     const coinCount = Math.floor(remainingAmount / denomination.amount);
     remainingAmount %= denomination.amount;
-    if (coinCount > 0) terms.push(`${coinCount.toLocaleString('en-US')} ${denomination.unit}`);
+    if (coinCount > 0) terms.push(`${formatNumber(coinCount)} ${denomination.unit}`);
   }
   return terms.length > 0 ? terms.join(' ') : `0 ${currency.defaultUnit}`;
 }

@@ -1,5 +1,10 @@
+/** Adds thousands separators. */
+export function formatNumber(value: number): string {
+  return value.toLocaleString('en-US');
+}
+
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count} ${count === 1 ? singular : plural}`;
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
 export function capitalizeText(text: string): string {

@@ -8,8 +8,7 @@ import { useWindowLayout } from './deviceHooks.ts';
 
 const SHORT_DURATION_MS = 3_000;
 const LONG_DURATION_MS = 8_000;
-// Clears the tabs, the display bar and a screen's footer.
-const BOTTOM_OFFSET = 188;
+const FOOTER_CLEARANCE = 80;
 
 export interface Toast {
   message: string;
@@ -37,6 +36,17 @@ export function useToastsAtTop(): void {
     updateRequestCount((count) => count + 1);
     return () => updateRequestCount((count) => count - 1);
   }, [updateRequestCount]);
+}
+
+const PanelHeightContext = createContext<(height: number) => void>(() => {});
+
+/** Raises toasts above a panel at the window's bottom edge. `height` includes the safe area inset. */
+export function useToastsAbovePanel(height: number): void {
+  const setPanelHeight = use(PanelHeightContext);
+  useEffect(() => {
+    setPanelHeight(height);
+    return () => setPanelHeight(0);
+  }, [setPanelHeight, height]);
 }
 
 const useStyles = createStyleHook(({ colors, borderRadius }) => ({
@@ -68,16 +78,18 @@ const useStyles = createStyleHook(({ colors, borderRadius }) => ({
 interface ToastViewProps {
   toast: Toast;
   isTopRequested: boolean;
+  panelHeight: number;
   onDismiss: () => void;
 }
 
-function ToastView({ toast, isTopRequested, onDismiss }: ToastViewProps): ReactNode {
+function ToastView({ toast, isTopRequested, panelHeight, onDismiss }: ToastViewProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { message, isError, action } = toast;
   const { isShort, hasRail } = useWindowLayout();
   const isAtTop = isError || isShort || isTopRequested;
-  const position = isAtTop ? { top: insets.top + 8 } : { bottom: insets.bottom + BOTTOM_OFFSET };
+  const bottom = Math.max(insets.bottom, panelHeight) + FOOTER_CLEARANCE;
+  const position = isAtTop ? { top: insets.top + 8 } : { bottom };
 
   return (
     <View
@@ -113,6 +125,7 @@ function ToastView({ toast, isTopRequested, onDismiss }: ToastViewProps): ReactN
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const [toast, setToast] = useState<Toast | null>(null);
   const [topRequestCount, setTopRequestCount] = useState(0);
+  const [panelHeight, setPanelHeight] = useState(0);
 
   useEffect(() => {
     if (toast === null) return;
@@ -124,11 +137,14 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
 
   return (
     <ToastContext value={setToast}>
-      <TopRequestContext value={setTopRequestCount}>{children}</TopRequestContext>
+      <TopRequestContext value={setTopRequestCount}>
+        <PanelHeightContext value={setPanelHeight}>{children}</PanelHeightContext>
+      </TopRequestContext>
       {toast && (
         <ToastView
           toast={toast}
           isTopRequested={topRequestCount > 0}
+          panelHeight={panelHeight}
           onDismiss={() => setToast(null)}
         />
       )}

@@ -1,5 +1,6 @@
 import type { PlayerView } from '@tableside/core/playerView';
 import { getImageUrl, type PairedState, type SessionClient } from '@tableside/core/sessionClient';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useCallback, useState, type ComponentType, type ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -10,6 +11,10 @@ import { ConnectingPage } from './ConnectingPage.tsx';
 import { DisplayMark } from './DisplayMark.tsx';
 import { DisplayMenu } from './DisplayMenu.tsx';
 import { DisplayView } from './DisplayView.tsx';
+
+const MAX_PHONE_WIDTH = 600;
+
+const styles = StyleSheet.create({ secondMark: { top: '15%' } });
 
 export interface PersonalDeviceProps {
   client: SessionClient;
@@ -24,6 +29,7 @@ export interface PersonalDeviceProps {
 function TableDisplay(props: PersonalDeviceProps): ReactNode {
   const { client, view, isConnected, menuItems, BackHandler } = props;
   const windowSize = useWindowDimensions();
+  const isPortraitPhone = windowSize.width < Math.min(windowSize.height, MAX_PHONE_WIDTH);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const closeMenu = (): void => setIsMenuOpen(false);
 
@@ -37,6 +43,13 @@ function TableDisplay(props: PersonalDeviceProps): ReactNode {
         onPress={() => setIsMenuOpen(true)}
       />
       {!isConnected && <DisplayMark icon={WifiOff} label="Reconnecting" />}
+      {isPortraitPhone && !view.isBlanked && (
+        <DisplayMark
+          icon={RotateCw}
+          label="Turn sideways for a larger picture"
+          style={styles.secondMark}
+        />
+      )}
       {isMenuOpen && <BackHandler onBack={closeMenu} />}
       {isMenuOpen && (
         <DisplayMenu

@@ -13,6 +13,7 @@ import Library from 'lucide-react-native/icons/library-big';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ComponentType, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ScreenErrorBoundary } from '../../components/ScreenErrorBoundary.tsx';
 import { useActiveCampaign, useGameSystem } from '../../hooks/index.ts';
 import { useAppNavigation, type CampaignSegment, type TabRoutes } from '../../navigation/routes.ts';
 import { JournalSegment } from '../journal/JournalSegment.tsx';
@@ -79,10 +80,12 @@ export function CampaignScreen({
         {!isShort && segmentBar}
         <LockedNotice style={styles.notice} />
       </MaxFontScaleContext>
-      <Segment
-        selectedId={route.params?.recordId}
-        onSelect={(recordId) => navigation.replaceParams({ segment, recordId })}
-      />
+      <ScreenErrorBoundary segment={segment}>
+        <Segment
+          selectedId={route.params?.recordId}
+          onSelect={(recordId) => navigation.replaceParams({ segment, recordId })}
+        />
+      </ScreenErrorBoundary>
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import {
   type LootItem,
 } from '@tableside/core/loot';
 import type { PlayerCharacter } from '@tableside/core/party';
+import { formatNumber } from '@tableside/core/text';
 import { ChoiceField } from '@tableside/ui/forms';
 import { FormField, Row, Text } from '@tableside/ui/primitives';
 import { createStyleHook } from '@tableside/ui/theme';
@@ -73,7 +74,7 @@ export function LootDetail({ item, party, onEdit, onClose }: LootDetailProps): R
       onClose={onClose}
     >
       <Row wraps gap={6}>
-        <LootStat label="Quantity" value={item.qty.toLocaleString('en-US')} />
+        <LootStat label="Quantity" value={formatNumber(item.qty)} />
         {hasDistinctValue && <LootStat label="Value each" value={item.value} />}
         {amount !== null && <LootStat label="Total" value={formatMoney(currency, amount)} />}
       </Row>

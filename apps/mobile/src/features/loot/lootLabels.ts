@@ -1,6 +1,7 @@
 import type { Currency } from '@tableside/core/gameSystems';
 import { formatMoney, getLootAmount, type LootDraft, type LootSource } from '@tableside/core/loot';
 import type { PlayerCharacter } from '@tableside/core/party';
+import { formatNumber } from '@tableside/core/text';
 import type { ChipOption } from '@tableside/ui/primitives';
 
 export const LOOT_SOURCE_LABELS: Record<LootSource, string> = {
@@ -18,7 +19,7 @@ export function listClaimOptions(party: readonly PlayerCharacter[]): ChipOption<
 }
 
 export function formatLootName({ name, qty }: LootDraft): string {
-  return qty > 1 ? `${name} ×${qty.toLocaleString('en-US')}` : name;
+  return qty > 1 ? `${name} ×${formatNumber(qty)}` : name;
 }
 
 /** Returns the value of all units, or the GM's own words if they are not a price. */

@@ -1,9 +1,11 @@
 import type { SessionClient } from '@tableside/core/sessionClient';
 import { SafeArea } from '@tableside/ui/layout';
 import { PairedView } from '@tableside/ui/playerView';
-import { LoadingState } from '@tableside/ui/primitives';
+import { commonStyles, LoadingState } from '@tableside/ui/primitives';
+import { useTheme } from '@tableside/ui/theme';
 import type { ReactNode } from 'react';
-import { StatusBar } from 'react-native';
+import { StatusBar, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useKeepAwake } from '../../hooks/index.ts';
 import { AppPersonalDevice } from './AppPersonalDevice.tsx';
@@ -15,11 +17,18 @@ import { useSessionClient } from './useSessionClient.ts';
 function ClientScreen({ client }: { client: SessionClient }): ReactNode {
   const state = useStore(client.store);
   const isDisplay = state.status === 'paired' && state.replica?.view.device.kind === 'display';
+  const { top, right, left } = useSafeAreaInsets();
+  const cutoutMargins = {
+    paddingTop: top,
+    paddingRight: right,
+    paddingLeft: left,
+    backgroundColor: useTheme().colors.scrim,
+  };
   useKeepAwake(state.status === 'paired');
   if (state.status !== 'paired') return <JoinScreen client={client} state={state} />;
 
   return (
-    <>
+    <View style={[commonStyles.fill, isDisplay && cutoutMargins]}>
       <StatusBar barStyle="light-content" hidden={isDisplay} />
       <PairedView
         client={client}
@@ -29,7 +38,7 @@ function ClientScreen({ client }: { client: SessionClient }): ReactNode {
         BackHandler={HardwareBackHandler}
         menuItems={!state.isConnected && <RescanButton client={client} />}
       />
-    </>
+    </View>
   );
 }
 

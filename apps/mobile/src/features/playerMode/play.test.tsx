@@ -70,6 +70,12 @@ test('a display has no X-card', async () => {
   expect(screen.queryByRole('button', { name: 'X-card' })).toBeNull();
 });
 
+test('an upright phone that is the display asks to be turned', async () => {
+  await joinAsDisplay();
+
+  expect(screen.getByText('Turn sideways for a larger picture')).toBeOnTheScreen();
+});
+
 test('the back action closes the menu of a player', async () => {
   await joinAsPlayer();
   await pressControl('Menu');

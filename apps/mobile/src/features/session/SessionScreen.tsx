@@ -4,6 +4,7 @@ import { Screen, useWindowLayout } from '@tableside/ui/layout';
 import { MAX_HEADER_FONT_SCALE, MaxFontScaleContext, SegmentBar } from '@tableside/ui/primitives';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ScreenErrorBoundary } from '../../components/ScreenErrorBoundary.tsx';
 import { useCurrentTime } from '../../hooks/index.ts';
 import type { TabRoutes } from '../../navigation/routes.ts';
 import { useConnectedDevices } from '../displayBar/tableHooks.ts';
@@ -66,10 +67,12 @@ export function SessionScreen({
       }
     >
       {!isShort && segmentBar}
-      {segment === 'pairing' && <PairingSegment />}
-      {segment === 'messages' && <MessagesSegment getDraftStore={getDraftStore} />}
-      {segment === 'alerts' && <AlertsSegment />}
-      {segment === 'xCard' && <XCardSegment />}
+      <ScreenErrorBoundary segment={segment}>
+        {segment === 'pairing' && <PairingSegment />}
+        {segment === 'messages' && <MessagesSegment getDraftStore={getDraftStore} />}
+        {segment === 'alerts' && <AlertsSegment />}
+        {segment === 'xCard' && <XCardSegment />}
+      </ScreenErrorBoundary>
     </Screen>
   );
 }

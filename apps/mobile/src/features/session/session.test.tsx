@@ -126,6 +126,15 @@ test('an edited preset is pushed with its new speaker', async () => {
   await waitFor(() => expect(player.getView().alert?.speaker).toBe('The miner'));
 });
 
+test('after the trial, a thread offers the unlock in place of its composer', async () => {
+  await renderSession({ trialDay: 8 });
+  await openThread();
+
+  await pressControl('Unlock to send messages');
+
+  expect(await screen.findByRole('heading', { name: 'Unlock Tableside' })).toBeOnTheScreen();
+});
+
 test('Undo restores a deleted preset after the trial', async () => {
   await renderPresets({ trialDay: 8 });
   await pressControl('Edit: The roof falls!');

@@ -1,4 +1,4 @@
-import { capitalizeText, formatCount } from '../../text/index.ts';
+import { capitalizeText, formatCount, formatNumber } from '../../text/index.ts';
 import {
   formatThresholds,
   getDifficulty,
@@ -29,7 +29,7 @@ function sumByLevel(table: readonly number[][], party: readonly Dnd5eCharacter[]
 }
 
 function formatXp(xp: number): string {
-  return `${xp.toLocaleString('en-US')} XP`;
+  return `${formatNumber(xp)} XP`;
 }
 
 function createBudgetReading(xp: number, party: readonly Dnd5eCharacter[]): DifficultyReading {
@@ -41,7 +41,7 @@ function createBudgetReading(xp: number, party: readonly Dnd5eCharacter[]): Diff
     total: { label: 'Total, with no multiplier', value: formatXp(xp) },
     limits: budgets.map((budget, index) => ({
       label: BUDGET_LABELS[index] ?? '',
-      value: `up to ${budget.toLocaleString('en-US')}`,
+      value: `up to ${formatNumber(budget)}`,
     })),
   };
 }
@@ -95,6 +95,6 @@ export function rateEncounter(
     ...listPartySizeReadings(xp, monsterCount, party.length, thresholds),
     createBudgetReading(xp, party),
   ];
-  const scoreLabel = `${score.toLocaleString('en-US')} adjusted XP`;
+  const scoreLabel = `${formatNumber(score)} adjusted XP`;
   return { difficulty, score, scoreLabel, thresholds, readings };
 }

@@ -11,13 +11,25 @@ import {
 } from '@tableside/ui/chat';
 import { Sheet, useForegroundChange } from '@tableside/ui/layout';
 import { Button, LoadingState } from '@tableside/ui/primitives';
+import { SCREEN_PADDING } from '@tableside/ui/theme';
+import Lock from 'lucide-react-native/icons/lock';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useAppCore, useCommand, useErrorHandler, useServices } from '../../../hooks/index.ts';
+import { StyleSheet } from 'react-native';
+import {
+  useAppCore,
+  useCommand,
+  useErrorHandler,
+  useServices,
+  useUnlockPromptStore,
+} from '../../../hooks/index.ts';
 import { useTableState } from '../../displayBar/tableHooks.ts';
+import { useAccessStatus } from '../../unlock/accessStatus.ts';
 import { DeleteThreadButton } from './DeleteThreadButton.tsx';
 import type { DraftStore } from './useDraftStores.ts';
 import { usePhotoPicker } from './usePhotoPicker.ts';
 import { useThreadMessages } from './useThreadMessages.ts';
+
+const styles = StyleSheet.create({ unlockButton: { margin: SCREEN_PADDING } });
 
 function GmComposer({
   deviceId,
@@ -30,6 +42,18 @@ function GmComposer({
   const { runCommand } = useAppCore();
   const handleError = useErrorHandler();
   const pickPhoto = usePhotoPicker();
+  const unlockPromptStore = useUnlockPromptStore();
+
+  if (useAccessStatus().kind === 'expired') {
+    return (
+      <Button
+        label="Unlock to send messages"
+        icon={Lock}
+        style={styles.unlockButton}
+        onPress={() => unlockPromptStore.setState({ isOpen: true })}
+      />
+    );
+  }
 
   async function pickImage(): Promise<MessageImage | null> {
     const uri = await pickPhoto();

@@ -1,3 +1,4 @@
+import { formatNumber } from '../../../text/index.ts';
 import type { CombatantTag, CombatRules, LabelledValue } from '../../combatRules.ts';
 import { sumValues } from '../../sumValues.ts';
 import { getChallengeXp } from '../challenge.ts';
@@ -35,10 +36,10 @@ function listTags(combatant: Dnd5eCombatant): CombatantTag[] {
 
 function listRewards(enemies: readonly Dnd5eCombatant[], characterCount: number): LabelledValue[] {
   const xp = sumValues(enemies.map(({ stats }) => stats.xp));
-  const total = { label: 'XP', value: xp.toLocaleString('en-US') };
+  const total = { label: 'XP', value: formatNumber(xp) };
   if (characterCount < 2) return [total];
   const xpPerCharacter = Math.floor(xp / characterCount);
-  return [total, { label: 'XP each', value: xpPerCharacter.toLocaleString('en-US') }];
+  return [total, { label: 'XP each', value: formatNumber(xpPerCharacter) }];
 }
 
 function getTreasureTierIndex(enemies: readonly Dnd5eCombatant[]): number {
