@@ -193,18 +193,24 @@ defineScenario('assistantLocked', async (context) => {
       addExtremeExchanges(core, await createActiveCampaign(core, context.system)),
   });
 
+  // The chat scrolls to its end when the font scale changes, so the scroll is repeated.
   async function captureCard(locator, name) {
-    await locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+    const intervalId = await locator.evaluate((element) =>
+      setInterval(() => element.scrollIntoView({ block: 'center' }), 50),
+    );
     await context.capturePage(gm, name);
+    await gm.evaluate((id) => clearInterval(id), intervalId);
   }
 
   await openAssistant(gm);
   await captureWithText('1,250,000', 'loot');
   await captureCard(gm.getByText('Name not read'), 'scans');
+  await captureCard(gm.getByText(LONG_NAME, { exact: true }).last(), 'character');
   await captureCard(gm.getByRole('button', { name: /^View / }), 'monster');
   await selectMode(gm, 'Encounter');
   await captureWithText('Add your party', 'noParty');
   await captureCard(gm.getByText(/^12 × /).first(), 'encounter');
+  await captureCard(gm.getByText(LONG_NAME, { exact: true }).first(), 'encounterName');
   await selectMode(gm, 'Rules');
   await fillField(gm, 'Message', LONG_NAME.repeat(9));
   await captureWithText('characters or fewer', 'tooLong');

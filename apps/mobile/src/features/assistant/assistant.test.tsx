@@ -1,4 +1,6 @@
+import { addExchange } from '@tableside/core/assistant';
 import { createHttpBackendClients } from '@tableside/core/backendClients';
+import { getCannedResult } from '@tableside/dev/fakes';
 import { addTestCharacter } from '@tableside/test';
 import { screen, waitFor } from '@testing-library/react-native';
 import {
@@ -119,6 +121,23 @@ describe('an encounter', () => {
     await sendMessage('Encounter', 'Ogres');
 
     await waitFor(() => expect(fakeBackend.aiRequests[1]).toMatchObject({ difficulty: 'deadly' }));
+  });
+
+  test('has no difficulty badge while the party is empty', async () => {
+    function seedData(core, { id: campaignId, system }) {
+      const result = getCannedResult({
+        mode: 'encounter',
+        system,
+        prompt: '',
+        difficulty: 'medium',
+      });
+      return core.runCommand(addExchange, { campaignId, requestText: 'Goblins', result });
+    }
+
+    await openAssistant(await createSignedInServices(), { seedData });
+    await screen.findByText('4 × Goblin');
+
+    expect(screen.queryByText('Add party')).not.toBeOnTheScreen();
   });
 
   test('is saved from its card', async () => {

@@ -24,7 +24,7 @@ export const CHAT_MODE_DETAILS: Record<ChatMode, ChatModeDetails> = {
     icon: BookOpen,
     figure: 'crystal-ball',
     title: 'Ask a rules question',
-    description: 'A short ruling, with the panels it came from.',
+    description: 'A short ruling, with links to its sources.',
     examples: {
       dnd5e: ['How does grappling work?', 'What breaks concentration?'],
       pirateborg: ['When do enemies check morale?', 'What happens at 0 HP?'],

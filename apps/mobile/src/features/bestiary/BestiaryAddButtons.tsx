@@ -18,7 +18,8 @@ export function BestiaryAddButtons({ systemId, onSaved }: BestiaryAddButtonsProp
   return (
     <>
       <GuardedButton
-        label="New monster"
+        label="New"
+        aria-label="New monster"
         variant="primary"
         icon={Plus}
         onPress={() => openEditor({ kind: 'create', draft: { system: systemId }, onSaved })}

@@ -97,8 +97,8 @@ export function UnlockSheet({ onClose }: { onClose: () => void }): ReactNode {
           ))}
         </Column>
         <Text variant="caption" color="textMuted">
-          Sign in on each platform to share the unlock. Without it, everything you made stays
-          readable, and you can still pair a display and finish a fight.
+          Sign in on each platform to share the unlock. If you don’t unlock, everything you made
+          stays readable, and you can still pair a display and finish a fight.
         </Text>
         {hasBackend && authSession === null && (
           <Button

@@ -1,7 +1,14 @@
 import type { ResultOfKind } from '@tableside/core/backendApi';
 import { encounterDraftSchema, rateEncounter, saveEncounter } from '@tableside/core/encounters';
 import { Portrait } from '@tableside/ui/art';
-import { Card, commonStyles, LoadingState, Row, Text } from '@tableside/ui/primitives';
+import {
+  Card,
+  commonStyles,
+  LoadingState,
+  MAX_HEADER_FONT_SCALE,
+  Row,
+  Text,
+} from '@tableside/ui/primitives';
 import Save from 'lucide-react-native/icons/save';
 import type { ReactNode } from 'react';
 import { useActiveCampaign, useCommand, useGameSystem } from '../../../hooks/index.ts';
@@ -27,13 +34,14 @@ export function EncounterCard({ encounterId, result }: EncounterCardProps): Reac
   const runSave = useCommand(saveEncounter);
   if (roster === undefined) return <LoadingState />;
 
+  const rating = rateEncounter(roster);
   return (
     <Card>
-      <Row>
-        <Text variant="heading" style={commonStyles.fill}>
+      <Row wraps>
+        <Text variant="heading" style={[commonStyles.grow, commonStyles.shrink]}>
           {result.name}
         </Text>
-        <DifficultyBadge difficulty={rateEncounter(roster)?.difficulty} />
+        {rating && <DifficultyBadge difficulty={rating.difficulty} />}
       </Row>
       <Text selectable color="textMuted">
         {result.description}
@@ -42,7 +50,7 @@ export function EncounterCard({ encounterId, result }: EncounterCardProps): Reac
         <Row key={id} gap={10}>
           <Portrait art={art} size={40} />
           <Text variant="label" style={commonStyles.fill}>{`${count} × ${statblock.name}`}</Text>
-          <Text variant="controlSmall" color="accent">
+          <Text variant="controlSmall" color="accent" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
             {formatChallenge(statblock.challenge)}
           </Text>
         </Row>

@@ -22,6 +22,9 @@ import { StatblockSheet } from '../../combat/statblock/StatblockSheet.tsx';
 import { CharacterActions, MonsterActions } from './ResultActions.tsx';
 import { useCharacterArt, useMonsterArt } from './resultArt.ts';
 
+/** A larger name would break inside a word beside the portrait or the button. */
+const MAX_NAME_FONT_SCALE = 1.5;
+
 const useStyles = createStyleHook(({ borderRadius }) => ({
   illustration: { width: '100%', aspectRatio: 3.2, borderRadius: borderRadius / 2 },
 }));
@@ -41,7 +44,9 @@ function Summary({ portraitArt, name, details, hp, children }: SummaryProps): Re
     <Row gap={10}>
       {portraitArt && <Portrait art={portraitArt} size={44} />}
       <View style={commonStyles.fill}>
-        <Text variant="heading">{name ?? 'Name not read'}</Text>
+        <Text variant="heading" maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}>
+          {name ?? 'Name not read'}
+        </Text>
         <Text variant="caption" color="textMuted">
           {[...details, hpText].filter(Boolean).join(' · ')}
         </Text>

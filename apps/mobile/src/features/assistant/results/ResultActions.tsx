@@ -68,6 +68,7 @@ export function MonsterActions({ exchange }: ExchangeProps): ReactNode {
     <Row wraps>
       <SavedLabel text="In your Bestiary" />
       <Button
+        isCompact
         label="Add to combat"
         variant="primary"
         icon={Swords}

@@ -1,6 +1,13 @@
 import type { AssistantExchange } from '@tableside/core/assistant';
 import type { ResultOfKind } from '@tableside/core/backendApi';
-import { Card, Chip, commonStyles, Row, Text } from '@tableside/ui/primitives';
+import {
+  Card,
+  Chip,
+  commonStyles,
+  MAX_HEADER_FONT_SCALE,
+  Row,
+  Text,
+} from '@tableside/ui/primitives';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -42,7 +49,7 @@ function LootRows({ items }: ResultOfKind<'loot'>): ReactNode {
       <Text variant="label" style={commonStyles.fill}>
         {qty > 1 ? `${qty} × ${name}` : name}
       </Text>
-      <Text variant="controlSmall" color="accent">
+      <Text variant="controlSmall" color="accent" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
         {value}
       </Text>
     </Row>

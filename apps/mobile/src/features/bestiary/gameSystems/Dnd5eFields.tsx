@@ -19,7 +19,7 @@ import { FormHeading } from '../form/FormHeading.tsx';
 const SIZE_OPTIONS = DND5E_SIZES.map((size) => ({ value: size, label: size }));
 
 const DETAIL_FIELDS = [
-  { field: 'skills', label: 'Skills', hint: 'Bonuses roll on tap: Perception +4, Stealth +6' },
+  { field: 'skills', label: 'Skills', hint: 'For example: Perception +4, Stealth +6' },
   { field: 'vulnerabilities', label: 'Damage vulnerabilities' },
   { field: 'resistances', label: 'Damage resistances' },
   { field: 'immunities', label: 'Damage immunities' },

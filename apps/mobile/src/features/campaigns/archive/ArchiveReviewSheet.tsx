@@ -63,7 +63,7 @@ export function ArchiveReviewSheet({
       {existingCampaign && (
         <Notice
           level="warning"
-          message={`“${existingCampaign.name}” is already on this device. Keep both adds a copy. Replace makes a backup, then overwrites the campaign and the custom monsters in this file.`}
+          message={`“${existingCampaign.name}” is already on this device. “Keep both” adds a copy. “Replace” makes a backup, then loads the file’s campaign and custom monsters over yours.`}
         />
       )}
       <Row wraps gap={6}>
