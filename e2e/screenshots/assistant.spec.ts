@@ -193,7 +193,7 @@ defineScenario('assistantLocked', async (context) => {
       addExtremeExchanges(core, await createActiveCampaign(core, context.system)),
   });
 
-  // The chat scrolls to its end when the font scale changes, so the scroll is repeated.
+  // The card moves when the font scale changes, so the scroll is repeated.
   async function captureCard(locator, name) {
     const intervalId = await locator.evaluate((element) =>
       setInterval(() => element.scrollIntoView({ block: 'center' }), 50),

@@ -1,7 +1,7 @@
 import type { Page, ViewportSize } from '@playwright/test';
 import { GAME_SYSTEM_IDS, type GameSystemId } from '@tableside/core/gameSystems';
 import { test, VIEWPORTS, type Table, type TableOptions } from '../support/index.ts';
-import { scaleFonts } from './fontScale.ts';
+import { scaleFonts, setWindowFontScale } from './fontScale.ts';
 
 // Longer than the longest transition.
 const SETTLE_DURATION_MS = 400;
@@ -30,9 +30,12 @@ async function saveScreenshot(page: Page, path: string): Promise<void> {
 }
 
 async function saveLargeTextScreenshot(page: Page, path: string): Promise<void> {
+  const restoreHandle = await page.evaluateHandle(setWindowFontScale, LARGE_FONT_SCALE);
+  await page.waitForTimeout(SETTLE_DURATION_MS);
   const animationsHandle = await page.evaluateHandle(scaleFonts, LARGE_FONT_SCALE);
   await saveScreenshot(page, path);
   await animationsHandle.evaluate((animations) => animations.forEach((item) => item.cancel()));
+  await restoreHandle.evaluate((restoreFontScale) => restoreFontScale());
 }
 
 /** Runs the scenario in each theme and viewport. Select one with `--grep "combat dnd5e phone$"`. */

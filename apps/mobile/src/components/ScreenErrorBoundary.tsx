@@ -1,4 +1,4 @@
-import { UserFacingError } from '@tableside/core/errors';
+import { getUserMessage } from '@tableside/core/errors';
 import { SafeArea } from '@tableside/ui/layout';
 import { Button, EmptyState } from '@tableside/ui/primitives';
 import { useQueryErrorResetBoundary } from '@tanstack/react-query';
@@ -8,8 +8,7 @@ import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useServices } from '../hooks/index.ts';
 
 function SegmentFallback({ error, resetErrorBoundary }: FallbackProps): ReactNode {
-  const message =
-    error instanceof UserFacingError ? error.message : 'Nothing that you saved has been changed.';
+  const message = getUserMessage(error, 'Nothing that you saved has been changed.');
   return (
     <EmptyState figure="broken-shield" title="Something went wrong" message={message}>
       <Button label="Try again" variant="primary" icon={RefreshCw} onPress={resetErrorBoundary} />

@@ -2,3 +2,7 @@
 export class UserFacingError extends Error {
   override readonly name: string = 'UserFacingError';
 }
+
+export function getUserMessage(error: unknown, fallbackMessage: string): string {
+  return error instanceof UserFacingError ? error.message : fallbackMessage;
+}

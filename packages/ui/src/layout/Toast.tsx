@@ -2,7 +2,14 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { commonStyles, Icon, Row, Text, Touchable } from '../primitives/index.ts';
+import {
+  commonStyles,
+  Icon,
+  MAX_HEADER_FONT_SCALE,
+  Row,
+  Text,
+  Touchable,
+} from '../primitives/index.ts';
 import { applyOpacity, createStyleHook, MIN_TOUCH_SIZE } from '../theme/index.ts';
 import { useWindowLayout } from './deviceHooks.ts';
 
@@ -65,7 +72,7 @@ const useStyles = createStyleHook(({ colors, borderRadius }) => ({
     paddingHorizontal: 16,
     borderRadius,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: applyOpacity(colors.text, 0.35),
     backgroundColor: colors.surfaceRaised,
     boxShadow: `0 6px 20px ${applyOpacity(colors.scrim, 0.5)}`,
   },
@@ -100,7 +107,7 @@ function ToastView({ toast, isTopRequested, panelHeight, onDismiss }: ToastViewP
         style={[styles.toast, isError && styles.error, !action && styles.withoutAction]}
       >
         {isError && <Icon icon={CircleAlert} color="danger" />}
-        <Text role="alert" style={styles.message}>
+        <Text role="alert" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE} style={styles.message}>
           {message}
         </Text>
         {action && (
@@ -111,7 +118,7 @@ function ToastView({ toast, isTopRequested, panelHeight, onDismiss }: ToastViewP
               action.onPress();
             }}
           >
-            <Text variant="control" color="accent">
+            <Text variant="control" color="accent" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
               {action.label}
             </Text>
           </Touchable>

@@ -1,7 +1,7 @@
 import type { Stat } from '@tableside/core/richText';
 import { use, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Text, Touchable } from '../primitives/index.ts';
+import { MAX_HEADER_FONT_SCALE, Text, Touchable } from '../primitives/index.ts';
 import { FONT_FAMILIES } from '../theme/index.ts';
 import { RichTextContext } from './richTextContext.ts';
 
@@ -33,6 +33,7 @@ function StatCell({ stat, widthPercent }: { stat: Stat; widthPercent: number }):
     <>
       <Text
         color="documentAccent"
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
         numberOfLines={1}
         style={[styles.label, labelSize, { letterSpacing: statLabelFontSize * 0.06 }]}
       >

@@ -1,7 +1,7 @@
 import type { AuthSession } from '@tableside/core/backendApi';
-import { UserFacingError } from '@tableside/core/errors';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useServices } from '../../hooks/index.ts';
+import { useUnexpectedErrorReporter } from './backendErrors.ts';
 
 export const BACKEND_QUERY_KEY = ['backend'];
 export const AUTH_SESSION_QUERY_KEY = ['authSession'];
@@ -16,18 +16,6 @@ export function useAuthSession(): AuthSession | null | undefined {
     throwOnError: false,
   });
   return isError ? null : data;
-}
-
-/** The returned function reports `error` unless it is an expected failure, such as an outage. */
-export function useUnexpectedErrorReporter(): (error: unknown) => void {
-  const { errorReporter } = useServices();
-  return (error) => {
-    if (!(error instanceof UserFacingError)) errorReporter.report(error);
-  };
-}
-
-export function getFailureMessage(error: Error): string {
-  return error instanceof UserFacingError ? error.message : 'Something went wrong. Try again.';
 }
 
 interface BackendQueryOptions {

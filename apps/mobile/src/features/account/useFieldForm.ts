@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { TextFieldProps } from '@tableside/ui/primitives';
 import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { getFailureMessage, useUnexpectedErrorReporter } from './backendQueries.ts';
+import { getFailureMessage, useUnexpectedErrorReporter } from './backendErrors.ts';
 
 interface FieldForm {
   fieldProps: Omit<TextFieldProps, 'label'>;

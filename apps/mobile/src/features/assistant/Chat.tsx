@@ -10,7 +10,7 @@ import {
   Text,
 } from '@tableside/ui/primitives';
 import { createStyleHook, SCREEN_PADDING, useTheme } from '@tableside/ui/theme';
-import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { AccessibilityInfo, ActivityIndicator, ScrollView, View } from 'react-native';
 import { useActiveCampaign, useTopicQuery } from '../../hooks/index.ts';
 import { CHAT_MODE_DETAILS } from './chatModes.ts';
@@ -18,6 +18,7 @@ import { Composer, type ComposerProps } from './Composer.tsx';
 import { FailureNotice } from './FailureNotice.tsx';
 import { ResultCard } from './results/ResultCard.tsx';
 import { useAiRequest } from './useAiRequest.ts';
+import { useScrollToEnd } from './useScrollToEnd.ts';
 
 const useStyles = createStyleHook(({ colors, borderRadius }) => ({
   content: { flexGrow: 1, justifyContent: 'flex-end', gap: 20, padding: SCREEN_PADDING },
@@ -77,12 +78,11 @@ export function Chat({ mode, ...composerProps }: ChatProps): ReactNode {
     sendRequest,
   } = useAiRequest(() => AccessibilityInfo.announceForAccessibility('The assistant has answered'));
   const [text, setText] = useState('');
-  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const scrollProps = useScrollToEnd(`${exchanges?.at(-1)?.id} ${Boolean(pendingRequest)}`);
   if (exchanges === undefined) return <LoadingState />;
 
   const { figure, title, description, examples } = CHAT_MODE_DETAILS[mode];
   const isEmpty = exchanges.length === 0 && !pendingRequest && !failure;
-  const scrollToEnd = (): void => scrollRef.current?.scrollToEnd({ animated: false });
 
   function restorePrompt(request: AiRequest): void {
     if ('prompt' in request) setText(request.prompt);
@@ -106,11 +106,9 @@ export function Chat({ mode, ...composerProps }: ChatProps): ReactNode {
         </EmptyState>
       ) : (
         <ScrollView
-          ref={scrollRef}
+          {...scrollProps}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
-          onContentSizeChange={scrollToEnd}
-          onLayout={scrollToEnd}
         >
           {exchanges.map((exchange) => (
             <Exchange key={exchange.id} requestText={exchange.requestText}>

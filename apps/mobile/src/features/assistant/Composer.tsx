@@ -55,7 +55,7 @@ function PromptForm({
   const styles = useStyles();
   const { system } = useActiveCampaign();
   const party = useParty();
-  const access = useAiAccess(mode);
+  const access = useAiAccess(mode, { isInAssistant: true });
   const prompt = text.trim();
   const isTooLong = prompt.length > MAX_PROMPT_LENGTH;
   const isComplete = mode === 'encounter' ? Boolean(party?.length) : prompt !== '';
@@ -139,7 +139,7 @@ export function Composer({
           {difficultyField}
           {mode === 'scan' ? (
             <Row wraps>
-              <ScanButtons subjects={['statblock', 'character']} />
+              <ScanButtons isInAssistant subjects={['statblock', 'character']} />
             </Row>
           ) : (
             <PromptForm mode={mode} {...formProps} />

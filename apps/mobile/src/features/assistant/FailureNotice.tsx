@@ -3,7 +3,7 @@ import { Button, Column, Notice, Row, Text, commonStyles } from '@tableside/ui/p
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
-import { getFailureMessage } from '../account/backendQueries.ts';
+import { getFailureMessage } from '../account/backendErrors.ts';
 import { useAiAccess } from './useAiAccess.tsx';
 import type { AiFailure } from './useAiRequest.ts';
 

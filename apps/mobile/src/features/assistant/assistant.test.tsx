@@ -231,6 +231,15 @@ describe('AI loot', () => {
   });
 });
 
+test('the assistant shows a signed-out user that it is offline', async () => {
+  const services = createTestServices();
+  services.fakeBackend.behavior.isOnline = false;
+
+  await openAssistant(services);
+
+  expect(await screen.findByText(/You’re offline/)).toBeOnTheScreen();
+});
+
 test('Scan sheet is disabled with a note while offline', async () => {
   await renderApp({ services: await createSignedInServices({ isOnline: false }) });
 

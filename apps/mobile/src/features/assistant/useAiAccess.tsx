@@ -27,22 +27,29 @@ export interface AiAccess {
 
 type Prompt = { kind: 'signIn'; action: () => void } | { kind: 'store' };
 
-/** Returns null if `mode` can be used. The backend is contacted only for a signed-in user. */
-function useUnavailableReason(mode: AiMode, isSignedIn: boolean): string | null {
+/** Returns null if `mode` can be used. */
+function useUnavailableReason(
+  mode: AiMode,
+  isSignedIn: boolean,
+  canContactBackend: boolean,
+): string | null {
   const { hasBackend, aiClient } = useServices();
 
   async function refreshAvailability(): Promise<AiMode[]> {
-    const [modes] = await Promise.all([aiClient.listAvailableModes(), aiClient.getTokenBalance()]);
+    const [modes] = await Promise.all([
+      aiClient.listAvailableModes(),
+      isSignedIn && aiClient.getTokenBalance(),
+    ]);
     return modes;
   }
 
   const query = useBackendQuery('aiModes', refreshAvailability, {
-    isEnabled: isSignedIn,
+    isEnabled: hasBackend && canContactBackend,
     pollIntervalMs: AVAILABILITY_POLL_INTERVAL_MS,
   });
 
   if (!hasBackend) return 'The assistant is unavailable in this copy of Tableside.';
-  if (!isSignedIn) return null;
+  if (!canContactBackend) return null;
   // Unlike isError, this stays true while the query is being repeated.
   if (query.errorUpdatedAt > query.dataUpdatedAt)
     return 'You’re offline. AI needs an internet connection.';
@@ -51,10 +58,12 @@ function useUnavailableReason(mode: AiMode, isSignedIn: boolean): string | null 
     : null;
 }
 
-export function useAiAccess(mode: AiMode): AiAccess {
+/** For a signed-out user, the backend is contacted only if `isInAssistant`. */
+export function useAiAccess(mode: AiMode, { isInAssistant = false } = {}): AiAccess {
   const authSession = useAuthSession();
   const guardEditor = useUnlockGuard();
-  const reason = useUnavailableReason(mode, Boolean(authSession));
+  const isSignedIn = Boolean(authSession);
+  const reason = useUnavailableReason(mode, isSignedIn, isSignedIn || isInAssistant);
   const [openPrompt, setOpenPrompt] = useState<Prompt | null>(null);
   const cost = AI_TOKEN_COSTS[mode];
   const closePrompt = (): void => setOpenPrompt(null);

@@ -8,7 +8,8 @@ import {
   type MutationState,
 } from '@tanstack/react-query';
 import { useActiveCampaign, useAppCore, useServices } from '../../hooks/index.ts';
-import { BACKEND_QUERY_KEY, useUnexpectedErrorReporter } from '../account/backendQueries.ts';
+import { useUnexpectedErrorReporter } from '../account/backendErrors.ts';
+import { BACKEND_QUERY_KEY } from '../account/backendQueries.ts';
 
 export interface AiFailure {
   request: AiRequest;

@@ -1,5 +1,5 @@
 import { listBackups, restoreDatabase, type Backup } from '@tableside/core/backups';
-import { UserFacingError } from '@tableside/core/errors';
+import { getUserMessage } from '@tableside/core/errors';
 import {
   Confirmation,
   MAX_COLUMN_WIDTH,
@@ -23,7 +23,7 @@ export function RecoveryScreen({ error }: { error: unknown }): ReactNode {
   const { reopenApp, outcome } = useReopenControl();
   const [backups, setBackups] = useState<Backup[] | null>(null);
   const [isStartingOver, setIsStartingOver] = useState(false);
-  const cause = error instanceof UserFacingError ? error.message : DEFAULT_CAUSE;
+  const cause = getUserMessage(error, DEFAULT_CAUSE);
 
   useEffect(() => {
     listBackups(services.fileStore).then(setBackups, services.errorReporter.report);

@@ -4,7 +4,7 @@ import type { BestiaryTarget } from './importRequest.tsx';
 import { PasteStatblockSheet } from './PasteStatblockSheet.tsx';
 import { useFileImport } from './useFileImport.ts';
 
-/** The labels are short, so that both share a row with "New monster" at a width of 360 pt. */
+/** The labels are short, so that both share a row with "New" at a width of 360 pt. */
 export function BestiaryImportButtons(bestiary: BestiaryTarget): ReactNode {
   const { isReading, importFiles } = useFileImport(bestiary);
   const [isPasting, setIsPasting] = useState(false);

@@ -2,7 +2,7 @@ import { Notice } from '@tableside/ui/primitives';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
-import { getFailureMessage } from '../account/backendQueries.ts';
+import { getFailureMessage } from '../account/backendErrors.ts';
 import type { Purchase } from './usePurchase.ts';
 
 export function PurchaseNotice({ status, error }: Pick<Purchase, 'status' | 'error'>): ReactNode {

@@ -1,7 +1,8 @@
 import { BackendError, type ProductId, type PurchaseStatus } from '@tableside/core/backendApi';
 import { useMutation } from '@tanstack/react-query';
 import { useServices } from '../../hooks/index.ts';
-import { useBackendQuery, useUnexpectedErrorReporter } from '../account/backendQueries.ts';
+import { useUnexpectedErrorReporter } from '../account/backendErrors.ts';
+import { useBackendQuery } from '../account/backendQueries.ts';
 
 const PENDING_POLL_INTERVAL_MS = 4000;
 const PRICE_POLL_INTERVAL_MS = 15_000;

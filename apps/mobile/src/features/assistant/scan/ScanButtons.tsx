@@ -11,12 +11,13 @@ const styles = StyleSheet.create({ notice: { width: '100%' } });
 
 interface ScanButtonsProps {
   subjects: readonly ScanRequest['subject'][];
+  isInAssistant?: boolean;
 }
 
 /** One button for each of `subjects`. The parent lays them out in a wrapping row. */
-export function ScanButtons({ subjects }: ScanButtonsProps): ReactNode {
+export function ScanButtons({ subjects, isInAssistant }: ScanButtonsProps): ReactNode {
   const { hasBackend } = useServices();
-  const access = useAiAccess('scan');
+  const access = useAiAccess('scan', { isInAssistant });
   const [openSubject, setOpenSubject] = useState<ScanRequest['subject'] | null>(null);
   // A build without a backend would show the note for good, so there the sheet shows it instead.
   const isDisabled = hasBackend && access.isDisabled;

@@ -1,5 +1,5 @@
 import type { ProgressListener } from '@tableside/core/archive';
-import { UserFacingError } from '@tableside/core/errors';
+import { getUserMessage, UserFacingError } from '@tableside/core/errors';
 import { Sheet } from '@tableside/ui/layout';
 import { Button, commonStyles, Notice, Row, Text } from '@tableside/ui/primitives';
 import { useMutation } from '@tanstack/react-query';
@@ -72,10 +72,7 @@ export function ProgressSheet<Result>(props: ProgressSheetProps<Result>): ReactN
     >
       {error ? (
         <>
-          <Notice
-            level="danger"
-            message={error instanceof UserFacingError ? error.message : DEFAULT_CAUSE}
-          />
+          <Notice level="danger" message={getUserMessage(error, DEFAULT_CAUSE)} />
           <Text color="textMuted">Nothing on this device has changed.</Text>
         </>
       ) : (
