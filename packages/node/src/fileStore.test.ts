@@ -1,9 +1,9 @@
+import { createTemporaryDirectory } from '@tableside/test';
 import { expect, test } from 'vitest';
 import { createNodeFileStore, resolveInDirectory } from './fileStore.ts';
-import { createTemporaryDirectory } from './testing/temporaryDirectory.ts';
 
 async function createStoreWithImage() {
-  const store = createNodeFileStore(await createTemporaryDirectory());
+  const store = createNodeFileStore(createTemporaryDirectory());
   await store.writeFile('images/map.png', Uint8Array.of(1, 2));
   return store;
 }

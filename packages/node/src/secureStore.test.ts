@@ -1,11 +1,11 @@
 import { stat } from 'node:fs/promises';
 import path from 'node:path';
+import { createTemporaryDirectory } from '@tableside/test';
 import { expect, test } from 'vitest';
 import { createNodeSecureStore } from './secureStore.ts';
-import { createTemporaryDirectory } from './testing/temporaryDirectory.ts';
 
 async function createStoreWithItem() {
-  const filePath = path.join(await createTemporaryDirectory(), 'store.json');
+  const filePath = path.join(createTemporaryDirectory(), 'store.json');
   const store = createNodeSecureStore(filePath);
   await store.setItem('deviceToken', 'abc');
   return { store, filePath };

@@ -1,9 +1,9 @@
-import { expect, onTestFinished, test } from 'vitest';
+import { addCleanup, createTemporaryDirectory } from '@tableside/test';
+import { expect, test } from 'vitest';
 import { createNodeSqliteDriver } from './sqlite.ts';
-import { createTemporaryDirectory } from './testing/temporaryDirectory.ts';
 
 async function createDriverWithDatabase(relativePath) {
-  const directory = await createTemporaryDirectory();
+  const directory = createTemporaryDirectory();
   const driver = createNodeSqliteDriver(directory, directory);
   const database = await driver.openDatabase(relativePath);
   await database.execute('CREATE TABLE monsters (name, hp, note)', []);
@@ -15,7 +15,7 @@ async function createDriverWithDatabase(relativePath) {
 test('a reopened database returns its rows as arrays in column order', async () => {
   const driver = await createDriverWithDatabase('nested/user.sqlite');
   const database = await driver.openDatabase('nested/user.sqlite');
-  onTestFinished(database.close);
+  addCleanup(database.close);
 
   expect(await database.execute('SELECT hp, name, note FROM monsters', [])).toEqual([
     [22, "Will-o'-wisp", null],
@@ -25,7 +25,7 @@ test('a reopened database returns its rows as arrays in column order', async () 
 test('a content pack is read-only', async () => {
   const driver = await createDriverWithDatabase('dnd5e.db');
   const pack = await driver.openContentPack('dnd5e');
-  onTestFinished(pack.close);
+  addCleanup(pack.close);
 
   await expect(pack.execute('DELETE FROM monsters', [])).rejects.toThrow('readonly database');
 });

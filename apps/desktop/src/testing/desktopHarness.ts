@@ -1,7 +1,6 @@
 import { once } from 'node:events';
 import { createNodeTcpServer } from '@tableside/node';
-import { createTemporaryDirectory } from '@tableside/node/testing';
-import { onTestFinished } from 'vitest';
+import { addCleanup, createTemporaryDirectory } from '@tableside/test';
 import { WebSocket as NodeWebSocket, type ClientOptions } from 'ws';
 import { connectProcessRpc, type ProcessRpc } from '../platform/processRpc.ts';
 import {
@@ -27,7 +26,7 @@ export interface DesktopHarness extends DesktopServer {
 export async function startDesktop(
   options?: Partial<DesktopServerOptions>,
 ): Promise<DesktopHarness> {
-  const dataDirectory = options?.dataDirectory ?? (await createTemporaryDirectory());
+  const dataDirectory = options?.dataDirectory ?? createTemporaryDirectory();
   const server = await startDesktopServer({
     webDirectory: PUBLIC_DIRECTORY,
     dataDirectory,
@@ -40,7 +39,7 @@ export async function startDesktop(
     },
     ...options,
   });
-  onTestFinished(server.close);
+  addCleanup(server.close);
   const { host, origin, hash } = new URL(server.url);
   const secret = hash.replace('#secret=', '');
 
