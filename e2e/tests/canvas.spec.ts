@@ -32,25 +32,37 @@ async function spreadFingers(locator) {
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
-test('a circle from the phone stays round and still on the TV while the phone zooms', async ({
-  startTable,
-}) => {
-  const table = await startTable({ seedData: seedLiveScene });
-  const { gm } = table;
-  const display = await table.joinDisplay();
+/** Drags a red circle on the phone, and resolves once the display shows it. */
+async function drawRedCircle(gm, display) {
   await pressControl(gm, 'Canvas', 'tab');
   await pressControl(gm, 'Colour');
   await pressControl(gm, 'Red', 'radio');
   await gm.keyboard.press('o');
   await dragOnCanvas(gm, [-60, -60], [60, 60]);
   await expect.poll(() => findRedBounds(display)).not.toBeNull();
+}
+
+test('a circle from the phone is round on the TV', async ({ startTable }) => {
+  const table = await startTable({ seedData: seedLiveScene });
+  const display = await table.joinDisplay();
+
+  await drawRedCircle(table.gm, display);
+
+  const circle = await findRedBounds(display);
+  expect(circle.width / circle.height).toBeCloseTo(1, 1);
+});
+
+test('zooming on the phone leaves the view of the TV unchanged', async ({ startTable }) => {
+  const table = await startTable({ seedData: seedLiveScene });
+  const { gm } = table;
+  const display = await table.joinDisplay();
+  await drawRedCircle(gm, display);
   const circle = await findRedBounds(display);
   const phoneHeight = (await findRedBounds(gm)).height;
 
   await spreadFingers(gm.getByLabel('Drawing surface'));
 
   await expect.poll(async () => (await findRedBounds(gm)).height).toBeGreaterThan(phoneHeight + 40);
-  expect(circle.width / circle.height).toBeCloseTo(1, 1);
   expect(await findRedBounds(display)).toEqual(circle);
 });
 

@@ -1,7 +1,7 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-import { createManualClock, openTestTable, TEST_START_TIME } from '@tableside/test';
+import { createManualClock, openTestTable, runCleanups, TEST_START_TIME } from '@tableside/test';
 import * as fc from 'fast-check';
-import { expect, test, vi } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { pushAlert } from '../alerts/index.ts';
 import { DAY_MS } from '../entitlement/index.ts';
 import { listThreadMessages, sendGmMessage } from '../messages/index.ts';
@@ -11,9 +11,8 @@ import { createPlayerView } from './index.ts';
 
 const PLAYER_COUNT = 11;
 const DISCONNECT_COUNT = 500;
-
 // On a busy machine, the simulation takes half of the default timeout.
-vi.setConfig({ testTimeout: 240_000 });
+const SIMULATION_TIMEOUT_MS = 240_000;
 
 async function runSimulation(random) {
   const { core, getState, joinDisplay, joinPlayer } = await openTestTable();
@@ -86,28 +85,63 @@ async function runSimulation(random) {
   return { core, getState, clients };
 }
 
-test('500 disconnects among twelve clients deliver everything exactly once, to the right device', async () => {
-  const { core, getState, clients } = await runSimulation(
-    createSeededRandom(fc.readConfigureGlobal().seed),
-  );
+/** Waits until the client's view equals the host's, and returns what was sent, stored and received. */
+async function readClientResult({ core, getState }, client) {
+  const { deviceId, gmTexts, playerTexts, xCardIds, receivedData, getView } = client;
+  const device = getState().devices.find(({ id }) => id === deviceId);
+  await vi.waitFor(() => expect(getView()).toEqual(createPlayerView(getState(), device)), 20_000);
 
-  for (const { deviceId, gmTexts, playerTexts, xCardIds, receivedData, getView } of clients) {
-    const device = getState().devices.find(({ id }) => id === deviceId);
-    await vi.waitFor(() => expect(getView()).toEqual(createPlayerView(getState(), device)), 20_000);
+  const signals = core.host.safetySignalLog.store.getState().toReversed();
+  return {
+    gmTexts,
+    playerTexts,
+    xCardIds,
+    storedMessages: await listThreadMessages(core.reader, deviceId, DISCONNECT_COUNT),
+    storedXCardIds: signals.filter((signal) => signal.deviceId === deviceId).map(({ id }) => id),
+    receivedText: receivedData.join(),
+  };
+}
 
-    const messages = await listThreadMessages(core.reader, deviceId, DISCONNECT_COUNT);
-    const listTexts = (sender) =>
-      messages.filter((message) => message.sender === sender).map(({ text }) => text);
-    const signals = core.host.safetySignalLog.store.getState().toReversed();
-    const ownSignals = signals.filter((signal) => signal.deviceId === deviceId);
-    const receivedText = receivedData.join();
+function listTexts(messages, sender) {
+  return messages.filter((message) => message.sender === sender).map(({ text }) => text);
+}
 
-    expect(listTexts('gm')).toEqual(gmTexts);
-    expect(listTexts('player')).toEqual(playerTexts);
-    expect(ownSignals.map(({ id }) => id)).toEqual(xCardIds);
-    expect(new Set(receivedText.match(/secret-\d+/g))).toEqual(
-      new Set([...gmTexts, ...playerTexts]),
+describe('after 500 disconnects among twelve clients', () => {
+  let results;
+
+  // The tests share one run. They read copied results, because the table closes after the first.
+  beforeAll(async () => {
+    const simulation = await runSimulation(createSeededRandom(fc.readConfigureGlobal().seed));
+    results = await Promise.all(
+      simulation.clients.map((client) => readClientResult(simulation, client)),
     );
-    expect(signals.filter(({ id }) => receivedText.includes(id))).toEqual(ownSignals);
-  }
+  }, SIMULATION_TIMEOUT_MS);
+  afterAll(runCleanups);
+
+  test('each message is stored exactly once', () => {
+    for (const { storedMessages, gmTexts, playerTexts } of results) {
+      expect(listTexts(storedMessages, 'gm')).toEqual(gmTexts);
+      expect(listTexts(storedMessages, 'player')).toEqual(playerTexts);
+    }
+  });
+
+  test('each X-card is stored exactly once', () => {
+    for (const { storedXCardIds, xCardIds } of results) expect(storedXCardIds).toEqual(xCardIds);
+  });
+
+  test('each client has received exactly the messages of its own thread', () => {
+    for (const { receivedText, gmTexts, playerTexts } of results) {
+      expect(new Set(receivedText.match(/secret-\d+/g))).toEqual(
+        new Set([...gmTexts, ...playerTexts]),
+      );
+    }
+  });
+
+  test('each client has received exactly the ids of its own X-cards', () => {
+    const allXCardIds = results.flatMap(({ xCardIds }) => xCardIds);
+
+    for (const { receivedText, xCardIds } of results) {
+      expect(allXCardIds.filter((id) => receivedText.includes(id))).toEqual(xCardIds);
+    }
+  });
 });
