@@ -21,7 +21,7 @@ export function serveWebSocket(
   let handlers: WebSocketHandlers | undefined;
   let pendingPong: Uint8Array | null = null;
 
-  function close(closeCode: number): void {
+  function closeConnection(closeCode: number): void {
     output.end(encodeCloseFrame(closeCode));
   }
 
@@ -30,7 +30,7 @@ export function serveWebSocket(
       callback();
     } catch (error) {
       options.errorReporter.report(error);
-      close(CloseCode.internalError);
+      closeConnection(CloseCode.internalError);
     }
   }
 
@@ -50,7 +50,7 @@ export function serveWebSocket(
         pendingPong = encodeFrame(Opcode.pong, event.payload);
         return flushPong();
       case 'close':
-        return close(event.closeCode);
+        return closeConnection(event.closeCode);
     }
   }
 
@@ -65,7 +65,7 @@ export function serveWebSocket(
       remoteAddress,
       isWritable: output.isWritable,
       send: (data) => output.write(encodeMessage(data)),
-      close,
+      close: closeConnection,
     });
   });
 
