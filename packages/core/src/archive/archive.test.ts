@@ -23,7 +23,7 @@ import {
   editEntries,
   exportBytes,
   importBytes,
-  openFreshDevice,
+  openEmptyCore,
   readDeviceContent,
   UNEXPORTED_TABLE_NAMES,
 } from './testing/archiveFixtures.ts';
@@ -40,11 +40,11 @@ test.each(['dnd5e', 'pirateborg'])(
   'an imported %s campaign equals the exported one',
   async (system) => {
     const { core, campaign } = await createSourceDevice(system);
-    const freshCore = await openFreshDevice();
+    const emptyCore = await openEmptyCore();
 
-    await importBytes(freshCore, await exportBytes(core, campaign));
+    await importBytes(emptyCore, await exportBytes(core, campaign));
 
-    expect(await readDeviceContent(freshCore)).toEqual(await readDeviceContent(core));
+    expect(await readDeviceContent(emptyCore)).toEqual(await readDeviceContent(core));
   },
 );
 
@@ -79,11 +79,11 @@ test('an archive holds nothing that its campaign does not use', async () => {
   const art = { ...campaign.cover, imagePath: await writeTestImage(core) };
   await addTestNpc(core, await createActiveCampaign(core), { art });
   await core.runCommand(addCustomMonster, { statblock: monster.statblock, art });
-  const freshCore = await openFreshDevice();
+  const emptyCore = await openEmptyCore();
 
-  await importBytes(freshCore, await exportBytes(core, campaign));
+  await importBytes(emptyCore, await exportBytes(core, campaign));
 
-  expect(await readDeviceContent(freshCore)).toEqual(expectedContent);
+  expect(await readDeviceContent(emptyCore)).toEqual(expectedContent);
 });
 
 test.each([
@@ -104,11 +104,11 @@ test.each([
 ])('an archive that was zipped again as %s does imports the same', async (_tool, moveEntries) => {
   const { core, campaign } = await createSourceDevice();
   const bytes = editEntries(await exportBytes(core, campaign), moveEntries);
-  const freshCore = await openFreshDevice();
+  const emptyCore = await openEmptyCore();
 
-  await importBytes(freshCore, bytes);
+  await importBytes(emptyCore, bytes);
 
-  expect(await readDeviceContent(freshCore)).toEqual(await readDeviceContent(core));
+  expect(await readDeviceContent(emptyCore)).toEqual(await readDeviceContent(core));
 });
 
 test('a campaign can be exported after the trial', async () => {

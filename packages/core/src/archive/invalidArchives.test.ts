@@ -13,7 +13,7 @@ import {
   exportBytes,
   importBytes,
   importSource,
-  openFreshDevice,
+  openEmptyCore,
   readDeviceContent,
 } from './testing/archiveFixtures.ts';
 
@@ -84,19 +84,17 @@ test.each([
   ['a ZIP bomb', () => createZipBomb(900_000_000), 'one of its parts takes 900 MB'],
   ['a ZIP bomb with a false size', () => createZipBomb(100), 'has the wrong size'],
 ])('%s is refused with its cause', async (_description, createBytes, expectedMessage) => {
-  await expect(importBytes(await openFreshDevice(), createBytes())).rejects.toThrow(
-    expectedMessage,
-  );
+  await expect(importBytes(await openEmptyCore(), createBytes())).rejects.toThrow(expectedMessage);
 });
 
 test('a file that cannot be read is refused with its cause', async () => {
   const source = { byteLength: 1000, readRange: () => Promise.reject(new Error('ENOENT')) };
 
-  await expect(importSource(await openFreshDevice(), source)).rejects.toThrow('could not be read');
+  await expect(importSource(await openEmptyCore(), source)).rejects.toThrow('could not be read');
 });
 
 test('an entry with an unsafe path is not written', async () => {
-  const core = await openFreshDevice();
+  const core = await openEmptyCore();
   const unsafePath = 'images/../unsafe.jpeg';
   const bytes = editJsonEntry(
     replaceEntry(unsafePath, Uint8Array.of(1)),
@@ -113,7 +111,7 @@ test('an entry with an unsafe path is not written', async () => {
 });
 
 test('an import whose commit fails changes nothing', async () => {
-  const core = await openFreshDevice();
+  const core = await openEmptyCore();
   const expectedContent = await readDeviceContent(core);
   const failingCore = {
     ...core,
@@ -129,7 +127,7 @@ test('an import whose commit fails changes nothing', async () => {
 });
 
 test('one changed byte never changes the records that are read', async () => {
-  const { services } = await openFreshDevice();
+  const { services } = await openEmptyCore();
   const readBytes = (bytes) => readArchive(services, createArchiveSource(bytes), () => {});
   const { tables: expectedTables } = await readBytes(validBytes);
 

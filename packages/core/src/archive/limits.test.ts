@@ -6,7 +6,7 @@ import {
   createArchiveSource,
   exportBytes,
   importSource,
-  openFreshDevice,
+  openEmptyCore,
 } from './testing/archiveFixtures.ts';
 
 const MEGABYTE = 1_000_000;
@@ -56,7 +56,7 @@ test('an import reads the archive in chunks', async () => {
   const source = createArchiveSource(await exportBytes(core, campaign));
   const readRange = vi.spyOn(source, 'readRange');
 
-  await importSource(await openFreshDevice(), source);
+  await importSource(await openEmptyCore(), source);
 
   const byteCounts = readRange.mock.calls.map(([, byteCount]) => byteCount);
   expect(Math.max(...byteCounts)).toBeLessThan(300_000);

@@ -67,7 +67,7 @@ export async function createSourceDevice(system: GameSystemId = 'dnd5e') {
   return { core, campaign, monster };
 }
 
-export function openFreshDevice(): Promise<TestCore> {
+export function openEmptyCore(): Promise<TestCore> {
   return openTestCore(createTestCoreServices(undefined, 2));
 }
 
