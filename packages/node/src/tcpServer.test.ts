@@ -1,4 +1,4 @@
-import { connect } from 'node:net';
+import { connect, Server } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { PortInUseError } from '@tableside/core/services';
 import { expect, onTestFinished, test, vi } from 'vitest';
@@ -63,4 +63,13 @@ test('listen rejects with PortInUseError if the port is taken', async () => {
   const { listener } = await openConnection();
 
   await expect(tcpServer.listen(listener.port, vi.fn())).rejects.toThrow(PortInUseError);
+});
+
+test('an accept error does not throw', async () => {
+  const listen = vi.spyOn(Server.prototype, 'listen');
+  onTestFinished(() => listen.mockRestore());
+  await openConnection();
+  const [server] = listen.mock.contexts;
+
+  expect(() => server.emit('error', new Error('accept EMFILE'))).not.toThrow();
 });

@@ -29,6 +29,8 @@ export function createNodeTcpServer(bindAddress: string): TcpServer {
           throw error.code === 'EADDRINUSE' ? new PortInUseError(port) : error;
         },
       );
+      // Node keeps listening after an accept() error, but an unhandled event would end the process.
+      server.on('error', () => {});
 
       return {
         port: (server.address() as AddressInfo).port,

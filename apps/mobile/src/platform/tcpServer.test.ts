@@ -105,6 +105,26 @@ describe('listener', () => {
     expect(nativeModule.destroy.mock.calls).toEqual([[SOCKET_ID]]);
   });
 
+  test('a server error after listen resolves is passed to onFailure', async () => {
+    const onFailure = jest.fn();
+    await createTcpServer(createServer).listen(4747, jest.fn(), onFailure);
+
+    emitServerEvent('error', { error: 'Too many open files' });
+
+    expect(onFailure.mock.calls).toEqual([[new Error('Too many open files')]]);
+  });
+
+  test('an error that rejects listen is not passed to onFailure', async () => {
+    const onFailure = jest.fn();
+    failNextListen('Operation not permitted');
+
+    await createTcpServer(createServer)
+      .listen(4747, jest.fn(), onFailure)
+      .catch(() => {});
+
+    expect(onFailure).not.toHaveBeenCalled();
+  });
+
   test('close after a server error does not close the native server again', async () => {
     const { listener } = await acceptOneConnection();
     emitServerEvent('error', { error: 'Software caused connection abort' });

@@ -21,7 +21,11 @@ export function createTcpServer(
 ): TcpServer {
   let lastClosedPort: number | null = null;
 
-  async function bindPort(port: number, acceptConnection: AcceptConnection): Promise<TcpListener> {
+  async function bindPort(
+    port: number,
+    acceptConnection: AcceptConnection,
+    onFailure?: (error: Error) => void,
+  ): Promise<TcpListener> {
     const connections = new Set<TcpConnection>();
     const server = createServer({ noDelay: true }, (socket) => {
       // A connection event can already be queued when the listener closes.
@@ -40,6 +44,8 @@ export function createTcpServer(
       });
       server.listen({ port, host: bindAddress, reuseAddress: true }, resolve);
     });
+    // On Android an accept() error ends the accept loop, and the library then closes the server.
+    server.on('error', (error) => onFailure?.(error));
 
     const boundPort = server.address()?.port ?? port;
     return {
@@ -54,19 +60,19 @@ export function createTcpServer(
   }
 
   return {
-    async listen(port, acceptConnection) {
+    async listen(port, acceptConnection, onFailure) {
       // Android runs close() and listen() on a thread pool, and the library does not report when a
       // port is released. Without retries, listening again could move the host to another port.
       const retryCount = port === lastClosedPort ? REBIND_RETRY_COUNT : 0;
       for (let retryIndex = 0; retryIndex < retryCount; retryIndex++) {
         try {
-          return await bindPort(port, acceptConnection);
+          return await bindPort(port, acceptConnection, onFailure);
         } catch (error) {
           if (!(error instanceof PortInUseError)) throw error;
           await new Promise<void>((resolve) => systemClock.setTimer(resolve, REBIND_DELAY_MS));
         }
       }
-      return bindPort(port, acceptConnection);
+      return bindPort(port, acceptConnection, onFailure);
     },
   };
 }

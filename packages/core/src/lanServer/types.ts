@@ -45,6 +45,8 @@ export interface LanServerOptions {
   maxMessageBytes: number;
   handleRequest(request: HttpRequest): Promise<HttpResponse>;
   acceptWebSocket(connection: WebSocketConnection): WebSocketHandlers;
+  /** The `onFailure` of `TcpServer.listen`. */
+  onListenerFailure?: (error: Error) => void;
 }
 
 /** Status codes from RFC 6455 section 7.4.1. */

@@ -25,8 +25,15 @@ export interface TcpListener {
 }
 
 export interface TcpServer {
-  /** Rejects with `PortInUseError` if `port` is taken. With `port` 0, the OS assigns one. */
-  listen(port: number, acceptConnection: AcceptConnection): Promise<TcpListener>;
+  /**
+   * Rejects with `PortInUseError` if `port` is taken. With `port` 0, the OS assigns one.
+   * `onFailure` is called if the listener later stops accepting. The caller must still close it.
+   */
+  listen(
+    port: number,
+    acceptConnection: AcceptConnection,
+    onFailure?: (error: Error) => void,
+  ): Promise<TcpListener>;
 }
 
 export class PortInUseError extends Error {

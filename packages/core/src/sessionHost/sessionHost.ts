@@ -17,6 +17,9 @@ import type { TableStore } from './tableStore.ts';
 import { watchAlert, watchBreak } from './watchCountdowns.ts';
 import { watchShownHandout } from './watchShownHandout.ts';
 
+/** A listener that fails more often than this stays closed until the next `start`. */
+const LISTENER_RESTART_RATE_LIMIT = { maxEventCount: 3, windowMs: 60_000 };
+
 export type ListenerState =
   { status: 'stopped' | 'failed' } | { status: 'listening'; port: number };
 
@@ -49,6 +52,7 @@ export function createSessionHost(options: SessionHostOptions): SessionHost {
     wrongCodeLimiter: createRateLimiter(clock, WRONG_CODE_RATE_LIMIT),
   };
   const listenerStore = createStore<ListenerState>(() => ({ status: 'stopped' }));
+  const restartLimiter = createRateLimiter(clock, LISTENER_RESTART_RATE_LIMIT);
   const mutex = new Mutex();
   let listener: TcpListener | undefined;
   let watcherSubscriptions: Unsubscribe[] = [];
@@ -72,12 +76,39 @@ export function createSessionHost(options: SessionHostOptions): SessionHost {
       maxMessageBytes: MAX_CLIENT_MESSAGE_BYTES,
       handleRequest: (request) => handleHttpRequest(context, request),
       acceptWebSocket: (connection) => acceptClient(context, connection),
+      onListenerFailure: handleListenerFailure,
     });
     const { port } = listener;
     if (port !== preferredPort) {
       await runCommand(updateTableSession, { port }).catch(errorReporter.report);
     }
     return port;
+  }
+
+  async function replaceListener(): Promise<void> {
+    await closeListener();
+    try {
+      listenerStore.setState({ status: 'listening', port: await openListener() }, true);
+    } catch (error) {
+      errorReporter.report(error);
+      listenerStore.setState({ status: 'failed' }, true);
+    }
+  }
+
+  function handleListenerFailure(error: Error): void {
+    errorReporter.report(error);
+    void mutex.runExclusive(async () => {
+      // stop() can acquire the mutex first.
+      if (!listener) return;
+
+      if (restartLimiter.isExhausted()) {
+        await closeListener();
+        listenerStore.setState({ status: 'failed' }, true);
+      } else {
+        restartLimiter.recordEvent();
+        await replaceListener();
+      }
+    });
   }
 
   return {
@@ -96,13 +127,7 @@ export function createSessionHost(options: SessionHostOptions): SessionHost {
         ];
         if (listener && startOptions?.keepsListener) return;
 
-        await closeListener();
-        try {
-          listenerStore.setState({ status: 'listening', port: await openListener() }, true);
-        } catch (error) {
-          errorReporter.report(error);
-          listenerStore.setState({ status: 'failed' }, true);
-        }
+        await replaceListener();
       }),
     stop: () =>
       mutex.runExclusive(async () => {

@@ -99,7 +99,8 @@ test('returning to the foreground listens again on the same port, on iOS only', 
   await emitAppState('background');
   await emitAppState('active');
 
-  const expectedCalls = Platform.OS === 'ios' ? [[port, expect.any(Function)]] : [];
+  const expectedCalls =
+    Platform.OS === 'ios' ? [[port, expect.any(Function), expect.any(Function)]] : [];
   await waitFor(() => expect(listen.mock.calls).toEqual(expectedCalls));
 });
 
