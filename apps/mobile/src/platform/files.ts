@@ -1,4 +1,3 @@
-import type { ExternalFile } from '@tableside/core/services';
 import { randomUUID } from 'expo-crypto';
 import { File, FileMode, Paths } from 'expo-file-system';
 
@@ -33,17 +32,6 @@ export async function appendBytes(file: File, bytes: Uint8Array): Promise<void> 
   }
 }
 
-export async function copyExternalFile(
-  uri: string,
-  name: string,
-  mimeType: string | null,
-): Promise<ExternalFile> {
-  // Paths.extname() parses a name that contains a colon as a URL, and can throw.
-  const copiedFile = createTemporaryFile(/\.\w+$/.exec(name)?.[0] ?? '');
-  await new File(uri).copy(copiedFile);
-  return createExternalFile(copiedFile.uri, name, mimeType);
-}
-
 export async function moveFile(sourceFile: File, targetFile: File): Promise<void> {
   targetFile.parentDirectory.create({ intermediates: true, idempotent: true });
   await sourceFile.move(targetFile, { overwrite: true });
@@ -62,30 +50,4 @@ export async function replaceFile(
     if (temporaryFile.exists) temporaryFile.delete();
     throw error;
   }
-}
-
-async function readFileRange(file: File, offset: number, byteCount: number): Promise<Uint8Array> {
-  const handle = file.open(FileMode.ReadOnly);
-  try {
-    handle.offset = offset;
-    return await handle.readBytes(byteCount);
-  } finally {
-    handle.close();
-  }
-}
-
-export function createExternalFile(
-  uri: string,
-  name: string,
-  mimeType: string | null,
-): ExternalFile {
-  const file = new File(uri);
-  return {
-    uri,
-    name,
-    mimeType,
-    byteLength: file.size,
-    readBytes: () => file.bytes(),
-    readRange: (offset, byteCount) => readFileRange(file, offset, byteCount),
-  };
 }

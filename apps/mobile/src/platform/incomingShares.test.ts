@@ -16,6 +16,7 @@ jest.mock('expo-sharing', () => ({
 }));
 
 const listener = jest.fn();
+const onFailure = jest.fn();
 const errorReporter = { report: jest.fn() };
 let pendingPayloads;
 
@@ -37,7 +38,7 @@ function flushPromises() {
 }
 
 async function subscribeToShares() {
-  createIncomingShares(errorReporter).subscribe(listener);
+  createIncomingShares(errorReporter).subscribe(listener, onFailure);
   await flushPromises();
 }
 
@@ -107,7 +108,7 @@ test('a share that arrives while another is copied is also delivered', async () 
 
 test('a share stays pending if its listener unsubscribes before delivery', async () => {
   pendingPayloads = [createImagePayload('map.png')];
-  const unsubscribe = createIncomingShares(errorReporter).subscribe(listener);
+  const unsubscribe = createIncomingShares(errorReporter).subscribe(listener, onFailure);
 
   unsubscribe();
   await flushPromises();
@@ -122,6 +123,41 @@ test('an unreadable file does not block the other files of a share', async () =>
   await subscribeToShares();
 
   expect(getDeliveredNames()).toEqual([['map.png']]);
+});
+
+test('a readable share does not call onFailure', async () => {
+  pendingPayloads = [createImagePayload('map.png')];
+
+  await subscribeToShares();
+
+  expect(onFailure).not.toHaveBeenCalled();
+});
+
+test('an unreadable file calls onFailure', async () => {
+  pendingPayloads = [createImagePayload('missing.png'), createImagePayload('map.png')];
+  new File(pendingPayloads[0].contentUri).delete();
+
+  await subscribeToShares();
+
+  expect(onFailure).toHaveBeenCalledTimes(1);
+});
+
+test('a share that cannot be resolved calls onFailure', async () => {
+  pendingPayloads = [createImagePayload('map.png')];
+  getResolvedSharedPayloadsAsync.mockRejectedValueOnce(new Error('Permission denial'));
+
+  await subscribeToShares();
+
+  expect(onFailure).toHaveBeenCalledTimes(1);
+});
+
+test('a share that cannot be resolved is cleared', async () => {
+  pendingPayloads = [createImagePayload('map.png')];
+  getResolvedSharedPayloadsAsync.mockRejectedValueOnce(new Error('Permission denial'));
+
+  await subscribeToShares();
+
+  expect(pendingPayloads).toEqual([]);
 });
 
 test('a shared URL is not requested', async () => {

@@ -8,7 +8,12 @@ import {
   type SharePayload,
 } from 'expo-sharing';
 import { AppState, Linking } from 'react-native';
-import { copyExternalFile } from './files.ts';
+import { copyExternalFile } from './externalFile.ts';
+
+interface ShareListener {
+  onFiles(files: ExternalFile[]): void;
+  onFailure(): void;
+}
 
 /** clearSharedPayloads() deletes the library's files, so listeners receive copies. */
 async function copySharedFile(payload: ResolvedSharePayload): Promise<ExternalFile> {
@@ -26,11 +31,15 @@ function getShareKey(payloads: SharePayload[]): string {
 }
 
 export function createIncomingShares(errorReporter: ErrorReporter): IncomingShares {
-  const listeners = new Set<(files: ExternalFile[]) => void>();
+  const listeners = new Set<ShareListener>();
   let lastDelivery = Promise.resolve();
 
+  /** Reports and omits each file that cannot be read. */
   async function copySharedFiles(): Promise<ExternalFile[]> {
-    const payloads = await getResolvedSharedPayloadsAsync();
+    const payloads = await getResolvedSharedPayloadsAsync().catch((error: unknown) => {
+      errorReporter.report(error);
+      return [];
+    });
     const files: ExternalFile[] = [];
     for (const result of await Promise.allSettled(payloads.map(copySharedFile))) {
       if (result.status === 'fulfilled') files.push(result.value);
@@ -44,13 +53,17 @@ export function createIncomingShares(errorReporter: ErrorReporter): IncomingShar
     if (payloads.length === 0) return;
 
     // The library resolves a shared URL by requesting it, so only files are resolved.
-    const files = payloads.every(isFilePayload) ? await copySharedFiles() : [];
+    const isFileShare = payloads.every(isFilePayload);
+    const files = isFileShare ? await copySharedFiles() : [];
     // The share stays pending for the next subscriber.
     if (listeners.size === 0) return;
 
     const hasNewerShare = getShareKey(getSharedPayloads()) !== getShareKey(payloads);
     if (!hasNewerShare) clearSharedPayloads();
-    if (files.length > 0) listeners.forEach((listener) => listener(files));
+    for (const listener of listeners) {
+      if (files.length > 0) listener.onFiles(files);
+      if (isFileShare && files.length < payloads.length) listener.onFailure();
+    }
   }
 
   // One share emits both a URL event and an app state event, so deliveries run in sequence.
@@ -59,7 +72,8 @@ export function createIncomingShares(errorReporter: ErrorReporter): IncomingShar
   }
 
   return {
-    subscribe(listener) {
+    subscribe(onFiles, onFailure) {
+      const listener = { onFiles, onFailure };
       listeners.add(listener);
       const urlSubscription = Linking.addEventListener('url', scheduleDelivery);
       // The iOS share extension stores its payloads even if it fails to open the app's URL.

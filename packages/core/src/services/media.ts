@@ -13,6 +13,7 @@ export interface ExternalFile {
 
 export type ImageSource = 'camera' | 'library';
 
+/** Only the camera needs a permission. */
 export type ImagePickerResult =
   { status: 'picked'; uri: string } | { status: 'cancelled' } | { status: 'permissionDenied' };
 
@@ -47,8 +48,11 @@ export interface ImageCodec {
 }
 
 export interface IncomingShares {
-  /** Calls `listener` once for each share, including one that launched the app. */
-  subscribe(listener: (files: ExternalFile[]) => void): Unsubscribe;
+  /**
+   * Calls `onFiles` once for each share, including one that launched the app, and `onFailure` once
+   * for each share that has an unreadable file.
+   */
+  subscribe(onFiles: (files: ExternalFile[]) => void, onFailure: () => void): Unsubscribe;
 }
 
 /** `unknown` is the outcome on a platform that does not report one. */

@@ -1,4 +1,5 @@
 import { isMapFile, startTileCutting } from '@tableside/core/canvas';
+import type { ExternalFile } from '@tableside/core/services';
 import { useToast } from '@tableside/ui/layout';
 import { useEffect } from 'react';
 import { useAppCore, useErrorHandler, useServices, useWorkspace } from '../../hooks/index.ts';
@@ -20,20 +21,22 @@ export function CanvasLifecycle(): null {
     [tableStore, fileStore, handleError],
   );
 
-  useEffect(
-    () =>
-      incomingShares.subscribe((files) => {
-        const unsupportedFile = files.find((file) => !isMapFile(file));
-        if (unsupportedFile) {
-          const message = `“${unsupportedFile.name}” is not a picture or a Universal VTT map.`;
-          showToast({ message, isError: true });
-        }
-        canvasStore.setState(({ sharedFiles }) => ({
-          sharedFiles: [...sharedFiles, ...files.filter(isMapFile)],
-        }));
-      }),
-    [incomingShares, canvasStore, showToast],
-  );
+  useEffect(() => {
+    function collectFiles(files: ExternalFile[]): void {
+      const unsupportedFile = files.find((file) => !isMapFile(file));
+      if (unsupportedFile) {
+        const message = `“${unsupportedFile.name}” is not a picture or a Universal VTT map.`;
+        showToast({ message, isError: true });
+      }
+      canvasStore.setState(({ sharedFiles }) => ({
+        sharedFiles: [...sharedFiles, ...files.filter(isMapFile)],
+      }));
+    }
+
+    return incomingShares.subscribe(collectFiles, () =>
+      showToast({ message: 'That picture could not be opened. Share it again.', isError: true }),
+    );
+  }, [incomingShares, canvasStore, showToast]);
 
   const hasCanvas = settings.role === 'gm' && campaign !== null;
   useEffect(() => {

@@ -192,6 +192,19 @@ test('an unreadable image gets a clear message', async () => {
   expect(await screen.findByText(/This picture could not be opened/)).toBeOnTheScreen();
 });
 
+test('a share that cannot be read asks to share it again', async () => {
+  const services = createTestServices();
+  const subscribe = jest.spyOn(services.incomingShares, 'subscribe');
+  await renderApp({ services });
+  const [, onFailure] = subscribe.mock.lastCall;
+
+  onFailure();
+
+  expect(
+    await screen.findByText('That picture could not be opened. Share it again.'),
+  ).toBeOnTheScreen();
+});
+
 test('a shared file that is not a picture gets a clear message', async () => {
   const services = createSharingServices();
   await renderApp({ services });
