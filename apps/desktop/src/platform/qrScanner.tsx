@@ -1,3 +1,4 @@
+import { UserFacingError } from '@tableside/core/errors';
 import { limitImageSize } from '@tableside/core/images';
 import type { ImageSize } from '@tableside/core/services';
 import type { QrScanner, QrScannerViewProps } from '@tableside/mobile/app';
@@ -57,15 +58,24 @@ function CameraView({ onScan }: QrScannerViewProps): ReactElement {
   return <video ref={videoRef} style={VIDEO_STYLE} aria-hidden autoPlay muted playsInline />;
 }
 
+async function requestCameraAccess(): Promise<boolean> {
+  const stream = await openCamera();
+  closeCamera(stream);
+  return stream !== null;
+}
+
 export const qrScanner: QrScanner = {
-  async requestCameraAccess() {
-    const stream = await openCamera();
-    closeCamera(stream);
-    return stream !== null;
+  requestCameraAccess,
+  async checkCameraAccess() {
+    const permission = await navigator.permissions.query({ name: 'camera' });
+    // A computer without a camera can also have the permission.
+    return permission.state === 'granted' && requestCameraAccess();
   },
   CameraView,
   async scanImage(uri) {
-    const bitmap = await loadBitmap(uri);
+    const bitmap = await loadBitmap(uri).catch((cause: unknown) => {
+      throw new UserFacingError('That photo could not be scanned. Choose another.', { cause });
+    });
     try {
       for (const maxEdge of PHOTO_EDGES_PX) {
         const text = decodeQrCode(bitmap, limitImageSize(bitmap, maxEdge));

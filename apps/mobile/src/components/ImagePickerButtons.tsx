@@ -1,26 +1,25 @@
 import type { ImageSource } from '@tableside/core/services';
-import { Button, Column, commonStyles, Row } from '@tableside/ui/primitives';
+import { Button, Column, commonStyles, Notice, Row } from '@tableside/ui/primitives';
 import { useMutation } from '@tanstack/react-query';
 import Camera from 'lucide-react-native/icons/camera';
 import ImageIcon from 'lucide-react-native/icons/image';
 import { useState, type ReactNode } from 'react';
 import { useErrorHandler, useServices } from '../hooks/index.ts';
-import { PhotoAccessNotice } from './PhotoAccessNotice.tsx';
+import { OpenSettingsButton } from './OpenSettingsButton.tsx';
 
 interface ImagePickerButtonsProps {
   /** The pressed button stays busy until a returned promise settles. */
   onPick: (uri: string) => Promise<void> | void;
 }
 
-/** Picks a picture from the camera or the photo library, and handles a refusal of either. */
+/** Picks a picture from the camera or the photo library, and handles a refusal of the camera. */
 export function ImagePickerButtons({ onPick }: ImagePickerButtonsProps): ReactNode {
   const services = useServices();
-  const [deniedSources, setDeniedSources] = useState<ImageSource[]>([]);
-  const isCameraDenied = deniedSources.includes('camera');
+  const [isCameraDenied, setIsCameraDenied] = useState(false);
 
   async function pickFromSource(source: ImageSource): Promise<void> {
     const result = await services.imagePicker.pickImage(source);
-    if (result.status === 'permissionDenied') setDeniedSources([...deniedSources, source]);
+    setIsCameraDenied(result.status === 'permissionDenied');
     if (result.status === 'picked') await onPick(result.uri);
   }
 
@@ -32,7 +31,7 @@ export function ImagePickerButtons({ onPick }: ImagePickerButtonsProps): ReactNo
   return (
     <Column>
       <Row wraps>
-        {services.imagePicker.availableSources.includes('camera') && !isCameraDenied && (
+        {services.imagePicker.availableSources.includes('camera') && (
           <Button
             label="Take photo"
             icon={Camera}
@@ -49,7 +48,12 @@ export function ImagePickerButtons({ onPick }: ImagePickerButtonsProps): ReactNo
           onPress={() => mutate('library')}
         />
       </Row>
-      {deniedSources.includes('library') && <PhotoAccessNotice />}
+      {isCameraDenied && (
+        <>
+          <Notice level="warning" message="To take a photo, allow the camera in Settings." />
+          <OpenSettingsButton />
+        </>
+      )}
     </Column>
   );
 }

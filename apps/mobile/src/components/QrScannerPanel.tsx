@@ -1,13 +1,15 @@
 import { UserFacingError } from '@tableside/core/errors';
-import { useWindowLayout } from '@tableside/ui/layout';
+import { useForegroundChange, useWindowLayout } from '@tableside/ui/layout';
 import { Button, commonStyles, EmptyState, LoadingState } from '@tableside/ui/primitives';
 import { applyOpacity, createStyleHook } from '@tableside/ui/theme';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import ImageIcon from 'lucide-react-native/icons/image';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useErrorHandler, useServices } from '../hooks/index.ts';
-import { PhotoAccessNotice } from './PhotoAccessNotice.tsx';
+import { OpenSettingsButton } from './OpenSettingsButton.tsx';
+
+const CAMERA_ACCESS_QUERY_KEY = ['cameraAccess'];
 
 const useStyles = createStyleHook(({ colors, borderRadius }) => ({
   viewfinder: {
@@ -30,20 +32,36 @@ const useStyles = createStyleHook(({ colors, borderRadius }) => ({
   shortTarget: { width: 126, height: 126 },
 }));
 
+/** Prompts once, and returns undefined until the user has answered. */
+function useCameraAccess(): boolean | undefined {
+  const { qrScanner, errorReporter } = useServices();
+  const queryClient = useQueryClient();
+  const { data: hasAccess } = useQuery({
+    queryKey: CAMERA_ACCESS_QUERY_KEY,
+    queryFn: qrScanner.requestCameraAccess,
+  });
+
+  // The user may have granted access in Settings. Refetching the query would prompt again on Android.
+  useForegroundChange((isInForeground) => {
+    if (!isInForeground || hasAccess !== false) return;
+    qrScanner
+      .checkCameraAccess()
+      .then((isGranted) => queryClient.setQueryData(CAMERA_ACCESS_QUERY_KEY, isGranted))
+      .catch(errorReporter.report);
+  });
+
+  return hasAccess;
+}
+
 /** Reads a QR code with the camera or, if the camera is refused, from a photo. */
 export function QrScannerPanel({ onScan }: { onScan: (text: string) => void }): ReactNode {
   const styles = useStyles();
   const { isShort } = useWindowLayout();
   const { qrScanner, imagePicker } = useServices();
-  const hasCameraAccess = useQuery({
-    queryKey: ['cameraAccess'],
-    queryFn: qrScanner.requestCameraAccess,
-  }).data;
-  const [isPhotoAccessDenied, setIsPhotoAccessDenied] = useState(false);
+  const hasCameraAccess = useCameraAccess();
 
   async function scanPhoto(): Promise<void> {
     const result = await imagePicker.pickImage('library');
-    setIsPhotoAccessDenied(result.status === 'permissionDenied');
     if (result.status !== 'picked') return;
 
     const text = await qrScanner.scanImage(result.uri);
@@ -61,7 +79,9 @@ export function QrScannerPanel({ onScan }: { onScan: (text: string) => void }): 
           figure="photo-camera"
           title="The camera is off"
           message="Use a photo of the QR code, or type the address beside it."
-        />
+        >
+          <OpenSettingsButton />
+        </EmptyState>
       )}
       {hasCameraAccess && (
         <View
@@ -80,7 +100,6 @@ export function QrScannerPanel({ onScan }: { onScan: (text: string) => void }): 
         isBusy={photoScan.isPending}
         onPress={photoScan.mutate}
       />
-      {isPhotoAccessDenied && <PhotoAccessNotice />}
     </>
   );
 }

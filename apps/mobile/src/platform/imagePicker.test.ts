@@ -47,3 +47,19 @@ test('pickImage returns permissionDenied without the storage permission of Andro
 
   expect(await imagePicker.pickImage('camera')).toEqual({ status: 'permissionDenied' });
 });
+
+test.each([
+  ['camera', launchCameraAsync, 'The photo could not be taken. Try again, or choose a photo.'],
+  [
+    'library',
+    launchImageLibraryAsync,
+    'That photo could not be opened. Try again, or choose another.',
+  ],
+])('a failure of the %s rejects with a UserFacingError', async (source, launchPicker, message) => {
+  launchPicker.mockRejectedValueOnce(new Error('Failed to write a file'));
+
+  await expect(imagePicker.pickImage(source)).rejects.toMatchObject({
+    name: 'UserFacingError',
+    message,
+  });
+});

@@ -1,3 +1,4 @@
+import { UserFacingError } from '@tableside/core/errors';
 import type { ImagePicker, ImagePickerResult } from '@tableside/core/services';
 import {
   launchCameraAsync,
@@ -22,22 +23,31 @@ function isPermissionError(error: unknown): boolean {
 }
 
 async function capturePhoto(): Promise<ImagePickerResult> {
-  const permission = await requestCameraPermissionsAsync();
-  if (!permission.granted) return { status: 'permissionDenied' };
   try {
+    const permission = await requestCameraPermissionsAsync();
+    if (!permission.granted) return { status: 'permissionDenied' };
     return convertResult(await launchCameraAsync(OPTIONS));
-  } catch (error) {
+  } catch (cause) {
     // Before Android 10, launchCameraAsync() also prompts for the storage permission.
-    if (isPermissionError(error)) return { status: 'permissionDenied' };
-    throw error;
+    if (isPermissionError(cause)) return { status: 'permissionDenied' };
+    throw new UserFacingError('The photo could not be taken. Try again, or choose a photo.', {
+      cause,
+    });
+  }
+}
+
+/** The system photo picker runs in another process and needs no permission. */
+async function pickLibraryPhoto(): Promise<ImagePickerResult> {
+  try {
+    return convertResult(await launchImageLibraryAsync(OPTIONS));
+  } catch (cause) {
+    throw new UserFacingError('That photo could not be opened. Try again, or choose another.', {
+      cause,
+    });
   }
 }
 
 export const imagePicker: ImagePicker = {
   availableSources: ['camera', 'library'],
-  async pickImage(source) {
-    if (source === 'camera') return capturePhoto();
-    // The system photo picker runs in another process and needs no permission.
-    return convertResult(await launchImageLibraryAsync(OPTIONS));
-  },
+  pickImage: (source) => (source === 'camera' ? capturePhoto() : pickLibraryPhoto()),
 };

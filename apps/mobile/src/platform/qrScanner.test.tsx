@@ -3,7 +3,7 @@ import { Camera, scanFromURLAsync } from 'expo-camera';
 import { qrScanner } from './qrScanner.tsx';
 
 jest.mock('expo-camera', () => ({
-  Camera: { requestCameraPermissionsAsync: jest.fn() },
+  Camera: { getCameraPermissionsAsync: jest.fn(), requestCameraPermissionsAsync: jest.fn() },
   CameraView: 'CameraView',
   scanFromURLAsync: jest.fn(),
 }));
@@ -12,6 +12,12 @@ test.each([true, false])('requestCameraAccess returns %s as the OS does', async 
   Camera.requestCameraPermissionsAsync.mockResolvedValue({ granted });
 
   expect(await qrScanner.requestCameraAccess()).toBe(granted);
+});
+
+test.each([true, false])('checkCameraAccess returns %s as the OS does', async (granted) => {
+  Camera.getCameraPermissionsAsync.mockResolvedValue({ granted });
+
+  expect(await qrScanner.checkCameraAccess()).toBe(granted);
 });
 
 test('CameraView passes the text of a QR code to onScan', async () => {
@@ -33,4 +39,13 @@ test('scanImage returns null for an image without a QR code', async () => {
   scanFromURLAsync.mockResolvedValue([]);
 
   expect(await qrScanner.scanImage('file:///photo.jpg')).toBeNull();
+});
+
+test('scanImage rejects with a UserFacingError for an unreadable image', async () => {
+  scanFromURLAsync.mockRejectedValue(new Error('Could not get the image'));
+
+  await expect(qrScanner.scanImage('file:///photo.jpg')).rejects.toMatchObject({
+    name: 'UserFacingError',
+    message: 'That photo could not be scanned. Choose another.',
+  });
 });

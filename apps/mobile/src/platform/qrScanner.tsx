@@ -1,3 +1,4 @@
+import { UserFacingError } from '@tableside/core/errors';
 import { Camera, CameraView, scanFromURLAsync } from 'expo-camera';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -20,8 +21,14 @@ export const qrScanner: QrScanner = {
     const permission = await Camera.requestCameraPermissionsAsync();
     return permission.granted;
   },
+  async checkCameraAccess() {
+    const permission = await Camera.getCameraPermissionsAsync();
+    return permission.granted;
+  },
   async scanImage(uri) {
-    const [barcode] = await scanFromURLAsync(uri, ['qr']);
+    const [barcode] = await scanFromURLAsync(uri, ['qr']).catch((cause: unknown) => {
+      throw new UserFacingError('That photo could not be scanned. Choose another.', { cause });
+    });
     return barcode?.data ?? null;
   },
 };

@@ -23,6 +23,8 @@ export interface QrScannerViewProps {
 export interface QrScanner {
   /** Prompts if the user has not decided yet. Resolves to false if the camera cannot be used. */
   requestCameraAccess(): Promise<boolean>;
+  /** Like `requestCameraAccess`, but never prompts. */
+  checkCameraAccess(): Promise<boolean>;
   /** A camera preview that fills its parent. */
   readonly CameraView: ComponentType<QrScannerViewProps>;
   /** Returns the text of the QR code in the image at `uri`, or null if it has none. */

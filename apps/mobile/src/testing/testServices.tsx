@@ -37,6 +37,7 @@ export function createTestServices(coreServices = createTestCoreServices()): Tes
     secureStore,
     qrScanner: {
       requestCameraAccess: async () => true,
+      checkCameraAccess: async () => true,
       CameraView: FakeCameraView,
       scanImage: async () => null,
     },

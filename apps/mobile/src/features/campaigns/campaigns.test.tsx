@@ -79,12 +79,12 @@ test('closing a changed form asks for confirmation', async () => {
   expect(await screen.findByRole('heading', { name: 'Discard changes?' })).toBeOnTheScreen();
 });
 
-test('a refused photo permission offers the system settings', async () => {
+test('a refused camera permission offers the system settings', async () => {
   const services = createTestServices();
   services.imagePicker.pickImage = async () => ({ status: 'permissionDenied' });
   await openCreateForm(services);
 
-  await pressControl('Choose photo');
+  await pressControl('Take photo');
 
   expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
 });

@@ -2,7 +2,13 @@ import { formatHostAddress, formatInvitationUrl } from '@tableside/core/pairing'
 import { startFaultProxy } from '@tableside/test';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { createTestServices, fillField, pressControl, restartApp } from '../../testing/index.ts';
+import {
+  createTestServices,
+  emitAppState,
+  fillField,
+  pressControl,
+  restartApp,
+} from '../../testing/index.ts';
 import {
   joinAsPlayer,
   launchPlayerMode,
@@ -27,6 +33,14 @@ async function joinStoppedHost() {
   await submitPlayerName();
 }
 
+async function refuseCamera() {
+  const services = createTestServices();
+  services.qrScanner.requestCameraAccess = jest.fn(async () => false);
+  await launchPlayerMode(services);
+  await screen.findByText('The camera is off');
+  return services.qrScanner;
+}
+
 test('a typed code ignores case', async () => {
   const { invitation } = await startTable();
   await launchPlayerMode();
@@ -48,6 +62,32 @@ test('a photo of the QR code joins the table when the camera is refused', async 
   await submitPlayerName();
 
   expect(await screen.findByText('Joined as Player one')).toBeOnTheScreen();
+});
+
+test('a refused camera offers the system settings', async () => {
+  await refuseCamera();
+
+  expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+});
+
+test('the scanner opens after camera access is granted in the system settings', async () => {
+  const qrScanner = await refuseCamera();
+
+  await emitAppState('background');
+  qrScanner.checkCameraAccess = async () => true;
+  await emitAppState('active');
+
+  expect(await screen.findByLabelText('Camera')).toBeOnTheScreen();
+});
+
+test('returning to the foreground does not prompt for the camera again', async () => {
+  const qrScanner = await refuseCamera();
+  qrScanner.checkCameraAccess = async () => false;
+
+  await emitAppState('background');
+  await emitAppState('active');
+
+  expect(qrScanner.requestCameraAccess).toHaveBeenCalledTimes(1);
 });
 
 test('a wrong code has its own message', async () => {
