@@ -1,11 +1,11 @@
 import * as iap from 'expo-iap';
+import { Platform } from 'react-native';
 import { createPurchaseStore } from './purchaseStore.ts';
 
 jest.mock('expo-iap', () => ({
   ErrorCode: {
     AlreadyOwned: 'already-owned',
     DeferredPayment: 'deferred-payment',
-    ItemNotOwned: 'item-not-owned',
     Pending: 'pending',
     UserCancelled: 'user-cancelled',
   },
@@ -100,6 +100,17 @@ test.each([
   await store.finishPurchase(proof);
 
   expect(iap.finishTransaction).toHaveBeenCalledWith({ purchase, isConsumable });
+});
+
+test('a failed finishTransaction rejects only on iOS', async () => {
+  iap.getAvailablePurchases.mockResolvedValueOnce([PURCHASE]);
+  iap.finishTransaction.mockRejectedValueOnce({ code: 'service-error' });
+  const store = createPurchaseStore();
+  const [proof] = await store.listPurchases();
+
+  const [result] = await Promise.allSettled([store.finishPurchase(proof)]);
+
+  expect(result.status).toBe(Platform.OS === 'ios' ? 'rejected' : 'fulfilled');
 });
 
 test('a failed connection is attempted again by the next call', async () => {

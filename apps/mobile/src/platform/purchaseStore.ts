@@ -126,8 +126,9 @@ export function createPurchaseStore(): PurchaseStore {
       try {
         await iap.finishTransaction({ purchase, isConsumable: productId !== UNLOCK_PRODUCT_ID });
       } catch (error) {
-        // Google Play no longer lists a token pack that the backend has consumed.
-        if (!hasStoreCode(error, iap.ErrorCode.ItemNotOwned)) throwStoreUnavailable(error);
+        // The backend finishes a Google purchase first, and retries if that fails. The library gives
+        // "already consumed" the same error code as an outage, so neither can fail the order.
+        if (storeId === 'apple') throwStoreUnavailable(error);
       }
     },
     onDeferredPurchase(listener) {
