@@ -114,7 +114,7 @@ defineScenario('canvasSheets', async ({ system, startTable, capturePage }) => {
   await pressControl(gm, 'True scale', 'switch');
   await pressControl(gm, 'Turn on');
   await capturePage(gm, 'trueScaleError');
-  await fillField(gm, 'Picture width in inches', '37.5');
+  await fillField(gm, 'Screen width in inches', '37.5');
   await capturePage(gm, 'trueScale');
   await pressControl(gm, 'Turn on');
   await pressControl(gm, 'Zoom out to everything');

@@ -11,6 +11,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useActiveCampaign, useCommand, useTopicQuery, useUnlockGuard } from '../../hooks/index.ts';
+import { usePartyName } from '../combat/usePartyName.ts';
 import { useCanvasState } from './canvasStore.ts';
 import { AddImageSheet } from './images/AddImageSheet.tsx';
 import { ImportProgress } from './images/ImportProgress.tsx';
@@ -23,6 +24,7 @@ export function CanvasPane(): ReactNode {
   const scenes = useTopicQuery(['scenes', campaignId], ({ reader }) =>
     listScenes(reader, campaignId),
   );
+  const partyName = usePartyName();
   const runCreateScene = useCommand(createScene);
   const guardUnlock = useUnlockGuard();
   const isImporting = useCanvasState((state) => state.importStatus !== null);
@@ -49,7 +51,7 @@ export function CanvasPane(): ReactNode {
       {!scene && !isImporting && (
         <EmptyState
           figure="treasure-map"
-          title="What does the party see?"
+          title={`What does the ${partyName} see?`}
           message="Draw a map or bring your own. It stays private until you go Live."
         >
           <Button

@@ -73,7 +73,7 @@ export function DisplayViewSheet({ editor, camera, onClose }: DisplayViewSheetPr
         {hasFog && (
           <ListRow
             title="Fit what is revealed"
-            subtitle="Everything the party has explored"
+            subtitle="Everything explored so far"
             leading={<IconBadge icon={Eye} />}
             onPress={() => moveDisplay(fitDisplayToRevealed)}
           />
@@ -83,7 +83,7 @@ export function DisplayViewSheet({ editor, camera, onClose }: DisplayViewSheetPr
           subtitle={
             displayWidthInches === null
               ? 'One-inch squares for miniatures on a TV laid flat'
-              : `One-inch squares on a picture ${displayWidthInches} inches wide`
+              : `One-inch squares on a screen ${displayWidthInches} inches wide`
           }
           leading={<IconBadge icon={Ruler} />}
           isOn={displayWidthInches !== null}

@@ -27,7 +27,7 @@ export function PlaceTokensButton({ editor, view }: PlaceTokensButtonProps): Rea
   function placeTokens(): void {
     if (owners.length === 0) {
       const action = { label: 'Open Combat', onPress: (): void => openTab('Combat') };
-      return showToast({ message: 'Add a party or a fight to get tokens.', action });
+      return showToast({ message: 'Add characters or monsters to get tokens.', action });
     }
 
     updateSettings({ tool: 'select' });

@@ -40,9 +40,9 @@ export function TrueScaleSheet({
       <FormNumberField
         autoFocus
         name="displayWidthInches"
-        label="Picture width in inches"
+        label="Screen width in inches"
         keyboardType="decimal-pad"
-        hint="Measure from left to right, not diagonally. A 43″ TV is about 37.5 inches wide, and a 55″ TV about 48."
+        hint="Measure inside the frame, from left to right. A 43″ TV is about 37.5 inches wide, and a 55″ TV about 48."
       />
     </FormSheet>
   );
