@@ -243,6 +243,14 @@ test('a row shows how many rounds a condition has left', async () => {
   expect(await screen.findByText('Poisoned · 2')).toBeOnTheScreen();
 });
 
+test('a custom condition cannot be added without a name', async () => {
+  await renderFight([GOBLIN]);
+
+  await pressControls(/^Goblin,/, 'Add condition', ['Other', 'radio']);
+
+  expect(await screen.findByRole('button', { name: 'Name the condition' })).toBeDisabled();
+});
+
 test('a screen reader announces a quick roll', async () => {
   await renderFight([GOBLIN]);
 

@@ -47,6 +47,7 @@ export function ConditionSheet({
 
   const isCustom = selectedOption === CUSTOM_OPTION;
   const name = isCustom ? customName.trim() : selectedOption;
+  const missingNameLabel = isCustom ? 'Name the condition' : 'Choose a condition';
   const immuneTargets = targets.filter((row) =>
     getCombatRules(row).isImmuneToCondition(row.stats, name),
   );
@@ -63,7 +64,7 @@ export function ConditionSheet({
       subtitle={formatTargets(targets)}
       footer={
         <Button
-          label={name === '' ? 'Choose a condition' : `Add ${name}`}
+          label={name === '' ? missingNameLabel : `Add ${name}`}
           variant="primary"
           disabled={name === ''}
           style={commonStyles.fill}

@@ -112,18 +112,25 @@ function RollView({ roll, combat, onDismiss }: RollViewProps): ReactNode {
   );
 }
 
+interface RollResultsProps extends ShownRolls {
+  state: CombatState;
+  /** Without it, the card is as tall as its rolls, and its parent has to scroll. */
+  hasHeightLimit?: boolean;
+}
+
 export function RollResults({
   state: { combat, revision },
   rolls,
   onDismiss,
-}: ShownRolls & { state: CombatState }): ReactNode {
+  hasHeightLimit = true,
+}: RollResultsProps): ReactNode {
   const styles = useStyles();
   const maxHeight = Math.max(ONE_ROLL_HEIGHT, useWindowDimensions().height * MAX_HEIGHT_RATIO);
   if (rolls.length === 0) return null;
 
   return (
     <Entrance key={revision} effect="fade" style={styles.card}>
-      <ScrollView nestedScrollEnabled style={{ maxHeight }}>
+      <ScrollView nestedScrollEnabled style={hasHeightLimit && { maxHeight }}>
         <MaxFontScaleContext value={MAX_FONT_SCALE}>
           {rolls.map((roll, index) => (
             <RollView

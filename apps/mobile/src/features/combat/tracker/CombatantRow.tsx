@@ -34,11 +34,12 @@ const useStyles = createStyleHook(({ colors, borderRadius }) => ({
   identity: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 226,
+    flexBasis: 234,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
     paddingLeft: 10,
+    paddingRight: 8,
     paddingVertical: 10,
   },
   initiative: { minWidth: 26, fontVariant: ['tabular-nums'] },
@@ -47,7 +48,6 @@ const useStyles = createStyleHook(({ colors, borderRadius }) => ({
   hitPoints: {
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
-    paddingLeft: 8,
     paddingRight: 12,
   },
 }));

@@ -33,6 +33,8 @@ export function TrackerCards({ state, showsRolls, onEndFight }: TrackerCardsProp
   const prompts = listPrompts(state.combat);
   const hasRolls = showsRolls && shownRolls.rolls.length > 0;
   const isWon = isFightWon(state.combat);
+  // The limit leaves room for the rows above the rolls, or for a prompt below them.
+  const hasHeightLimit = !isLandscape || prompts.length > 0;
   if (!hasRolls && prompts.length === 0 && !isWon) return null;
 
   return (
@@ -50,7 +52,7 @@ export function TrackerCards({ state, showsRolls, onEndFight }: TrackerCardsProp
             onPress={onEndFight}
           />
         )}
-        {hasRolls && <RollResults state={state} {...shownRolls} />}
+        {hasRolls && <RollResults state={state} hasHeightLimit={hasHeightLimit} {...shownRolls} />}
         <PromptCard prompts={prompts} />
       </MaxFontScaleContext>
     </ScrollView>

@@ -68,7 +68,7 @@ function DamageTypeSheet({ title, type, onSelect, onClose }: DamageTypeSheetProp
   return (
     <Sheet title={title} onClose={onClose}>
       <ChoiceField
-        label="Resistances, immunities and vulnerabilities apply to it"
+        label="Each target’s defences apply to this type"
         options={TYPE_OPTIONS}
         value={type}
         onChange={selectType}

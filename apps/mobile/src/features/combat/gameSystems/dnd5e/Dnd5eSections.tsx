@@ -12,8 +12,8 @@ import { useCombatCommand } from '../../useCombatCommand.ts';
 import { DeathSaveSection } from './DeathSaveSection.tsx';
 
 function describeRecharge({ recharge, maxCount }: Dnd5eResource): string {
-  if (recharge === 'turn') return `${maxCount} again on its turn`;
-  if (recharge === null) return `${maxCount} until it rests`;
+  if (recharge === 'turn') return `Refills to ${maxCount} on its turn`;
+  if (recharge === null) return `${maxCount} between rests`;
   return `Recharges on ${recharge === 6 ? 'a 6' : `${recharge}–6`}`;
 }
 
