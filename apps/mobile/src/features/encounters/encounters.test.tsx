@@ -61,6 +61,14 @@ test('the badge reads Add party while the party is empty', async () => {
   expect(await screen.findByRole('button', { name: 'Add party' })).toBeOnTheScreen();
 });
 
+test('the badge reads Add crew in Pirate Borg', async () => {
+  await renderApp({ system: 'pirateborg', initialTab: 'Combat' });
+
+  await pressControls('Encounters', 'New encounter');
+
+  expect(await screen.findByRole('button', { name: 'Add crew' })).toBeOnTheScreen();
+});
+
 test('Run leaves an absent character out of the fight', async () => {
   await renderEncounters({ partySize: 2 });
 

@@ -1,9 +1,12 @@
 import type { DifficultyReading, EncounterRating } from '@tableside/core/gameSystems';
 import { Sheet } from '@tableside/ui/layout';
-import { Card, commonStyles, Row, Text } from '@tableside/ui/primitives';
+import { Card, commonStyles, MaxFontScaleContext, Row, Text } from '@tableside/ui/primitives';
 import { createStyleHook } from '@tableside/ui/theme';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+
+// Larger text would leave a label one word a line beside its value.
+const MAX_FONT_SCALE = 1.5;
 
 const useStyles = createStyleHook(({ colors, borderRadius }) => ({
   reading: { gap: 6, backgroundColor: colors.surfaceRaised },
@@ -85,9 +88,11 @@ export function CalculationSheet({
 }): ReactNode {
   return (
     <Sheet title="Difficulty" onClose={onClose}>
-      {rating.readings.map((reading) => (
-        <ReadingCard key={reading.title} reading={reading} />
-      ))}
+      <MaxFontScaleContext value={MAX_FONT_SCALE}>
+        {rating.readings.map((reading) => (
+          <ReadingCard key={reading.title} reading={reading} />
+        ))}
+      </MaxFontScaleContext>
     </Sheet>
   );
 }

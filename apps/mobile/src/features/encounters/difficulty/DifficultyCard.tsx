@@ -15,6 +15,7 @@ import Info from 'lucide-react-native/icons/info';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactNode } from 'react';
 import { useUnlockGuard } from '../../../hooks/index.ts';
+import { usePartyName } from '../../combat/usePartyName.ts';
 import { AddCharacterSheet } from '../../party/AddCharacterSheet.tsx';
 import { CalculationSheet } from './CalculationSheet.tsx';
 import { DifficultyBadge } from './DifficultyBadge.tsx';
@@ -32,6 +33,7 @@ export function DifficultyCard({ roster }: { roster: Roster }): ReactNode {
   const styles = useStyles();
   const backgroundColor = useItemColor();
   const isLandscape = useWindowLayout().isShort;
+  const partyName = usePartyName();
   const guardEditor = useUnlockGuard();
   const [sheetName, setSheetName] = useState<'calculation' | 'character' | null>(null);
   const closeSheet = (): void => setSheetName(null);
@@ -43,7 +45,7 @@ export function DifficultyCard({ roster }: { roster: Roster }): ReactNode {
         aria-label={
           rating
             ? `Difficulty: ${capitalizeText(rating.difficulty)}, ${rating.scoreLabel}`
-            : 'Add party'
+            : `Add ${partyName}`
         }
         aria-live="polite"
         style={[styles.card, { backgroundColor }]}
