@@ -18,7 +18,7 @@ import { useCommand, useGameSystem } from '../../hooks/index.ts';
 import { DeleteButton } from '../campaigns/records/DeleteButton.tsx';
 import { GuardedButton } from '../campaigns/records/GuardedButton.tsx';
 import { RecordDetail } from '../campaigns/records/RecordDetail.tsx';
-import { listClaimOptions, LOOT_SOURCE_LABELS } from './lootLabels.ts';
+import { formatLootValue, listClaimOptions, LOOT_SOURCE_LABELS } from './lootLabels.ts';
 
 const useStyles = createStyleHook(({ colors, borderRadius }) => ({
   stat: {
@@ -75,7 +75,9 @@ export function LootDetail({ item, party, onEdit, onClose }: LootDetailProps): R
     >
       <Row wraps gap={6}>
         <LootStat label="Quantity" value={formatNumber(item.qty)} />
-        {hasDistinctValue && <LootStat label="Value each" value={item.value} />}
+        {hasDistinctValue && (
+          <LootStat label="Value each" value={formatLootValue(currency, { ...item, qty: 1 })} />
+        )}
         {amount !== null && <LootStat label="Total" value={formatMoney(currency, amount)} />}
       </Row>
       <ChoiceField

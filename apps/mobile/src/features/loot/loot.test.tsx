@@ -83,6 +83,16 @@ test('the detail of a single priced item omits Value each', async () => {
   expect(screen.queryByText('Value each')).toBeNull();
 });
 
+test('the detail shows a bare Value each with its unit', async () => {
+  await renderLoot({
+    seedData: (core, campaign) => addTestLoot(core, campaign, { qty: 2, value: '50' }),
+  });
+
+  await pressControl(/^Ruby/);
+
+  expect(await screen.findByText('50 gp')).toBeOnTheScreen();
+});
+
 test('the filter of a character without loot shows the empty message', async () => {
   await renderLoot();
 
