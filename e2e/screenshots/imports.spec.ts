@@ -83,6 +83,7 @@ defineScenario('imports', async ({ system, startTable, capturePage }) => {
   await pressControl(gm, /^Bestiary/);
   await capturePage(gm, 'bestiary');
   await pressControl(gm, 'Paste a statblock');
+  await fillField(gm, 'Statblock text', 'A hound made of peat.');
   await pressControl(gm, 'Review');
   await capturePage(gm, 'pasteError');
   await fillField(gm, 'Statblock text', text);

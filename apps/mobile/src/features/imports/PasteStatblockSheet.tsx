@@ -17,6 +17,7 @@ interface PasteValues {
 }
 
 function parseRecord(text: string): ImportRecord | UserFacingError {
+  if (text.trim() === '') return new UserFacingError('Paste a statblock here first.');
   try {
     return { kind: 'monster', monster: parseStatblockText(text) };
   } catch (error) {

@@ -223,6 +223,15 @@ test('a built-in monster cannot be updated', async () => {
   expect(screen.queryByRole('button', { name: /^Update/ })).toBeNull();
 });
 
+test('Review without text asks for a statblock', async () => {
+  await openBestiary();
+  await pressControl('Paste a statblock');
+
+  await pressControl('Review');
+
+  expect(await screen.findByText('Paste a statblock here first.')).toBeOnTheScreen();
+});
+
 test('text without a statblock says what to include', async () => {
   await openBestiary();
 

@@ -55,7 +55,9 @@ export function CharacterCard({ character, onPress }: CharacterCardProps): React
         <Row gap={10} style={commonStyles.grow}>
           <Portrait art={art} size={48} isDimmed={hp === 0} />
           <View style={commonStyles.fill}>
-            <Text variant="label">{sheet.name}</Text>
+            <Text variant="label" numberOfLines={4}>
+              {sheet.name}
+            </Text>
             <Row wraps gap={6}>
               <Text variant="caption" color="textMuted" numberOfLines={2}>
                 {gameSystem.describeCharacter(sheet)}

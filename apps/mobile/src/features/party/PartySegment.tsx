@@ -1,6 +1,7 @@
 import { MAX_COLUMN_WIDTH, ScrollArea, useWindowLayout } from '@tableside/ui/layout';
 import { EmptyState, IconButton, LoadingState, Row } from '@tableside/ui/primitives';
 import { createStyleHook, SCREEN_PADDING } from '@tableside/ui/theme';
+import Lock from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type DimensionValue } from 'react-native';
@@ -8,6 +9,7 @@ import { useUnlockGuard } from '../../hooks/index.ts';
 import { ButtonRow } from '../campaigns/records/ButtonRow.tsx';
 import { GuardedButton } from '../campaigns/records/GuardedButton.tsx';
 import type { SegmentProps } from '../campaigns/records/RecordBrowser.tsx';
+import { useAccessStatus } from '../unlock/accessStatus.ts';
 import { AddCharacterSheet } from './AddCharacterSheet.tsx';
 import { CharacterCard } from './CharacterCard.tsx';
 import { CharacterSourceButtons } from './CharacterSourceButtons.tsx';
@@ -43,6 +45,7 @@ export function PartySegment({ selectedId, onSelect }: SegmentProps): ReactNode 
   const { isWide } = useWindowLayout();
   const cellWidth = useCellWidth();
   const guardEditor = useUnlockGuard();
+  const isLocked = useAccessStatus().kind === 'expired';
   const [isAdding, setIsAdding] = useState(false);
   if (party === undefined) return <LoadingState />;
 
@@ -81,7 +84,7 @@ export function PartySegment({ selectedId, onSelect }: SegmentProps): ReactNode 
               <IconButton
                 label="Add character"
                 variant="primary"
-                icon={Plus}
+                icon={isLocked ? Lock : Plus}
                 onPress={() => guardEditor(openAddSheet)}
               />
             </ButtonRow>
