@@ -75,10 +75,10 @@ defineScenario(
     await joinPlayer('Player one');
     await pressControl(gm, 'Alerts', 'tab');
     for (const [index, level] of ['info', 'warning', 'danger'].entries()) {
-      await gm
-        .getByRole('button', { name: /^Push: / })
-        .nth(index)
-        .click();
+      const pushButton = gm.getByRole('button', { name: /^Push: / }).nth(index);
+      const alertText = (await pushButton.getAttribute('aria-label')).replace('Push: ', '');
+      await pushButton.click();
+      await display.getByText(alertText).waitFor();
       await capturePage(display, level);
     }
     await pressControl(gm, 'New alert');

@@ -1,6 +1,7 @@
 import { createStatblockHandout, findMonster } from '@tableside/core/bestiary';
 import { resolveRollRequest } from '@tableside/core/dice';
 import { showHandout, turnHandoutPage } from '@tableside/core/handouts';
+import { saveJournalEntry } from '@tableside/core/journal';
 import { createSampleCampaign } from '@tableside/dev/sampleCampaign';
 import { hostTable } from '../support/hostedTable.ts';
 import { joinAsDisplay, joinAsPlayer, pressControl, VIEWPORTS } from '../support/index.ts';
@@ -73,17 +74,22 @@ defineScenario('handoutControls', async ({ system, startTable, capturePage }) =>
   await capturePage(gm, 'preview');
 });
 
-defineScenario('handoutPages', async ({ system, startTable, capturePage }) => {
+defineScenario('handoutPages', async ({ system, viewport, startTable, capturePage }) => {
   const { gm } = await startTable({
     async seedData(core) {
       const campaign = await createSampleCampaign(core, system);
-      const handout = { ...LETTER, html: LETTER.html.repeat(8) };
-      await core.runCommand(showHandout, { campaignId: campaign.id, handout });
+      const body = '<p>Come to the lighthouse at <b>low tide</b>.</p>'.repeat(80);
+      const entry = { id: 'letter', campaignId: campaign.id, title: LETTER.title, body };
+      await core.runCommand(saveJournalEntry, entry);
     },
   });
+  await pressControl(gm, /^A water-stained letter/);
+  for (const name of ['Send as handout', 'Show entry']) await pressControl(gm, name);
   await gm.getByRole('button', { name: 'Next page' }).waitFor();
   await capturePage(gm, 'banner');
   await pressControl(gm, 'Next page');
+  // A tablet edits the entry in a pane.
+  if (viewport !== VIEWPORTS.tablet) await pressControl(gm, 'Back');
   await pressControl(gm, /^What players see/);
   await capturePage(gm, 'preview');
 });

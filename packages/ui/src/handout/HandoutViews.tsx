@@ -22,6 +22,11 @@ interface HandoutProps {
   handout: PlayerHandout;
 }
 
+interface DisplayHandoutProps extends HandoutProps {
+  /** Applies to an illustration only. A picture would change size without its caption. */
+  isCaptionHidden: boolean;
+}
+
 function CaptionedPicture({
   handout,
   isOnDisplay,
@@ -44,7 +49,7 @@ function CaptionedPicture({
   );
 }
 
-function DisplayContent({ handout }: HandoutProps): ReactNode {
+function DisplayContent({ handout, isCaptionHidden }: DisplayHandoutProps): ReactNode {
   const styles = useStyles();
   const DocumentRenderer = use(DocumentRendererContext);
   if (handout.kind === 'document') {
@@ -55,16 +60,16 @@ function DisplayContent({ handout }: HandoutProps): ReactNode {
     );
   }
   if (handout.art?.imagePath === null) {
-    return <DisplayArtwork art={handout.art} caption={handout.title} />;
+    return <DisplayArtwork art={handout.art} caption={isCaptionHidden ? null : handout.title} />;
   }
   return <CaptionedPicture isOnDisplay handout={handout} />;
 }
 
 /** Covers the table display. A replacement does not fade in, which would flash the scene behind. */
-export function DisplayHandout({ handout }: HandoutProps): ReactNode {
+export function DisplayHandout(props: DisplayHandoutProps): ReactNode {
   return (
     <Entrance effect="fade" style={StyleSheet.absoluteFill}>
-      <DisplayContent handout={handout} />
+      <DisplayContent {...props} />
     </Entrance>
   );
 }

@@ -7,6 +7,9 @@ import { Illustration } from '../art/index.ts';
 import { Button, IconBadge, ListRow, MAX_HEADER_FONT_SCALE, Text } from '../primitives/index.ts';
 import { createStyleHook, SCREEN_PADDING } from '../theme/index.ts';
 
+/** On a shorter cover, the campaign's name would overlap the figure. */
+const MIN_COVER_HEIGHT = 130;
+
 const useStyles = createStyleHook(({ borderRadius }) => ({
   content: {
     width: '100%',
@@ -35,7 +38,7 @@ export function PlayerMenu({
   const coverHeight = useWindowDimensions().height / 4;
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      {campaign && (
+      {campaign && coverHeight >= MIN_COVER_HEIGHT && (
         <View style={[styles.cover, { minHeight: coverHeight }]}>
           <Illustration art={campaign.cover} hasScrim style={StyleSheet.absoluteFill} />
           <Text

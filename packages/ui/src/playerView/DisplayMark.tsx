@@ -29,7 +29,12 @@ export function DisplayMark({ icon, label, style }: DisplayMarkProps): ReactNode
   return (
     <Row accessible role="status" gap={fontSize / 2} style={[styles.mark, padding, style]}>
       <Icon icon={icon} size={fontSize} color="warning" />
-      <Text variant="controlSmall" color="warning" style={{ fontSize, lineHeight: fontSize * 1.3 }}>
+      <Text
+        variant="controlSmall"
+        color="warning"
+        maxFontSizeMultiplier={1}
+        style={{ fontSize, lineHeight: fontSize * 1.3 }}
+      >
         {label}
       </Text>
     </Row>

@@ -24,6 +24,11 @@ const useStyles = createDisplayStyleHook((theme, scale) => ({
   waitingText: createTitleStyle(theme, 72 * scale),
 }));
 
+/** An alert or a roll is drawn over an illustration's caption, and would cover only part of it. */
+function isCaptionCovered({ alert, roll }: PlayerView): boolean {
+  return alert !== null || roll !== null;
+}
+
 function MainLayer({ view }: { view: PlayerView }): ReactNode {
   const { scene, combat, campaign } = view;
   const styles = useStyles();
@@ -32,9 +37,10 @@ function MainLayer({ view }: { view: PlayerView }): ReactNode {
 
   const activeRow = combat.rows.find(({ id }) => id === combat.activeRowId);
   const subject = activeRow ?? (campaign && { art: campaign.cover, name: campaign.name });
-  // An alert is drawn where the caption is, and would cover only part of a long one.
   if (subject)
-    return <DisplayArtwork art={subject.art} caption={view.alert ? null : subject.name} />;
+    return (
+      <DisplayArtwork art={subject.art} caption={isCaptionCovered(view) ? null : subject.name} />
+    );
 
   return (
     <View style={[commonStyles.center, styles.waitingPage]}>
@@ -49,7 +55,9 @@ function DisplayLayers({ view }: { view: PlayerView }): ReactNode {
     <View style={useStyles().layers}>
       {view.combat.rows.length > 0 && <DisplayInitiative combat={view.combat} />}
       <MainLayer view={view} />
-      {view.handout && <DisplayHandout handout={view.handout} />}
+      {view.handout && (
+        <DisplayHandout handout={view.handout} isCaptionHidden={isCaptionCovered(view)} />
+      )}
       {view.roll && <DisplayRoll roll={view.roll} />}
       <DisplayOverlays view={view} />
     </View>

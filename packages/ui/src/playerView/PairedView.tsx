@@ -44,11 +44,7 @@ function TableDisplay(props: PersonalDeviceProps): ReactNode {
       />
       {!isConnected && <DisplayMark icon={WifiOff} label="Reconnecting" />}
       {isPortraitPhone && !view.isBlanked && (
-        <DisplayMark
-          icon={RotateCw}
-          label="Turn sideways for a larger picture"
-          style={styles.secondMark}
-        />
+        <DisplayMark icon={RotateCw} label="Turn the phone sideways" style={styles.secondMark} />
       )}
       {isMenuOpen && <BackHandler onBack={closeMenu} />}
       {isMenuOpen && (

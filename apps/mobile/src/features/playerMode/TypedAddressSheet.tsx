@@ -57,7 +57,7 @@ export function TypedAddressSheet({
   return (
     <FormSheet
       title="Type the address"
-      subtitle="Both are beside the QR code"
+      subtitle="Address and code are beside the QR code"
       form={form}
       submitLabel="Continue"
       onSubmit={onSubmit}

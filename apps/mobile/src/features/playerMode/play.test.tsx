@@ -8,6 +8,7 @@ import {
   setInitiative,
   setRevealed,
 } from '@tableside/core/combat';
+import { resolveRollRequest } from '@tableside/core/dice';
 import { sendPrivateHandout } from '@tableside/core/sharedHandouts';
 import { addTestCharacter, addTestMonsters, recordPlayerMessages } from '@tableside/test';
 import { act, screen, waitFor } from '@testing-library/react-native';
@@ -73,7 +74,18 @@ test('a display has no X-card', async () => {
 test('an upright phone that is the display asks to be turned', async () => {
   await joinAsDisplay();
 
-  expect(screen.getByText('Turn sideways for a larger picture')).toBeOnTheScreen();
+  expect(screen.getByText('Turn the phone sideways')).toBeOnTheScreen();
+});
+
+test('a roll hides the caption of the display’s illustration', async () => {
+  const { core } = await joinAsDisplay();
+  await screen.findByRole('heading', { name: 'Test Campaign' });
+  const request = { label: 'Cutlass', expression: 'd20', caption: 'to hit' };
+
+  await act(() => core.rollLog.shareRoll(resolveRollRequest(request, () => 10)));
+  await screen.findByText('Cutlass');
+
+  expect(screen.queryByRole('heading', { name: 'Test Campaign' })).toBeNull();
 });
 
 test('the back action closes the menu of a player', async () => {

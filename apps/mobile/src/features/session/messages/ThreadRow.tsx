@@ -1,6 +1,6 @@
 import { listUnreadMessages, type ChatMessage } from '@tableside/core/chat';
 import type { PairedDevice } from '@tableside/core/tableSession';
-import { formatTimeAgo } from '@tableside/core/text';
+import { capitalizeText, formatTimeAgo } from '@tableside/core/text';
 import { CountBadge } from '@tableside/ui/chat';
 import { Column, ListRow, Text, type ListRowProps } from '@tableside/ui/primitives';
 import type { ReactNode } from 'react';
@@ -36,7 +36,7 @@ export function ThreadRow({ device, now, ...rowProps }: ThreadRowProps): ReactNo
         lastMessage && (
           <Column gap={4} style={styles.trailing}>
             <Text variant="caption" color="textMuted">
-              {formatTimeAgo(lastMessage.sentAt, now)}
+              {capitalizeText(formatTimeAgo(lastMessage.sentAt, now))}
             </Text>
             <CountBadge count={listUnreadMessages(messages, 'gm').length} />
           </Column>

@@ -27,7 +27,7 @@ function CharacterField(): ReactNode {
       hint={
         party.length > 0
           ? 'A linked player is told when they are next, and can send their initiative.'
-          : 'Add characters under Campaign, Party to link one to this phone.'
+          : 'To link a character, first add it to the party on the Campaign tab.'
       }
       options={[{ value: null, label: 'No character' }, ...characterOptions]}
     />

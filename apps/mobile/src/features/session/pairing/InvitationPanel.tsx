@@ -63,7 +63,7 @@ export function InvitationPanel(): ReactNode {
         <EmptyState
           figure="aerial-signal"
           title="Join a local network or hotspot"
-          message="Wi-Fi, Ethernet or this phone’s own hotspot will do. No internet is needed."
+          message="Wi-Fi, Ethernet or this device’s own hotspot will do. No internet is needed."
         >
           <Button
             label="Choose an address"
