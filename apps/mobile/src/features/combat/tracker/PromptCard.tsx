@@ -16,6 +16,8 @@ const useStyles = createStyleHook(({ colors, borderRadius }) => ({
     borderColor: applyOpacity(colors.condition, 0.5),
     backgroundColor: colors.surface,
   },
+  // The five choices of a death save fit on one line of a 360 pt screen.
+  choiceChip: { paddingHorizontal: 9 },
 }));
 
 /** Asks the first of the questions that the rules have for the GM. It never blocks the tracker. */
@@ -37,7 +39,11 @@ export function PromptCard({ prompts }: { prompts: readonly CombatPrompt[] }): R
         </View>
         {laterPrompts.length > 0 && <Tag label={`${laterPrompts.length} more`} />}
       </Row>
-      <ActionChips combatantIds={listCombatantIds(combatants)} chips={choices} />
+      <ActionChips
+        combatantIds={listCombatantIds(combatants)}
+        chips={choices}
+        chipStyle={styles.choiceChip}
+      />
     </Entrance>
   );
 }
