@@ -44,7 +44,7 @@ export function CustomTableButtons({ entry, onDeleted }: CustomTableButtonsProps
     runDelete(entry.id, (table) => {
       onDeleted?.();
       const action = { label: 'Undo', onPress: (): void => runRestore(table) };
-      showToast({ message: `${table.name} was deleted`, action });
+      showToast({ message: `“${table.name}” was deleted`, action });
     });
   }
 

@@ -18,7 +18,7 @@ const useStyles = createStyleHook(({ colors, borderRadius }) => ({
   stats: { paddingTop: 10, paddingBottom: 4 },
   stat: {
     flexGrow: 1,
-    minWidth: '30%',
+    minWidth: '32%',
     minHeight: 52,
     padding: 4,
     borderRadius: borderRadius / 2,
