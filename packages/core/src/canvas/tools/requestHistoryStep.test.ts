@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { requestHistoryStep, setImagesShown } from '../index.ts';
 import {
   COVER_ALL,
+  createFog,
   createImage,
   createRectangle,
   openLiveScene,
@@ -55,6 +56,16 @@ test('a reveal is undone without confirmation', async () => {
   await requestHistoryStep(createToolContext(), 'undo');
 
   expect(getLayers().fog).toEqual([COVER_ALL]);
+});
+
+test('clearing the fog of a partly revealed scene is undone without confirmation', async () => {
+  const fog = [COVER_ALL, createFog('reveal', createRectangle(0, 0, 500))];
+  const { editor, createToolContext, getLayers } = await openLiveScene(fog);
+  await editor.applyEdit(() => []);
+
+  await requestHistoryStep(createToolContext(), 'undo');
+
+  expect(getLayers().fog).toMatchObject([{ mode: 'cover' }, { mode: 'reveal' }]);
 });
 
 test('covering the whole scene again is redone without confirmation', async () => {

@@ -7,11 +7,14 @@ function isRevealingChange(current: Elements, next: Elements): boolean {
   const nextLayers = getSceneLayers(next);
   const currentFog = new Set(currentLayers.fog);
   const nextFog = new Set(nextLayers.fog);
+  // Without a cover, everything is visible already, so a reveal shows nothing new.
+  const hasCover = currentLayers.fog.some(({ mode }) => mode === 'cover');
   const shownIds = currentLayers.images.filter(({ isShown }) => isShown).map(({ id }) => id);
 
   return (
     currentLayers.fog.some((element) => element.mode === 'cover' && !nextFog.has(element)) ||
-    nextLayers.fog.some((element) => element.mode === 'reveal' && !currentFog.has(element)) ||
+    (hasCover &&
+      nextLayers.fog.some((element) => element.mode === 'reveal' && !currentFog.has(element))) ||
     nextLayers.images.some(({ id, isShown }) => isShown && !shownIds.includes(id))
   );
 }
