@@ -1,3 +1,5 @@
+import { clamp } from '../math/index.ts';
+
 export interface Point {
   x: number;
   y: number;
@@ -14,10 +16,6 @@ export type Rectangle = Point & Size;
 export type Vertex = readonly [x: number, y: number, ...attributes: number[]];
 
 export type Segment = readonly [start: Vertex, end: Vertex];
-
-export function clamp(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
-}
 
 /** Rounds to a tenth of a scene unit, because every digit is stored and transmitted. */
 export function roundCoordinate(value: number): number {

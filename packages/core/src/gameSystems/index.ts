@@ -15,5 +15,4 @@ export * from './pirateBorg/character.ts';
 export * from './pirateBorg/combat/index.ts';
 export * from './pirateBorg/statblock.ts';
 export * from './registry.ts';
-export * from './sumValues.ts';
 export * from './typedDamage.ts';

@@ -1,5 +1,5 @@
+import { sumValues } from '../math/index.ts';
 import type { DamageType } from './registry.ts';
-import { sumValues } from './sumValues.ts';
 
 export interface DamagePart {
   amount: number;

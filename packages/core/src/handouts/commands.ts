@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { defineCommand } from '../commands/index.ts';
-import { clamp } from '../drawing/index.ts';
+import { clamp } from '../math/index.ts';
 import type { Handout } from './handout.ts';
 import { createPlayerHandout } from './playerHandout.ts';
 import { findShownHandout } from './queries.ts';

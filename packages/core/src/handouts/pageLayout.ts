@@ -1,4 +1,4 @@
-import { clamp } from '../drawing/index.ts';
+import { clamp } from '../math/index.ts';
 import {
   createTypography,
   flowColumns,

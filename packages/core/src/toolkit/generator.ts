@@ -1,4 +1,5 @@
 import type { RollDie } from '../random/index.ts';
+import { formatNumber } from '../text/index.ts';
 import { rollOnTable, type RollTable, type TableRow } from './rollTable.ts';
 import { expandTemplate } from './template.ts';
 
@@ -144,7 +145,8 @@ export function getPartText(result: GeneratorResult, label: string): string {
     return String(Math.max(1, Number(text) + getPartNumber(result, bonusLabel)));
   }
   if (quantity === 1) return value === null ? text : `${text} (${value})`;
-  return value === null ? `${quantity} × ${text}` : `${quantity} × ${text} (${value} each)`;
+  const countedText = `${formatNumber(quantity)} × ${text}`;
+  return value === null ? countedText : `${countedText} (${value} each)`;
 }
 
 /** Returns the integer with which a part's text starts. */

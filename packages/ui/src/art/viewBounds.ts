@@ -1,3 +1,5 @@
+import { clamp } from '@tableside/core/math';
+
 // An illustration's coordinates have their origin at the centre of the moon, with y pointing down.
 export const MOON_RADIUS = 100;
 export const HORIZON_Y = 72;
@@ -28,7 +30,7 @@ export function getViewBounds(
   figurePosition: FigurePosition,
   hasScrim: boolean,
 ): Bounds {
-  const clampedRatio = Math.min(MAX_ASPECT_RATIO, Math.max(MIN_ASPECT_RATIO, aspectRatio));
+  const clampedRatio = clamp(aspectRatio, MIN_ASPECT_RATIO, MAX_ASPECT_RATIO);
   const minHeight = hasScrim ? MIN_HEIGHT_WITH_SCRIM : MIN_HEIGHT;
   const height = Math.round(Math.max(minHeight, MIN_WIDTH / clampedRatio));
   const width = Math.round(height * clampedRatio);

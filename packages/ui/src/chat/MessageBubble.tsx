@@ -1,4 +1,4 @@
-import { clamp } from '@tableside/core/drawing';
+import { clamp } from '@tableside/core/math';
 import Check from 'lucide-react-native/icons/check';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';

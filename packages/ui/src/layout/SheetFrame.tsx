@@ -40,6 +40,7 @@ const useStyles = createStyleHook(({ colors, borderRadius }) => ({
     borderRadius: borderRadius * 1.6,
     borderWidth: 1,
     borderColor: colors.border,
+    paddingTop: 8,
     paddingBottom: 4,
   },
   handle: {

@@ -35,7 +35,7 @@ export interface EmptyStateProps {
 export function EmptyState({ figure, title, message, children }: EmptyStateProps): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
-  const windowHeight = useWindowDimensions().height;
+  const { height: windowHeight, fontScale } = useWindowDimensions();
   const ringSize = Math.min(MAX_RING_SIZE, windowHeight / 5);
 
   return (
@@ -43,7 +43,7 @@ export function EmptyState({ figure, title, message, children }: EmptyStateProps
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[commonStyles.center, styles.content]}
     >
-      {windowHeight >= FIGURE_MIN_WINDOW_HEIGHT && (
+      {windowHeight >= FIGURE_MIN_WINDOW_HEIGHT * fontScale && (
         <View style={[commonStyles.center, styles.ring, { width: ringSize, height: ringSize }]}>
           <Figure name={figure} size={ringSize * 0.58} color={colors.accent} />
         </View>

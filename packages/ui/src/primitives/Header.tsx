@@ -1,6 +1,6 @@
+import { clamp } from '@tableside/core/math';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { clamp } from '@tableside/core/drawing';
 import { useTheme } from '../theme/index.ts';
 import { commonStyles, Row } from './Stack.tsx';
 import { createTitleStyle, Text } from './Text.tsx';
@@ -13,6 +13,7 @@ const TITLE_FONT_SIZE = { min: 16, compactMax: 21, max: 25 };
 const GLYPH_WIDTH_RATIO = 0.7;
 /** The padding and two buttons. */
 const RESERVED_WIDTH = 136;
+const LEADING_WIDTH = 52;
 
 const styles = StyleSheet.create({
   header: { minHeight: 72, paddingHorizontal: 16, paddingTop: 12, paddingBottom: 8 },
@@ -31,7 +32,7 @@ interface HeaderProps {
 /** The top of a screen. A long title is set smaller, then wraps. */
 export function Header({ title, subtitle, leading, isCompact, children }: HeaderProps): ReactNode {
   const theme = useTheme();
-  const titleWidth = useWindowDimensions().width - RESERVED_WIDTH;
+  const titleWidth = useWindowDimensions().width - RESERVED_WIDTH - (leading ? LEADING_WIDTH : 0);
   const fontSize = clamp(
     titleWidth / (title.length * GLYPH_WIDTH_RATIO),
     TITLE_FONT_SIZE.min,

@@ -1,11 +1,11 @@
 import {
-  clamp,
   getDistance,
   toScenePoint,
   type Point,
   type Size,
   type ViewTransform,
 } from '@tableside/core/drawing';
+import { clamp } from '@tableside/core/math';
 import { useRef, useState } from 'react';
 import type { GestureResponderEvent, ViewProps, ViewStyle } from 'react-native';
 

@@ -1,6 +1,7 @@
 import { BackendError, type AiResult, type ModeRequest } from '@tableside/core/backendApi';
 import type { Monster } from '@tableside/core/content';
-import { getGameSystem, sumValues } from '@tableside/core/gameSystems';
+import { getGameSystem } from '@tableside/core/gameSystems';
+import { sumValues } from '@tableside/core/math';
 import type { RollDie } from '@tableside/core/random';
 import { z } from 'zod';
 import type { GameContent } from '../gameContent.ts';

@@ -1,6 +1,7 @@
 import { BackendError, type AiResult, type ModeRequest } from '@tableside/core/backendApi';
-import { getGameSystem, sumValues } from '@tableside/core/gameSystems';
+import { getGameSystem } from '@tableside/core/gameSystems';
 import { findDenomination, formatMoney, PURSE_NAME, sumLootAmounts } from '@tableside/core/loot';
+import { sumValues } from '@tableside/core/math';
 import type { RollDie } from '@tableside/core/random';
 import { generateTreasure } from '@tableside/core/toolkit';
 import { z } from 'zod';

@@ -11,7 +11,6 @@ import {
   Text,
 } from '@tableside/ui/primitives';
 import { useTheme } from '@tableside/ui/theme';
-import Cast from 'lucide-react-native/icons/cast';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
@@ -67,7 +66,6 @@ export function NpcDetail({ npc, onShow, onEdit, onClose }: NpcDetailProps): Rea
           <Button
             label="Show to players"
             variant="primary"
-            icon={Cast}
             style={commonStyles.fill}
             onPress={onShow}
           />

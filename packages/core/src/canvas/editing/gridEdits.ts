@@ -1,10 +1,5 @@
-import {
-  clamp,
-  type Grid,
-  type GridShape,
-  type Point,
-  type Rectangle,
-} from '../../drawing/index.ts';
+import { type Grid, type GridShape, type Point, type Rectangle } from '../../drawing/index.ts';
+import { clamp } from '../../math/index.ts';
 import { getSceneLayers, type Elements } from '../sceneLayers.ts';
 import { setTrueScale } from './displayView.ts';
 import { updateSceneSettings } from './elementEdits.ts';

@@ -1,5 +1,4 @@
 import {
-  clamp,
   closeContour,
   listCrossings,
   listSegments,
@@ -7,6 +6,7 @@ import {
   type Segment,
   type Vertex,
 } from '../../drawing/index.ts';
+import { clamp } from '../../math/index.ts';
 import { subtractSpans, uniteSpans, type Spans } from './spans.ts';
 
 /** A thin brush gets thinner strips, so that overlapping strokes still join. */

@@ -1,5 +1,4 @@
 import {
-  clamp,
   createCenteredRectangle,
   createFrame,
   getAngle,
@@ -16,6 +15,7 @@ import {
   type StrokePoint,
   type TextElement,
 } from '../../drawing/index.ts';
+import { clamp } from '../../math/index.ts';
 import { createId } from '../../random/index.ts';
 import { isElementHit, isSelectable } from '../editing/elementGeometry.ts';
 import { getSceneLayers } from '../sceneLayers.ts';

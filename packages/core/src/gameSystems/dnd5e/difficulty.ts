@@ -1,3 +1,4 @@
+import { sumValues } from '../../math/index.ts';
 import { capitalizeText, formatCount, formatNumber } from '../../text/index.ts';
 import {
   formatThresholds,
@@ -6,7 +7,6 @@ import {
   type EncounterRating,
   type MonsterGroup,
 } from '../encounterRating.ts';
-import { sumValues } from '../sumValues.ts';
 import type { Dnd5eCharacter } from './character.ts';
 import type { Dnd5eStatblock } from './statblock.ts';
 import { XP_BUDGETS, XP_THRESHOLDS } from './xpTables.ts';

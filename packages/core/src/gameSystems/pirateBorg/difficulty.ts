@@ -1,3 +1,4 @@
+import { sumValues } from '../../math/index.ts';
 import { capitalizeText, formatCount } from '../../text/index.ts';
 import {
   formatThresholds,
@@ -5,7 +6,6 @@ import {
   type EncounterRating,
   type MonsterGroup,
 } from '../encounterRating.ts';
-import { sumValues } from '../sumValues.ts';
 import type { PirateBorgCharacter } from './character.ts';
 import type { PirateBorgStatblock } from './statblock.ts';
 

@@ -1,7 +1,6 @@
 import { getRevealedBounds, getSceneLayers, type SceneEditor } from '@tableside/core/canvas';
 import {
   centerView,
-  clamp,
   getCenter,
   getFitScale,
   getVisibleRectangle,
@@ -10,6 +9,7 @@ import {
   type Size,
   type ViewTransform,
 } from '@tableside/core/drawing';
+import { clamp } from '@tableside/core/math';
 import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 

@@ -6,7 +6,7 @@ import {
   requestHistoryStep,
   type ToolContext,
 } from '@tableside/core/canvas';
-import { clamp } from '@tableside/core/drawing';
+import { clamp } from '@tableside/core/math';
 import type { WheelInput } from '@tableside/core/services';
 import { createRestartableTimer } from '@tableside/core/timing';
 import { useEffect, useEffectEvent } from 'react';

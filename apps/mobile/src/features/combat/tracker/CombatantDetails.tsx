@@ -4,12 +4,8 @@ import {
   listStatusTags,
   type Combatant,
 } from '@tableside/core/combat';
-import {
-  getGameSystem,
-  sumValues,
-  type CombatantTag,
-  type StatSummary,
-} from '@tableside/core/gameSystems';
+import { getGameSystem, type CombatantTag, type StatSummary } from '@tableside/core/gameSystems';
+import { sumValues } from '@tableside/core/math';
 import { Icon, Row, Tag, Text } from '@tableside/ui/primitives';
 import Shield from 'lucide-react-native/icons/shield';
 import type { ReactNode } from 'react';

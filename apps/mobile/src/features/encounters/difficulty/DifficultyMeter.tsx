@@ -1,4 +1,5 @@
 import { DIFFICULTIES, type EncounterRating } from '@tableside/core/gameSystems';
+import { clamp } from '@tableside/core/math';
 import { capitalizeText } from '@tableside/core/text';
 import { Column, commonStyles, Row, Text } from '@tableside/ui/primitives';
 import { createStyleHook, useTheme } from '@tableside/ui/theme';
@@ -18,7 +19,7 @@ function getFillRatio({ score, thresholds }: EncounterRating, bandIndex: number)
   const start = thresholds[bandIndex - 1] ?? 0;
   const end = thresholds[bandIndex] ?? start * 2;
   if (score === 0 || score < start) return 0;
-  return Math.min(1, Math.max(MIN_FILL_RATIO, (score - start) / (end - start)));
+  return clamp((score - start) / (end - start), MIN_FILL_RATIO, 1);
 }
 
 export function DifficultyMeter({ rating }: { rating: EncounterRating }): ReactNode {

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { clamp } from '@tableside/core/drawing';
+import { clamp } from '@tableside/core/math';
 import { formatCount } from '@tableside/core/text';
 import {
   formatRowRange,

@@ -1,5 +1,5 @@
+import { sumValues } from '../../../math/index.ts';
 import type { Roll } from '../../combatRules.ts';
-import { sumValues } from '../../sumValues.ts';
 import { formatDamage, listDamageParts, type DamagePart } from '../../typedDamage.ts';
 import { queueConcentrationSave } from './concentration.ts';
 import { applyLethalDamage } from './deathSaves.ts';

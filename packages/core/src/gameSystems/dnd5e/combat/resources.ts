@@ -1,4 +1,5 @@
 import { rollDice } from '../../../dice/index.ts';
+import { clamp } from '../../../math/index.ts';
 import type { RollDie } from '../../../random/index.ts';
 import type { Roll } from '../../combatRules.ts';
 import { createRollPart } from '../../rollParts.ts';
@@ -51,7 +52,7 @@ export function updateResource(
   const resources = stats.resources.map((resource) => {
     if (resource.name !== name) return resource;
     const count = getCount(resource.remainingCount);
-    return { ...resource, remainingCount: Math.max(0, Math.min(resource.maxCount, count)) };
+    return { ...resource, remainingCount: clamp(count, 0, resource.maxCount) };
   });
   return { ...stats, resources };
 }

@@ -1,6 +1,6 @@
+import { sumValues } from '../../../math/index.ts';
 import { formatNumber } from '../../../text/index.ts';
 import type { CombatantTag, CombatRules, LabelledValue } from '../../combatRules.ts';
-import { sumValues } from '../../sumValues.ts';
 import { getChallengeXp } from '../challenge.ts';
 import type { Dnd5eCharacter } from '../character.ts';
 import type { Dnd5eStatblock } from '../statblock.ts';

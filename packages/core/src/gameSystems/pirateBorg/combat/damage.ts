@@ -1,8 +1,8 @@
 import { rollDice } from '../../../dice/index.ts';
+import { sumValues } from '../../../math/index.ts';
 import type { RollDie } from '../../../random/index.ts';
 import type { Roll, RollPart } from '../../combatRules.ts';
 import { createRollPart } from '../../rollParts.ts';
-import { sumValues } from '../../sumValues.ts';
 import { getArmorDie } from '../armor.ts';
 import { getArmorName } from './stats.ts';
 import type {

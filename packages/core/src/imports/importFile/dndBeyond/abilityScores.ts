@@ -1,4 +1,5 @@
-import { sumValues, type Dnd5eAbility } from '../../../gameSystems/index.ts';
+import { type Dnd5eAbility } from '../../../gameSystems/index.ts';
+import { sumValues } from '../../../math/index.ts';
 import { ABILITY_NAMES, DEFAULT_ABILITY_SCORE, getMaximum } from '../dnd5eRules.ts';
 import { getStatId, type Character, type Modifier } from './characterSchema.ts';
 import { filterModifiers } from './modifiers.ts';

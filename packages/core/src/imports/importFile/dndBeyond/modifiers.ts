@@ -1,4 +1,5 @@
-import { DND5E_ABILITIES, sumValues } from '../../../gameSystems/index.ts';
+import { DND5E_ABILITIES } from '../../../gameSystems/index.ts';
+import { sumValues } from '../../../math/index.ts';
 import { type AbilityValues } from '../dnd5eRules.ts';
 import type { Character, CharacterClass, Item, Modifier } from './characterSchema.ts';
 

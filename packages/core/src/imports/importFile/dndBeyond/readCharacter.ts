@@ -1,4 +1,5 @@
-import { getAbilityModifier, sumValues, type Dnd5eAbility } from '../../../gameSystems/index.ts';
+import { getAbilityModifier, type Dnd5eAbility } from '../../../gameSystems/index.ts';
+import { sumValues } from '../../../math/index.ts';
 import {
   createDnd5eSheetDraft,
   type CharacterSheetDraft,

@@ -1,4 +1,4 @@
-import { sumValues } from '../../../gameSystems/index.ts';
+import { sumValues } from '../../../math/index.ts';
 import {
   createDnd5eSheetDraft,
   type CharacterSheetDraft,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { getAbilityModifier, sumValues } from '../../../gameSystems/index.ts';
+import { getAbilityModifier } from '../../../gameSystems/index.ts';
+import { sumValues } from '../../../math/index.ts';
 import {
   ABILITY_NAMES,
   DEFAULT_ABILITY_SCORE,

@@ -1,4 +1,4 @@
-import { sumValues } from '@tableside/core/gameSystems';
+import { sumValues } from '@tableside/core/math';
 
 export interface DragLayout {
   toIndex: number;
