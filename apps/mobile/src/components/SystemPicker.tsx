@@ -6,6 +6,7 @@ import {
   Icon,
   MaxFontScaleContext,
   Row,
+  Section,
   Text,
   Touchable,
 } from '@tableside/ui/primitives';
@@ -71,25 +72,32 @@ function SystemCard({ gameSystem, isSelected, onPress }: SystemCardProps): React
 
 interface SystemPickerProps {
   label: string;
+  /** Shows `label` as a section's heading, not as a field's label. */
+  isSection?: boolean;
   systemId: GameSystemId;
   onChange: (systemId: GameSystemId) => void;
 }
 
 /** Offers each game system as a card in that system's own theme. */
-export function SystemPicker({ label, systemId, onChange }: SystemPickerProps): ReactNode {
-  return (
-    <FormField label={label}>
-      <Row role="radiogroup" aria-label={label} gap={10}>
-        {listGameSystems().map((gameSystem) => (
-          <ThemeProvider key={gameSystem.id} systemId={gameSystem.id}>
-            <SystemCard
-              gameSystem={gameSystem}
-              isSelected={gameSystem.id === systemId}
-              onPress={() => onChange(gameSystem.id)}
-            />
-          </ThemeProvider>
-        ))}
-      </Row>
-    </FormField>
+export function SystemPicker({
+  label,
+  isSection,
+  systemId,
+  onChange,
+}: SystemPickerProps): ReactNode {
+  const cards = (
+    <Row role="radiogroup" aria-label={label} gap={10}>
+      {listGameSystems().map((gameSystem) => (
+        <ThemeProvider key={gameSystem.id} systemId={gameSystem.id}>
+          <SystemCard
+            gameSystem={gameSystem}
+            isSelected={gameSystem.id === systemId}
+            onPress={() => onChange(gameSystem.id)}
+          />
+        </ThemeProvider>
+      ))}
+    </Row>
   );
+  if (isSection) return <Section title={label}>{cards}</Section>;
+  return <FormField label={label}>{cards}</FormField>;
 }

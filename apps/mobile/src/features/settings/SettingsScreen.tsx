@@ -37,6 +37,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
         <View style={isWide ? styles.twoColumns : styles.oneColumn}>
           <Column gap={SECTION_GAP} style={isWide && commonStyles.fill}>
             <SystemPicker
+              isSection
               label="Default system"
               systemId={settings.defaultSystem}
               onChange={(defaultSystem) => saveSettings({ defaultSystem })}
