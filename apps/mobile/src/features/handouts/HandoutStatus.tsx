@@ -24,7 +24,7 @@ export function HandoutStatus({ handout }: { handout: PlayerHandout }): ReactNod
         size={16}
         color={isVisible ? 'success' : 'warning'}
       />
-      <Text variant="controlSmall" numberOfLines={2} style={commonStyles.fill}>
+      <Text variant="controlSmall" numberOfLines={3} style={commonStyles.fill}>
         {message}
       </Text>
     </Row>
