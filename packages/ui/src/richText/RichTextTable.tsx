@@ -6,6 +6,9 @@ import { applyOpacity, createStyleHook } from '../theme/index.ts';
 import { RichTextContext } from './richTextContext.ts';
 import { RunText } from './RunText.tsx';
 
+/** Above this, two columns of text do not fit the width of a phone. */
+const MAX_TABLE_FONT_SCALE = 1.5;
+
 const useStyles = createStyleHook(({ colors }) => ({
   row: { flexDirection: 'row' },
   shadedRow: { backgroundColor: applyOpacity(colors.documentAccent, 0.08) },
@@ -16,7 +19,8 @@ const useStyles = createStyleHook(({ colors }) => ({
 export function RichTextTable({ table: { columns, rows } }: { table: TableBlock }): ReactNode {
   const styles = useStyles();
   const { typography, isPaged } = use(RichTextContext);
-  const fontScale = Math.min(useWindowDimensions().fontScale, use(MaxFontScaleContext));
+  const maxFontScale = Math.min(use(MaxFontScaleContext), MAX_TABLE_FONT_SCALE);
+  const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScale);
   const emSize = typography.fontSize * fontScale;
   const cellPadding = {
     paddingHorizontal: CELL_PADDING * emSize,
@@ -35,6 +39,7 @@ export function RichTextTable({ table: { columns, rows } }: { table: TableBlock 
           <RunText
             runs={isHeader ? runs.map((run) => ({ ...run, isBold: true })) : runs}
             color={isHeader ? 'documentAccent' : 'documentText'}
+            maxFontSizeMultiplier={maxFontScale}
             style={cellPadding}
           />
         </View>

@@ -1,7 +1,13 @@
 import { updateCharacter } from '@tableside/core/party';
 import { addTestCharacter, addTestLoot } from '@tableside/test';
 import { screen } from '@testing-library/react-native';
-import { fillField, pressControl, renderApp, TABLET_WINDOW } from '../../testing/index.ts';
+import {
+  fillField,
+  PHONE_WINDOW,
+  pressControl,
+  renderApp,
+  TABLET_WINDOW,
+} from '../../testing/index.ts';
 
 async function seedData(core, campaign) {
   const mara = await addTestCharacter(core, campaign, 'Mara');
@@ -33,6 +39,12 @@ test('a search without a match shows the empty state', async () => {
   await fillField('Search loot', 'zeppelin');
 
   expect(await screen.findByText('Nothing here matches “zeppelin”.')).toBeOnTheScreen();
+});
+
+test('a row shows its value in the subtitle at fontScale 2', async () => {
+  await renderLoot({ window: { ...PHONE_WINDOW, fontScale: 2 } });
+
+  expect(await screen.findByText(/^100 gp · Mara/)).toBeOnTheScreen();
 });
 
 test('Add loot opens the unlock sheet after the trial', async () => {

@@ -13,7 +13,7 @@ import {
 } from '@tableside/ui/primitives';
 import { createStyleHook } from '@tableside/ui/theme';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { HitPointMeter } from '../../components/HitPointMeter.tsx';
 import { useGameSystem } from '../../hooks/index.ts';
 import { CharacterStats } from './CharacterStats.tsx';
@@ -21,6 +21,9 @@ import { useFightingCharacters } from './useFightingCharacters.ts';
 
 /** Larger numbers would take the name's width, and six modifiers would not fit one row. */
 const MAX_STAT_FONT_SCALE = 1.25;
+
+/** Above this, a name beside the hit points would break inside a word. */
+const MAX_SINGLE_ROW_FONT_SCALE = 1.4;
 
 const useStyles = createStyleHook(({ colors, borderRadius }) => ({
   card: { flexGrow: 1, overflow: 'hidden', borderRadius, backgroundColor: colors.surface },
@@ -38,6 +41,7 @@ export function CharacterCard({ character, onPress }: CharacterCardProps): React
   const styles = useStyles();
   const gameSystem = useGameSystem();
   const { isWide } = useWindowLayout();
+  const isStacked = useWindowDimensions().fontScale > MAX_SINGLE_ROW_FONT_SCALE;
   const combatant = useFightingCharacters().get(character.id);
   const { sheet, art } = character;
   const { hp } = combatant ?? character;
@@ -45,6 +49,11 @@ export function CharacterCard({ character, onPress }: CharacterCardProps): React
   const currentSheet = combatant
     ? getCombatRules(combatant).updateSheet(sheet, combatant.stats)
     : sheet;
+  const hitPointMeter = (
+    <MaxFontScaleContext value={MAX_STAT_FONT_SCALE}>
+      <HitPointMeter hp={hp} maxHp={(combatant ?? sheet).maxHp} />
+    </MaxFontScaleContext>
+  );
 
   return (
     <Touchable style={styles.card} onPress={onPress}>
@@ -62,6 +71,7 @@ export function CharacterCard({ character, onPress }: CharacterCardProps): React
               <Text variant="caption" color="textMuted" numberOfLines={2}>
                 {gameSystem.describeCharacter(sheet)}
               </Text>
+              {isStacked && hitPointMeter}
               <MaxFontScaleContext value={MAX_STAT_FONT_SCALE}>
                 {combatant && <Tag label="In combat" color="warning" />}
                 {conditions.map((condition) => (
@@ -70,9 +80,7 @@ export function CharacterCard({ character, onPress }: CharacterCardProps): React
               </MaxFontScaleContext>
             </Row>
           </View>
-          <MaxFontScaleContext value={MAX_STAT_FONT_SCALE}>
-            <HitPointMeter hp={hp} maxHp={(combatant ?? sheet).maxHp} />
-          </MaxFontScaleContext>
+          {!isStacked && hitPointMeter}
         </Row>
         <MaxFontScaleContext value={MAX_STAT_FONT_SCALE}>
           <CharacterStats sheet={currentSheet} />

@@ -49,7 +49,9 @@ export function AddCombatantsSheet({
       }
       onClose={onClose}
     >
-      <SegmentBar<Source> segments={segments} value={source} onChange={setSource} />
+      <MaxFontScaleContext value={MAX_HEADER_FONT_SCALE}>
+        <SegmentBar<Source> segments={segments} value={source} onChange={setSource} />
+      </MaxFontScaleContext>
       {source === 'bestiary' && <MonsterBrowser onSelect={({ id }) => setMonsterId(id)} />}
       {source === 'party' && <PartyPicker combat={combat} onAddAll={onClose} />}
       {source === 'encounters' && <EncounterList onLeave={onClose} />}
