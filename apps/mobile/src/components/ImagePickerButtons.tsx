@@ -1,4 +1,5 @@
 import type { ImageSource } from '@tableside/core/services';
+import { useForegroundChange } from '@tableside/ui/layout';
 import { Button, Column, commonStyles, Notice, Row } from '@tableside/ui/primitives';
 import { useMutation } from '@tanstack/react-query';
 import Camera from 'lucide-react-native/icons/camera';
@@ -17,6 +18,14 @@ export function ImagePickerButtons({ onPick }: ImagePickerButtonsProps): ReactNo
   const services = useServices();
   const [isCameraDenied, setIsCameraDenied] = useState(false);
 
+  // The user may have granted access in Settings.
+  useForegroundChange((isInForeground) => {
+    if (!isInForeground || !isCameraDenied) return;
+    services.qrScanner
+      .checkCameraAccess()
+      .then((isGranted) => setIsCameraDenied(!isGranted), services.errorReporter.report);
+  });
+
   async function pickFromSource(source: ImageSource): Promise<void> {
     const result = await services.imagePicker.pickImage(source);
     setIsCameraDenied(result.status === 'permissionDenied');
@@ -31,7 +40,7 @@ export function ImagePickerButtons({ onPick }: ImagePickerButtonsProps): ReactNo
   return (
     <Column>
       <Row wraps>
-        {services.imagePicker.availableSources.includes('camera') && (
+        {services.imagePicker.availableSources.includes('camera') && !isCameraDenied && (
           <Button
             label="Take photo"
             icon={Camera}

@@ -1,5 +1,5 @@
 import { TrialLockedError } from '@tableside/core/commands';
-import { UserFacingError } from '@tableside/core/errors';
+import { NativeModuleError, UserFacingError } from '@tableside/core/errors';
 import { useToast } from '@tableside/ui/layout';
 import { useCallback } from 'react';
 import { useServices } from './contexts.ts';
@@ -17,6 +17,7 @@ export function useErrorHandler(): (error: unknown) => void {
   return useCallback(
     (error) => {
       if (error instanceof TrialLockedError) return unlockPromptStore.setState({ isOpen: true });
+      if (error instanceof NativeModuleError) errorReporter.report(error.cause);
       if (error instanceof UserFacingError)
         return showToast({ message: error.message, isError: true });
       errorReporter.report(error);

@@ -56,10 +56,10 @@ test('pickDocuments returns an empty array if the user cancels', async () => {
   expect(await documentPicker.pickDocuments({ allowsMultiple: false })).toEqual([]);
 });
 
-test('a failure of the picker rejects with a UserFacingError', async () => {
+test('a failure of the picker rejects with a NativeModuleError', async () => {
   getDocumentAsync.mockRejectedValue(new Error('Failed to read the selected document'));
 
   const result = documentPicker.pickDocuments({ allowsMultiple: false });
 
-  await expect(result).rejects.toMatchObject({ name: 'UserFacingError' });
+  await expect(result).rejects.toMatchObject({ name: 'NativeModuleError' });
 });

@@ -1,4 +1,4 @@
-import { UserFacingError } from '@tableside/core/errors';
+import { NativeModuleError } from '@tableside/core/errors';
 import type { DocumentPicker, ExternalFile } from '@tableside/core/services';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Platform } from 'react-native';
@@ -24,7 +24,7 @@ async function pickFiles(allowsMultiple: boolean): Promise<ExternalFile[]> {
 export const documentPicker: DocumentPicker = {
   pickDocuments: ({ allowsMultiple }) =>
     pickFiles(allowsMultiple).catch((cause: unknown) => {
-      throw new UserFacingError(
+      throw new NativeModuleError(
         'That file could not be opened. Check that it has downloaded and that this device has free space.',
         { cause },
       );

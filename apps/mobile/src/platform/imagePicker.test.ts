@@ -55,11 +55,14 @@ test.each([
     launchImageLibraryAsync,
     'That photo could not be opened. Try again, or choose another.',
   ],
-])('a failure of the %s rejects with a UserFacingError', async (source, launchPicker, message) => {
-  launchPicker.mockRejectedValueOnce(new Error('Failed to write a file'));
+])(
+  'a failure of the %s rejects with a NativeModuleError',
+  async (source, launchPicker, message) => {
+    launchPicker.mockRejectedValueOnce(new Error('Failed to write a file'));
 
-  await expect(imagePicker.pickImage(source)).rejects.toMatchObject({
-    name: 'UserFacingError',
-    message,
-  });
-});
+    await expect(imagePicker.pickImage(source)).rejects.toMatchObject({
+      name: 'NativeModuleError',
+      message,
+    });
+  },
+);

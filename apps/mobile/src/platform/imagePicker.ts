@@ -1,4 +1,4 @@
-import { UserFacingError } from '@tableside/core/errors';
+import { NativeModuleError } from '@tableside/core/errors';
 import type { ImagePicker, ImagePickerResult } from '@tableside/core/services';
 import {
   launchCameraAsync,
@@ -30,7 +30,7 @@ async function capturePhoto(): Promise<ImagePickerResult> {
   } catch (cause) {
     // Before Android 10, launchCameraAsync() also prompts for the storage permission.
     if (isPermissionError(cause)) return { status: 'permissionDenied' };
-    throw new UserFacingError('The photo could not be taken. Try again, or choose a photo.', {
+    throw new NativeModuleError('The photo could not be taken. Try again, or choose a photo.', {
       cause,
     });
   }
@@ -41,7 +41,7 @@ async function pickLibraryPhoto(): Promise<ImagePickerResult> {
   try {
     return convertResult(await launchImageLibraryAsync(OPTIONS));
   } catch (cause) {
-    throw new UserFacingError('That photo could not be opened. Try again, or choose another.', {
+    throw new NativeModuleError('That photo could not be opened. Try again, or choose another.', {
       cause,
     });
   }

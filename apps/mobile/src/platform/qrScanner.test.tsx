@@ -41,11 +41,11 @@ test('scanImage returns null for an image without a QR code', async () => {
   expect(await qrScanner.scanImage('file:///photo.jpg')).toBeNull();
 });
 
-test('scanImage rejects with a UserFacingError for an unreadable image', async () => {
+test('scanImage rejects with a NativeModuleError for an unreadable image', async () => {
   scanFromURLAsync.mockRejectedValue(new Error('Could not get the image'));
 
   await expect(qrScanner.scanImage('file:///photo.jpg')).rejects.toMatchObject({
-    name: 'UserFacingError',
+    name: 'NativeModuleError',
     message: 'That photo could not be scanned. Choose another.',
   });
 });

@@ -1,4 +1,4 @@
-import { UserFacingError } from '@tableside/core/errors';
+import { NativeModuleError } from '@tableside/core/errors';
 import { Camera, CameraView, scanFromURLAsync } from 'expo-camera';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -27,7 +27,7 @@ export const qrScanner: QrScanner = {
   },
   async scanImage(uri) {
     const [barcode] = await scanFromURLAsync(uri, ['qr']).catch((cause: unknown) => {
-      throw new UserFacingError('That photo could not be scanned. Choose another.', { cause });
+      throw new NativeModuleError('That photo could not be scanned. Choose another.', { cause });
     });
     return barcode?.data ?? null;
   },

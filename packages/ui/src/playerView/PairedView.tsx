@@ -14,7 +14,7 @@ import { DisplayView } from './DisplayView.tsx';
 
 const MAX_PHONE_WIDTH = 600;
 
-const styles = StyleSheet.create({ secondMark: { top: '15%' } });
+const styles = StyleSheet.create({ rotationHint: { top: '15%' } });
 
 export interface PersonalDeviceProps {
   client: SessionClient;
@@ -44,7 +44,7 @@ function TableDisplay(props: PersonalDeviceProps): ReactNode {
       />
       {!isConnected && <DisplayMark icon={WifiOff} label="Reconnecting" />}
       {isPortraitPhone && !view.isBlanked && (
-        <DisplayMark icon={RotateCw} label="Turn the phone sideways" style={styles.secondMark} />
+        <DisplayMark icon={RotateCw} label="Turn the phone sideways" style={styles.rotationHint} />
       )}
       {isMenuOpen && <BackHandler onBack={closeMenu} />}
       {isMenuOpen && (

@@ -1,7 +1,9 @@
+import { NativeModuleError } from '@tableside/core/errors';
 import { addTestNpc } from '@tableside/test';
 import { screen, waitFor } from '@testing-library/react-native';
 import {
   createTestServices,
+  emitAppState,
   fillField,
   pressControl,
   renderApp,
@@ -18,14 +20,16 @@ async function renderNpcs(options) {
   return app;
 }
 
-async function openPortraitWithoutPermission() {
-  const imagePicker = {
-    availableSources: ['camera', 'library'],
-    pickImage: async () => ({ status: 'permissionDenied' }),
-  };
-  await renderNpcs({ services: { ...createTestServices(), imagePicker } });
+async function openPortraitPicker(pickImage) {
+  const imagePicker = { availableSources: ['camera', 'library'], pickImage };
+  const app = await renderNpcs({ services: { ...createTestServices(), imagePicker } });
   await pressControl('Add NPC');
   await pressControl('Change portrait');
+  return app;
+}
+
+function openPortraitWithoutPermission() {
+  return openPortraitPicker(async () => ({ status: 'permissionDenied' }));
 }
 
 test('a search without a match shows the empty state', async () => {
@@ -122,11 +126,33 @@ test('a camera refusal offers to choose a photo instead', async () => {
   expect(await screen.findByRole('button', { name: 'Choose photo instead' })).toBeOnTheScreen();
 });
 
-test('a camera refusal keeps Take photo for a later attempt', async () => {
+test('a camera refusal hides Take photo', async () => {
   await openPortraitWithoutPermission();
 
   await pressControl('Take photo');
   await screen.findByRole('button', { name: 'Open Settings' });
 
-  expect(screen.getByRole('button', { name: 'Take photo' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Take photo' })).toBeNull();
+});
+
+test('Take photo returns after access is granted in Settings', async () => {
+  await openPortraitWithoutPermission();
+  await pressControl('Take photo');
+  await screen.findByRole('button', { name: 'Open Settings' });
+
+  await emitAppState('background');
+  await emitAppState('active');
+
+  expect(await screen.findByRole('button', { name: 'Take photo' })).toBeOnTheScreen();
+});
+
+test('the cause of a native picker failure is reported', async () => {
+  const cause = new Error('no activity handles the intent');
+  const error = new NativeModuleError('No photo.', { cause });
+  const { services } = await openPortraitPicker(() => Promise.reject(error));
+
+  await pressControl('Take photo');
+  await screen.findByText('No photo.');
+
+  expect(services.reportedErrors).toEqual([cause]);
 });

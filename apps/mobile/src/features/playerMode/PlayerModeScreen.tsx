@@ -18,7 +18,7 @@ function ClientScreen({ client }: { client: SessionClient }): ReactNode {
   const state = useStore(client.store);
   const isDisplay = state.status === 'paired' && state.replica?.view.device.kind === 'display';
   const { top, right, left } = useSafeAreaInsets();
-  const cutoutMargins = {
+  const safeAreaStyle = {
     paddingTop: top,
     paddingRight: right,
     paddingLeft: left,
@@ -28,7 +28,7 @@ function ClientScreen({ client }: { client: SessionClient }): ReactNode {
   if (state.status !== 'paired') return <JoinScreen client={client} state={state} />;
 
   return (
-    <View style={[commonStyles.fill, isDisplay && cutoutMargins]}>
+    <View style={[commonStyles.fill, isDisplay && safeAreaStyle]}>
       <StatusBar barStyle="light-content" hidden={isDisplay} />
       <PairedView
         client={client}

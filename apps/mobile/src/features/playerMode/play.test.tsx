@@ -71,7 +71,7 @@ test('a display has no X-card', async () => {
   expect(screen.queryByRole('button', { name: 'X-card' })).toBeNull();
 });
 
-test('an upright phone that is the display asks to be turned', async () => {
+test('a display in portrait orientation shows the rotation hint', async () => {
   await joinAsDisplay();
 
   expect(screen.getByText('Turn the phone sideways')).toBeOnTheScreen();
