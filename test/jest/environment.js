@@ -6,7 +6,6 @@ const canvasKitPromise = initializeCanvasKit();
 
 export default class AppEnvironment extends NativeEnvironment {
   #haveTestsFinished = false;
-  #timerCancellers = [];
 
   async setup() {
     await super.setup();
@@ -15,12 +14,6 @@ export default class AppEnvironment extends NativeEnvironment {
     this.global.setTimeout = this.#limitToTests(setTimeout, clearTimeout);
     this.global.setInterval = this.#limitToTests(setInterval, clearInterval);
     this.global.setImmediate = this.#limitToTests(setImmediate, clearImmediate);
-  }
-
-  /** A pending timer, such as that of the query cache, would keep the worker from exiting. */
-  async teardown() {
-    for (const cancelTimer of this.#timerCancellers) cancelTimer();
-    await super.teardown();
   }
 
   handleTestEvent({ name }) {
@@ -37,7 +30,6 @@ export default class AppEnvironment extends NativeEnvironment {
         (...args) => (this.#haveTestsFinished ? clearTimer(timer) : callback(...args)),
         ...timerArguments,
       );
-      this.#timerCancellers.push(() => clearTimer(timer));
       return timer;
     };
   }
